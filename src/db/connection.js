@@ -1,0 +1,111 @@
+import { Refusal } from '../domain/refusal';
+
+const SETTINGS = 'PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY;';
+
+const REFUSALS = [
+  [/\boverlap\b|one_live_block/, 'errors.overlap'],
+  [/FOREIGN KEY/, 'errors.gone'],
+  [/disk is full|disk I\/O error/, 'errors.storageFull'],
+];
+
+function explained(error) {
+  const [, code] = (!(error instanceof Refusal) && REFUSALS.find(([pattern]) => pattern.test(error.message))) || [];
+  return code ? Object.assign(new Refusal(code), { cause: error }) : error;
+}
+
+const camelCase = (name) => name.replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
+
+/** Columns come back in camelCase; `is_…` as a boolean, and `…_json` parsed and without its suffix. */
+function columnReader(name) {
+  if (name.endsWith('_json')) return [camelCase(name.slice(0, -5)), JSON.parse];
+  return [camelCase(name), name.startsWith('is_') ? Boolean : null];
+}
+
+function toRecord(columns, values) {
+  const record = {};
+  for (let index = 0; index < columns.length; index++) {
+    const read = columns[index][1];
+    record[columns[index][0]] = read ? read(values[index]) : values[index];
+  }
+  return record;
+}
+
+/** Parameters are named (`:id`). A list is bound as JSON, for `json_each`. */
+const toBindings = (params) =>
+  Object.fromEntries(
+    Object.entries(params).map(([name, value]) => [`:${name}`, Array.isArray(value) ? JSON.stringify(value) : value]),
+  );
+
+/** Statements stay prepared, because on web each call is a round trip to a worker. */
+function createStatements(handle) {
+  const prepared = new Map();
+
+  async function execute(text, params, finish) {
+    if (!prepared.has(text)) prepared.set(text, { statement: await handle.prepareAsync(text) });
+    const entry = prepared.get(text);
+    try {
+      return await finish(await entry.statement.executeForRawResultAsync(toBindings(params)), entry);
+    } catch (error) {
+      prepared.delete(text);
+      // Finalizing reports the same failure again, with a vaguer message.
+      await entry.statement.finalizeAsync().catch(() => {});
+      throw error;
+    }
+  }
+
+  const all = (text, params = {}) =>
+    execute(text, params, async (result, entry) => {
+      const rows = await result.getAllAsync();
+      entry.columns ??= (await entry.statement.getColumnNamesAsync()).map(columnReader);
+      return rows.map((values) => toRecord(entry.columns, values));
+    });
+
+  return {
+    sql: {
+      all,
+      get: async (text, params) => (await all(text, params))[0] ?? null,
+      /** Resolves to the number of rows changed. */
+      run: (text, params = {}) => execute(text, params, (result) => result.changes),
+      exec: (script) => handle.execAsync(script),
+    },
+    async finalize() {
+      for (const { statement } of prepared.values()) await statement.finalizeAsync();
+      prepared.clear();
+    },
+  };
+}
+
+/**
+ * Wraps an open expo-sqlite database. All work passes one queue, so a read never sees half a write.
+ * `read` and `write` hand their callback `sql`; calling either from inside such a callback would wait forever.
+ */
+export async function connect(handle) {
+  const { sql, finalize } = createStatements(handle);
+  let queue = Promise.resolve();
+
+  function enqueue(work) {
+    const outcome = queue.then(work).catch((error) => Promise.reject(explained(error)));
+    queue = outcome.catch(() => {});
+    return outcome;
+  }
+
+  async function inTransaction(work) {
+    try {
+      await sql.run('BEGIN IMMEDIATE');
+      const result = await work(sql);
+      await sql.run('COMMIT');
+      return result;
+    } catch (error) {
+      // After some failures SQLite has already rolled back, and says so.
+      await sql.exec('ROLLBACK').catch(() => {});
+      throw error;
+    }
+  }
+
+  await sql.exec(SETTINGS);
+  return {
+    read: (work) => enqueue(() => work(sql)),
+    write: (work) => enqueue(() => inTransaction(work)),
+    close: () => enqueue(() => finalize().then(() => handle.closeAsync())),
+  };
+}

@@ -1,0 +1,75 @@
+export const CATEGORY_COLORS = {
+  blue: '#4A90D9',
+  violet: '#8B7AE8',
+  orange: '#F28B50',
+  indigo: '#5A63B8',
+  green: '#4AA868',
+  yellow: '#E8B830',
+  teal: '#2FA6A6',
+  coral: '#E86B6B',
+  plum: '#A05C82',
+  sage: '#6BAA90',
+  brown: '#A9795A',
+  pink: '#E384BC',
+  red: '#D94452',
+  slate: '#7C8A9A',
+  lime: '#97B53C',
+};
+
+/** The categories of a new ledger, by translation key, in the order of the colours above. */
+export const STARTER_CATEGORIES = [
+  'work',
+  'reading',
+  'lunch',
+  'sleep',
+  'exercise',
+  'breakfast',
+  'commute',
+  'dinner',
+  'family',
+  'chores',
+  'rest',
+  'friends',
+];
+
+/** Places in the one-tap row. */
+export const QUICK_PLACES = 6;
+
+export function leastUsedColor(categories) {
+  const uses = (color) => categories.filter((category) => category.color === color).length;
+  return Object.values(CATEGORY_COLORS).reduce((best, color) => (uses(color) < uses(best) ? color : best));
+}
+
+/** Records with a `parentId` in tree order, each with its `depth`. One whose parent is absent counts as a root. */
+export function inTreeOrder(records) {
+  const childrenOf = new Map([[null, []], ...records.map(({ id }) => [id, []])]);
+  for (const record of records) (childrenOf.get(record.parentId) ?? childrenOf.get(null)).push(record);
+  const walk = (id, depth) =>
+    childrenOf.get(id).flatMap((child) => [{ ...child, depth }, ...walk(child.id, depth + 1)]);
+  return walk(null, 0);
+}
+
+/** The id and those of all its descendants. */
+export const withDescendants = (records, id) => [
+  id,
+  ...records.filter((record) => record.parentId === id).flatMap((child) => withDescendants(records, child.id)),
+];
+
+// Having followed this category at this hour says most; plain frequency only breaks ties.
+const likelihood = (habit) => (habit ? habit.both * 8 + habit.atHour * 2 + habit.afterLast + habit.uses / 1000 : 0);
+
+/**
+ * The one-tap row: pinned categories in their own places, the rest by likelihood. The live category is never
+ * offered; while it is pinned its place goes to a suggestion, so that the other pins stay put.
+ */
+export function quickRow(categories, habits, liveCategoryId) {
+  const offered = categories.filter(({ id, isArchived }) => !isArchived && id !== liveCategoryId);
+  const scores = new Map(habits.map((habit) => [habit.categoryId, likelihood(habit)]));
+  const suggestions = offered
+    .filter(({ pinPlace }) => pinPlace === null)
+    .sort((a, b) => (scores.get(b.id) ?? 0) - (scores.get(a.id) ?? 0));
+  return Array.from(
+    { length: QUICK_PLACES },
+    (_, place) => offered.find(({ pinPlace }) => pinPlace === place) ?? suggestions.shift() ?? null,
+  );
+}

@@ -1,0 +1,46 @@
+import { MINUTE_SEC } from './dates';
+import { endSoFar, isLive, sumOf } from './spans';
+
+/**
+ * A day as consecutive segments, { startSec, endSec, block }, cut to the day's edges. A gap's block is null.
+ * Gaps stop at now, since what has not happened yet is not unrecorded.
+ */
+export function segmentDay({ startSec, endSec, blocks }, nowSec) {
+  const segments = [];
+  let cursor = startSec;
+  const addGapUntil = (sec) => {
+    const gapEnd = Math.min(sec, nowSec);
+    if (gapEnd > cursor) segments.push({ startSec: cursor, endSec: gapEnd, block: null });
+  };
+  for (const block of blocks) {
+    const blockEnd = endSoFar(block, nowSec);
+    if (blockEnd < startSec) continue;
+    addGapUntil(block.startSec);
+    cursor = Math.min(blockEnd, endSec);
+    segments.push({
+      startSec: Math.max(block.startSec, startSec),
+      endSec: cursor,
+      block,
+      fromEarlierDay: block.startSec < startSec,
+      intoLaterDay: blockEnd > endSec,
+      isGrowing: isLive(block) && blockEnd < endSec,
+    });
+  }
+  addGapUntil(endSec);
+  return segments;
+}
+
+export const segmentLength = (segment) => segment.endSec - segment.startSec;
+
+/** The seconds since Stop are not yet worth calling a gap. */
+const isJustOpened = (gap, nowSec) => gap.endSec === nowSec && segmentLength(gap) < MINUTE_SEC;
+
+export function summariseDay(segments, nowSec) {
+  const gaps = segments.filter((segment) => !segment.block);
+  const unrecordedSec = sumOf(gaps, segmentLength);
+  return {
+    recordedSec: sumOf(segments, segmentLength) - unrecordedSec,
+    unrecordedSec,
+    gaps: gaps.filter((gap) => !isJustOpened(gap, nowSec)),
+  };
+}

@@ -1,0 +1,38 @@
+// Edits that cover unrecorded time. A `slot` is the whole gap: { startSec, endSec, previous, next }.
+import { makeBlock, replaceBlocks, reviseBlock } from '../block';
+import { Refusal } from '../refusal';
+import { isLive } from '../spans';
+
+/** The gap between two neighbouring blocks, either of which may be null. It never reaches past now. */
+export function slotBetween(previous, next, nowSec) {
+  if (previous && isLive(previous)) throw new Refusal('ledger.errors.slotTaken');
+  return {
+    previous,
+    next,
+    startSec: previous?.endSec ?? -Infinity,
+    endSec: Math.min(next?.startSec ?? nowSec, nowSec),
+  };
+}
+
+export function clampToSlot(slot, span) {
+  if (span.endSec <= span.startSec) throw new Refusal('ledger.errors.endBeforeStart');
+  const clamped = { startSec: Math.max(span.startSec, slot.startSec), endSec: Math.min(span.endSec, slot.endSec) };
+  if (clamped.endSec <= clamped.startSec) throw new Refusal('ledger.errors.outsideSlot');
+  return clamped;
+}
+
+const endOfFill = (slot, endSec, keepRunning) => (keepRunning && !slot.next ? null : endSec);
+
+export function planBackfill(moment, slot, { categoryId, keepRunning = false, ...span }) {
+  const { startSec, endSec } = clampToSlot(slot, span);
+  return replaceBlocks([], [makeBlock(moment, { categoryId, startSec, endSec: endOfFill(slot, endSec, keepRunning) })]);
+}
+
+/** Stretches the `previous` or `next` block (`side`) to the far end of the span. */
+export function planExtend(moment, slot, { side, keepRunning = false, ...span }) {
+  const block = slot[side];
+  if (!block) throw new Refusal('errors.gone');
+  const { startSec, endSec } = clampToSlot(slot, span);
+  const edge = side === 'previous' ? { endSec: endOfFill(slot, endSec, keepRunning) } : { startSec };
+  return replaceBlocks([block], [reviseBlock(moment, block, edge)]);
+}

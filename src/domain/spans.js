@@ -1,0 +1,16 @@
+// Spans are half-open, [startSec, endSec). A live block's endSec is null.
+
+export const isLive = (block) => block.endSec === null;
+
+/** Where a block ends so far. A clock set back makes a live block empty, never negative. */
+export const endSoFar = (block, nowSec) => block.endSec ?? Math.max(nowSec, block.startSec);
+
+export const lengthSoFar = (block, nowSec) => endSoFar(block, nowSec) - block.startSec;
+
+export const clampTo = (value, low, high) => Math.min(Math.max(value, low), high);
+
+/** Seconds of the block that fall inside the span. */
+export const secondsWithin = (block, span, nowSec) =>
+  Math.max(0, Math.min(endSoFar(block, nowSec), span.endSec) - Math.max(block.startSec, span.startSec));
+
+export const sumOf = (list, valueOf) => list.reduce((sum, entry) => sum + valueOf(entry), 0);

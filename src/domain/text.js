@@ -1,0 +1,51 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { Refusal } from './refusal';
+
+export const TEXT_LIMITS = { category: 40, name: 80, title: 200, note: 5000 };
+
+// The longest emoji takes 15 code units, so far longer text is past the limit without being counted.
+const MAX_UNITS_PER_CHARACTER = 32;
+
+/** Characters as people count them: an emoji is one. */
+export const countCharacters = countGraphemes;
+
+export function exceedsLimit(text, limit) {
+  if (text.length <= limit) return false;
+  return text.length > limit * MAX_UNITS_PER_CHARACTER || countGraphemes(text) > limit;
+}
+
+/** Free text, kept as typed but for outer blanks. NUL goes because SQLite's bindings end a string there. */
+export function readText(typed, limit = TEXT_LIMITS.note) {
+  const text = (typed ?? '').replaceAll('\0', '').trim();
+  if (exceedsLimit(text, limit)) throw new Refusal('errors.tooLong', { limit });
+  return text;
+}
+
+/** A required name on one line. */
+export function readName(typed, limit = TEXT_LIMITS.name) {
+  const name = readText(typed, limit).replace(/\s+/g, ' ').normalize('NFC');
+  if (!nameKey(name)) throw new Refusal('errors.nameRequired');
+  return name;
+}
+
+/** Two names are the same when their keys are: case, Unicode form and stray blanks do not count. */
+export const nameKey = (name) =>
+  name
+    .normalize('NFKC')
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\u2018\u2019]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toUpperCase()
+    .toLowerCase()
+    .replaceAll('ς', 'σ');
+
+/** What search compares: the name key without accents. */
+export const searchKey = (text) =>
+  nameKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC');
+
+/** The stored columns of a name. */
+export const nameColumns = (name) => ({ name, nameKey: nameKey(name), searchKey: searchKey(name) });

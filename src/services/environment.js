@@ -1,0 +1,22 @@
+import { connect } from '../db/connection';
+import { migrate } from '../db/migrate';
+import { createIdSource } from '../domain/ids';
+
+/**
+ * What every service takes first, as `env`: the migrated database, an id source, the Clock ({ nowSec(), zone() })
+ * and the device's other services. On failure the file is closed and left as it was.
+ */
+export async function openEnvironment(handle, { clock, ...devices }) {
+  let db;
+  try {
+    db = await connect(handle);
+    await migrate(db);
+  } catch (error) {
+    await (db ? db.close() : handle.closeAsync()).catch(() => {});
+    throw error;
+  }
+  return { db, clock, newId: createIdSource(clock.nowSec), ...devices };
+}
+
+/** One reading of the clock, for the pure rules. */
+export const momentOf = ({ clock, newId }) => ({ nowSec: clock.nowSec(), zone: clock.zone(), newId });

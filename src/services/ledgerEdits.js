@@ -1,0 +1,78 @@
+import { selectBlock, selectBlockAfter, selectBlockBefore, selectBlocks, selectLastBlock } from '../db/blocks';
+import { applyChange, isStillStored } from '../db/changes';
+import { reverseChange } from '../domain/block';
+import { planBackfill, planExtend, slotBetween } from '../domain/edits/fill';
+import { planStart, planStop } from '../domain/edits/live';
+import { planBoundaryMove, planDelete, planInsert, planMerge, planSplit } from '../domain/edits/reshape';
+import { Refusal, mustExist } from '../domain/refusal';
+import { momentOf } from './environment';
+
+/**
+ * Runs one ledger edit as one transaction: `plan(sql, moment)` loads what it needs and returns a change.
+ * Resolves to the step, { kind, before, after }, that Undo keeps. `kind` is a key under `steps` in the wording.
+ */
+export function commitEdit(env, kind, plan) {
+  // The time of the tap counts, not the time at which the queue gets to it.
+  const moment = momentOf(env);
+  return env.db.write(async (sql) => {
+    const change = await plan(sql, moment);
+    await applyChange(sql, change);
+    return { kind, ...change };
+  });
+}
+
+const onBlock =
+  (kind, plan) =>
+  (env, { blockId, ...options }) =>
+    commitEdit(env, kind, async (sql, moment) => plan(moment, mustExist(await selectBlock(sql, blockId)), options));
+
+const onPair =
+  (kind, plan) =>
+  (env, { blockIds, ...options }) =>
+    commitEdit(env, kind, async (sql, moment) => {
+      const [first, second] = await selectBlocks(sql, blockIds);
+      return plan(moment, first, mustExist(second), options);
+    });
+
+/** `slotSec` is any instant of the gap that is meant. */
+const onSlot =
+  (kind, plan) =>
+  (env, { slotSec, ...options }) =>
+    commitEdit(env, kind, async (sql, moment) => {
+      const previous = await selectBlockBefore(sql, slotSec + 1);
+      const slot = slotBetween(previous, await selectBlockAfter(sql, slotSec), moment.nowSec);
+      if (slot.startSec > slotSec) throw new Refusal('ledger.errors.slotTaken');
+      return plan(moment, slot, options);
+    });
+
+/** Options: `categoryId`, and optionally `atSec` (started earlier) and `links`. */
+export const startBlock = (env, options) =>
+  commitEdit(env, 'start', async (sql, moment) => planStart(moment, await selectLastBlock(sql), options));
+
+export const stopBlock = (env, options) =>
+  commitEdit(env, 'stop', async (sql, moment) => planStop(moment, await selectLastBlock(sql), options));
+
+export const backfillSlot = onSlot('backfill', planBackfill);
+export const extendOverSlot = onSlot('extend', planExtend);
+export const splitBlock = onBlock('split', planSplit);
+export const insertIntoBlock = onBlock('insert', planInsert);
+export const deleteBlock = onBlock('delete', (_, block) => planDelete(block));
+export const mergeBlocks = onPair('merge', planMerge);
+export const moveBoundary = onPair('boundary', planBoundaryMove);
+
+const STALE_CAUSES = { 'errors.gone': 'history.errors.deletedSince', 'errors.overlap': 'history.errors.changedSince' };
+
+/** Applies a step again, unless that would overwrite a later change. Such a refusal has `isStale` set. */
+export async function redoStep(env, step) {
+  const stale = (code) => Object.assign(new Refusal(code), { isStale: true });
+  try {
+    await env.db.write(async (sql) => {
+      if (!(await isStillStored(sql, step.before))) throw stale('history.errors.changedSince');
+      await applyChange(sql, step);
+    });
+  } catch (error) {
+    throw STALE_CAUSES[error.code] ? stale(STALE_CAUSES[error.code]) : error;
+  }
+}
+
+export const undoStep = (env, step) => redoStep(env, reverseChange(step));

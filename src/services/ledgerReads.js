@@ -1,0 +1,60 @@
+import {
+  selectBlockAfter,
+  selectBlockBefore,
+  selectBlocksInSpan,
+  selectFirstStart,
+  selectLastBlock,
+  selectLinkedNames,
+  selectRecordedSeconds,
+} from '../db/blocks';
+import { selectHabits } from '../db/categories';
+import { listDates } from '../domain/dates';
+import { isLive } from '../domain/spans';
+import { dateAt, spanOfDay } from '../domain/zones';
+
+/** The whole blocks that meet a date, and the names that they refer to. */
+export const loadDay = (env, date) =>
+  env.db.read(async (sql) => {
+    const zone = env.clock.zone();
+    const span = spanOfDay(date, zone);
+    const blocks = await selectBlocksInSpan(sql, span);
+    return { date, zone, ...span, blocks, names: await selectLinkedNames(sql, blocks) };
+  });
+
+/** The ledger's growing end: the last block, the one before it if that one is live, and what tends to come next. */
+export const loadPresent = (env) =>
+  env.db.read(async (sql) => {
+    const last = await selectLastBlock(sql);
+    const live = last && isLive(last) ? last : null;
+    return {
+      last,
+      live,
+      beforeLive: live && (await selectBlockBefore(sql, live.startSec)),
+      habits: await selectHabits(sql, { nowSec: env.clock.nowSec(), lastCategoryId: last?.categoryId ?? null }),
+    };
+  });
+
+/** The blocks on either side of the gap that holds `sec`. */
+export const loadSlot = (env, sec) =>
+  env.db.read(async (sql) => {
+    const previous = await selectBlockBefore(sql, sec + 1);
+    return { previous, next: await selectBlockAfter(sql, sec) };
+  });
+
+/** The share of each date that is recorded, from 0 to 1. Today is measured against the part that has passed. */
+export const loadCoverage = (env, first, last) =>
+  env.db.read(async (sql) => {
+    const nowSec = env.clock.nowSec();
+    const dates = listDates(first, last);
+    const spans = dates.map((date) => spanOfDay(date, env.clock.zone()));
+    const recorded = await selectRecordedSeconds(sql, spans, nowSec);
+    const share = ({ startSec, endSec }, seconds) =>
+      Math.min(1, seconds / Math.max(1, Math.min(endSec, nowSec) - startSec));
+    return Object.fromEntries(dates.map((date, index) => [date, share(spans[index], recorded[index])]));
+  });
+
+/** The date of the first block, or null in an empty ledger. */
+export async function loadFirstDate(env) {
+  const firstSec = await env.db.read(selectFirstStart);
+  return firstSec === null ? null : dateAt(firstSec, env.clock.zone());
+}

@@ -1,0 +1,31 @@
+import { insertRecords, selectRecords, updateRecord } from '../db/rows';
+import { CATEGORY_COLORS } from '../domain/categories';
+import { readFields } from '../domain/refusal';
+import { nameColumns, readText, TEXT_LIMITS } from '../domain/text';
+
+const selectProfile = async (sql) => (await selectRecords(sql, 'profile'))[0] ?? null;
+
+const readDisplayName = (typed) => readFields({ displayName: () => readText(typed, TEXT_LIMITS.name) });
+
+/** Null until Start has been tapped. */
+export const loadOwner = (env) => env.db.read(selectProfile);
+
+export const createOwner = (env, { displayName, currency, weekStart, categoryNames }) =>
+  env.db.write(async (sql) => {
+    const profile = { id: env.newId(), createdSec: env.clock.nowSec(), currency, weekStart };
+    await insertRecords(sql, 'profile', [{ ...profile, ...readDisplayName(displayName) }]);
+    const colors = Object.values(CATEGORY_COLORS);
+    await insertRecords(
+      sql,
+      'categories',
+      categoryNames.map((name, index) => ({ id: env.newId(), ...nameColumns(name), color: colors[index] })),
+    );
+    return selectProfile(sql);
+  });
+
+export const updateOwner = (env, fields) =>
+  env.db.write(async (sql) => {
+    const checked = 'displayName' in fields ? { ...fields, ...readDisplayName(fields.displayName) } : fields;
+    await updateRecord(sql, 'profile', (await selectProfile(sql)).id, checked);
+    return selectProfile(sql);
+  });
