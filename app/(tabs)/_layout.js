@@ -1,0 +1,12 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { TABS, TabBar } from '../../src/components/shell/TabBar';
+
+export default function TabsLayout() {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {Object.keys(TABS).map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

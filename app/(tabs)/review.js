@@ -1,0 +1,7 @@
+import { TabScreen } from '../../src/components/common/Screen';
+import { useFormat } from '../../src/hooks/useFormat';
+
+export default function ReviewTab() {
+  const { t } = useFormat();
+  return <TabScreen title={t('tabs.review')} />;
+}

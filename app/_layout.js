@@ -1,0 +1,13 @@
+import { Stack } from 'expo-router';
+import { AppShell } from '../src/components/shell/AppShell';
+
+// A page opened by a link still has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AppLayout() {
+  return (
+    <AppShell>
+      <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+    </AppShell>
+  );
+}

@@ -1,0 +1,53 @@
+import { useFormat } from '../../hooks/useFormat';
+import { RADIUS, TYPE, themedStyles } from '../../theme';
+import { Icon } from './Icon';
+import { Across, Down, FILL } from './Layout';
+import { Txt } from './Txt';
+
+/** Anything thrown, in words. Nothing when there is no error. */
+export function ErrorLine({ error }) {
+  const format = useFormat();
+  if (!error) return null;
+  return (
+    <Across gap={6} role="alert" accessible aria-live="polite">
+      <Icon name="alert-circle" size={16} color="coral" />
+      <Txt color="coral" style={FILL}>
+        {format.error(error)}
+      </Txt>
+    </Across>
+  );
+}
+
+/** A control with its label above, and its hint or error below. */
+export function Field({ label, hint, error, children, style }) {
+  return (
+    <Down style={style}>
+      {label ? <Txt variant="label">{label}</Txt> : null}
+      {children}
+      {hint && !error ? (
+        <Txt variant="small" color="muted">
+          {hint}
+        </Txt>
+      ) : null}
+      <ErrorLine error={error} />
+    </Down>
+  );
+}
+
+/** The outlined box that text, date and time controls share. */
+export const useBoxStyles = themedStyles((colors) => ({
+  box: {
+    minHeight: 52,
+    minWidth: 0,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  // No line height: on iOS it pushes an input's text off centre.
+  text: { fontSize: TYPE.field.fontSize, fontFamily: TYPE.field.fontFamily, color: colors.text },
+  multiline: { minHeight: 112, paddingVertical: 12, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.coral, borderWidth: 2 },
+}));

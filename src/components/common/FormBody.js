@@ -1,0 +1,40 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { askToDiscard } from './Dialog';
+import { AboveKeyboard, FieldScroll } from './keyboard';
+import { SaveBar } from './SaveBar';
+import { CONTENT, Footer, goBack } from './Screen';
+
+/**
+ * The body of a `Screen` that is a form (`useForm`): scrolling fields and a save footer above the keyboard.
+ * It leaves through `onDone` once `onSave(values)` has succeeded or `onDelete` has resolved to true.
+ * Leaving any other way with unsaved changes asks first.
+ */
+export function FormBody({ form, onSave, onDelete, onDone = goBack, saveTitle, children }) {
+  const navigation = useNavigation();
+  const isDone = useRef(false);
+  usePreventRemove(form.isDirty, async ({ data }) => {
+    if (isDone.current || (await askToDiscard())) navigation.dispatch(data.action);
+  });
+
+  function leave(result) {
+    isDone.current = true;
+    onDone(result);
+  }
+  const save = () => form.submit(async (values) => leave(await onSave(values)));
+  const remove = onDelete && (() => form.submit(async () => (await onDelete()) && leave()));
+
+  return (
+    <>
+      <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
+        {children}
+      </FieldScroll>
+      <AboveKeyboard>
+        <Footer>
+          <SaveBar form={form} title={saveTitle} onSave={save} onDelete={remove} />
+        </Footer>
+      </AboveKeyboard>
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { MINUTE_SEC } from '../../domain/dates';
+import { floorToMinute, likeliestDate, parseClockTime, resolvePick, snapToEdge } from '../../domain/picks';
+import { clampTo } from '../../domain/spans';
+import { dateAt, instantsAt, offsetLabelAt, timeAt } from '../../domain/zones';
+import { useFormat } from '../../hooks/useFormat';
+import { Choices } from './Choices';
+import { DateBox, TimeBox } from './clockBoxes';
+import { Field } from './Field';
+import { IconButton } from './IconButton';
+import { Across, FILL } from './Layout';
+
+const STEP_MINUTES = 5;
+
+/**
+ * An instant in seconds, picked by the minute; untouched, it keeps its exact value. A pick that names no instant
+ * is explained here and reported as null.
+ * - `edges`: instants that a pick of their minute snaps to.
+ * - `range` ({ minSec, maxSec }): where a time picked alone most likely falls, which decides its date.
+ * - `withDate` shows the date too; `withSteps` adds buttons that step within the range.
+ */
+export function InstantField({ label, value, onChange, edges = [], range, withDate, withSteps, error, hint, style }) {
+  const { t, zone } = useFormat();
+  const [failed, setFailed] = useState(null);
+  const shown = value === null ? failed : { date: dateAt(value, zone), time: timeAt(value, zone) };
+  const problem = value === null ? failed.error : error;
+
+  function pick(date, time) {
+    if (value !== null && date === shown.date && time === shown.time) return;
+    try {
+      onChange(resolvePick({ date, time, zone, edges, range }));
+    } catch (refusal) {
+      setFailed({ date, time, error: refusal });
+      onChange(null);
+    }
+  }
+
+  function pickTime(time) {
+    const canMoveDate = range && shown.date && time !== shown.time && parseClockTime(time) === time;
+    pick(canMoveDate ? likeliestDate({ date: shown.date, time, zone, range }) : shown.date, time);
+  }
+
+  function stepButton(direction, icon, key) {
+    const stepSec = STEP_MINUTES * MINUTE_SEC;
+    const round = direction > 0 ? Math.floor : Math.ceil;
+    const stepped = (round(floorToMinute(value) / stepSec) + direction) * stepSec;
+    const target = clampTo(snapToEdge(stepped, edges), range.minSec, range.maxSec);
+    return (
+      <IconButton
+        icon={icon}
+        color="plum"
+        size={28}
+        label={t(key, { label, minutes: STEP_MINUTES })}
+        disabled={value === null || target === value}
+        onPress={() => onChange(target)}
+      />
+    );
+  }
+
+  const readings = value === null ? [] : instantsAt(shown.date, shown.time, zone);
+  const box = { isInvalid: Boolean(problem) };
+  return (
+    <Field label={label} error={problem} hint={hint} style={style}>
+      <Across gap={withDate ? 8 : 0}>
+        {withDate && (
+          <DateBox
+            {...box}
+            label={t('fields.dateOf', { label })}
+            value={shown.date}
+            onChange={(date) => pick(date, shown.time)}
+            style={styles.date}
+          />
+        )}
+        {withSteps && stepButton(-1, 'remove-circle-outline', 'fields.earlier')}
+        <TimeBox {...box} label={t('fields.timeOf', { label })} value={shown.time} onChange={pickTime} style={FILL} />
+        {withSteps && stepButton(1, 'add-circle-outline', 'fields.later')}
+      </Across>
+      {readings.length > 1 && (
+        <Choices
+          label={t('fields.repeatedHour')}
+          options={readings.map((sec) => ({ value: sec, title: `${shown.time} UTC${offsetLabelAt(sec, zone)}` }))}
+          value={floorToMinute(value)}
+          onChange={(sec) => sec !== floorToMinute(value) && onChange(snapToEdge(sec, edges))}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ date: { flex: 1.7 } });

@@ -1,0 +1,27 @@
+import { useFormat } from '../../hooks/useFormat';
+import { useBoxStyles } from './Field';
+import { Icon } from './Icon';
+import { FILL } from './Layout';
+import { Touch } from './Touch';
+import { Txt } from './Txt';
+
+/** Looks like a text field, shows `text`, and opens a picker. */
+export function PickerBox({ label, text, icon, leading, isInvalid, onPress, style }) {
+  const styles = useBoxStyles();
+  const { t } = useFormat();
+  const shown = text || t('fields.pick');
+  return (
+    <Touch
+      label={`${label}: ${shown}`}
+      onPress={onPress}
+      style={[styles.box, styles.row, isInvalid && styles.invalid, style]}
+    >
+      {leading}
+      {icon && <Icon name={icon} color={text ? 'plum' : 'muted'} />}
+      <Txt variant="field" color={text ? 'text' : 'muted'} lines={1} style={FILL}>
+        {shown}
+      </Txt>
+      {!icon && <Icon name="chevron-down" size={14} color="muted" />}
+    </Touch>
+  );
+}

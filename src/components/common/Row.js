@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+import { themedStyles } from '../../theme';
+import { Dot } from './Dot';
+import { Icon } from './Icon';
+import { FILL } from './Layout';
+import { Touch } from './Touch';
+import { Txt } from './Txt';
+
+/**
+ * A line of a list or of a flush card: an `icon`, `dot` or `leading` element, a title over a detail, then a value.
+ * With `onPress` it shows a chevron, or a tick box if it has `isChosen`. `action` is a second control beside it.
+ */
+export function Row({ title, detail, value, icon, dot, leading, isChosen, action, indent = 0, ...props }) {
+  const styles = useStyles();
+  const isChoice = isChosen !== undefined;
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} size={20} color="plum" />}
+      {dot && <Dot color={dot} size={12} />}
+      <View style={FILL}>
+        <Txt variant="value" color={isChosen ? 'plum' : 'text'} lines={2}>
+          {title}
+        </Txt>
+        {detail ? (
+          <Txt color="muted" lines={2}>
+            {detail}
+          </Txt>
+        ) : null}
+      </View>
+      {value ? (
+        <Txt color="muted" lines={2} style={styles.value}>
+          {value}
+        </Txt>
+      ) : null}
+      {isChoice && (
+        <Icon
+          name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
+          size={22}
+          color={isChosen ? 'plum' : 'outline'}
+        />
+      )}
+      {props.onPress && !isChoice && !action && <Icon name="chevron-forward" size={14} color="muted" />}
+    </>
+  );
+  const style = [styles.main, { paddingLeft: 16 + indent * 20 }];
+  return (
+    <View style={styles.row}>
+      {props.onPress ? (
+        <Touch
+          label={[title, detail, value].filter(Boolean).join(', ')}
+          role={isChoice ? 'radio' : 'button'}
+          aria-checked={isChosen}
+          style={style}
+          {...props}
+        >
+          {content}
+        </Touch>
+      ) : (
+        <View style={style}>{content}</View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    minHeight: 52,
+    paddingRight: 16,
+    paddingVertical: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  value: { maxWidth: '45%', textAlign: 'right' },
+  action: { paddingRight: 8 },
+}));

@@ -1,0 +1,34 @@
+import { Refusal } from '../../domain/refusal';
+import { useFormat } from '../../hooks/useFormat';
+import { themedStyles, wash } from '../../theme';
+import { Button } from './Button';
+import { ErrorLine } from './Field';
+import { IconButton } from './IconButton';
+import { Across, FILL } from './Layout';
+
+const NOT_SAVED = new Refusal('common.notSaved');
+
+export function BinButton(props) {
+  const { t } = useFormat();
+  return (
+    <IconButton icon="trash-outline" color="coral" label={t('common.delete')} style={useStyles().bin} {...props} />
+  );
+}
+
+/** A form's failure, over its Save button and an optional bin. A field at fault may be scrolled out of sight. */
+export function SaveBar({ form, title, onSave, onDelete }) {
+  const { t } = useFormat();
+  return (
+    <>
+      <ErrorLine error={form.error ?? (Object.keys(form.errors).length ? NOT_SAVED : null)} />
+      <Across gap={12}>
+        {onDelete && <BinButton onPress={onDelete} />}
+        <Button title={title ?? t('common.save')} onPress={onSave} style={FILL} />
+      </Across>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bin: { width: 52, height: 52, borderRadius: 26, backgroundColor: wash(colors.coral) },
+}));

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { RADIUS, TARGET, themedStyles } from '../../theme';
+import { Touch } from './Touch';
+import { Txt } from './Txt';
+
+/** Switches between views of one screen. `options` are { value, title }. */
+export function Segmented({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Touch
+            key={option.value}
+            role="tab"
+            label={option.title}
+            aria-selected={isChosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isChosen && styles.chosen]}
+          >
+            <Txt variant="strong" color={isChosen ? 'onAccent' : 'muted'} lines={1}>
+              {option.title}
+            </Txt>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: RADIUS.capsule, backgroundColor: colors.well },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TARGET,
+    minWidth: TARGET,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.capsule,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  chosen: { backgroundColor: colors.plum },
+}));

@@ -1,0 +1,31 @@
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../store/ticker';
+import { PickerBox } from './PickerBox';
+import { openSystemPicker } from './systemPicker';
+
+// The pickers run in UTC, so that they show exactly these digits and the rules decide what they mean in the zone.
+async function pickInUtc(options, date, time) {
+  const picked = await openSystemPicker({ ...options, value: new Date(`${date}T${time}:00Z`), timeZoneName: 'UTC' });
+  return picked?.toISOString();
+}
+
+/** `value` is `YYYY-MM-DD`, or empty. */
+export function DateBox({ label, value, onChange, ...box }) {
+  const format = useFormat();
+  const today = useToday();
+  async function pick() {
+    const picked = await pickInUtc({ title: label, mode: 'date' }, value || today, '12:00');
+    if (picked) onChange(picked.slice(0, 10));
+  }
+  return <PickerBox label={label} icon="calendar-outline" text={value && format.date(value)} onPress={pick} {...box} />;
+}
+
+/** `value` is `HH:MM`. */
+export function TimeBox({ label, value, onChange, ...box }) {
+  const today = useToday();
+  async function pick() {
+    const picked = await pickInUtc({ title: label, mode: 'time' }, today, value);
+    if (picked) onChange(picked.slice(11, 16));
+  }
+  return <PickerBox label={label} icon="time-outline" text={value} onPress={pick} {...box} />;
+}

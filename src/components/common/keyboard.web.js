@@ -1,0 +1,3 @@
+// A browser keeps the focused field in view by itself.
+export { Fragment as KeyboardRoot } from 'react';
+export { ScrollView as FieldScroll, View as AboveKeyboard, View as BesideKeyboard } from 'react-native';

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { openSession } from '../../hooks/session';
+import { useFormat } from '../../hooks/useFormat';
+import { useSession } from '../../store/session';
+import { Blank } from '../common/Blank';
+import { Button } from '../common/Button';
+import { Welcome } from './Welcome';
+
+/** Shows its children once the database is open and has an owner, and until then what stands in the way. */
+export function SessionGate({ children }) {
+  const { status, profile, error } = useSession();
+  const format = useFormat();
+  const { t } = format;
+  if (status === 'opening') return null;
+  if (status === 'open') return profile ? children : <Welcome />;
+  return (
+    <View style={styles.centred}>
+      {status === 'otherTab' ? (
+        <Blank icon="copy-outline" title={t('trouble.otherTabTitle')} message={t('trouble.otherTab')} />
+      ) : (
+        <Blank
+          icon="warning-outline"
+          color="coral"
+          title={t('trouble.failedTitle')}
+          message={`${format.error(error)}\n${t('trouble.failed')}`}
+        >
+          <Button title={t('common.retry')} onPress={openSession} />
+        </Blank>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ centred: { flex: 1, justifyContent: 'center' } });

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import * as service from '../services/categories';
+import { liveRead, writeAction } from './data';
+
+const useCategoryList = liveRead('categories', service.listCategories);
+
+/** `all` in tree order, archived ones too; `active` for choosing from; and `byId`. Empty until loaded. */
+export function useCategories() {
+  const { data } = useCategoryList();
+  return useMemo(() => {
+    const all = data ?? [];
+    return {
+      isLoaded: Boolean(data),
+      all,
+      active: all.filter((category) => !category.isArchived),
+      byId: Object.fromEntries(all.map((category) => [category.id, category])),
+    };
+  }, [data]);
+}
+
+export const saveCategory = writeAction(service.saveCategory);

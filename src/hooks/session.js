@@ -1,0 +1,54 @@
+import { STARTER_CATEGORIES } from '../domain/categories';
+import { i18n, speakLanguage } from '../i18n';
+import { openDatabase } from '../platform/database';
+import { devices } from '../platform/devices';
+import { deviceDefaults, deviceLocale } from '../platform/locale';
+import { claimSoleAccess } from '../platform/soleAccess';
+import { openEnvironment } from '../services/environment';
+import { createOwner, loadOwner, updateOwner } from '../services/profile';
+import { clearHistory } from '../store/history';
+import { hideNotice } from '../store/notice';
+import { closeOverlays } from '../store/overlays';
+import { selectDay } from '../store/selectedDay';
+import { useSession } from '../store/session';
+import { callService, writeAction } from './data';
+import { queryClient } from './queryClient';
+import { readClock } from './ticking';
+
+function adoptProfile(profile, state = {}) {
+  speakLanguage(!profile || profile.language === 'system' ? deviceLocale().language : profile.language);
+  useSession.setState({ profile, ...state });
+}
+
+export async function openSession() {
+  adoptProfile(null, { status: 'opening', error: null });
+  readClock({ coarse: true });
+  let env;
+  try {
+    await claimSoleAccess(() => useSession.setState({ status: 'otherTab' }));
+    env = await openEnvironment(await openDatabase(), devices);
+    adoptProfile(await loadOwner(env), { status: 'open', env });
+  } catch (error) {
+    await env?.db.close().catch(() => {});
+    useSession.setState({ status: 'failed', error });
+  }
+}
+
+/** Closes the database and forgets all that was read from it. */
+export async function closeSession() {
+  const { env } = useSession.getState();
+  useSession.setState({ status: 'opening', env: null });
+  closeOverlays();
+  hideNotice();
+  clearHistory();
+  selectDay(null);
+  queryClient.clear();
+  await env?.db.close();
+}
+
+export async function beginLedger(displayName) {
+  const categoryNames = STARTER_CATEGORIES.map((key) => i18n.t(`category.starters.${key}`));
+  adoptProfile(await callService(createOwner, { displayName, categoryNames, ...deviceDefaults() }));
+}
+
+export const changeProfile = writeAction(async (env, fields) => adoptProfile(await updateOwner(env, fields)));

@@ -1,0 +1,25 @@
+import common from './common';
+import ledger from './ledger';
+import block from './block';
+import photo from './photo';
+import item from './item';
+import diary from './diary';
+import review from './review';
+import directory from './directory';
+import studio from './studio';
+import settings from './settings';
+import backup from './backup';
+
+export default {
+  ...common,
+  ...ledger,
+  ...block,
+  ...photo,
+  ...item,
+  ...diary,
+  ...review,
+  ...directory,
+  ...studio,
+  ...settings,
+  ...backup,
+};

@@ -1,0 +1,52 @@
+import { test as base, expect } from '@playwright/test';
+import { installDatabase } from './browserDatabase';
+import { at, createLedger } from './ledger';
+
+export { expect };
+
+// Longer than the app's guard against double taps.
+const BETWEEN_TAPS_MS = 380;
+
+/** Playwright's `test` with an `app` fixture. A request to another origin or an uncaught error fails the test. */
+export const test = base.extend({
+  app: async ({ page, context, baseURL, timezoneId }, provide) => {
+    const faults = [];
+    context.on('request', (request) => {
+      const url = new URL(request.url());
+      if (url.protocol !== 'data:' && url.origin !== baseURL) faults.push(`request to ${url}`);
+    });
+    page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+    let lastTap = {};
+
+    const app = {
+      /** The number of taps so far. */
+      taps: 0,
+      /** A visible control by its exact label, or by a pattern. */
+      control: (name, role = 'button') => page.getByRole(role, { name, exact: true }).last(),
+      field: (label) => page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).last(),
+      text: (words) => page.getByText(words, { exact: true }).filter({ visible: true }).last(),
+      async tap(name, role) {
+        if (lastTap.name === String(name)) await page.waitForTimeout(BETWEEN_TAPS_MS);
+        await app.control(name, role).tap();
+        lastTap = { name: String(name) };
+        app.taps += 1;
+      },
+      /** Sets the clock, which runs on from there, and lets the app notice. */
+      async setNow(text) {
+        await page.clock.setSystemTime(at(text, timezoneId) * 1000 - 1000);
+        await page.clock.runFor(1000);
+      },
+      /** `seed(ledger)` first fills a started ledger (see `createLedger`); without it the app is freshly installed. */
+      async launch({ now = '18:00', url = '/', seed } = {}) {
+        const ledger = seed && (await createLedger({ now, zone: timezoneId }));
+        await seed?.(ledger);
+        if (seed) await installDatabase(page, ledger.handle.raw.serialize());
+        await page.clock.install({ time: at(now, timezoneId) * 1000 });
+        await page.goto(url);
+        return ledger;
+      },
+    };
+    await provide(app);
+    expect(faults).toEqual([]);
+  },
+});

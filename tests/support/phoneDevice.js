@@ -1,0 +1,21 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+/** The state of the pretended phone, which the mocked native modules read. It is new for each test. */
+export const phone = {};
+
+export function resetPhone() {
+  Object.assign(phone, {
+    directory: mkdtempSync(join(tmpdir(), 'ledger-phone-')),
+    zone: 'Europe/Berlin',
+    locale: { languageTag: 'en-GB', languageCode: 'en', decimalSeparator: '.', currencyCode: 'EUR' },
+    firstWeekday: 2,
+    /** The handle that the app opened last. */
+    database: null,
+  });
+}
+
+export const discardPhone = () => rmSync(phone.directory, { recursive: true, force: true });
+
+export const databasePath = (name = 'ledger.db') => join(phone.directory, name);
