@@ -1,1 +1,33 @@
-export default {};
+export default {
+  photo: {
+    add: 'Add photo',
+    addReceipt: 'Add receipt',
+    adding: 'Adding photos…',
+    sources: { library: 'Choose from library', camera: 'Take a photo' },
+    position: 'Photo {{number}} of {{total}}',
+    remove: 'Remove photo {{number}}',
+    viewer: 'Photo viewer',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    taken: 'Taken {{when}}',
+    missing: 'Photo missing',
+    missingShort: 'Missing',
+    missingHint: 'Its file is damaged or no longer on this device. You can remove it and add it again.',
+    denied: {
+      title: 'Access is turned off',
+      camera: 'Time Ledger may not use the camera. Allow it in system settings, or save without a photo.',
+      library: 'Time Ledger may not open your photos. Allow it in system settings, or save without a photo.',
+      openSettings: 'Open settings',
+      notNow: 'Not now',
+    },
+    errors: {
+      noCamera: 'This device has no camera app. Choose from the library instead.',
+      noRoom: 'Storage is full, so no photo was added. Free some space and try again.',
+      notStored_one: 'Storage is full, so 1 photo was not added. Free some space and try again.',
+      notStored_other: 'Storage is full, so {{count}} photos were not added. Free some space and try again.',
+      pickerFailed: 'A picture could not be read, so none was added. Try them one at a time.',
+      unreadable_one: '1 file could not be read as a picture and was left out.',
+      unreadable_other: '{{count}} files could not be read as pictures and were left out.',
+    },
+  },
+};

@@ -1,1 +1,31 @@
-export default {};
+export default {
+  photo: {
+    add: '添加照片',
+    addReceipt: '添加票据',
+    adding: '正在添加照片…',
+    sources: { library: '从相册选择', camera: '拍照' },
+    position: '第 {{number}} 张，共 {{total}} 张',
+    remove: '移除第 {{number}} 张照片',
+    viewer: '查看照片',
+    previous: '上一张',
+    next: '下一张',
+    taken: '拍摄于 {{when}}',
+    missing: '照片已丢失',
+    missingShort: '已丢失',
+    missingHint: '文件已损坏或已不在本机。可以移除后重新添加。',
+    denied: {
+      title: '权限未开启',
+      camera: '没有使用相机的权限。可以在系统设置中开启，也可以不加照片直接保存。',
+      library: '没有访问相册的权限。可以在系统设置中开启，也可以不加照片直接保存。',
+      openSettings: '前往设置',
+      notNow: '暂不',
+    },
+    errors: {
+      noCamera: '本机没有相机应用，请从相册选择。',
+      noRoom: '存储空间已满，未能添加照片。请清理后重试。',
+      notStored: '存储空间已满，有 {{count}} 张照片未能添加。请清理后重试。',
+      pickerFailed: '有图片无法读取，本次未添加照片。请逐张重试。',
+      unreadable: '有 {{count}} 个文件无法作为图片读取，已跳过。',
+    },
+  },
+};

@@ -1,0 +1,116 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Linking, View } from 'react-native';
+import { pickPhotos } from '../../hooks/photos';
+import { useFormat } from '../../hooks/useFormat';
+import { openOverlay } from '../../store/overlays';
+import { showProblem } from '../../store/problem';
+import { RADIUS, TARGET, themedStyles } from '../../theme';
+import { ask } from '../common/Dialog';
+import { ErrorLine, Field } from '../common/Field';
+import { Icon } from '../common/Icon';
+import { Across } from '../common/Layout';
+import { Touch } from '../common/Touch';
+import { Txt } from '../common/Txt';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
+import { PhotoTile } from './PhotoTile';
+import { THUMBNAIL_SIZE } from './Thumbnail';
+
+async function explainDenial(refusal, format) {
+  const wantsSettings = await ask({
+    icon: 'lock-closed-outline',
+    title: format.t('photo.denied.title'),
+    message: format.error(refusal),
+    actions: [{ title: format.t('photo.denied.openSettings') }],
+    cancel: format.t('photo.denied.notNow'),
+  });
+  if (wantsSettings) await Linking.openSettings();
+}
+
+/**
+ * A draft's photos. `owner` is { kind: 'block' | 'item' | 'receipt', id }, with a null id until it has been saved.
+ * `startsOpen` shows the choice of library or camera at once.
+ */
+export function PhotoField({ label, value, onChange, owner, error, startsOpen }) {
+  const styles = useStyles();
+  const format = useFormat();
+  const { t } = format;
+  const [problems, setProblems] = useState([]);
+
+  // A picker can be open for minutes, so what it returns joins the draft as it is by then.
+  const append = useRef(null);
+  useEffect(() => {
+    append.current = (photos) => photos.length && onChange([...value, ...photos]);
+  });
+
+  async function addFrom(source) {
+    setProblems([]);
+    try {
+      const picked = await pickPhotos(source, owner);
+      append.current(picked.photos);
+      setProblems(picked.problems);
+    } catch (failure) {
+      if (failure.isDenied) explainDenial(failure, format).catch(showProblem);
+      else setProblems([failure]);
+    }
+  }
+
+  const add = () => openOverlay(PhotoSourceSheet, { onSource: addFrom });
+  const start = useEffectEvent(() => startsOpen && add());
+  useEffect(() => void start(), []);
+
+  return (
+    <Field label={label} error={error}>
+      <Across wrap>
+        {value.map((photo, index) => (
+          <View key={photo.id}>
+            <PhotoTile photos={value} index={index} />
+            <Touch
+              label={t('photo.remove', { number: index + 1 })}
+              onPress={() => onChange(value.filter(({ id }) => id !== photo.id))}
+              style={styles.remove}
+            >
+              <View style={styles.cross}>
+                <Icon name="close" size={16} color="onSlab" />
+              </View>
+            </Touch>
+          </View>
+        ))}
+        <Touch label={t(owner.kind === 'receipt' ? 'photo.addReceipt' : 'photo.add')} onPress={add} style={styles.add}>
+          <Icon name="camera-outline" size={24} color="plum" />
+          <Txt variant="meta" color="plum" style={styles.addTitle}>
+            {t(owner.kind === 'receipt' ? 'photo.addReceipt' : 'photo.add')}
+          </Txt>
+        </Touch>
+      </Across>
+      {problems.map((problem, index) => (
+        <ErrorLine key={index} error={problem} />
+      ))}
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  remove: { position: 'absolute', top: 0, right: 0, width: TARGET, height: TARGET, padding: 4, alignItems: 'flex-end' },
+  cross: {
+    width: 26,
+    height: 26,
+    borderRadius: RADIUS.capsule,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.slab,
+  },
+  add: {
+    width: THUMBNAIL_SIZE,
+    minHeight: THUMBNAIL_SIZE,
+    padding: 4,
+    gap: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  addTitle: { textAlign: 'center' },
+}));

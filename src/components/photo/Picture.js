@@ -1,0 +1,26 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { usePhotoAddress } from '../../hooks/photos';
+import { FILL } from '../common/Layout';
+
+/** Fills its parent with a photo, or with `placeholder` when the file is missing or damaged. */
+export function Picture({ photo, fit, placeholder }) {
+  const { data: uri, error } = usePhotoAddress(photo.path);
+  const [brokenUri, setBrokenUri] = useState(null);
+  if (uri === undefined && !error) return null;
+  if (!uri || uri === brokenUri) return placeholder;
+  return (
+    <Image
+      testID="picture"
+      source={{ uri }}
+      contentFit={fit}
+      // The control around it carries the label.
+      accessibilityLabel=""
+      // A disk cache would keep a copy after the photo is deleted.
+      cachePolicy="memory"
+      draggable={false}
+      onError={() => setBrokenUri(uri)}
+      style={FILL}
+    />
+  );
+}

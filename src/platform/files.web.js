@@ -1,0 +1,55 @@
+// Beside expo-sqlite's pool in the origin's private file system.
+const ROOT = 'documents';
+
+const addresses = new Map();
+
+const nullIfMissing = (error) => (error.name === 'NotFoundError' ? null : Promise.reject(error));
+
+async function openFolder(names, options) {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of [ROOT, ...names]) folder = await folder.getDirectoryHandle(name, options);
+  return folder;
+}
+
+/** Calls `work` with the handle of the path's folder and the file's name. */
+async function inFolderOf(path, work, options) {
+  const names = path.split('/');
+  return work(await openFolder(names.slice(0, -1), options), names.at(-1));
+}
+
+const openFile = (path, options) => inFolderOf(path, (folder, name) => folder.getFileHandle(name, options), options);
+
+async function remove(path) {
+  await inFolderOf(path, (folder, name) => folder.removeEntry(name)).catch(nullIfMissing);
+  URL.revokeObjectURL(addresses.get(path));
+  addresses.delete(path);
+}
+
+/** The interface of `files.js`. What a picker hands over is a Blob here. */
+export const deviceFiles = {
+  async adopt(source, path) {
+    try {
+      const file = await openFile(path, { create: true });
+      await source.stream().pipeTo(await file.createWritable());
+    } catch (error) {
+      await remove(path);
+      throw error;
+    }
+  },
+
+  async locate(path) {
+    const file = await (await openFile(path).catch(nullIfMissing))?.getFile();
+    if (!file) return null;
+    if (!addresses.has(path)) addresses.set(path, URL.createObjectURL(file));
+    return addresses.get(path);
+  },
+
+  async list(folder) {
+    const directory = await openFolder(folder.split('/')).catch(nullIfMissing);
+    const paths = [];
+    for await (const name of directory?.keys() ?? []) paths.push(`${folder}/${name}`);
+    return paths;
+  },
+
+  remove,
+};

@@ -1,0 +1,86 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { Refusal } from '../domain/refusal';
+
+// JPEG in place of HEIC, which Word and most browsers cannot show.
+const OPTIONS = { mediaTypes: ['images'], quality: 0.8, exif: true, preferredAssetRepresentationMode: 'compatible' };
+
+const SOURCES = {
+  camera: {
+    isAllowed: async () => (await ImagePicker.requestCameraPermissionsAsync()).granted,
+    launch: () => ImagePicker.launchCameraAsync(OPTIONS),
+  },
+  library: {
+    // The system's picker hands over only what is chosen, so the whole library is never asked for. A no is respected.
+    isAllowed: async () => (await ImagePicker.getMediaLibraryPermissionsAsync()).status !== 'denied',
+    launch: () =>
+      ImagePicker.launchImageLibraryAsync({ ...OPTIONS, allowsMultipleSelection: true, orderedSelection: true }),
+  },
+};
+
+const denied = (source) => Object.assign(new Refusal(`photo.denied.${source}`), { isDenied: true });
+
+function explained(error, source) {
+  // Android 9 and older ask for storage as well when the camera opens.
+  if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return denied(source);
+  if (error.code === 'ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT') return new Refusal('photo.errors.noCamera');
+  if (/FAILED_TO_(WRITE|CREATE_FILE)/.test(error.code)) return new Refusal('photo.errors.noRoom');
+  return new Refusal('photo.errors.pickerFailed');
+}
+
+const discard = (entry) => entry.exists && entry.delete();
+
+// Android may close the app while a picker is in front, so whom the pictures are for is kept on disk meanwhile.
+const ownerNote = () => new File(Paths.document, 'picking-for.json');
+
+function noteOwner(owner) {
+  try {
+    ownerNote().write(JSON.stringify(owner));
+  } catch {
+    discard(ownerNote());
+    throw new Refusal('photo.errors.noRoom');
+  }
+}
+
+const toPicture = ({ uri, width, height, exif }) => ({
+  source: uri,
+  extension: Paths.extname(uri).slice(1),
+  width,
+  height,
+  exif,
+});
+
+/** Lends the picker's copies to `keep`, then deletes those that are left. */
+async function lend(launch, source, keep) {
+  let assets = [];
+  try {
+    assets = (await launch().catch((error) => Promise.reject(explained(error, source))))?.assets ?? [];
+    return await keep(assets.map(toPicture));
+  } finally {
+    // What Android could not read keeps its content: address, and is not a copy.
+    for (const { uri } of assets) if (uri.startsWith('file:')) discard(new File(uri));
+    discard(new Directory(Paths.cache, 'ImagePicker'));
+    discard(ownerNote());
+  }
+}
+
+export const devicePhotoPicker = {
+  /**
+   * Opens the 'camera' or the 'library', and resolves to what `keep(pictures)` does. A picture is
+   * { source, extension, width, height, exif }, with no width if it is unreadable. Cancelling gives none.
+   */
+  async pick(source, owner, keep) {
+    if (!(await SOURCES[source].isAllowed())) throw denied(source);
+    noteOwner(owner);
+    return lend(SOURCES[source].launch, source, keep);
+  },
+
+  /** Finishes a pick during which the app was closed, with `keep(pictures, owner)`. Null if there was none. */
+  async resume(keep) {
+    const note = ownerNote();
+    if (!note.exists) return null;
+    return lend(ImagePicker.getPendingResultAsync, 'camera', async (pictures) =>
+      pictures.length ? keep(pictures, await note.json()) : null,
+    );
+  },
+};
