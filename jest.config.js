@@ -1,12 +1,18 @@
 const UNTRANSPILED = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@noble';
 const transformIgnorePatterns = [`/node_modules/(?!${UNTRANSPILED})`];
 
+const moduleNameMapper = {
+  '^expo-file-system$': '<rootDir>/tests/support/fileSystem.js',
+  '^expo-image-picker$': '<rootDir>/tests/support/imagePicker.js',
+};
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
   transformIgnorePatterns,
+  moduleNameMapper,
 });
 
 module.exports = {
@@ -17,6 +23,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/tests/rules/**/*.test.js'],
       transformIgnorePatterns,
+      moduleNameMapper,
     },
     phone('ios'),
     phone('android'),

@@ -11,6 +11,10 @@ export function resetPhone() {
     zone: 'Europe/Berlin',
     locale: { languageTag: 'en-GB', languageCode: 'en', decimalSeparator: '.', currencyCode: 'EUR' },
     firstWeekday: 2,
+    /** What expo-file-system can still write. */
+    freeBytes: Infinity,
+    /** Permissions, and what the keeper picks: see `imagePicker.js`. */
+    picker: { library: 'undetermined', camera: 'undetermined', chosen: null, pending: null, openedWith: null },
     /** The handle that the app opened last. */
     database: null,
   });
