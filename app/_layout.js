@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { PhotoCare } from '../src/components/photo/PhotoCare';
 import { AppShell } from '../src/components/shell/AppShell';
 
 // A page opened by a link still has the tabs behind it.
@@ -8,6 +9,7 @@ export default function AppLayout() {
   return (
     <AppShell>
       <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+      <PhotoCare />
     </AppShell>
   );
 }

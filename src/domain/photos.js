@@ -25,3 +25,9 @@ export function readTakenSec(exif, zone) {
     : instantsAt(date, `${hours}:${minutes}`, zone);
   return minuteSec === undefined ? null : minuteSec + Number(seconds);
 }
+
+/** The paths of the photos that undoing or redoing these steps would bring back. */
+export const pathsInSteps = (steps) =>
+  steps
+    .flatMap(({ before, after }) => [...before.blocks, ...after.blocks])
+    .flatMap((block) => block.photos.map((photo) => photo.path));

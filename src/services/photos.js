@@ -1,5 +1,10 @@
-import { photoPath, readTakenSec } from '../domain/photos';
-import { Refusal } from '../domain/refusal';
+import { selectBlock } from '../db/blocks';
+import { selectUnusedPaths } from '../db/photos';
+import { insertRecords } from '../db/rows';
+import { replaceBlocks, reviseBlock } from '../domain/block';
+import { PHOTO_FOLDER, photoPath, photoPrefix, readTakenSec } from '../domain/photos';
+import { Refusal, mustExist } from '../domain/refusal';
+import { commitEdit } from './ledgerEdits';
 import { loadOwner } from './profile';
 
 /** Resolves to the `photos` that were kept, and the `problems` (Refusals) of those that were not. */
@@ -27,5 +32,36 @@ async function keepPictures(env, pictures, onNamed) {
 /** Takes pictures from the 'camera' or 'library' into the app's directory. `onNamed(path)` comes before each file. */
 export const pickPhotos = (env, { source, owner, onNamed }) =>
   env.photoPicker.pick(source, owner, (pictures) => keepPictures(env, pictures, onNamed));
+
+/** The same for a pick during which the app was closed, with its `owner`. Null if there was none. */
+export const resumePicking = (env, { onNamed }) =>
+  env.photoPicker.resume(async (pictures, owner) => ({ owner, ...(await keepPictures(env, pictures, onNamed)) }));
+
+export const attachToBlock = (env, { id }, photos) =>
+  commitEdit(env, 'edit', async (sql, moment) => {
+    const block = mustExist(await selectBlock(sql, id));
+    return replaceBlocks([block], [reviseBlock(moment, block, { photos: [...block.photos, ...photos] })]);
+  });
+
+export function attachToItem(env, { kind, id }, photos) {
+  const rows = photos.map((photo) => ({ ...photo, itemId: id, isReceipt: kind === 'receipt' }));
+  return env.db.write((sql) => insertRecords(sql, 'photos', rows));
+}
+
+/**
+ * Deletes the files of this ledger that neither the database nor `listHeld()` names. Files from under another
+ * profile are left alone: a database that was lost and started afresh knows nothing of them.
+ */
+export async function sweepPhotos(env, listHeld) {
+  const profile = await loadOwner(env);
+  if (!profile) return;
+  const paths = (await env.files.list(PHOTO_FOLDER)).filter((path) => path.startsWith(photoPrefix(profile.id)));
+  // In the queue, so that no save or undo falls between asking and deleting.
+  await env.db.read(async (sql) => {
+    const unused = await selectUnusedPaths(sql, paths);
+    const held = new Set(listHeld());
+    for (const path of unused) if (!held.has(path)) await env.files.remove(path);
+  });
+}
 
 export const locatePhoto = (env, path) => env.files.locate(path);

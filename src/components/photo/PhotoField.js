@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Linking, View } from 'react-native';
-import { pickPhotos } from '../../hooks/photos';
+import { claimRecoveredPhotos, pickPhotos } from '../../hooks/photos';
 import { useFormat } from '../../hooks/useFormat';
 import { openOverlay } from '../../store/overlays';
 import { showProblem } from '../../store/problem';
@@ -54,9 +54,13 @@ export function PhotoField({ label, value, onChange, owner, error, startsOpen })
     }
   }
 
-  const add = () => openOverlay(PhotoSourceSheet, { onSource: addFrom });
-  const start = useEffectEvent(() => startsOpen && add());
-  useEffect(() => void start(), []);
+  const addTitle = t(owner.kind === 'receipt' ? 'photo.addReceipt' : 'photo.add');
+  const add = () => openOverlay(PhotoSourceSheet, { title: addTitle, onSource: addFrom });
+  const start = useEffectEvent(() => {
+    append.current(claimRecoveredPhotos(owner));
+    if (startsOpen) add();
+  });
+  useEffect(() => start(), []);
 
   return (
     <Field label={label} error={error}>
@@ -75,10 +79,10 @@ export function PhotoField({ label, value, onChange, owner, error, startsOpen })
             </Touch>
           </View>
         ))}
-        <Touch label={t(owner.kind === 'receipt' ? 'photo.addReceipt' : 'photo.add')} onPress={add} style={styles.add}>
+        <Touch label={addTitle} onPress={add} style={styles.add}>
           <Icon name="camera-outline" size={24} color="plum" />
           <Txt variant="meta" color="plum" style={styles.addTitle}>
-            {t(owner.kind === 'receipt' ? 'photo.addReceipt' : 'photo.add')}
+            {addTitle}
           </Txt>
         </Touch>
       </Across>

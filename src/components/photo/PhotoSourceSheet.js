@@ -9,7 +9,7 @@ import { Sheet } from '../common/Sheet';
 const SOURCE_ICONS = { library: 'images-outline', camera: 'camera-outline' };
 
 /** Stays open until `onSource(source)` settles, so that the form behind is not saved while photos are on their way. */
-export function PhotoSourceSheet({ onSource, close }) {
+export function PhotoSourceSheet({ title, onSource, close }) {
   const { t } = useFormat();
   const colors = useColors();
   const [isWorking, setIsWorking] = useState(false);
@@ -18,7 +18,7 @@ export function PhotoSourceSheet({ onSource, close }) {
     return onSource(source).finally(close);
   };
   return (
-    <Sheet title={t('photo.add')} close={close} flush>
+    <Sheet title={title} close={close} flush>
       {isWorking ? (
         <Row title={t('photo.adding')} leading={<ActivityIndicator aria-hidden color={colors.plum} />} />
       ) : (
