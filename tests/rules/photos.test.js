@@ -62,7 +62,11 @@ describe('picking', () => {
 
   test('what is unreadable or does not fit is counted, leaves no part behind, and spares the rest', async () => {
     phone.freeBytes = 100;
-    const { photos, problems } = await pick([{ bytes: 'fits' }, { uri: 'content://media/7' }, { bytes: 'x'.repeat(200) }]);
+    const { photos, problems } = await pick([
+      { bytes: 'fits' },
+      { uri: 'content://media/7' },
+      { bytes: 'x'.repeat(200) },
+    ]);
     expect(photos).toHaveLength(1);
     expect(problems).toMatchObject([
       refusal('photo.errors.unreadable', { params: { count: 1 } }),

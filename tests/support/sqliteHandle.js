@@ -28,7 +28,8 @@ export function openSqliteHandle(file = ':memory:') {
       return {
         async executeForRawResultAsync(params) {
           handle.beforeStatement?.(text);
-          const rows = statement.reader ? statement.raw().all(bindable(params)) : [];
+          // Copied, since the native module’s arrays are not Jest’s and would never compare equal.
+          const rows = statement.reader ? [...statement.raw().all(bindable(params))] : [];
           const changes = statement.reader ? 0 : statement.run(bindable(params)).changes;
           return { changes, getAllAsync: async () => rows };
         },
