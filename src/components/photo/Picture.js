@@ -18,6 +18,8 @@ export function Picture({ photo, fit, placeholder }) {
       accessibilityLabel=""
       // A disk cache would keep a copy after the photo is deleted.
       cachePolicy="memory"
+      // A whole photo can be zoomed, so it keeps all its pixels.
+      allowDownscaling={fit === 'cover'}
       draggable={false}
       onError={() => setBrokenUri(uri)}
       style={FILL}

@@ -5,7 +5,8 @@ import { Icon } from '../common/Icon';
 import { Txt } from '../common/Txt';
 import { Picture } from './Picture';
 
-export const THUMBNAIL_SIZE = 96;
+// Three abreast on a phone 360 wide.
+export const THUMBNAIL_SIZE = 104;
 const ROOM_FOR_WORDS = 80;
 
 /** A square of a photo. It is no control: wrap it in one. */

@@ -32,28 +32,32 @@ function createZoom(onSwipe) {
   }
 
   const isPaging = () => view.scale === 1 && !hasPinched;
-  const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) => {
-    hasPinched = true;
-    zoomAt(focalX, focalY, view.scale * scaleChange);
-  });
-  const doubleTap = Gesture.Tap()
-    .numberOfTaps(2)
-    .maxDistance(20)
-    .onStart(({ x, y }) => zoomAt(x, y, view.scale > 1 ? 1 : DOUBLE_TAP_SCALE));
-  const pan = Gesture.Pan()
-    .averageTouches(true)
-    .onBegin(() => (hasPinched = false))
-    .onChange(({ changeX, changeY, translationX }) => {
+
+  // Not inline: Babel makes worklets of inline gesture callbacks, which see `view` only as it first was.
+  const on = {
+    touch: () => (hasPinched = false),
+    pinch({ focalX, focalY, scaleChange }) {
+      hasPinched = true;
+      zoomAt(focalX, focalY, view.scale * scaleChange);
+    },
+    doubleTap: ({ x, y }) => zoomAt(x, y, view.scale > 1 ? 1 : DOUBLE_TAP_SCALE),
+    drag({ changeX, changeY, translationX }) {
       if (isPaging()) shift.x.setValue(translationX);
       else show({ ...view, x: view.x + changeX, y: view.y + changeY });
-    })
-    .onEnd(({ translationX }) => {
+    },
+    release({ translationX }) {
       show(view);
       if (isPaging() && Math.abs(translationX) > SWIPE_DISTANCE) onSwipe(-Math.sign(translationX));
-    });
+    },
+  };
+  const gestures = [
+    Gesture.Pinch().onChange(on.pinch),
+    Gesture.Tap().numberOfTaps(2).maxDistance(20).onStart(on.doubleTap),
+    Gesture.Pan().averageTouches(true).onBegin(on.touch).onChange(on.drag).onEnd(on.release),
+  ];
 
   return {
-    gesture: Gesture.Simultaneous(...[pinch, doubleTap, pan].map((gesture) => gesture.runOnJS(true))),
+    gesture: Gesture.Simultaneous(...gestures.map((gesture) => gesture.runOnJS(true))),
     transform: [...shift.getTranslateTransform(), { scale: zoom }],
     measure: (event) => (area = event.nativeEvent.layout),
   };
