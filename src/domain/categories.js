@@ -33,7 +33,7 @@ export const STARTER_CATEGORIES = [
 ];
 
 /** Places in the one-tap row. */
-export const QUICK_PLACES = 6;
+export const QUICK_PLACES = 5;
 
 export function leastUsedColor(categories) {
   const uses = (color) => categories.filter((category) => category.color === color).length;
