@@ -36,6 +36,14 @@ export const selectBlocks = (sql, ids) =>
 export const selectBlocksInSpan = (sql, { startSec, endSec }) =>
   sql.all(`${WHOLE_BLOCKS} WHERE ${meetsSpan('b')} ORDER BY b.start_sec`, { startSec, endSec });
 
+/** Other blocks in the way of this one. Three are enough, since the middle one of three is wholly covered. */
+export const selectBlocksInTheWay = (sql, { id, startSec, endSec }) =>
+  sql.all(`${WHOLE_BLOCKS} WHERE ${meetsSpan('b')} AND b.id <> :id ORDER BY b.start_sec LIMIT 3`, {
+    id,
+    startSec,
+    endSec: endSec ?? Number.MAX_SAFE_INTEGER,
+  });
+
 export const selectLastBlock = (sql) => sql.get(`${WHOLE_BLOCKS} ORDER BY b.start_sec DESC LIMIT 1`);
 
 /** The last block to start before `sec`. */

@@ -14,11 +14,12 @@ function inTurn(work) {
 
 const offer = (message, key, onPress) => showNotice(message, { label: i18n.t(key), onPress });
 
-/** Makes an action of a service that resolves to a step. The step joins the history and Undo is offered. */
+/** Makes an action of a service that resolves to a step, or null for no change. The step is offered to Undo. */
 export const undoableAction = (service) =>
   writeAction((env, ...args) =>
     inTurn(async () => {
       const step = await service(env, ...args);
+      if (!step) return null;
       recordStep(step);
       offer(i18n.t(`steps.${step.kind}`), 'history.undo', undo);
       return step;

@@ -10,6 +10,7 @@ import { CONTENT, Footer, goBack } from './Screen';
  * The body of a `Screen` that is a form (`useForm`): scrolling fields and a save footer above the keyboard.
  * It leaves through `onDone` once `onSave(values)` has succeeded or `onDelete` has resolved to true.
  * Leaving any other way with unsaved changes asks first.
+ * `children` may be a function of `save(options)`, for a second way to save; `onSave` then gets the options too.
  */
 export function FormBody({ form, onSave, onDelete, onDone = goBack, saveTitle, children }) {
   const navigation = useNavigation();
@@ -22,17 +23,17 @@ export function FormBody({ form, onSave, onDelete, onDone = goBack, saveTitle, c
     isDone.current = true;
     onDone(result);
   }
-  const save = () => form.submit(async (values) => leave(await onSave(values)));
+  const save = (options) => form.submit(async (values) => leave(await onSave(values, options)));
   const remove = onDelete && (() => form.submit(async () => (await onDelete()) && leave()));
 
   return (
     <>
       <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
-        {children}
+        {typeof children === 'function' ? children(save) : children}
       </FieldScroll>
       <AboveKeyboard>
         <Footer>
-          <SaveBar form={form} title={saveTitle} onSave={save} onDelete={remove} />
+          <SaveBar form={form} title={saveTitle} onSave={() => save()} onDelete={remove} />
         </Footer>
       </AboveKeyboard>
     </>

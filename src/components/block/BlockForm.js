@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { blockToDraft, holdsDetails } from '../../domain/blockDraft';
+import { TEXT_LIMITS } from '../../domain/text';
+import { saveBlockDraft } from '../../hooks/blockEditor';
+import { deleteBlock } from '../../hooks/ledger';
+import { useForm } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { askToDelete } from '../common/Dialog';
+import { FormBody } from '../common/FormBody';
+import { TextField } from '../common/TextField';
+import { BlockSlab } from './BlockSlab';
+import { DetailTiles } from './DetailTiles';
+import { EmotionField } from './EmotionField';
+import { EntryList } from './EntryList';
+import { LinkedNames, SameAsLastTime } from './LinkedNames';
+import { MetricList } from './MetricList';
+import { TimesCard } from './TimesCard';
+
+export function BlockForm({ block, names, edges, isLast }) {
+  const { t, decimalMark } = useFormat();
+  const [base] = useState(() => blockToDraft(block, names, decimalMark));
+  const form = useForm(base);
+
+  const save = (draft, options) => saveBlockDraft({ blockId: block.id, base, draft, decimalMark, ...options });
+
+  // Undo brings a block back, but only until the app closes, so details are worth a question.
+  async function remove() {
+    const question = { title: t('block.deleteTitle'), message: t('block.deleteMessage') };
+    if ([base, form.values].some(holdsDetails) && !(await askToDelete(question))) return false;
+    return deleteBlock({ blockId: block.id });
+  }
+
+  return (
+    <FormBody form={form} onSave={save} onDelete={remove}>
+      {(saveWith) => (
+        <>
+          <BlockSlab form={form} recordedZone={block.zone} />
+          <TimesCard
+            form={form}
+            block={block}
+            edges={edges}
+            isLast={isLast}
+            onMoveBoundaries={() => saveWith({ movesBoundaries: true })}
+          />
+          <DetailTiles form={form} />
+          <SameAsLastTime form={form} block={block} />
+          <LinkedNames form={form} />
+          <EntryList form={form} block={block} />
+          <MetricList form={form} block={block} />
+          <EmotionField {...form.field('emotion')} />
+          <TextField
+            label={t('common.note')}
+            placeholder={t('block.notePrompt')}
+            multiline
+            limit={TEXT_LIMITS.note}
+            {...form.field('note')}
+          />
+        </>
+      )}
+    </FormBody>
+  );
+}

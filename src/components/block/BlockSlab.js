@@ -1,0 +1,77 @@
+import { StyleSheet } from 'react-native';
+import { endSoFar, isLive, lengthSoFar } from '../../domain/spans';
+import { timeAt } from '../../domain/zones';
+import { useCategories } from '../../hooks/categories';
+import { useFormat } from '../../hooks/useFormat';
+import { useCoarseNow } from '../../store/ticker';
+import { categoryTitle } from '../category/CategoryChips';
+import { pickCategory } from '../category/CategoryField';
+import { Slab } from '../common/Card';
+import { Dot } from '../common/Dot';
+import { Icon } from '../common/Icon';
+import { Across, FILL } from '../common/Layout';
+import { Txt } from '../common/Txt';
+
+/** The draft's category and length. A tap changes the category. */
+export function BlockSlab({ form, recordedZone }) {
+  const format = useFormat();
+  const { t } = format;
+  const { byId } = useCategories();
+  const nowSec = useCoarseNow();
+  const draft = form.values;
+  const category = byId[draft.categoryId];
+  const name = category ? categoryTitle(category, byId) : '';
+  const lengthSec = lengthSoFar(draft, nowSec);
+  const length = lengthSec >= 0 && !draft.unreadTimes.length ? format.duration(lengthSec) : '';
+  const elsewhere =
+    recordedZone !== format.zone &&
+    t('block.recordedIn', {
+      zone: recordedZone.replaceAll('_', ' '),
+      from: timeAt(draft.startSec, recordedZone),
+      to: timeAt(endSoFar(draft, nowSec), recordedZone),
+    });
+
+  async function pick() {
+    const categoryId = await pickCategory({ value: draft.categoryId });
+    if (categoryId) form.set({ categoryId });
+  }
+
+  return (
+    <>
+      <Slab label={`${t('category.one')}: ${name}`} accessibilityHint={length} onPress={pick} style={styles.slab}>
+        <Across>
+          <Txt variant="label" color="onSlabMuted" style={FILL}>
+            {t('category.one')}
+          </Txt>
+          <Txt variant="label" color={isLive(draft) ? 'slabGreen' : 'onSlabMuted'}>
+            {t(isLive(draft) ? 'block.soFar' : 'block.length')}
+          </Txt>
+        </Across>
+        <Across>
+          {category && <Dot color={category.color} size={14} />}
+          <Txt variant="title" color="onSlab" lines={2} style={styles.name}>
+            {name}
+          </Txt>
+          <Icon name="chevron-down" size={16} color="onSlabMuted" />
+          <Txt variant="title" color="onSlab" style={styles.length}>
+            {length}
+          </Txt>
+        </Across>
+      </Slab>
+      {elsewhere && (
+        <Across>
+          <Icon name="globe-outline" color="muted" />
+          <Txt color="muted" style={FILL}>
+            {elsewhere}
+          </Txt>
+        </Across>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  slab: { paddingVertical: 14, gap: 2 },
+  name: { flexShrink: 1 },
+  length: { flexGrow: 1, maxWidth: '60%', marginLeft: 'auto', textAlign: 'right' },
+});

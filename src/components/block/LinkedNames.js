@@ -1,0 +1,56 @@
+import { LINK_KINDS } from '../../domain/block';
+import { isAmong, withChoices, withoutChoice } from '../../domain/links';
+import { usePreviousChoices } from '../../hooks/linkChoices';
+import { useFormat } from '../../hooks/useFormat';
+import { Card } from '../common/Card';
+import { Field } from '../common/Field';
+import { Across } from '../common/Layout';
+import { Row } from '../common/Row';
+import { ChoiceChips } from '../link/ChoiceChips';
+import { pickLinks } from '../link/LinkPicker';
+
+const ofKind = (links, kind) => links.filter((link) => link.kind === kind);
+
+/** Opens the picker on one kind of the draft's links. */
+export const editLinks = (form, kind) =>
+  pickLinks({
+    kind,
+    categoryId: form.values.categoryId,
+    value: ofKind(form.values.links, kind),
+    onChange: (chosen) =>
+      form.set(({ links }) => ({ links: [...links.filter((link) => link.kind !== kind), ...chosen] })),
+  });
+
+/** Offers what the category's previous block linked to and the draft does not. */
+export function SameAsLastTime({ form, block }) {
+  const { t, list } = useFormat();
+  const { categoryId, links } = form.values;
+  const { data = [] } = usePreviousChoices(categoryId, block.startSec);
+  const missing = data.filter((choice) => !isAmong(links, choice));
+  if (!missing.length) return null;
+  return (
+    <Card flush>
+      <Row
+        icon="repeat-outline"
+        title={t('block.sameAsLast')}
+        label={t('block.sameAsLast')}
+        detail={list(missing.map((choice) => choice.name))}
+        onPress={() => form.set({ links: withChoices(links, missing) })}
+      />
+    </Card>
+  );
+}
+
+export function LinkedNames({ form }) {
+  const { t } = useFormat();
+  const { links } = form.values;
+  const remove = (choice) => form.set({ links: withoutChoice(links, choice) });
+  if (!links.length) return null;
+  return (
+    <Field label={t('block.linked')}>
+      <Across wrap>
+        <ChoiceChips choices={LINK_KINDS.flatMap((kind) => ofKind(links, kind))} onRemove={remove} />
+      </Across>
+    </Field>
+  );
+}

@@ -1,0 +1,85 @@
+import { endAfterStartPick, endRange, startRange, suggestedEnd } from '../../domain/blockTimes';
+import { isLive } from '../../domain/spans';
+import { useFormat } from '../../hooks/useFormat';
+import { useCoarseNow, useTicker } from '../../store/ticker';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Field } from '../common/Field';
+import { InstantField } from '../common/InstantField';
+import { Across, FILL } from '../common/Layout';
+import { Txt } from '../common/Txt';
+
+/** The draft's start and end, and the way out of an overlap. Only the last block can be left running. */
+export function TimesCard({ form, block, edges, isLast, onMoveBoundaries }) {
+  const format = useFormat();
+  const { t, zone } = format;
+  const nowSec = useCoarseNow();
+  const { values: draft, errors } = form;
+  const boundaries = (errors.startSec ?? errors.endSec)?.boundaries ?? [];
+
+  function setTimes(times) {
+    form.set({ ...times, unreadTimes: draft.unreadTimes.filter((field) => !(field in times)) });
+    // Either time can mend what was wrong with the other.
+    form.clear('startSec', 'endSec');
+  }
+  function pickStart(startSec) {
+    const endSec = endAfterStartPick(draft, startSec, { zone, edges: edges.endSec, storedEndSec: block.endSec });
+    setTimes(endSec === draft.endSec ? { startSec } : { startSec, endSec });
+  }
+  const instant = (field, onPick) => ({
+    withDate: true,
+    value: draft.unreadTimes.includes(field) ? null : draft[field],
+    onChange: (sec) => (sec === null ? form.set({ unreadTimes: [...draft.unreadTimes, field] }) : onPick(sec)),
+    edges: edges[field],
+    error: errors[field],
+  });
+
+  return (
+    <Card>
+      <InstantField
+        label={t('block.start')}
+        range={startRange(draft, { nowSec, zone })}
+        hint={isLive(draft) && draft.startSec > nowSec ? t('ledger.errors.clockBehindLive') : null}
+        {...instant('startSec', pickStart)}
+      />
+      {isLive(draft) ? (
+        <Field error={errors.endSec}>
+          <Across>
+            <Txt variant="value" color="green" style={FILL}>
+              {t('block.running')}
+            </Txt>
+            <Button
+              small
+              kind="soft"
+              title={t('block.setEnd')}
+              onPress={() => setTimes({ endSec: block.endSec ?? suggestedEnd(draft, useTicker.getState().nowSec) })}
+            />
+          </Across>
+        </Field>
+      ) : (
+        <InstantField
+          label={t('block.end')}
+          range={endRange(draft)}
+          {...instant('endSec', (endSec) => setTimes({ endSec }))}
+        />
+      )}
+      {boundaries.length > 0 && (
+        <Button
+          kind="soft"
+          icon="swap-vertical"
+          title={t('block.moveBoundary', { count: boundaries.length, times: format.list(boundaries.map(format.time)) })}
+          onPress={onMoveBoundaries}
+        />
+      )}
+      {isLast && !isLive(draft) && (
+        <Button
+          small
+          kind="link"
+          icon="play-outline"
+          title={t('block.keepRunning')}
+          onPress={() => setTimes({ endSec: null })}
+        />
+      )}
+    </Card>
+  );
+}

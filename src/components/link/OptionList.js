@@ -1,0 +1,65 @@
+import { useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { matchOptions } from '../../domain/links';
+import { useFormat } from '../../hooks/useFormat';
+import { GUTTER } from '../../theme';
+import { Blank } from '../common/Blank';
+import { Row } from '../common/Row';
+import { Txt } from '../common/Txt';
+
+const MAX_INDENT = 5;
+
+/** Matches while something is typed. Otherwise the usual ones, then the rest; tags keep their whole tree. */
+function linesOf(kind, offer, typed) {
+  const lines = (section, options) => options.map((option) => ({ key: section + option.id, section, option }));
+  if (typed.trim()) return lines('match', matchOptions(kind, offer, typed));
+  const { usual, options } = offer;
+  if (!usual.length) return lines('all', options);
+  const headed = (section, list) => (list.length ? [{ key: section, section }, ...lines(section, list)] : []);
+  const rest = kind === 'tag' ? options : options.filter((option) => !usual.includes(option));
+  return [...headed('usual', usual), ...headed('all', rest)];
+}
+
+/** The picker's list. With `chosenIds` its rows are checkboxes; without, buttons. */
+export function OptionList({ kind, offer, typed, chosenIds, onPick, header, emptyMessage }) {
+  const format = useFormat();
+  const { t } = format;
+  const lines = useMemo(() => linesOf(kind, offer, typed), [kind, offer, typed]);
+
+  function line({ item: { section, option } }) {
+    if (!option) {
+      return (
+        <Txt variant="label" role="heading" aria-level={3} style={styles.heading}>
+          {t(`link.${section}`)}
+        </Txt>
+      );
+    }
+    const isInTree = kind === 'tag' && section === 'all';
+    const detail = option.purchasedOn && t('link.bought', { date: format.date(option.purchasedOn) });
+    return (
+      <Row
+        title={isInTree ? option.leaf : option.name}
+        label={detail ? `${option.name}, ${detail}` : option.name}
+        detail={detail}
+        indent={isInTree ? Math.min(option.depth, MAX_INDENT) : 0}
+        role={chosenIds ? 'checkbox' : 'button'}
+        isChosen={chosenIds?.includes(option.id)}
+        onPress={() => onPick(option)}
+      />
+    );
+  }
+
+  return (
+    <FlatList
+      data={lines}
+      renderItem={line}
+      windowSize={5}
+      initialNumToRender={12}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
+      ListEmptyComponent={header ? null : <Blank message={emptyMessage} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 } });

@@ -1,0 +1,88 @@
+import { StyleSheet } from 'react-native';
+import { MINUS } from '../../domain/metrics';
+import { useFormat } from '../../hooks/useFormat';
+import { Button } from '../common/Button';
+import { Chip } from '../common/Chip';
+import { Field } from '../common/Field';
+import { IconButton } from '../common/IconButton';
+import { Across, FILL } from '../common/Layout';
+import { TextBox } from '../common/TextField';
+
+function NumberControl({ label, value, onChange, ...box }) {
+  const { t } = useFormat();
+  return (
+    <>
+      <TextBox label={label} inputMode="decimal" value={value} onChange={onChange} style={FILL} {...box} />
+      {/* The decimal keypad of iOS has no minus key. */}
+      <Button
+        small
+        kind="soft"
+        title="±"
+        label={t('metric.flipSign', { label })}
+        onPress={() => onChange(MINUS.test(value) ? value.replace(MINUS, '') : `-${value}`)}
+      />
+    </>
+  );
+}
+
+function CountControl({ label, value, onChange, isInvalid }) {
+  const { t } = useFormat();
+  const count = Number(value.normalize('NFKC'));
+  const step = (by, icon, key) => (
+    <IconButton
+      icon={icon}
+      color="plum"
+      size={28}
+      label={t(key, { label })}
+      disabled={!Number.isInteger(count) || count + by < 0}
+      onPress={() => onChange(String(count + by))}
+    />
+  );
+  return (
+    <>
+      {step(-1, 'remove-circle-outline', 'metric.fewer')}
+      <TextBox
+        label={label}
+        inputMode="numeric"
+        selectTextOnFocus
+        value={value}
+        onChange={onChange}
+        isInvalid={isInvalid}
+        style={styles.count}
+      />
+      {step(1, 'add-circle-outline', 'metric.more')}
+    </>
+  );
+}
+
+function YesNoControl({ label, value, onChange }) {
+  const { t } = useFormat();
+  const chip = (text, key) => (
+    <Chip title={t(key)} isChosen={value === text} onPress={() => onChange(text)} style={FILL} />
+  );
+  return (
+    <Across role="radiogroup" aria-label={label} style={FILL}>
+      {chip('1', 'metric.yes')}
+      {chip('0', 'metric.no')}
+    </Across>
+  );
+}
+
+const CONTROLS = { number: NumberControl, count: CountControl, boolean: YesNoControl };
+
+/** One value of `metric`, with the control that fits its type. `value` is text, for `readMetricValue`. */
+export function MetricValueField({ metric, error, onRemove, ...control }) {
+  const { t } = useFormat();
+  const Control = CONTROLS[metric.type];
+  const label = metric.unit ? t('metric.withUnit', { name: metric.name, unit: metric.unit }) : metric.name;
+  return (
+    <Field label={label} error={error}>
+      <Across>
+        <Control label={label} isInvalid={Boolean(error)} {...control} />
+        <IconButton icon="close" color="muted" label={t('block.remove', { name: metric.name })} onPress={onRemove} />
+      </Across>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ count: { flex: 1, textAlign: 'center' } });

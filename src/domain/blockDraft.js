@@ -1,0 +1,63 @@
+/*
+ * A block as the editor holds it:
+ *   { startSec, endSec, unreadTimes, categoryId, note, emotion, photos,
+ *     links:   [{ kind, refId, name }]   refId is null for a name that Save will create
+ *     entries: [{ id, amount, currency, direction, label, date, pickedDate, itemId, itemName }]
+ *     metrics: [{ id, metricId, text }] }
+ * `unreadTimes` lists the time fields whose last pick named no instant.
+ */
+import { carriedEntryDate, defaultEntryDate } from './blockTimes';
+import { entryToDraft } from './entries';
+import { metricToText } from './metrics';
+
+export const blockToDraft = (block, names, decimalMark) => ({
+  startSec: block.startSec,
+  endSec: block.endSec,
+  unreadTimes: [],
+  categoryId: block.categoryId,
+  note: block.note,
+  emotion: block.emotion,
+  photos: block.photos,
+  links: block.links.map((link) => ({ ...link, name: names[link.refId] })),
+  entries: block.entries.map((entry) => ({
+    ...entryToDraft(entry, decimalMark),
+    pickedDate: null,
+    itemName: names[entry.itemId] ?? null,
+  })),
+  metrics: block.metrics.map(({ value, ...row }) => ({ ...row, text: metricToText(value, decimalMark) })),
+});
+
+// A row added to a draft gets its real id on Save.
+const freeRowId = (rows) => `new${Math.max(0, ...rows.map(({ id }) => Number(/^new(\d+)$/.exec(id)?.[1] ?? 0))) + 1}`;
+
+export const withNewEntry = (entries, { direction, currency }) => [
+  ...entries,
+  {
+    id: freeRowId(entries),
+    amount: '',
+    currency: entries.at(-1)?.currency ?? currency,
+    direction,
+    label: '',
+    date: null,
+    pickedDate: null,
+    itemId: null,
+    itemName: null,
+  },
+];
+
+const FIRST_TEXTS = { number: '', count: '1', boolean: '1' };
+
+export const withNewMetric = (metrics, { id, type }) => [
+  ...metrics,
+  { id: freeRowId(metrics), metricId: id, text: FIRST_TEXTS[type] },
+];
+
+/** The date that a draft's entry will be saved with, when its block goes from the span `from` to `to`. */
+export const entryDateOf = ({ date, pickedDate }, from, to, calendar) =>
+  pickedDate ?? (date ? carriedEntryDate(date, from, to, calendar) : defaultEntryDate(to, calendar));
+
+/** The name under which a form keeps the error of one row's field. */
+export const rowField = (list, id, field) => `${list}.${id}.${field}`;
+
+export const holdsDetails = ({ note, emotion, links, entries, photos, metrics }) =>
+  Boolean(note) || emotion !== null || [links, entries, photos, metrics].some((list) => list.length);

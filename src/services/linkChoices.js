@@ -1,0 +1,72 @@
+import { selectLinkedNames } from '../db/blocks';
+import {
+  selectActiveItemNamed,
+  selectByNameKey,
+  selectChildTag,
+  selectLinkOptions,
+  selectPreviousLinks,
+  selectUsualIds,
+} from '../db/linkChoices';
+import { insertRecords, selectRecords } from '../db/rows';
+import { readTagPath, tagsAsOptions } from '../domain/links';
+import { nameColumns, nameKey, readName } from '../domain/text';
+
+const MAX_USUAL = 6;
+
+/** What the picker offers of one kind: all `options`, and those `usual` for the category. */
+export const loadLinkOptions = (env, kind, categoryId) =>
+  env.db.read(async (sql) => {
+    const rows = await selectLinkOptions(sql, kind);
+    const options = kind === 'tag' ? tagsAsOptions(rows) : rows;
+    const byId = new Map(options.map((option) => [option.id, option]));
+    const usualIds = await selectUsualIds(sql, { kind, categoryId });
+    return { options, usual: usualIds.flatMap((id) => byId.get(id) ?? []).slice(0, MAX_USUAL) };
+  });
+
+/** What "Same as last time" would fill in. */
+export const loadPreviousChoices = (env, categoryId, beforeSec) =>
+  env.db.read(async (sql) => {
+    const links = await selectPreviousLinks(sql, { categoryId, beforeSec });
+    const names = await selectLinkedNames(sql, [{ links, entries: [] }]);
+    return links.map((link) => ({ ...link, name: names[link.refId] }));
+  });
+
+async function insertNamed(sql, moment, table, name, fields) {
+  const row = { id: moment.newId(), ...nameColumns(name), ...fields };
+  await insertRecords(sql, table, [row]);
+  return row;
+}
+
+const inTable = (table) => async (sql, moment, typed) =>
+  (await selectByNameKey(sql, table, nameKey(typed))) ?? insertNamed(sql, moment, table, readName(typed));
+
+const FIND_OR_CREATE = {
+  person: inTable('people'),
+  place: inTable('places'),
+  async item(sql, moment, typed) {
+    const [{ currency }] = await selectRecords(sql, 'profile');
+    return (
+      (await selectActiveItemNamed(sql, nameKey(typed))) ??
+      insertNamed(sql, moment, 'items', readName(typed), { currency, createdSec: moment.nowSec })
+    );
+  },
+  async tag(sql, moment, typed) {
+    let tag = null;
+    for (const name of readTagPath(typed)) {
+      const place = { parentId: tag?.id ?? null, path: tag ? `${tag.path}/${name}` : name };
+      tag =
+        (await selectChildTag(sql, place.parentId, nameKey(name))) ??
+        (await insertNamed(sql, moment, 'tags', name, place));
+    }
+    return tag;
+  },
+};
+
+/** The links that choices stand for. Inside the caller's transaction, it creates the names that are missing. */
+export async function storeChoices(sql, moment, choices) {
+  const links = [];
+  for (const { kind, refId, name } of choices) {
+    links.push({ kind, refId: refId ?? (await FIND_OR_CREATE[kind](sql, moment, name)).id });
+  }
+  return links;
+}
