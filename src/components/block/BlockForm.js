@@ -8,6 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { askToDelete } from '../common/Dialog';
 import { FormBody } from '../common/FormBody';
 import { TextField } from '../common/TextField';
+import { PhotoField } from '../photo/PhotoField';
 import { BlockSlab } from './BlockSlab';
 import { DetailTiles } from './DetailTiles';
 import { EmotionField } from './EmotionField';
@@ -20,6 +21,8 @@ export function BlockForm({ block, names, edges, isLast }) {
   const { t, decimalMark } = useFormat();
   const [base] = useState(() => blockToDraft(block, names, decimalMark));
   const form = useForm(base);
+  // Each tap on the photo tile mounts the field afresh, which opens its choice of library or camera.
+  const [photoRequests, setPhotoRequests] = useState(0);
 
   const save = (draft, options) => saveBlockDraft({ blockId: block.id, base, draft, decimalMark, ...options });
 
@@ -32,31 +35,30 @@ export function BlockForm({ block, names, edges, isLast }) {
 
   return (
     <FormBody form={form} onSave={save} onDelete={remove}>
-      {(saveWith) => (
-        <>
-          <BlockSlab form={form} recordedZone={block.zone} />
-          <TimesCard
-            form={form}
-            block={block}
-            edges={edges}
-            isLast={isLast}
-            onMoveBoundaries={() => saveWith({ movesBoundaries: true })}
-          />
-          <DetailTiles form={form} />
-          <SameAsLastTime form={form} block={block} />
-          <LinkedNames form={form} />
-          <EntryList form={form} block={block} />
-          <MetricList form={form} block={block} />
-          <EmotionField {...form.field('emotion')} />
-          <TextField
-            label={t('common.note')}
-            placeholder={t('block.notePrompt')}
-            multiline
-            limit={TEXT_LIMITS.note}
-            {...form.field('note')}
-          />
-        </>
+      <BlockSlab form={form} recordedZone={block.zone} />
+      <TimesCard form={form} block={block} edges={edges} isLast={isLast} />
+      <DetailTiles form={form} onAddPhoto={async () => setPhotoRequests(photoRequests + 1)} />
+      <SameAsLastTime form={form} block={block} />
+      <LinkedNames form={form} />
+      <EntryList form={form} block={block} />
+      <MetricList form={form} block={block} />
+      {(photoRequests > 0 || base.photos.length > 0) && (
+        <PhotoField
+          key={photoRequests}
+          startsOpen={photoRequests > 0}
+          label={t('block.kinds.photo')}
+          owner={{ kind: 'block', id: block.id }}
+          {...form.field('photos')}
+        />
       )}
+      <EmotionField {...form.field('emotion')} />
+      <TextField
+        label={t('common.note')}
+        placeholder={t('block.notePrompt')}
+        multiline
+        limit={TEXT_LIMITS.note}
+        {...form.field('note')}
+      />
     </FormBody>
   );
 }

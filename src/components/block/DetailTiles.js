@@ -26,7 +26,7 @@ function Tile({ kind, icon, color = 'plum', onPress }) {
 }
 
 /** Each kind of detail in a fixed place, one tap away. */
-export function DetailTiles({ form }) {
+export function DetailTiles({ form, onAddPhoto }) {
   const { currency } = useOwner();
   const { data: definitions = [] } = useMetricDefs();
   const addEntry = (direction) =>
@@ -43,6 +43,7 @@ export function DetailTiles({ form }) {
       {Object.entries(DIRECTIONS).map(([direction, look]) => (
         <Tile key={direction} kind={direction} {...look} onPress={async () => addEntry(direction)} />
       ))}
+      <Tile kind="photo" icon="camera-outline" onPress={onAddPhoto} />
       <Tile kind="metric" icon="speedometer-outline" onPress={addMetric} />
     </Across>
   );

@@ -5,14 +5,16 @@ import { useCoarseNow, useTicker } from '../../store/ticker';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Field } from '../common/Field';
+import { useFormSave } from '../common/FormBody';
 import { InstantField } from '../common/InstantField';
 import { Across, FILL } from '../common/Layout';
 import { Txt } from '../common/Txt';
 
 /** The draft's start and end, and the way out of an overlap. Only the last block can be left running. */
-export function TimesCard({ form, block, edges, isLast, onMoveBoundaries }) {
+export function TimesCard({ form, block, edges, isLast }) {
   const format = useFormat();
   const { t, zone } = format;
+  const save = useFormSave();
   const nowSec = useCoarseNow();
   const { values: draft, errors } = form;
   const boundaries = (errors.startSec ?? errors.endSec)?.boundaries ?? [];
@@ -68,7 +70,7 @@ export function TimesCard({ form, block, edges, isLast, onMoveBoundaries }) {
           kind="soft"
           icon="swap-vertical"
           title={t('block.moveBoundary', { count: boundaries.length, times: format.list(boundaries.map(format.time)) })}
-          onPress={onMoveBoundaries}
+          onPress={() => save({ movesBoundaries: true })}
         />
       )}
       {isLast && !isLive(draft) && (

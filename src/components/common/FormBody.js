@@ -1,16 +1,20 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { createContext, useContext, useRef } from 'react';
 import { askToDiscard } from './Dialog';
 import { AboveKeyboard, FieldScroll } from './keyboard';
 import { SaveBar } from './SaveBar';
 import { CONTENT, Footer, goBack } from './Screen';
 
+const SaveContext = createContext(null);
+
+/** `save(options)`, for a second way to save from inside a FormBody. Its `onSave` gets the options too. */
+export const useFormSave = () => useContext(SaveContext);
+
 /**
  * The body of a `Screen` that is a form (`useForm`): scrolling fields and a save footer above the keyboard.
  * It leaves through `onDone` once `onSave(values)` has succeeded or `onDelete` has resolved to true.
  * Leaving any other way with unsaved changes asks first.
- * `children` may be a function of `save(options)`, for a second way to save; `onSave` then gets the options too.
  */
 export function FormBody({ form, onSave, onDelete, onDone = goBack, saveTitle, children }) {
   const navigation = useNavigation();
@@ -27,15 +31,15 @@ export function FormBody({ form, onSave, onDelete, onDone = goBack, saveTitle, c
   const remove = onDelete && (() => form.submit(async () => (await onDelete()) && leave()));
 
   return (
-    <>
+    <SaveContext value={save}>
       <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
-        {typeof children === 'function' ? children(save) : children}
+        {children}
       </FieldScroll>
       <AboveKeyboard>
         <Footer>
           <SaveBar form={form} title={saveTitle} onSave={() => save()} onDelete={remove} />
         </Footer>
       </AboveKeyboard>
-    </>
+    </SaveContext>
   );
 }

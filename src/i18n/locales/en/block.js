@@ -37,6 +37,7 @@ export default {
       tag: 'Add tags',
       expense: 'Add expense',
       income: 'Add income',
+      photo: 'Add photos',
       metric: 'Add metric',
     },
     entry: {

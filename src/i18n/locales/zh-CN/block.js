@@ -36,6 +36,7 @@ export default {
       tag: '添加标签',
       expense: '添加支出',
       income: '添加收入',
+      photo: '添加照片',
       metric: '添加指标',
     },
     entry: {
