@@ -50,17 +50,21 @@ const toPicture = ({ uri, width, height, exif }) => ({
   exif,
 });
 
+const openPicks = new Set();
+
 /** Lends the picker's copies to `keep`, then deletes those that are left. */
 async function lend(launch, source, keep) {
   let assets = [];
+  openPicks.add(keep);
   try {
     assets = (await launch().catch((error) => Promise.reject(explained(error, source))))?.assets ?? [];
     return await keep(assets.map(toPicture));
   } finally {
     // What Android could not read keeps its content: address, and is not a copy.
     for (const { uri } of assets) if (uri.startsWith('file:')) discard(new File(uri));
-    discard(new Directory(Paths.cache, 'ImagePicker'));
-    discard(ownerNote());
+    openPicks.delete(keep);
+    // A slow pick can end while the next one still needs these.
+    if (!openPicks.size) [new Directory(Paths.cache, 'ImagePicker'), ownerNote()].forEach(discard);
   }
 }
 
@@ -77,6 +81,8 @@ export const devicePhotoPicker = {
 
   /** Finishes a pick during which the app was closed, with `keep(pictures, owner)`. Null if there was none. */
   async resume(keep) {
+    // The script can outlive the screen that Android closed, and with it a pick that will never end.
+    openPicks.clear();
     const note = ownerNote();
     if (!note.exists) return null;
     return lend(ImagePicker.getPendingResultAsync, 'camera', async (pictures) =>

@@ -96,6 +96,8 @@ describe('picking', () => {
   test('a pick that the app did not live to see is finished once', async () => {
     pick(new Promise(() => {}), 'camera');
     await new Promise(setImmediate);
+    // A second one, cancelled, must not clear what the first still needs.
+    await pick(null);
     phone.picker.pending = [{ bytes: 'late' }];
     expect(await resumePicking(ledger.env, { onNamed })).toMatchObject({ owner: OWNER, photos: [{ width: 4 }] });
     expect(await resumePicking(ledger.env, { onNamed })).toBeNull();
