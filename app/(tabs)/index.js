@@ -1,7 +1,19 @@
+import { Loaded } from '../../src/components/common/Loaded';
 import { TabScreen } from '../../src/components/common/Screen';
-import { useFormat } from '../../src/hooks/useFormat';
+import { DaySwitcher } from '../../src/components/day/DaySwitcher';
+import { LedgerDay } from '../../src/components/ledger/LedgerDay';
+import { useCategories } from '../../src/hooks/categories';
+import { useDay, usePresent } from '../../src/hooks/ledger';
+import { useSelectedDay } from '../../src/store/selectedDay';
 
 export default function LedgerTab() {
-  const { t } = useFormat();
-  return <TabScreen title={t('tabs.ledger')} />;
+  const { isLoaded } = useCategories();
+  // Asked for here too, so that the day and the dock appear together.
+  const { isPending } = usePresent();
+  const day = useDay(useSelectedDay());
+  return (
+    <TabScreen header={<DaySwitcher />}>
+      <Loaded query={day}>{(loaded) => isLoaded && !isPending && <LedgerDay day={loaded} />}</Loaded>
+    </TabScreen>
+  );
 }

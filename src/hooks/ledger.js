@@ -1,13 +1,17 @@
 import * as edits from '../services/ledgerEdits';
 import * as reads from '../services/ledgerReads';
-import { liveRead, onceRead, screenRead } from './data';
+import { callService, liveRead, screenRead } from './data';
 import { undoableAction } from './history';
 
 export const useDay = liveRead('day', reads.loadDay);
 export const usePresent = liveRead('present', reads.loadPresent);
-export const useSlot = onceRead('slot', reads.loadSlot);
+export const useNeighbours = liveRead('neighbours', reads.loadNeighbours);
 export const useCoverage = screenRead('coverage', reads.loadCoverage);
 export const useFirstDate = screenRead('firstDate', reads.loadFirstDate);
+
+// Read before a sheet opens, so that it does not change height under the thumb.
+export const readSlot = (sec) => callService(reads.loadSlot, sec);
+export const readDetailNames = (blocks) => callService(reads.loadDetailNames, blocks);
 
 export const startBlock = undoableAction(edits.startBlock);
 export const stopBlock = undoableAction(edits.stopBlock);

@@ -8,6 +8,7 @@ import {
   selectRecordedSeconds,
 } from '../db/blocks';
 import { selectHabits } from '../db/categories';
+import { selectRecord } from '../db/rows';
 import { listDates } from '../domain/dates';
 import { isLive } from '../domain/spans';
 import { dateAt, spanOfDay } from '../domain/zones';
@@ -39,6 +40,23 @@ export const loadSlot = (env, sec) =>
   env.db.read(async (sql) => {
     const previous = await selectBlockBefore(sql, sec + 1);
     return { previous, next: await selectBlockAfter(sql, sec) };
+  });
+
+export const loadNeighbours = (env, startSec) =>
+  env.db.read(async (sql) => ({
+    previous: await selectBlockBefore(sql, startSec),
+    next: await selectBlockAfter(sql, startSec),
+  }));
+
+/** What the split and merge sheets call a block's metrics and todo, by id. */
+export const loadDetailNames = (env, blocks) =>
+  env.db.read(async (sql) => {
+    const named = {};
+    for (const { todoId, metrics } of blocks) {
+      if (todoId) named[todoId] = await selectRecord(sql, 'todos', todoId);
+      for (const { metricId } of metrics) named[metricId] = await selectRecord(sql, 'metric_defs', metricId);
+    }
+    return named;
   });
 
 /** The share of each date that is recorded, from 0 to 1. Today is measured against the part that has passed. */

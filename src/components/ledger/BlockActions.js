@@ -1,0 +1,48 @@
+import { useCategories } from '../../hooks/categories';
+import { useNeighbours } from '../../hooks/ledger';
+import { useFormat } from '../../hooks/useFormat';
+import { Chip } from '../common/Chip';
+import { Across } from '../common/Layout';
+import { openBoundary } from './BoundarySheet';
+import { openInsert } from './InsertSheet';
+import { openMerge } from './MergeSheet';
+import { openSplit } from './SplitSheet';
+
+/** The timeline's gestures as plain buttons, for a stored block. `onDone` follows an edit that was made. */
+export function BlockActions({ block, onDone }) {
+  const { t, time } = useFormat();
+  const { byId } = useCategories();
+  const { previous, next } = useNeighbours(block.startSec).data ?? {};
+  const run =
+    (open, ...blocks) =>
+    async () =>
+      (await open(...blocks)) && onDone();
+  const touching = [
+    { other: previous, pair: [previous, block], mergeTitle: t('ledger.merge.withPrevious') },
+    { other: next, pair: [block, next], mergeTitle: t('ledger.merge.withNext') },
+  ].filter(({ other, pair }) => other && pair[0].endSec === pair[1].startSec);
+
+  return (
+    <Across wrap>
+      <Chip icon="cut-outline" title={t('ledger.split.action')} onPress={run(openSplit, block)} />
+      <Chip icon="enter-outline" title={t('ledger.insert.action')} onPress={run(openInsert, block)} />
+      {touching.map(({ other, pair }) => {
+        const words = { category: byId[other.categoryId]?.name, time: time(pair[1].startSec) };
+        return (
+          <Chip
+            key={other.id}
+            icon="swap-vertical-outline"
+            title={t('ledger.boundary.short', words)}
+            label={t('ledger.boundary.with', words)}
+            onPress={run(openBoundary, ...pair)}
+          />
+        );
+      })}
+      {touching
+        .filter(({ other }) => other.categoryId === block.categoryId)
+        .map(({ pair, mergeTitle }) => (
+          <Chip key={mergeTitle} icon="git-merge-outline" title={mergeTitle} onPress={run(openMerge, ...pair)} />
+        ))}
+    </Across>
+  );
+}

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { RADIUS, themedStyles } from '../../theme';
+import { editCategory } from '../category/CategorySheet';
+import { Dot } from '../common/Dot';
+import { Icon } from '../common/Icon';
+import { Across } from '../common/Layout';
+import { Touch } from '../common/Touch';
+import { Txt } from '../common/Txt';
+
+/** Tiles are keyed by place, so the second half of a double tap is ignored though another category has moved in. */
+export function QuickRow({ places, onSwitch }) {
+  const styles = useStyles();
+  const { t } = useFormat();
+  return (
+    <View role="toolbar" aria-label={t('ledger.quickRow')} style={styles.row}>
+      {places.map((category, place) =>
+        category ? (
+          <Touch
+            key={place}
+            label={t('ledger.switchTo', { category: category.name })}
+            onPress={() => onSwitch(category.id)}
+            onLongPress={() => editCategory(category)}
+            style={[styles.place, styles.tile]}
+          >
+            <Across gap={2}>
+              <Dot color={category.color} size={14} />
+              {category.pinPlace !== null && <Icon name="pin" size={12} color="muted" />}
+            </Across>
+            <Txt variant="meta" lines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
+              {category.name}
+            </Txt>
+          </Touch>
+        ) : (
+          <View key={place} style={styles.place} />
+        ),
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row', gap: 5 },
+  place: { flex: 1 },
+  tile: {
+    minHeight: 56,
+    paddingHorizontal: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.card,
+  },
+  name: { letterSpacing: 0, maxWidth: '100%' },
+}));

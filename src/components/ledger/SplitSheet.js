@@ -1,0 +1,90 @@
+import { clampTo } from '../../domain/spans';
+import { useCategories } from '../../hooks/categories';
+import { readDetailNames, splitBlock } from '../../hooks/ledger';
+import { useForm } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { openOverlay } from '../../store/overlays';
+import { useCoarseNow } from '../../store/ticker';
+import { CategoryField } from '../category/CategoryField';
+import { Button } from '../common/Button';
+import { FormSheet } from '../common/FormSheet';
+import { InstantField } from '../common/InstantField';
+import { Down } from '../common/Layout';
+import { Tick } from '../common/Tick';
+import { Txt } from '../common/Txt';
+import { middleOf, rangeInside, refuseUnpicked } from './cuts';
+import { openInsert } from './InsertSheet';
+import { SpanPreview } from './SpanPreview';
+
+/** What stays on the first half unless it is moved, as { id, title }. */
+function movableDetails(block, named, format) {
+  const { t } = format;
+  const metricText = ({ metricId, value }) => {
+    const { name, type, unit } = named[metricId];
+    return `${name}: ${type === 'boolean' ? t(value ? 'ledger.split.yes' : 'ledger.split.no') : format.number(value)} ${unit}`;
+  };
+  return [
+    ...(block.note ? [{ id: 'note', title: `${t('common.note')}: ${block.note}` }] : []),
+    ...block.entries.map((entry) => ({ id: entry.id, title: `${format.entry(entry)} ${entry.label}`.trim() })),
+    ...block.photos.map((photo, index) => ({
+      id: photo.id,
+      photo,
+      title: t('ledger.split.photo', { number: index + 1 }),
+    })),
+    ...block.metrics.map((metric) => ({ id: metric.id, title: metricText(metric).trim() })),
+  ];
+}
+
+function SplitSheet({ block, atSec, named, close }) {
+  const format = useFormat();
+  const { t } = format;
+  const { byId } = useCategories();
+  const range = rangeInside(block, useCoarseNow());
+  const form = useForm({ atSec: atSec ?? middleOf(range), categoryId: block.categoryId, moved: [] });
+  const { moved, categoryId } = form.values;
+  const shownSec = clampTo(form.values.atSec ?? range.minSec, block.startSec, range.maxSec + 1);
+  const details = movableDetails(block, named, format);
+  function split(values) {
+    refuseUnpicked(values.atSec);
+    return splitBlock({ blockId: block.id, ...values });
+  }
+  return (
+    <FormSheet
+      title={t('ledger.split.title', { category: byId[block.categoryId].name })}
+      saveTitle={t('ledger.split.action')}
+      form={form}
+      isDirty={false}
+      onSave={split}
+      close={close}
+    >
+      <SpanPreview
+        parts={[
+          { ...block, endSec: shownSec },
+          { ...block, startSec: shownSec, categoryId },
+        ]}
+      />
+      <InstantField label={t('ledger.split.at')} range={range} withSteps {...form.field('atSec')} />
+      <CategoryField label={t('ledger.split.secondCategory')} {...form.field('categoryId')} />
+      {details.length > 0 && (
+        <Down gap={0}>
+          <Txt variant="label">{t('ledger.split.move')}</Txt>
+          {details.map(({ id, title }) => (
+            <Tick
+              key={id}
+              title={title}
+              value={moved.includes(id)}
+              onChange={(isMoved) =>
+                form.set({ moved: isMoved ? [...moved, id] : moved.filter((other) => other !== id) })
+              }
+            />
+          ))}
+        </Down>
+      )}
+      <Button small kind="link" title={t('ledger.insert.instead')} onPress={() => close(openInsert(block, shownSec))} />
+    </FormSheet>
+  );
+}
+
+/** Resolves to something true once the block has been split. Without `atSec` it suggests the middle. */
+export const openSplit = async (block, atSec) =>
+  openOverlay(SplitSheet, { block, atSec, named: await readDetailNames([block]) });

@@ -1,0 +1,133 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clampTo } from '../../domain/spans';
+import { useFormat } from '../../hooks/useFormat';
+import { useStable } from '../../hooks/useStable';
+import { RADIUS, themedStyles } from '../../theme';
+import { IconButton } from '../common/IconButton';
+import { FILL } from '../common/Layout';
+import { Band, HOLD_MS } from './Band';
+import { BoundaryHandle, GUTTER_WIDTH } from './BoundaryHandle';
+import { DayScroll } from './DayScroll';
+import { HourRules, MarkerLine } from './TimelineRules';
+import { DEFAULT_ZOOM, ZOOM_LEVELS, handleIndexes, timelineScale } from './timelineScale';
+import { useBoundaryDrag } from './useBoundaryDrag';
+
+const HEAD = 18;
+// Room for the end of the day to scroll clear of the zoom buttons and a notice.
+const FOOT = 64;
+// A block that has just begun reaches past the now line, so that it can be read and tapped.
+const MIN_LIVE_HEIGHT = 45;
+const PINCH_PER_LEVEL = 1.5;
+
+/** The day to scale. `onSplit(block, sec)` follows a long press; without it, bands are being selected. */
+export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPress, onSplit }) {
+  const styles = useStyles();
+  const { t, time } = useFormat();
+  const scroller = useRef(null);
+  const pinchedFrom = useRef(DEFAULT_ZOOM);
+  const [zoom, setZoom] = useState(DEFAULT_ZOOM);
+  const [held, setHeld] = useState(null);
+  const scale = timelineScale(day, ZOOM_LEVELS[zoom]);
+  const { dragged, actions } = useBoundaryDrag(segments, scale, nowSec);
+
+  function zoomTo(level) {
+    const next = clampTo(level, 0, ZOOM_LEVELS.length - 1);
+    if (next === zoom) return;
+    const middleSec = scale.secOf(scroller.current.middle() - HEAD);
+    setZoom(next);
+    setTarget({ sec: Math.min(middleSec, segments.at(-1)?.endSec ?? middleSec), share: 0.5 });
+  }
+
+  const touches = useStable({
+    hold({ y }) {
+      const sec = scale.secOf(y);
+      const segment = segments.find(({ block, startSec, endSec }) => block && startSec <= sec && sec < endSec);
+      const atSec = segment && scale.pointedBetween(y, segment.startSec, segment.endSec);
+      if (onSplit && atSec) setHeld({ block: segment.block, atSec });
+    },
+    // The sheet waits for the finger to lift, or the lift would press whatever appeared under it.
+    release() {
+      if (held) setTimeout(() => onSplit(held.block, held.atSec));
+      setHeld(null);
+    },
+    beginPinch: () => (pinchedFrom.current = zoom),
+    pinch: (event) => zoomTo(pinchedFrom.current + Math.trunc(Math.log(event.scale) / Math.log(PINCH_PER_LEVEL))),
+  });
+  const [gestures] = useState(() =>
+    Gesture.Race(
+      Gesture.LongPress().runOnJS(true).minDuration(HOLD_MS).onStart(touches.hold).onFinalize(touches.release),
+      Gesture.Pinch().runOnJS(true).onStart(touches.beginPinch).onUpdate(touches.pinch),
+    ),
+  );
+
+  const startOf = (index) => (dragged?.index === index ? dragged.sec : segments[index].startSec);
+  const endOf = (index) => (dragged?.index === index + 1 ? dragged.sec : segments[index].endSec);
+  const handles = onSplit ? handleIndexes(segments, scale.yOf) : [];
+
+  return (
+    <View style={FILL}>
+      <DayScroll ref={scroller} target={target} offsetOf={(sec) => HEAD + scale.yOf(sec)} scrollEnabled={!dragged}>
+        <View style={[styles.canvas, { height: scale.height }]}>
+          <HourRules marks={scale.marks()} takenYs={handles.map((index) => scale.yOf(startOf(index)))} />
+          <GestureDetector gesture={gestures} touchAction="pan-y">
+            <View collapsable={false} style={styles.bands}>
+              {bands.map((band, index) => {
+                const top = scale.yOf(startOf(index));
+                const height = scale.yOf(endOf(index)) - top;
+                const minHeight = segments[index].isGrowing ? MIN_LIVE_HEIGHT : 0;
+                return (
+                  <Band
+                    key={index}
+                    {...band}
+                    index={index}
+                    top={top}
+                    height={Math.max(height, minHeight)}
+                    onPress={onPress}
+                  />
+                );
+              })}
+            </View>
+          </GestureDetector>
+          {nowSec >= day.startSec && nowSec < day.endSec && <MarkerLine y={scale.yOf(nowSec)} color="coral" />}
+          {handles.map((index, position) => (
+            <BoundaryHandle
+              key={position}
+              index={index}
+              top={scale.yOf(startOf(index))}
+              time={time(startOf(index))}
+              label={t('ledger.boundary.with', { category: bands[index].name, time: time(segments[index].startSec) })}
+              isActive={dragged?.index === index}
+              actions={actions}
+            />
+          ))}
+          {held && <MarkerLine y={scale.yOf(held.atSec)} time={time(held.atSec)} color="plum" />}
+        </View>
+      </DayScroll>
+      <View style={styles.zoom}>
+        <IconButton
+          icon="add"
+          label={t('ledger.zoomIn')}
+          disabled={zoom === ZOOM_LEVELS.length - 1}
+          onPress={() => zoomTo(zoom + 1)}
+        />
+        <IconButton icon="remove" label={t('ledger.zoomOut')} disabled={zoom === 0} onPress={() => zoomTo(zoom - 1)} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  canvas: { marginTop: HEAD, marginBottom: FOOT },
+  bands: { position: 'absolute', top: 0, bottom: 0, left: GUTTER_WIDTH, right: 10 },
+  zoom: {
+    position: 'absolute',
+    right: 8,
+    bottom: 8,
+    borderRadius: RADIUS.capsule,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { RADIUS, themedStyles, useColors } from '../../theme';
+import { Txt } from '../common/Txt';
+import { GUTTER_WIDTH } from './BoundaryHandle';
+
+const LABEL_CLEARANCE = 19;
+
+/** The hour lines. A time gives way to any handle near it (`takenYs`). */
+export function HourRules({ marks, takenYs }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.untouchable}>
+      {marks.map(({ y, time }, index) => (
+        <View key={index} style={[styles.rule, { top: y - 8 }]}>
+          <Txt variant="meta" color="muted" maxFontSizeMultiplier={1.2} style={styles.time}>
+            {takenYs.some((taken) => Math.abs(taken - y) < LABEL_CLEARANCE) ? '' : time}
+          </Txt>
+          <View style={styles.tick} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** A line across the bands, for now or for where a split will fall, with its `time` if given. */
+export function MarkerLine({ y, time, color }) {
+  const styles = useStyles();
+  const backgroundColor = useColors()[color];
+  return (
+    <View aria-hidden style={[styles.rule, styles.untouchable, { top: y - 8 }]}>
+      {time ? (
+        <Txt variant="meta" color="onAccent" style={[styles.time, styles.flag, { backgroundColor }]}>
+          {time}
+        </Txt>
+      ) : (
+        <View style={[styles.knob, { backgroundColor }]} />
+      )}
+      <View style={[styles.line, { backgroundColor }]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  untouchable: { pointerEvents: 'none' },
+  rule: { position: 'absolute', left: 0, right: 0, height: 16, flexDirection: 'row', alignItems: 'center' },
+  time: { width: GUTTER_WIDTH - 6, paddingLeft: 6, textAlign: 'center' },
+  tick: { width: 4, height: 1, backgroundColor: colors.outline },
+  flag: { marginLeft: 4, paddingLeft: 0, borderRadius: RADIUS.capsule, overflow: 'hidden' },
+  knob: { marginLeft: GUTTER_WIDTH - 5, width: 10, height: 10, borderRadius: 5 },
+  line: { flex: 1, height: 2 },
+}));
