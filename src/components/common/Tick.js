@@ -7,11 +7,12 @@ import { Touch } from './Touch';
 import { Txt } from './Txt';
 
 /** A labelled checkbox. */
-export function Tick({ title, value, onChange, error, hint }) {
+export function Tick({ title, value, onChange, error, hint, leading }) {
   return (
     <Field error={error} hint={hint}>
       <Touch role="checkbox" label={title} aria-checked={value} onPress={() => onChange(!value)} style={styles.tick}>
         <Icon name={value ? 'checkbox' : 'square-outline'} size={24} color={value ? 'plum' : 'outline'} />
+        {leading}
         <Txt variant="field" lines={2} style={FILL}>
           {title}
         </Txt>

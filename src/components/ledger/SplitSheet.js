@@ -12,11 +12,12 @@ import { InstantField } from '../common/InstantField';
 import { Down } from '../common/Layout';
 import { Tick } from '../common/Tick';
 import { Txt } from '../common/Txt';
+import { Thumbnail } from '../photo/Thumbnail';
 import { middleOf, rangeInside, refuseUnpicked } from './cuts';
 import { openInsert } from './InsertSheet';
 import { SpanPreview } from './SpanPreview';
 
-/** What stays on the first half unless it is moved, as { id, title }. */
+/** What stays on the first half unless it is moved, as { id, title, photo }. */
 function movableDetails(block, named, format) {
   const { t } = format;
   const metricText = ({ metricId, value }) => {
@@ -68,10 +69,11 @@ function SplitSheet({ block, atSec, named, close }) {
       {details.length > 0 && (
         <Down gap={0}>
           <Txt variant="label">{t('ledger.split.move')}</Txt>
-          {details.map(({ id, title }) => (
+          {details.map(({ id, title, photo }) => (
             <Tick
               key={id}
               title={title}
+              leading={photo && <Thumbnail photo={photo} size={36} />}
               value={moved.includes(id)}
               onChange={(isMoved) =>
                 form.set({ moved: isMoved ? [...moved, id] : moved.filter((other) => other !== id) })
