@@ -57,8 +57,11 @@ export function createFormat({ t, language, zone, locale }) {
     },
     /** Names side by side, as in a list cell. */
     list: (names) => names.join(t('common.listSeparator')),
-    /** The message for anything thrown. */
-    error: (error) =>
-      error instanceof Refusal ? t(error.code, error.params) : t('errors.unexpected', { cause: error.message }),
+    /** The message for anything thrown. A refusal's `calendarDate` is shown as a date. */
+    error(error) {
+      if (!(error instanceof Refusal)) return t('errors.unexpected', { cause: error.message });
+      const { calendarDate } = error.params;
+      return t(error.code, { ...error.params, calendarDate: calendarDate && date(calendarDate) });
+    },
   };
 }

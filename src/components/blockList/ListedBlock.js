@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { lengthSoFar } from '../../domain/spans';
+import { dateAt } from '../../domain/zones';
+import { useFormat } from '../../hooks/useFormat';
+import { summariseBlock } from '../../i18n/blockSummary';
+import { useTicker } from '../../store/ticker';
+import { RADIUS } from '../../theme';
+import { Card } from '../common/Card';
+import { Dot } from '../common/Dot';
+import { Across, FILL } from '../common/Layout';
+import { Txt } from '../common/Txt';
+
+/** A block away from its day, so with its date. `title` and `color` are its category's. */
+export const ListedBlock = memo(function ListedBlock({ block, names, title, color }) {
+  const format = useFormat();
+  const length = format.duration(useTicker((ticker) => lengthSoFar(block, ticker.coarseSec)));
+  const when = `${format.date(dateAt(block.startSec, format.zone))}, ${format.span(block)}`;
+  const { note, details } = summariseBlock(block, names, format);
+  return (
+    <Card
+      label={[title, when, length, note, details].filter(Boolean).join(', ')}
+      onPress={() => router.navigate(`/block/${block.id}`)}
+      style={styles.card}
+    >
+      <Across>
+        <Dot color={color} />
+        <Txt variant="value" lines={1} style={FILL}>
+          {title}
+        </Txt>
+        <Txt variant="strong">{length}</Txt>
+      </Across>
+      <Txt color="muted">{when}</Txt>
+      {note ? <Txt lines={2}>{note}</Txt> : null}
+      {details ? (
+        <Txt variant="small" color="muted" lines={1}>
+          {details}
+        </Txt>
+      ) : null}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ card: { marginTop: 8, paddingVertical: 12, gap: 2, borderRadius: RADIUS.tile } });

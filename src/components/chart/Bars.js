@@ -1,0 +1,55 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import Svg, { Rect, Text } from 'react-native-svg';
+import { FONT, useColors } from '../../theme';
+
+const PLOT_HEIGHT = 104;
+const TEXT_HEIGHT = 20;
+const BASELINE = TEXT_HEIGHT + PLOT_HEIGHT;
+const STUB_HEIGHT = 3;
+const MAX_LABELS = 7;
+const BAR_SHARE = 0.62;
+
+/**
+ * A bar chart of `bars` ({ label, value, caption }), whose values are 0 or more. A caption stands over its bar.
+ * Labels are thinned to fit, counting from the last. Screen readers get `summary` instead of the picture.
+ */
+export function Bars({ bars, summary }) {
+  const colors = useColors();
+  const highest = Math.max(...bars.map((bar) => bar.value));
+  const labelEvery = Math.ceil(bars.length / MAX_LABELS);
+  const across = (slots) => `${(slots * 100) / bars.length}%`;
+  const lettering = { fontFamily: FONT.semibold, fontSize: 11, textAnchor: 'middle' };
+  return (
+    <View accessible role="img" aria-label={summary}>
+      <Svg width="100%" height={BASELINE + TEXT_HEIGHT}>
+        {bars.map(({ label, value, caption }, index) => {
+          const height = Math.max(STUB_HEIGHT, value && (value / highest) * PLOT_HEIGHT);
+          const middle = across(index + 0.5);
+          return (
+            <Fragment key={index}>
+              <Rect
+                x={across(index + (1 - BAR_SHARE) / 2)}
+                y={BASELINE - height}
+                width={across(BAR_SHARE)}
+                height={height}
+                rx={Math.min(5, height / 2)}
+                fill={value ? colors.plumFill : colors.edge}
+              />
+              {caption ? (
+                <Text {...lettering} x={middle} y={BASELINE - height - 5} fill={colors.text}>
+                  {caption}
+                </Text>
+              ) : null}
+              {(bars.length - 1 - index) % labelEvery === 0 && (
+                <Text {...lettering} x={middle} y={BASELINE + TEXT_HEIGHT - 4} fill={colors.muted}>
+                  {label}
+                </Text>
+              )}
+            </Fragment>
+          );
+        })}
+      </Svg>
+    </View>
+  );
+}

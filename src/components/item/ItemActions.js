@@ -1,0 +1,86 @@
+import { StyleSheet } from 'react-native';
+import { isRetired } from '../../domain/itemFigures';
+import { eraseItem, reinstateItem } from '../../hooks/items';
+import { startBlock } from '../../hooks/ledger';
+import { useFormat } from '../../hooks/useFormat';
+import { pickCategory } from '../category/CategoryField';
+import { Button } from '../common/Button';
+import { ask, askToDelete } from '../common/Dialog';
+import { Across } from '../common/Layout';
+import { BinButton } from '../common/SaveBar';
+import { Footer, goBack } from '../common/Screen';
+import { editRetirement } from './Retirement';
+
+function whatDeletingTouches(item, t) {
+  const inBlocks = item.entries.filter((entry) => entry.blockId).length;
+  const counts = {
+    blocks: item.usage.blocks,
+    upkeepInBlocks: inBlocks,
+    upkeepAlone: item.entries.length - inBlocks,
+    photos: item.photos.length + item.receipts.length,
+  };
+  const effects = Object.entries(counts).flatMap(([key, count]) => (count ? t(`item.deleting.${key}`, { count }) : []));
+  return [...effects, t(isRetired(item) ? 'item.deleting.final' : 'item.deleting.retireInstead')].join('\n\n');
+}
+
+async function confirmDelete(item, t) {
+  const answer = await askToDelete({
+    title: t('item.deleting.title', { name: item.name }),
+    message: whatDeletingTouches(item, t),
+    others: isRetired(item) ? [] : [{ title: t('item.retireInstead'), value: 'retire' }],
+  });
+  if (answer === 'retire') await editRetirement(item);
+  if (answer !== true) return;
+  await eraseItem(item.id);
+  goBack();
+}
+
+async function confirmReturn(item, format) {
+  const { t } = format;
+  const resale = item.resaleMinor !== null && format.money(item.resaleMinor, item.currency);
+  const isSure = await ask({
+    icon: 'arrow-undo-outline',
+    title: t('item.returning.title', { name: item.name }),
+    message: resale ? t('item.returning.withResale', { resale }) : t('item.returning.plain'),
+    actions: [{ title: t('item.bringBack') }],
+  });
+  if (isSure) await reinstateItem(item.id);
+}
+
+async function startUsing(item, t) {
+  const categoryId = item.usualCategoryId ?? (await pickCategory({ title: t('item.useFor', { name: item.name }) }));
+  if (categoryId) await startBlock({ categoryId, links: [{ kind: 'item', refId: item.id }] });
+}
+
+export function ItemActions({ item, isInUse }) {
+  const format = useFormat();
+  const { t } = format;
+  return (
+    <Footer>
+      <Across gap={10}>
+        <BinButton onPress={() => confirmDelete(item, t)} />
+        {isRetired(item) ? (
+          <Button
+            icon="arrow-undo-outline"
+            title={t('item.bringBack')}
+            onPress={() => confirmReturn(item, format)}
+            style={styles.wide}
+          />
+        ) : (
+          <>
+            <Button kind="quiet" title={t('item.retire')} onPress={() => editRetirement(item)} />
+            <Button
+              icon={isInUse ? null : 'play'}
+              title={t(isInUse ? 'item.inUse' : 'item.useNow')}
+              disabled={isInUse}
+              onPress={() => startUsing(item, t)}
+              style={styles.wide}
+            />
+          </>
+        )}
+      </Across>
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({ wide: { flex: 1, paddingHorizontal: 12 } });

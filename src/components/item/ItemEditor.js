@@ -1,0 +1,127 @@
+import { router } from 'expo-router';
+import { LIFESPAN_UNITS, blankItem, itemToDraft } from '../../domain/itemDraft';
+import { isRetired } from '../../domain/itemFigures';
+import { TEXT_LIMITS } from '../../domain/text';
+import { storeItem, useItemToEdit } from '../../hooks/items';
+import { useForm } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { showNotice } from '../../store/notice';
+import { useOwner } from '../../store/session';
+import { useToday } from '../../store/ticker';
+import { AmountField } from '../common/AmountField';
+import { Chip } from '../common/Chip';
+import { Choices } from '../common/Choices';
+import { DateField } from '../common/DateField';
+import { Field } from '../common/Field';
+import { FormBody } from '../common/FormBody';
+import { Across, FILL } from '../common/Layout';
+import { Loaded } from '../common/Loaded';
+import { TextBox, TextField } from '../common/TextField';
+import { PhotoField } from '../photo/PhotoField';
+import { RetirementFields } from './Retirement';
+
+function PurchaseDateField({ value, onChange, error }) {
+  const { t } = useFormat();
+  const today = useToday();
+  return (
+    <Across style={!value && { alignItems: 'flex-end' }}>
+      <DateField optional label={t('item.purchasedOn')} value={value} onChange={onChange} error={error} style={FILL} />
+      {!value && (
+        <Chip
+          title={t('common.today')}
+          label={t('item.boughtToday')}
+          onPress={() => onChange(today)}
+          style={{ marginBottom: 4 }}
+        />
+      )}
+    </Across>
+  );
+}
+
+function LifespanField({ form }) {
+  const { t } = useFormat();
+  const { error, ...input } = form.field('lifespan');
+  const { lifespan, lifespanUnit, purchasedOn } = form.values;
+  return (
+    <Field
+      label={t('item.lifespan')}
+      error={error}
+      hint={lifespan && !purchasedOn ? t('item.lifespanNeedsDate') : null}
+    >
+      <Across>
+        <TextBox label={t('item.lifespan')} inputMode="decimal" isInvalid={Boolean(error)} style={FILL} {...input} />
+        <Choices
+          options={LIFESPAN_UNITS.map((value) => ({ value, title: t(`item.units.${value}`) }))}
+          value={lifespanUnit}
+          onChange={(unit) => form.set({ lifespanUnit: unit, lifespan })}
+        />
+      </Across>
+    </Field>
+  );
+}
+
+function ItemFields({ item }) {
+  const { t, decimalMark } = useFormat();
+  const form = useForm(itemToDraft(item, decimalMark));
+  const { currency, price, resale } = form.values;
+  const isRelabelled = currency !== item.currency && (item.id || item.priceMinor !== null);
+
+  async function save(draft) {
+    const id = await storeItem(draft, decimalMark);
+    if (item.id) return;
+    showNotice(t('item.added', { name: draft.name.trim() }), {
+      label: t('item.open'),
+      onPress: () => router.navigate(`/item/${id}`),
+    });
+  }
+
+  return (
+    <FormBody form={form} onSave={save}>
+      <TextField
+        label={t('common.name')}
+        placeholder={t('item.example')}
+        hint={item.id ? null : t('item.onlyName')}
+        limit={TEXT_LIMITS.name}
+        autoFocus={!item.name}
+        {...form.field('name')}
+      />
+      <AmountField
+        label={t('item.price')}
+        currency={currency}
+        onCurrencyChange={(code) => form.set({ currency: code, price, resale })}
+        hint={isRelabelled ? t('item.notConverted', { from: item.currency, to: currency }) : null}
+        {...form.field('price')}
+      />
+      <PurchaseDateField {...form.field('purchasedOn')} />
+      <LifespanField form={form} />
+      <TextField
+        label={t('item.earlierHours')}
+        hint={t('item.earlierHoursHint')}
+        inputMode="decimal"
+        {...form.field('earlierHours')}
+      />
+      {isRetired(item) && <RetirementFields form={form} currency={currency} />}
+      <TextField
+        label={t('common.note')}
+        placeholder={t('item.noteExample')}
+        multiline
+        limit={TEXT_LIMITS.note}
+        {...form.field('note')}
+      />
+      <PhotoField label={t('item.photos')} owner={{ kind: 'item', id: item.id ?? null }} {...form.field('photos')} />
+      <PhotoField
+        label={t('item.receipts')}
+        owner={{ kind: 'receipt', id: item.id ?? null }}
+        {...form.field('receipts')}
+      />
+    </FormBody>
+  );
+}
+
+export function NewItemForm({ prefill }) {
+  return <ItemFields item={blankItem(prefill, useOwner().currency)} />;
+}
+
+export function StoredItemForm({ id }) {
+  return <Loaded query={useItemToEdit(id)}>{(item) => <ItemFields item={item} />}</Loaded>;
+}

@@ -1,0 +1,51 @@
+import { RETIRE_REASONS, retirementToDraft } from '../../domain/itemDraft';
+import { isRetired } from '../../domain/itemFigures';
+import { retireItem } from '../../hooks/items';
+import { useForm } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { openOverlay } from '../../store/overlays';
+import { useToday } from '../../store/ticker';
+import { AmountField } from '../common/AmountField';
+import { Choices } from '../common/Choices';
+import { DateField } from '../common/DateField';
+import { FormSheet } from '../common/FormSheet';
+import { Txt } from '../common/Txt';
+
+export function RetirementFields({ form, currency }) {
+  const { t } = useFormat();
+  const { retireReason } = form.values;
+  return (
+    <>
+      <DateField label={t('item.retiredOn')} {...form.field('retiredOn')} />
+      <Choices
+        label={t('item.reason')}
+        options={RETIRE_REASONS.map((value) => ({ value, title: t(`item.reasons.${value}`) }))}
+        value={retireReason}
+        onChange={(reason) => form.set({ retireReason: reason === retireReason ? null : reason })}
+      />
+      <AmountField label={t('item.resale')} currency={currency} {...form.field('resale')} />
+    </>
+  );
+}
+
+function RetireSheet({ item, close }) {
+  const { t, decimalMark } = useFormat();
+  const today = useToday();
+  const form = useForm(retirementToDraft({ ...item, retiredOn: item.retiredOn ?? today }, decimalMark));
+  const isNew = !isRetired(item);
+  return (
+    <FormSheet
+      title={isNew ? t('item.retireNamed', { name: item.name }) : t('item.retirement')}
+      form={form}
+      saveTitle={t(isNew ? 'item.retire' : 'common.save')}
+      onSave={(draft) => retireItem(item.id, draft, decimalMark)}
+      close={close}
+    >
+      {isNew && <Txt color="muted">{t('item.retireHint')}</Txt>}
+      <RetirementFields form={form} currency={item.currency} />
+    </FormSheet>
+  );
+}
+
+/** Retires an active item, or corrects how a retired one ended. */
+export const editRetirement = (item) => openOverlay(RetireSheet, { item });

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { entryToDraft } from '../../domain/entries';
+import { TEXT_LIMITS } from '../../domain/text';
+import { eraseUpkeep, storeUpkeep } from '../../hooks/items';
+import { useForm } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { openOverlay } from '../../store/overlays';
+import { useToday } from '../../store/ticker';
+import { AmountField } from '../common/AmountField';
+import { Button } from '../common/Button';
+import { DateField } from '../common/DateField';
+import { askToDelete } from '../common/Dialog';
+import { FormSheet } from '../common/FormSheet';
+import { TextField } from '../common/TextField';
+
+function UpkeepSheet({ item, entry, close }) {
+  const { t, decimalMark } = useFormat();
+  const today = useToday();
+  const blank = {
+    amountMinor: null,
+    currency: item.currency,
+    direction: 'expense',
+    label: '',
+    date: today,
+    itemId: item.id,
+  };
+  const form = useForm(entryToDraft(entry ?? blank, decimalMark));
+  const { currency } = form.values;
+
+  async function remove() {
+    const message = t(entry.blockId ? 'item.upkeep.deleteInBlock' : 'item.upkeep.deleteAlone');
+    if (!(await askToDelete({ title: t('item.upkeep.deleteTitle'), message }))) return false;
+    await eraseUpkeep(entry.id);
+    return true;
+  }
+
+  return (
+    <FormSheet
+      title={t(entry ? 'item.upkeep.edit' : 'item.upkeep.add')}
+      form={form}
+      onSave={(draft) => storeUpkeep(draft, decimalMark)}
+      onDelete={entry && remove}
+      close={close}
+    >
+      <AmountField
+        currency={currency}
+        onCurrencyChange={(code) => form.set({ currency: code, amount: form.values.amount })}
+        hint={currency === item.currency ? null : t('item.upkeep.otherCurrency', { currency: item.currency })}
+        autoFocus={!entry}
+        {...form.field('amount')}
+      />
+      <TextField
+        label={t('item.upkeep.what')}
+        placeholder={t('item.upkeep.example')}
+        limit={TEXT_LIMITS.name}
+        {...form.field('label')}
+      />
+      <DateField label={t('item.upkeep.date')} {...form.field('date')} />
+      {entry?.blockId && (
+        <Button
+          small
+          kind="soft"
+          title={t('item.upkeep.openBlock')}
+          disabled={form.isDirty}
+          onPress={() => router.navigate(`/block/${entry.blockId}`)}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+/** Edits one of the item's upkeep entries, or adds one. */
+export const editUpkeep = (item, entry) => openOverlay(UpkeepSheet, { item, entry });

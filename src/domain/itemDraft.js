@@ -1,0 +1,126 @@
+// An item as a form holds it: amounts and quantities are the text as typed.
+import { HOUR_SEC, isCalendarDate, readDate } from './dates';
+import { amountToText, isCurrency, readAmount, splitTypedNumber } from './money';
+import { Refusal, readFields } from './refusal';
+import { nameColumns, readName, readText } from './text';
+
+export const RETIRE_REASONS = ['wornOut', 'sold', 'givenAway', 'lost', 'other'];
+export const NOT_RETIRED = { status: 'active', retiredOn: null, retireReason: null, resaleMinor: null };
+
+const MONTHS_IN = { years: 12, months: 1 };
+export const LIFESPAN_UNITS = Object.keys(MONTHS_IN);
+const MAX_LIFESPAN_YEARS = 200;
+const MAX_EARLIER_HOURS = 1_000_000;
+
+/** A lifespan in the largest unit that divides it. */
+export function lifespanInUnits(months) {
+  const unit = months % MONTHS_IN.years ? 'months' : 'years';
+  return { unit, count: months / MONTHS_IN[unit] };
+}
+
+/** A new item, from what a link may carry. Whatever does not make sense is left empty. */
+export function blankItem({ name = '', priceMinor, currency, purchasedOn }, usualCurrency) {
+  const hasUnknownCurrency = Boolean(currency) && !isCurrency(currency);
+  return {
+    ...NOT_RETIRED,
+    name: String(name),
+    note: '',
+    currency: isCurrency(currency) ? currency : usualCurrency,
+    priceMinor: /^\d{1,13}$/.test(priceMinor) && !hasUnknownCurrency ? Number(priceMinor) : null,
+    purchasedOn: isCalendarDate(purchasedOn) ? purchasedOn : null,
+    lifespanMonths: null,
+    earlierUseSec: 0,
+    photos: [],
+    receipts: [],
+  };
+}
+
+export const retirementToDraft = ({ retiredOn, retireReason, resaleMinor, currency }, decimalMark) => ({
+  retiredOn,
+  retireReason,
+  resale: amountToText(resaleMinor, { currency, decimalMark }),
+});
+
+export function itemToDraft(item, decimalMark) {
+  const { id, name, note, purchasedOn, currency, photos, receipts } = item;
+  const lifespan = lifespanInUnits(item.lifespanMonths ?? 0);
+  const earlierHours = Math.round((item.earlierUseSec / HOUR_SEC) * 100) / 100;
+  return {
+    ...{ id, name, note, purchasedOn, currency, photos, receipts },
+    price: amountToText(item.priceMinor, { currency, decimalMark }),
+    lifespan: String(lifespan.count || ''),
+    lifespanUnit: lifespan.unit,
+    earlierHours: String(earlierHours || '').replace('.', decimalMark),
+    ...retirementToDraft(item, decimalMark),
+  };
+}
+
+/** A typed number of zero or more, null if nothing was typed, or NaN. */
+function parseQuantity(typed, decimalMark) {
+  if (!typed.trim()) return null;
+  const digits = splitTypedNumber(typed, decimalMark);
+  return digits ? Number(`0${digits.whole}.${digits.fraction}`) : NaN;
+}
+
+function readLifespan({ lifespan, lifespanUnit }, decimalMark) {
+  const quantity = parseQuantity(lifespan, decimalMark);
+  if (quantity === null) return null;
+  const months = Math.round(quantity * MONTHS_IN[lifespanUnit]);
+  if (months >= 1 && months <= MAX_LIFESPAN_YEARS * MONTHS_IN.years) return months;
+  throw new Refusal('item.errors.lifespan', { years: MAX_LIFESPAN_YEARS });
+}
+
+function readEarlierUse(typed, decimalMark) {
+  const hours = parseQuantity(typed.replace(/(h|hrs?|hours?|小时)\s*$/i, ''), decimalMark) ?? 0;
+  if (hours <= MAX_EARLIER_HOURS) return Math.round(hours * HOUR_SEC);
+  throw new Refusal('item.errors.earlierHours', { limit: MAX_EARLIER_HOURS });
+}
+
+// A stored date may lie ahead of today after a flight west, and must not stop other changes from being saved.
+const readPastDate = (picked, stored, options) => (picked && picked === stored ? picked : readDate(picked, options));
+
+/** The columns of a retirement. `item` has the purchase date and currency that will stand beside it. */
+export function readRetirement(draft, item, { decimalMark, today }) {
+  const { retiredOn, resale } = readFields({
+    retiredOn: () => {
+      const date = readPastDate(draft.retiredOn, item.retiredOn, { today });
+      if (!item.purchasedOn || date >= item.purchasedOn) return date;
+      // The fault lies with the date that was changed.
+      if (date === item.retiredOn)
+        throw new Refusal('item.errors.boughtAfterRetired', { calendarDate: date }, 'purchasedOn');
+      throw new Refusal('item.errors.retiredBeforeBought', { calendarDate: item.purchasedOn });
+    },
+    resale: () => readAmount(draft.resale, { currency: item.currency, decimalMark, optional: true }),
+  });
+  return { status: 'retired', retiredOn, retireReason: draft.retireReason, resaleMinor: resale };
+}
+
+/**
+ * The columns that a draft describes; `stored` is the item so far, if there is one. Price and resale are both read
+ * from their text, so a change of currency keeps 150 as 150 whatever the two currencies' decimals.
+ */
+export function readItem(draft, stored, { decimalMark, today }) {
+  const { currency } = draft;
+  const fields = readFields({
+    name: () => readName(draft.name),
+    price: () => readAmount(draft.price, { currency, decimalMark, optional: true }),
+    purchasedOn: () => readPastDate(draft.purchasedOn, stored?.purchasedOn, { today, optional: true }),
+    lifespan: () => readLifespan(draft, decimalMark),
+    earlierHours: () => readEarlierUse(draft.earlierHours, decimalMark),
+    note: () => readText(draft.note),
+    retirement: () =>
+      stored?.status === 'retired'
+        ? readRetirement(draft, { ...stored, currency, purchasedOn: draft.purchasedOn }, { decimalMark, today })
+        : NOT_RETIRED,
+  });
+  return {
+    ...nameColumns(fields.name),
+    note: fields.note,
+    purchasedOn: fields.purchasedOn,
+    priceMinor: fields.price,
+    currency,
+    lifespanMonths: fields.lifespan,
+    earlierUseSec: fields.earlierHours,
+    ...fields.retirement,
+  };
+}

@@ -1,0 +1,68 @@
+import {
+  deleteItemRows,
+  replaceItemPhotos,
+  selectItem,
+  selectItemCards,
+  selectUpkeep,
+  selectUsualCategory,
+} from '../db/items';
+import { deleteRecords, insertRecords, selectRecord, updateRecord } from '../db/rows';
+import { selectUsage } from '../db/usage';
+import { readEntry } from '../domain/entries';
+import { NOT_RETIRED, readItem, readRetirement } from '../domain/itemDraft';
+import { mustExist } from '../domain/refusal';
+import { dateAt } from '../domain/zones';
+
+/** What reading typed text depends on. */
+const typingContext = ({ clock }, decimalMark) => ({ decimalMark, today: dateAt(clock.nowSec(), clock.zone()) });
+
+export const loadItemCards = (env) => env.db.read(selectItemCards);
+
+export const loadItem = (env, id) => env.db.read((sql) => selectItem(sql, id));
+
+/** The item with its `usage`, its upkeep `entries` and its `usualCategoryId`, or null. */
+export const loadItemLife = (env, id) =>
+  env.db.read(async (sql) => {
+    const item = await selectItem(sql, id);
+    return (
+      item && {
+        ...item,
+        usage: await selectUsage(sql, id),
+        entries: await selectUpkeep(sql, id),
+        usualCategoryId: await selectUsualCategory(sql, id),
+      }
+    );
+  });
+
+/** Creates an item from a draft (`itemToDraft`), or changes the one with its `id`. Resolves to the id. */
+export const storeItem = (env, draft, decimalMark) =>
+  env.db.write(async (sql) => {
+    const stored = draft.id ? mustExist(await selectRecord(sql, 'items', draft.id)) : null;
+    const columns = readItem(draft, stored, typingContext(env, decimalMark));
+    const id = draft.id ?? env.newId();
+    if (stored) await updateRecord(sql, 'items', id, columns);
+    else await insertRecords(sql, 'items', [{ id, createdSec: env.clock.nowSec(), ...columns }]);
+    await replaceItemPhotos(sql, id, draft);
+    return id;
+  });
+
+/** Retires an item, or corrects its retirement. */
+export const retireItem = (env, id, draft, decimalMark) =>
+  env.db.write(async (sql) => {
+    const stored = mustExist(await selectRecord(sql, 'items', id));
+    await updateRecord(sql, 'items', id, readRetirement(draft, stored, typingContext(env, decimalMark)));
+  });
+
+export const reinstateItem = (env, id) => env.db.write((sql) => updateRecord(sql, 'items', id, NOT_RETIRED));
+
+export const eraseItem = (env, id) => env.db.write((sql) => deleteItemRows(sql, id));
+
+/** Adds upkeep outside any block, or with an `id` changes that entry wherever it is. */
+export const storeUpkeep = (env, draft, decimalMark) =>
+  env.db.write(async (sql) => {
+    const { id, ...entry } = readEntry(draft, typingContext(env, decimalMark));
+    if (id) mustExist(await updateRecord(sql, 'money_entries', id, entry));
+    else await insertRecords(sql, 'money_entries', [{ id: env.newId(), ...entry }]);
+  });
+
+export const eraseUpkeep = (env, id) => env.db.write((sql) => deleteRecords(sql, 'money_entries', [id]));
