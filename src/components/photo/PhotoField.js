@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Linking, View } from 'react-native';
 import { claimRecoveredPhotos, pickPhotos } from '../../hooks/photos';
 import { useFormat } from '../../hooks/useFormat';
@@ -6,7 +6,7 @@ import { openOverlay } from '../../store/overlays';
 import { showProblem } from '../../store/problem';
 import { RADIUS, TARGET, themedStyles } from '../../theme';
 import { ask } from '../common/Dialog';
-import { ErrorLine, Field } from '../common/Field';
+import { Field } from '../common/Field';
 import { Icon } from '../common/Icon';
 import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
@@ -26,6 +26,15 @@ async function explainDenial(refusal, format) {
   if (wantsSettings) await Linking.openSettings();
 }
 
+// In a dialog, since the field may be scrolled out of sight and a photo left out must not go unnoticed.
+const explainProblems = (problems, format) =>
+  ask({
+    icon: 'alert-circle-outline',
+    color: 'coral',
+    title: format.t('photo.errors.title'),
+    message: problems.map(format.error).join('\n'),
+  });
+
 /**
  * A draft's photos. `owner` is { kind: 'block' | 'item' | 'receipt', id }, with a null id until it has been saved.
  * `startsOpen` shows the choice of library or camera at once.
@@ -34,7 +43,6 @@ export function PhotoField({ label, value, onChange, owner, error, startsOpen })
   const styles = useStyles();
   const format = useFormat();
   const { t } = format;
-  const [problems, setProblems] = useState([]);
 
   // A picker can be open for minutes, so what it returns joins the draft as it is by then.
   const append = useRef(null);
@@ -43,14 +51,13 @@ export function PhotoField({ label, value, onChange, owner, error, startsOpen })
   });
 
   async function addFrom(source) {
-    setProblems([]);
     try {
       const picked = await pickPhotos(source, owner);
       append.current(picked.photos);
-      setProblems(picked.problems);
+      if (picked.problems.length) explainProblems(picked.problems, format);
     } catch (failure) {
       if (failure.isDenied) explainDenial(failure, format).catch(showProblem);
-      else setProblems([failure]);
+      else explainProblems([failure], format);
     }
   }
 
@@ -86,9 +93,6 @@ export function PhotoField({ label, value, onChange, owner, error, startsOpen })
           </Txt>
         </Touch>
       </Across>
-      {problems.map((problem, index) => (
-        <ErrorLine key={index} error={problem} />
-      ))}
     </Field>
   );
 }

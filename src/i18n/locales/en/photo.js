@@ -22,6 +22,7 @@ export default {
       notNow: 'Not now',
     },
     errors: {
+      title: 'Not everything was added',
       noCamera: 'This device has no camera app. Choose from the library instead.',
       noRoom: 'Storage is full, so no photo was added. Free some space and try again.',
       notStored_one: 'Storage is full, so 1 photo was not added. Free some space and try again.',

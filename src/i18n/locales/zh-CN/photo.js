@@ -22,6 +22,7 @@ export default {
       notNow: '暂不',
     },
     errors: {
+      title: '有照片未能添加',
       noCamera: '本机没有相机应用，请从相册选择。',
       noRoom: '存储空间已满，未能添加照片。请清理后重试。',
       notStored: '存储空间已满，有 {{count}} 张照片未能添加。请清理后重试。',
