@@ -4,6 +4,14 @@ import { discardPhone, resetPhone } from './phoneDevice';
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
+// Android's date and time dialogs insist on their native modules as soon as they are imported.
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({
+    open: jest.fn(),
+    dismiss: jest.fn(),
+  }));
+}
+
 jest.mock('expo-localization', () => {
   const { phone } = require('./phoneDevice');
   return {
