@@ -48,12 +48,13 @@ export function PhotoField({ label, value, onChange, owner, error, startsOpen })
   const append = useRef(null);
   useEffect(() => {
     append.current = (photos) => photos.length && onChange([...value, ...photos]);
+    return () => (append.current = null);
   });
 
   async function addFrom(source) {
     try {
       const picked = await pickPhotos(source, owner);
-      append.current(picked.photos);
+      append.current?.(picked.photos);
       if (picked.problems.length) explainProblems(picked.problems, format);
     } catch (failure) {
       if (failure.isDenied) explainDenial(failure, format).catch(showProblem);
