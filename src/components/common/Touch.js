@@ -4,19 +4,27 @@ import { showProblem } from '../../store/problem';
 
 const DOUBLE_TAP_MS = 350;
 
+// The control that a further press would be a double tap on.
+let justPressed = null;
+
 /**
- * The base of every control. When `onPress` returns a promise, further presses are ignored until it settles and
- * a double tap's time has passed, and a rejection is shown in a dialog.
+ * The base of every control. When `onPress` returns a promise, a rejection is shown in a dialog, and further
+ * presses are ignored until it settles and, unless it resolved to false, until a double tap's time has passed.
  */
 export function Touch({ onPress, label, role = 'button', disabled, style, ...props }) {
   const isBusy = useRef(false);
 
   async function press(event) {
-    if (isBusy.current) return;
+    if (isBusy.current || justPressed?.control === isBusy) return;
+    justPressed = null;
     const outcome = onPress?.(event);
     if (!outcome?.then) return;
+    const thisPress = { control: isBusy };
+    const forget = () => justPressed === thisPress && (justPressed = null);
+    justPressed = thisPress;
+    setTimeout(forget, DOUBLE_TAP_MS);
     isBusy.current = true;
-    await Promise.all([outcome.catch(showProblem), new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS))]);
+    if ((await outcome.catch(showProblem)) === false) forget();
     isBusy.current = false;
   }
 

@@ -5,9 +5,14 @@ import { Icon } from '../common/Icon';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
 import { hatched } from './hatch';
+import { StickyWords } from './StickyWords';
 
 export const HOLD_MS = 400;
+/** Where the first band begins in its scroll view. */
+export const CANVAS_TOP = 18;
 const LINE_HEIGHT = 16;
+const NOTE_LINES = 2;
+const STICKY_FROM_LINES = 4;
 
 /**
  * A block or gap, `height` tall, with as many of `describeSegment`'s words as fit. `isSelected` is defined only
@@ -17,11 +22,38 @@ export const Band = memo(function Band({ index, top, height, isSelected, isMarke
   const styles = useStyles();
   const { isDark } = useColors();
   const { fontScale } = useWindowDimensions();
-  const { name, color, times, duration, continues, note, details, photoCount, label, hint } = words;
+  const { name, color, times, duration, continues, note, details, face, photoCount, label, hint } = words;
   const room = Math.floor((height - 1) / (LINE_HEIGHT * fontScale));
   const extras = [continues, details, note].filter(Boolean);
   const lines = room > extras.length ? extras : [extras.join(' · ')].slice(0, Math.max(0, room - 1));
   const isSelectable = isSelected !== undefined;
+  const travel = room > STICKY_FROM_LINES ? (room - STICKY_FROM_LINES) * LINE_HEIGHT * fontScale : 0;
+  const content = (
+    <>
+      {room > 0 && (
+        <View style={styles.heading}>
+          {isSelectable && <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={15} />}
+          <Txt variant="strong" color={color ? 'text' : 'muted'} lines={1} style={styles.name}>
+            {face ? `${name} ${face}` : name}
+          </Txt>
+          {photoCount > 0 && <Icon name="image-outline" size={13} />}
+          <Txt variant="small" color={color ? 'soft' : 'muted'} lines={1} style={styles.times}>
+            {`${times} · ${duration}`}
+          </Txt>
+        </View>
+      )}
+      {lines.map((line, position) => (
+        <Txt
+          key={position}
+          variant="small"
+          color="soft"
+          lines={line === note ? Math.min(room - lines.length, NOTE_LINES) : 1}
+        >
+          {line}
+        </Txt>
+      ))}
+    </>
+  );
 
   return (
     <Touch
@@ -40,23 +72,13 @@ export const Band = memo(function Band({ index, top, height, isSelected, isMarke
         (isSelected || isMarked) && styles.marked,
       ]}
     >
-      {room > 0 && (
-        <View style={styles.heading}>
-          {isSelectable && <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={15} />}
-          <Txt variant="strong" color={color ? 'text' : 'muted'} lines={1} style={styles.name}>
-            {name}
-          </Txt>
-          {photoCount > 0 && <Icon name="image-outline" size={13} />}
-          <Txt variant="small" color={color ? 'soft' : 'muted'} lines={1} style={styles.times}>
-            {`${times} · ${duration}`}
-          </Txt>
-        </View>
+      {travel > 0 ? (
+        <StickyWords top={top + CANVAS_TOP} travel={travel}>
+          {content}
+        </StickyWords>
+      ) : (
+        content
       )}
-      {lines.map((line, position) => (
-        <Txt key={position} variant="small" color="soft" lines={line === note ? room - lines.length : 1}>
-          {line}
-        </Txt>
-      ))}
     </Touch>
   );
 });
@@ -70,7 +92,6 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: 8,
     borderLeftWidth: 5,
-    overflow: 'hidden',
   },
   gap: { ...hatched(colors.hairline), borderWidth: 1, borderLeftWidth: 1, paddingLeft: 12, borderColor: colors.edge },
   roomy: { justifyContent: 'flex-start', paddingTop: 6 },

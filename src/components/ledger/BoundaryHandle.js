@@ -12,6 +12,7 @@ const DRAG_SLOP = 4;
 export const BoundaryHandle = memo(function BoundaryHandle({ index, top, time, label, isActive, actions }) {
   const styles = useStyles();
   const drag = Gesture.Pan()
+    .withTestId(`boundary-${index}`)
     .runOnJS(true)
     .activeOffsetY([-DRAG_SLOP, DRAG_SLOP])
     .onBegin((event) => actions.grab(event.absoluteY))

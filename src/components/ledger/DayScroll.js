@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { StickyScroll } from './StickyWords';
 
 /**
  * Scrolls to each new `target` ({ sec, share }): that instant, as placed by `offsetOf`, comes to rest `share` of
@@ -21,12 +21,12 @@ export function DayScroll({ target, offsetOf, ref, ...props }) {
   useImperativeHandle(ref, () => ({ middle: () => scrolled.current + height / 2 }), [height]);
 
   return (
-    <ScrollView
+    <StickyScroll
       ref={scroller}
       // A covered screen measures zero on web; coming back must not count as a first showing.
       onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
-      scrollEventThrottle={50}
+      scrollEventThrottle={16}
       showsVerticalScrollIndicator={false}
       {...props}
     />

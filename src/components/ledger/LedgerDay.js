@@ -50,8 +50,9 @@ export function LedgerDay({ day }) {
   const [selected, setSelected] = useState(null);
   useFocusEffect(useCallback(() => () => setSelected(null), []));
 
-  const segments = segmentDay(day, nowSec);
-  const summary = summariseDay(segments, nowSec);
+  const everySegment = segmentDay(day, nowSec);
+  const summary = summariseDay(everySegment, nowSec);
+  const segments = everySegment.filter((segment) => segment.block || summary.gaps.includes(segment));
   const isSelected = (block) => selected.some(({ id }) => id === block.id);
   const bands = segments.map((segment) => ({
     ...describeSegment(segment, day, byId, format),

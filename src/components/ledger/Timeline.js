@@ -7,14 +7,13 @@ import { useStable } from '../../hooks/useStable';
 import { RADIUS, themedStyles } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { FILL } from '../common/Layout';
-import { Band, HOLD_MS } from './Band';
+import { Band, CANVAS_TOP, HOLD_MS } from './Band';
 import { BoundaryHandle, GUTTER_WIDTH } from './BoundaryHandle';
 import { DayScroll } from './DayScroll';
 import { HourRules, MarkerLine } from './TimelineRules';
 import { DEFAULT_ZOOM, ZOOM_LEVELS, handleIndexes, timelineScale } from './timelineScale';
 import { useBoundaryDrag } from './useBoundaryDrag';
 
-const HEAD = 18;
 // Room for the end of the day to scroll clear of the zoom buttons and a notice.
 const FOOT = 64;
 // A block that has just begun reaches past the now line, so that it can be read and tapped.
@@ -35,7 +34,7 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
   function zoomTo(level) {
     const next = clampTo(level, 0, ZOOM_LEVELS.length - 1);
     if (next === zoom) return;
-    const middleSec = scale.secOf(scroller.current.middle() - HEAD);
+    const middleSec = scale.secOf(scroller.current.middle() - CANVAS_TOP);
     setZoom(next);
     setTarget({ sec: Math.min(middleSec, segments.at(-1)?.endSec ?? middleSec), share: 0.5 });
   }
@@ -57,8 +56,13 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
   });
   const [gestures] = useState(() =>
     Gesture.Race(
-      Gesture.LongPress().runOnJS(true).minDuration(HOLD_MS).onStart(touches.hold).onFinalize(touches.release),
-      Gesture.Pinch().runOnJS(true).onStart(touches.beginPinch).onUpdate(touches.pinch),
+      Gesture.LongPress()
+        .withTestId('hold')
+        .runOnJS(true)
+        .minDuration(HOLD_MS)
+        .onStart(touches.hold)
+        .onFinalize(touches.release),
+      Gesture.Pinch().withTestId('pinch').runOnJS(true).onStart(touches.beginPinch).onUpdate(touches.pinch),
     ),
   );
 
@@ -68,7 +72,12 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
 
   return (
     <View style={FILL}>
-      <DayScroll ref={scroller} target={target} offsetOf={(sec) => HEAD + scale.yOf(sec)} scrollEnabled={!dragged}>
+      <DayScroll
+        ref={scroller}
+        target={target}
+        offsetOf={(sec) => CANVAS_TOP + scale.yOf(sec)}
+        scrollEnabled={!dragged}
+      >
         <View style={[styles.canvas, { height: scale.height }]}>
           <HourRules marks={scale.marks()} takenYs={handles.map((index) => scale.yOf(startOf(index)))} />
           <GestureDetector gesture={gestures} touchAction="pan-y">
@@ -119,7 +128,7 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
 }
 
 const useStyles = themedStyles((colors) => ({
-  canvas: { marginTop: HEAD, marginBottom: FOOT },
+  canvas: { marginTop: CANVAS_TOP, marginBottom: FOOT },
   bands: { position: 'absolute', top: 0, bottom: 0, left: GUTTER_WIDTH, right: 10 },
   zoom: {
     position: 'absolute',

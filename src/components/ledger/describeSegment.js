@@ -1,3 +1,5 @@
+import { EMOTION_FACES } from '../../domain/block';
+import { MINUTE_SEC } from '../../domain/dates';
 import { segmentLength } from '../../domain/day';
 import { summariseBlock } from '../../i18n/blockSummary';
 
@@ -9,8 +11,11 @@ export function describeSegment(segment, day, categories, format) {
   const name = block ? category.name : t('ledger.unrecorded');
   const from = format.time(segment.startSec);
   const to = isGrowing ? t('common.now') : segment.endSec === day.endSec ? '24:00' : format.time(segment.endSec);
-  const duration = format.duration(segmentLength(segment));
-  const { note, details } = block ? summariseBlock(block, day.names, format) : { note: '', details: '' };
+  // Bands are drawn by the minute, so a growing one must not show seconds that stand still.
+  const duration = format.duration(isGrowing && segmentLength(segment) < MINUTE_SEC ? 0 : segmentLength(segment));
+  const { note, details } = block
+    ? summariseBlock({ ...block, emotion: null }, day.names, format)
+    : { note: '', details: '' };
   const until = () => (block.endSec === null ? t('common.now') : format.dateTime(block.endSec));
   return {
     name,
@@ -25,6 +30,7 @@ export function describeSegment(segment, day, categories, format) {
       .join('  '),
     note,
     details,
+    face: EMOTION_FACES[block?.emotion],
     photoCount: block?.photos.length ?? 0,
     label: t('ledger.spoken', { name, from, to, duration }),
     hint: format.list(
