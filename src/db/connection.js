@@ -4,6 +4,7 @@ const SETTINGS = 'PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA te
 
 const REFUSALS = [
   [/\boverlap\b|one_live_block/, 'errors.overlap'],
+  [/empty_span/, 'ledger.errors.endBeforeStart'],
   [/FOREIGN KEY/, 'errors.gone'],
   [/disk is full|disk I\/O error/, 'errors.storageFull'],
 ];

@@ -1,3 +1,6 @@
+import { DAY_SEC, HOUR_SEC } from './dates';
+import { wallSecAt } from './zones';
+
 export const CATEGORY_COLORS = {
   blue: '#4A90D9',
   violet: '#8B7AE8',
@@ -55,8 +58,24 @@ export const withDescendants = (records, id) => [
   ...records.filter((record) => record.parentId === id).flatMap((child) => withDescendants(records, child.id)),
 ];
 
-// Having followed this category at this hour says most; plain frequency only breaks ties.
-const likelihood = (habit) => (habit ? habit.both * 8 + habit.atHour * 2 + habit.afterLast + habit.uses / 1000 : 0);
+// Having followed the last category at this hour says most; plain frequency only breaks ties.
+const WEIGHTS = { both: 8, atHour: 2, afterLast: 1, use: 0.001 };
+
+/**
+ * How likely each category is to come next, by id, from recent [startSec, zone, categoryId], the last one first.
+ * Hours are those that the clock showed, so that habits outlast a clock change and travel with a flight.
+ */
+export function learnHabits(starts, { nowSec, zone }) {
+  const wallNowSec = wallSecAt(nowSec, zone);
+  const habits = {};
+  starts.forEach(([startSec, startZone, categoryId], index) => {
+    const atHour = Math.abs(wallNowSec - wallSecAt(startSec, startZone) + HOUR_SEC) % DAY_SEC <= 2 * HOUR_SEC;
+    const afterLast = starts[index + 1]?.[2] === starts[0][2];
+    const weight = WEIGHTS.both * (atHour && afterLast) + WEIGHTS.atHour * atHour + WEIGHTS.afterLast * afterLast;
+    habits[categoryId] = (habits[categoryId] ?? 0) + weight + WEIGHTS.use;
+  });
+  return habits;
+}
 
 /**
  * The one-tap row: pinned categories in their own places, the rest by likelihood. The live category is never
@@ -64,10 +83,9 @@ const likelihood = (habit) => (habit ? habit.both * 8 + habit.atHour * 2 + habit
  */
 export function quickRow(categories, habits, liveCategoryId) {
   const offered = categories.filter(({ id, isArchived }) => !isArchived && id !== liveCategoryId);
-  const scores = new Map(habits.map((habit) => [habit.categoryId, likelihood(habit)]));
   const suggestions = offered
     .filter(({ pinPlace }) => pinPlace === null)
-    .sort((a, b) => (scores.get(b.id) ?? 0) - (scores.get(a.id) ?? 0));
+    .sort((a, b) => (habits[b.id] ?? 0) - (habits[a.id] ?? 0));
   return Array.from(
     { length: QUICK_PLACES },
     (_, place) => offered.find(({ pinPlace }) => pinPlace === place) ?? suggestions.shift() ?? null,

@@ -12,7 +12,7 @@ const decimalsByCode = new Map(currencyTable.map(({ code, digits }) => [code, di
 export const isCurrency = (code) => decimalsByCode.has(code);
 export const decimalsOf = (currency) => decimalsByCode.get(currency) ?? 2;
 
-const westernDigits = (text) =>
+export const westernDigits = (text) =>
   text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) & 0xf));
 
 // Groups of three, or India's twos before the last three.

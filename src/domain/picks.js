@@ -1,11 +1,13 @@
 // From a date and time as picked on a clock face to an instant.
 import { MINUTE_SEC, addDays, isCalendarDate } from './dates';
+import { westernDigits } from './money';
 import { Refusal } from './refusal';
 import { dayStartSec, instantsAt } from './zones';
 
-/** `HH:MM` from a time as people type it (9, 930, 9.30, 21h05, 9:30 pm), or null. */
+/** `HH:MM` from a time as people type it (9, 930, 9.30, 21h05, 9:30 pm, 9点30), or null. */
 export function parseClockTime(typed) {
-  const match = /^(\d{1,2})[:.,h ]?(\d\d)?\s*(?:([ap])\.?m?\.?)?$/i.exec(typed.normalize('NFKC').trim());
+  const text = westernDigits(typed.normalize('NFKC')).trim().replace(/\s+/g, ' ');
+  const match = /^(\d{1,2}) ?[:.,h。点时]? ?(\d\d)?分? ?(?:([ap])\.?m?\.?)?$/i.exec(text);
   if (!match) return null;
   const [, hoursText, minutes = '00', half] = match;
   let hours = Number(hoursText);

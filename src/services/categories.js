@@ -28,7 +28,8 @@ export const saveCategory = (env, { id, ...fields }) =>
     const stored = id
       ? mustExist(categories.find((category) => category.id === id))
       : { color: leastUsedColor(categories), parentId: null, pinPlace: null };
-    const draft = { isPinned: stored.pinPlace !== null, ...stored, ...fields };
+    const given = Object.entries(fields).filter(([, value]) => value !== undefined);
+    const draft = { isPinned: stored.pinPlace !== null, ...stored, ...Object.fromEntries(given) };
     const siblings = categories.filter((other) => other.id !== id && other.parentId === draft.parentId);
     const { name, parentId, isPinned } = readFields({
       name: () => readSiblingName(draft.name, siblings),

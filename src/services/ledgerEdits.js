@@ -21,37 +21,38 @@ export function commitEdit(env, kind, plan) {
   });
 }
 
-const onBlock =
-  (kind, plan) =>
-  (env, { blockId, ...options }) =>
-    commitEdit(env, kind, async (sql, moment) => plan(moment, mustExist(await selectBlock(sql, blockId)), options));
+/** The options with their instants in whole seconds. Null would count as 1970, and NaN pass every comparison. */
+function withWholeSeconds(options = {}) {
+  const instants = Object.entries(options).filter(([key, sec]) => key.endsWith('Sec') && sec !== undefined);
+  if (instants.some(([, sec]) => sec === null || Number.isNaN(sec))) throw new Refusal('errors.timeInvalid');
+  return { ...options, ...Object.fromEntries(instants.map(([key, sec]) => [key, Math.round(sec)])) };
+}
 
-const onPair =
-  (kind, plan) =>
-  (env, { blockIds, ...options }) =>
-    commitEdit(env, kind, async (sql, moment) => {
-      const [first, second] = await selectBlocks(sql, blockIds);
-      return plan(moment, first, mustExist(second), options);
-    });
+/** Makes a service of a pure `plan`. `load(sql, options, moment)` resolves to the records that the plan takes. */
+const editOf = (load) => (kind, plan) => (env, given) =>
+  commitEdit(env, kind, async (sql, moment) => {
+    const options = withWholeSeconds(given);
+    return plan(moment, ...(await load(sql, options, moment)), options);
+  });
+
+const onLast = editOf(async (sql) => [await selectLastBlock(sql)]);
+const onBlock = editOf(async (sql, { blockId }) => [mustExist(await selectBlock(sql, blockId))]);
+
+const onPair = editOf(async (sql, { blockIds }) => {
+  const [first, second] = await selectBlocks(sql, blockIds);
+  return [first, mustExist(second)];
+});
 
 /** `slotSec` is any instant of the gap that is meant. */
-const onSlot =
-  (kind, plan) =>
-  (env, { slotSec, ...options }) =>
-    commitEdit(env, kind, async (sql, moment) => {
-      const previous = await selectBlockBefore(sql, slotSec + 1);
-      const slot = slotBetween(previous, await selectBlockAfter(sql, slotSec), moment.nowSec);
-      if (slot.startSec > slotSec) throw new Refusal('ledger.errors.slotTaken');
-      return plan(moment, slot, options);
-    });
+const onSlot = editOf(async (sql, { slotSec }, { nowSec }) => {
+  const slot = slotBetween(await selectBlockBefore(sql, slotSec + 1), await selectBlockAfter(sql, slotSec), nowSec);
+  if (slot.startSec > slotSec) throw new Refusal('ledger.errors.slotTaken');
+  return [slot];
+});
 
 /** Options: `categoryId`, and optionally `atSec` (started earlier) and `links`. */
-export const startBlock = (env, options) =>
-  commitEdit(env, 'start', async (sql, moment) => planStart(moment, await selectLastBlock(sql), options));
-
-export const stopBlock = (env, options) =>
-  commitEdit(env, 'stop', async (sql, moment) => planStop(moment, await selectLastBlock(sql), options));
-
+export const startBlock = onLast('start', planStart);
+export const stopBlock = onLast('stop', planStop);
 export const backfillSlot = onSlot('backfill', planBackfill);
 export const extendOverSlot = onSlot('extend', planExtend);
 export const splitBlock = onBlock('split', planSplit);

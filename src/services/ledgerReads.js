@@ -7,11 +7,13 @@ import {
   selectLinkedNames,
   selectRecordedSeconds,
 } from '../db/blocks';
-import { selectHabits } from '../db/categories';
+import { selectRecentStarts } from '../db/categories';
 import { selectRecord } from '../db/rows';
+import { learnHabits } from '../domain/categories';
 import { listDates } from '../domain/dates';
 import { isLive } from '../domain/spans';
 import { dateAt, spanOfDay } from '../domain/zones';
+import { momentOf } from './environment';
 
 /** The whole blocks that meet a date, and the names that they refer to. */
 export const loadDay = (env, date) =>
@@ -31,7 +33,7 @@ export const loadPresent = (env) =>
       last,
       live,
       beforeLive: live && (await selectBlockBefore(sql, live.startSec)),
-      habits: await selectHabits(sql, { nowSec: env.clock.nowSec(), lastCategoryId: last?.categoryId ?? null }),
+      habits: learnHabits(await selectRecentStarts(sql), momentOf(env)),
     };
   });
 

@@ -23,8 +23,16 @@ export function clampToSlot(slot, span) {
 
 const endOfFill = (slot, endSec, keepRunning) => (keepRunning && !slot.next ? null : endSec);
 
+function spanToFill({ nowSec }, slot, span) {
+  if (span.startSec >= nowSec) throw new Refusal('ledger.errors.future');
+  const clamped = clampToSlot(slot, span);
+  // Before the first block a slot has no edge to be clamped to.
+  if (clamped.startSec === -Infinity) throw new Refusal('errors.timeInvalid');
+  return clamped;
+}
+
 export function planBackfill(moment, slot, { categoryId, keepRunning = false, ...span }) {
-  const { startSec, endSec } = clampToSlot(slot, span);
+  const { startSec, endSec } = spanToFill(moment, slot, span);
   return replaceBlocks([], [makeBlock(moment, { categoryId, startSec, endSec: endOfFill(slot, endSec, keepRunning) })]);
 }
 
@@ -32,7 +40,9 @@ export function planBackfill(moment, slot, { categoryId, keepRunning = false, ..
 export function planExtend(moment, slot, { side, keepRunning = false, ...span }) {
   const block = slot[side];
   if (!block) throw new Refusal('errors.gone');
-  const { startSec, endSec } = clampToSlot(slot, span);
+  // With the clock set back, time that has not come can lie between the slot and its next block.
+  if (!isLive(block) && block.startSec > moment.nowSec) throw new Refusal('ledger.errors.future');
+  const { startSec, endSec } = spanToFill(moment, slot, span);
   const edge = side === 'previous' ? { endSec: endOfFill(slot, endSec, keepRunning) } : { startSec };
   return replaceBlocks([block], [reviseBlock(moment, block, edge)]);
 }
