@@ -7,7 +7,10 @@ import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { askToDelete } from '../common/Dialog';
 import { FormBody } from '../common/FormBody';
+import { goBack } from '../common/Screen';
 import { TextField } from '../common/TextField';
+import { Txt } from '../common/Txt';
+import { BlockActions } from '../ledger/BlockActions';
 import { PhotoField } from '../photo/PhotoField';
 import { BlockSlab } from './BlockSlab';
 import { DetailTiles } from './DetailTiles';
@@ -59,6 +62,13 @@ export function BlockForm({ block, names, edges, isLast }) {
         limit={TEXT_LIMITS.note}
         {...form.field('note')}
       />
+      {form.isDirty ? (
+        <Txt variant="small" color="muted">
+          {t('block.saveFirst')}
+        </Txt>
+      ) : (
+        <BlockActions block={block} onDone={goBack} />
+      )}
     </FormBody>
   );
 }
