@@ -1,15 +1,24 @@
+import { createContext, useContext } from 'react';
 import { useFormat } from '../../hooks/useFormat';
 import { RADIUS, TYPE, themedStyles } from '../../theme';
 import { Icon } from './Icon';
 import { Across, Down, FILL } from './Layout';
 import { Txt } from './Txt';
 
+/** A set that the error lines below it join while they are shown. */
+export const ErrorLinesContext = createContext(null);
+
 /** Anything thrown, in words. Nothing when there is no error. */
 export function ErrorLine({ error }) {
   const format = useFormat();
+  const lines = useContext(ErrorLinesContext);
   if (!error) return null;
+  function join(line) {
+    lines?.add(line);
+    return () => void lines?.delete(line);
+  }
   return (
-    <Across gap={6} role="alert" accessible aria-live="polite">
+    <Across ref={join} gap={6} role="alert" accessible aria-live="polite">
       <Icon name="alert-circle" size={16} color="coral" />
       <Txt color="coral" style={FILL}>
         {format.error(error)}

@@ -1,10 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { createContext, useContext, useRef } from 'react';
+import { createContext, useContext, useRef, useState } from 'react';
+import { useBrowserExits } from './browserExits';
 import { askToDiscard } from './Dialog';
-import { AboveKeyboard, FieldScroll } from './keyboard';
+import { ErrorScroll } from './ErrorScroll';
+import { AboveKeyboard } from './keyboard';
 import { SaveBar } from './SaveBar';
-import { CONTENT, Footer, goBack } from './Screen';
+import { Footer, goBack } from './Screen';
 
 const SaveContext = createContext(null);
 
@@ -19,6 +21,8 @@ export const useFormSave = () => useContext(SaveContext);
 export function FormBody({ form, onSave, onDelete, onDone = goBack, saveTitle, children }) {
   const navigation = useNavigation();
   const isDone = useRef(false);
+  const [failures, setFailures] = useState(0);
+  useBrowserExits(form.isDirty);
   usePreventRemove(form.isDirty, async ({ data }) => {
     if (isDone.current || (await askToDiscard())) navigation.dispatch(data.action);
   });
@@ -27,14 +31,15 @@ export function FormBody({ form, onSave, onDelete, onDone = goBack, saveTitle, c
     isDone.current = true;
     onDone(result);
   }
-  const save = (options) => form.submit(async (values) => leave(await onSave(values, options)));
+  async function save(options) {
+    const isSaved = await form.submit(async (values) => leave(await onSave(values, options)));
+    if (!isSaved) setFailures((count) => count + 1);
+  }
   const remove = onDelete && (() => form.submit(async () => (await onDelete()) && leave()));
 
   return (
     <SaveContext value={save}>
-      <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
-        {children}
-      </FieldScroll>
+      <ErrorScroll failures={failures}>{children}</ErrorScroll>
       <AboveKeyboard>
         <Footer>
           <SaveBar form={form} title={saveTitle} onSave={() => save()} onDelete={remove} />

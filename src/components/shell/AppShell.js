@@ -14,6 +14,8 @@ import { closeSession, openSession } from '../../hooks/session';
 import { useTicking } from '../../hooks/ticking';
 import { useSession } from '../../store/session';
 import { ColorsContext, DARK, LIGHT } from '../../theme';
+// Has to load before the router starts.
+import '../common/browserExits';
 import { KeyboardRoot } from '../common/keyboard';
 import { FILL } from '../common/Layout';
 import { NoticeBar } from './NoticeBar';
