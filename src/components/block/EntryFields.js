@@ -26,7 +26,7 @@ function ItemChips({ entry, date, row }) {
     const item = await pickOneItem({ title: t('block.entry.upkeep') });
     if (item) row.change({ itemId: item.refId, itemName: item.name });
   }
-  async function trackAsItem() {
+  function trackAsItem() {
     const { label, currency } = entry;
     const priceMinor = readAmount(entry.amount, { currency, decimalMark });
     router.push({ pathname: '/item/form', params: { name: label.trim(), priceMinor, currency, purchasedOn: date } });
@@ -47,7 +47,7 @@ function ItemChips({ entry, date, row }) {
   }
   return (
     <Across wrap>
-      <Chip icon="cube-outline" title={t('block.entry.track')} onPress={trackAsItem} />
+      <Chip icon="cube-outline" title={t('block.entry.track')} onPress={() => row.attempt('amount', trackAsItem)} />
       <Chip icon="build-outline" title={t('block.entry.upkeep')} onPress={pickItem} />
     </Across>
   );

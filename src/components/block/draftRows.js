@@ -1,4 +1,5 @@
 import { rowField } from '../../domain/blockDraft';
+import { readFields } from '../../domain/refusal';
 
 /** Changing and removing one row of a draft's `list`, whose errors are kept under the given `fields`. */
 export function draftRow(form, list, id, fields) {
@@ -10,6 +11,8 @@ export function draftRow(form, list, id, fields) {
       form.set((draft) => ({ [list]: draft[list].map((row) => (row.id === id ? { ...row, ...changes } : row)) }));
       form.clear(...keys([mended]));
     },
+    /** Runs `action`, and shows its refusal at `field`. */
+    attempt: (field, action) => form.submit(() => readFields({ [rowField(list, id, field)]: action })),
     remove() {
       form.set((draft) => ({ [list]: draft[list].filter((row) => row.id !== id) }));
       form.clear(...keys(fields));

@@ -1,0 +1,150 @@
+import { endAfterStartPick, endRange, startRange, suggestedEnd } from '../../src/domain/blockTimes';
+import { likeliestDate, resolvePick } from '../../src/domain/picks';
+import { dateAt } from '../../src/domain/zones';
+import { undoStep } from '../../src/services/ledgerEdits';
+import { openDraft, typedEntries } from '../support/blockDraft';
+import { TODAY, ZONE, at, createLedger, dumpTables, refusal } from '../support/ledger';
+
+const spanOf = (start, end) => ({ startSec: at(start), endSec: end && at(end) });
+
+/** The instant that a time picked alone means, in a field that shows `shownSec`. */
+function pickAlone(time, shownSec, range, edges) {
+  const shown = dateAt(shownSec, ZONE);
+  const date = range ? likeliestDate({ date: shown, time, zone: ZONE, range }) : shown;
+  return resolvePick({ date, time, zone: ZONE, range, edges });
+}
+
+describe('picking', () => {
+  test('an end earlier on the clock than the start is on the next day', () => {
+    const span = spanOf('2026-06-08 21:21', '2026-06-08 22:00');
+    expect(pickAlone('00:50', span.endSec, endRange(span)) - span.startSec).toBe(209 * 60);
+  });
+
+  test.each([
+    ['00:30', '07:00', '23:00', '2026-06-09 23:00'],
+    ['2026-06-09 23:00', '07:00', '00:30', '00:30'],
+    ['09:00', '10:00', '17:00', '17:00'],
+    ['2026-06-09 22:00', '2026-06-09 23:00', '04:00', '2026-06-09 04:00'],
+    ['00:10', null, '23:50', '2026-06-09 23:50'],
+    ['2026-06-11 09:00', null, '17:00', '17:00'],
+  ])('in a block from %s to %s, the start %s is %s', (start, end, time, expected) => {
+    const span = spanOf(start, end);
+    const range = startRange(span, { nowSec: at('18:00'), zone: ZONE });
+    expect(pickAlone(time, span.startSec, range)).toBe(at(expected));
+  });
+
+  test('another start date moves the end along, and a later start time leaves a stored end alone', () => {
+    const span = spanOf('00:30', '07:00:27');
+    const place = { zone: ZONE, edges: [span.endSec], storedEndSec: span.endSec };
+    expect(endAfterStartPick(span, at('08:00'), place)).toBe(span.endSec);
+
+    const startSec = at('2026-06-09 00:30');
+    const moved = { startSec, endSec: endAfterStartPick(span, startSec, place) };
+    expect(moved.endSec).toBe(at('2026-06-09 07:00'));
+    expect(endAfterStartPick(moved, at('2026-06-09 23:00'), place)).toBe(span.endSec);
+  });
+
+  test('a live block is offered now as its end, unless it was forgotten', () => {
+    expect(suggestedEnd(spanOf('09:00', null), at('18:00'))).toBe(at('18:00'));
+    expect(suggestedEnd(spanOf('2026-06-07 09:00', null), at('18:00'))).toBe(at('2026-06-07 10:00'));
+  });
+});
+
+describe('saving', () => {
+  let ledger;
+  beforeEach(async () => (ledger = await createLedger()));
+
+  test('a picked minute that holds the neighbour’s edge saves on that edge', async () => {
+    await ledger.addBlock('Work', '12:00', '13:00:27');
+    const { base, edges, save } = await openDraft(ledger, await ledger.addBlock('Lunch', '13:10', '14:00:41'));
+    await save({ startSec: pickAlone('13:00', base.startSec, undefined, edges.startSec) });
+    expect((await ledger.blocks())[1]).toMatchObject(spanOf('13:00:27', '14:00:41'));
+  });
+
+  test('a note in the repeated hour changes neither time', async () => {
+    const span = { startSec: at('2025-10-26 02:10:07') + 3600, endSec: at('2025-10-26 02:40:09') + 3600 };
+    const { save } = await openDraft(ledger, await ledger.addBlock('Sleep', '01:00', '02:00', span));
+    await save({ note: 'Woke up' });
+    expect(await ledger.blocks()).toMatchObject([{ ...span, note: 'Woke up' }]);
+  });
+
+  test.each([
+    [{ endSec: at('18:01') }, 'ledger.errors.future', 'endSec'],
+    [{ startSec: at('10:00') }, 'ledger.errors.endBeforeStart', 'endSec'],
+    [{ unreadTimes: ['startSec'] }, 'errors.timeInvalid', 'startSec'],
+  ])('%j is refused', async (changes, code, field) => {
+    const { save } = await openDraft(ledger, await ledger.addBlock('Work', '09:00', '10:00'));
+    await expect(save(changes)).rejects.toMatchObject(refusal(code, { field }));
+  });
+
+  test('with the clock behind a live block, its note saves and its start can be corrected', async () => {
+    const block = await ledger.addBlock('Work', '19:00', null);
+    await (await openDraft(ledger, block)).save({ note: 'Kept' });
+    await (await openDraft(ledger, block)).save({ startSec: at('17:00') });
+    expect(await ledger.blocks()).toMatchObject([{ note: 'Kept', ...spanOf('17:00', null) }]);
+  });
+
+  describe('an overlap', () => {
+    let draft;
+    beforeEach(async () => {
+      await ledger.addBlock('Reading', '08:00', '09:00');
+      draft = await openDraft(ledger, await ledger.addBlock('Work', '09:00', '10:00'));
+      await ledger.addBlock('Lunch', '10:00', null);
+    });
+
+    test('names the other block, and can move both boundaries in one step', async () => {
+      const before = dumpTables(ledger.handle);
+      const wider = spanOf('08:30', '10:20');
+      await expect(draft.save(wider)).rejects.toMatchObject({
+        field: 'startSec',
+        params: { name: 'Reading', from: '08:00', to: '09:00' },
+        boundaries: [wider.startSec, wider.endSec],
+      });
+      expect(dumpTables(ledger.handle)).toEqual(before);
+
+      const step = await draft.save(wider, { movesBoundaries: true });
+      expect(await ledger.outline()).toEqual(['Reading 08:00-08:30', 'Work 08:30-10:20', 'Lunch 10:20-live']);
+      await undoStep(ledger.env, step);
+      expect(dumpTables(ledger.handle)).toEqual(before);
+    });
+
+    test.each([
+      ['swallow', '08:00', '10:00'],
+      ['cut in two', '08:10', '08:20'],
+      ['cut the live block', '11:00', '12:00'],
+      ['run over the live block', '09:00', null],
+    ])('that would %s offers no boundary move', async (_, start, end) => {
+      await expect(draft.save(spanOf(start, end), { movesBoundaries: true })).rejects.toMatchObject({ boundaries: [] });
+    });
+  });
+
+  test.each([
+    ['moved two days back', '09:00', '10:00', TODAY, '2026-06-08 09:00', '2026-06-08 10:00', '2026-06-08'],
+    ['begun before midnight', '00:10', '01:00', TODAY, '2026-06-09 23:50', '01:00', TODAY],
+    ['begun after midnight', '2026-06-09 23:00', '01:00', '2026-06-09', '00:10', '01:00', TODAY],
+    ['moved up to today', '2026-06-08 23:00', '2026-06-09 01:00', '2026-06-09', '09:00', '10:00', TODAY],
+  ])('an entry’s date when its block is %s', async (_, start, end, date, newStart, newEnd, expected) => {
+    const block = await ledger.addBlock('Work', start, end, { entries: [{ amountMinor: 100, date }] });
+    await (await openDraft(ledger, block)).save(spanOf(newStart, newEnd));
+    expect((await ledger.blocks())[0].entries).toMatchObject([{ id: block.entries[0].id, date: expected }]);
+  });
+
+  test('a new entry is dated today on the live block, and otherwise on the day the block starts', async () => {
+    const closed = await ledger.addBlock('Rest', '2026-06-08 23:00', '2026-06-09 01:00');
+    for (const block of [closed, await ledger.addBlock('Sleep', '2026-06-09 23:00', null)]) {
+      await (await openDraft(ledger, block)).save({ entries: typedEntries({ amount: '30' }) });
+    }
+    expect((await ledger.blocks()).map(({ entries }) => entries[0].date)).toEqual(['2026-06-08', TODAY]);
+  });
+
+  test('a date that a change of zone put ahead of today still saves, but one cannot be picked', async () => {
+    const block = await ledger.addBlock('Work', '01:00', '02:00', { entries: [{ amountMinor: 100 }] });
+    ledger.setNow('03:00');
+    ledger.time.zone = 'America/Los_Angeles';
+    const { base, save } = await openDraft(ledger, block);
+    const entriesWith = (fields) => ({ entries: [{ ...base.entries[0], ...fields }] });
+    await expect(save(entriesWith({ pickedDate: '2026-06-11' }))).rejects.toMatchObject(refusal('errors.dateInFuture'));
+    await save(entriesWith({ amount: '2' }));
+    expect(await ledger.blocks()).toMatchObject([{ zone: ZONE, entries: [{ amountMinor: 200, date: TODAY }] }]);
+  });
+});
