@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { insertRecords } from '../../src/db/rows';
 import { nameColumns } from '../../src/domain/text';
 import { expect, test } from '../support/browserApp';

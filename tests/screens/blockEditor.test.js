@@ -74,7 +74,7 @@ test('a live block forgotten for days is given an end on the day it began', asyn
 
 test('a block from another zone says so, and leaving it with changes asks first', async () => {
   const ledger = await openEditor((seeded) => seeded.addBlock('Work', '09:00', '10:00', { zone: 'America/New_York' }));
-  expect(screen.getByText('Recorded in America/New York, where it was 03:00–04:00.')).toBeOnTheScreen();
+  expect(screen.getByText('Recorded in America/New York, from 03:00 there.')).toBeOnTheScreen();
   await tap('Category: Work');
   await tap('Reading', 'radio');
   await tap('Back');

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { endSoFar, isLive, lengthSoFar } from '../../domain/spans';
+import { isLive, lengthSoFar } from '../../domain/spans';
 import { timeAt } from '../../domain/zones';
 import { useCategories } from '../../hooks/categories';
 import { useFormat } from '../../hooks/useFormat';
@@ -28,7 +28,6 @@ export function BlockSlab({ form, recordedZone }) {
     t('block.recordedIn', {
       zone: recordedZone.replaceAll('_', ' '),
       from: timeAt(draft.startSec, recordedZone),
-      to: timeAt(endSoFar(draft, nowSec), recordedZone),
     });
 
   async function pick() {

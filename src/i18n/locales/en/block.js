@@ -8,7 +8,7 @@ export default {
     running: 'Still running',
     setEnd: 'Set an end',
     keepRunning: 'Keep it running',
-    recordedIn: 'Recorded in {{zone}}, where it was {{from}}–{{to}}.',
+    recordedIn: 'Recorded in {{zone}}, from {{from}} there.',
     moveBoundary_one: 'Move the boundary to {{times}}',
     moveBoundary_other: 'Move both boundaries to {{times}}',
     emotion: 'Emotion',
@@ -56,7 +56,7 @@ export default {
   },
   link: {
     search: 'Search, or type a new name',
-    searchTags: 'Search, or type a path like work/clients',
+    searchTags: 'Search, or type work/clients',
     create: 'Add “{{name}}”',
     usual: 'Usual for this category',
     all: 'A to Z',

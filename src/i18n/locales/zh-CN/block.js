@@ -8,7 +8,7 @@ export default {
     running: '仍在进行',
     setEnd: '设定结束时间',
     keepRunning: '让它继续进行',
-    recordedIn: '记录于 {{zone}} 时区，当地时间 {{from}}–{{to}}。',
+    recordedIn: '记录于 {{zone}} 时区，当地时间 {{from}} 开始。',
     moveBoundary: '把分界移到 {{times}}',
     emotion: '心情',
     notePrompt: '发生了什么？',
@@ -55,7 +55,7 @@ export default {
   },
   link: {
     search: '搜索，或输入新名称',
-    searchTags: '搜索，或输入路径，如 工作/客户',
+    searchTags: '搜索，或输入“工作/客户”',
     create: '添加“{{name}}”',
     usual: '这个类别常用',
     all: '全部',
