@@ -28,6 +28,8 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
   const pinchedFrom = useRef(DEFAULT_ZOOM);
   const [zoom, setZoom] = useState(DEFAULT_ZOOM);
   const [held, setHeld] = useState(null);
+  // The press and the lift can arrive together, before the state has been drawn.
+  const holding = useRef(null);
   const scale = timelineScale(day, ZOOM_LEVELS[zoom]);
   const { dragged, actions } = useBoundaryDrag(segments, scale, nowSec);
 
@@ -44,11 +46,14 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
       const sec = scale.secOf(y);
       const segment = segments.find(({ block, startSec, endSec }) => block && startSec <= sec && sec < endSec);
       const atSec = segment && scale.pointedBetween(y, segment.startSec, segment.endSec);
-      if (onSplit && atSec) setHeld({ block: segment.block, atSec });
+      holding.current = onSplit && atSec ? { block: segment.block, atSec } : null;
+      setHeld(holding.current);
     },
     // The sheet waits for the finger to lift, or the lift would press whatever appeared under it.
     release() {
-      if (held) setTimeout(() => onSplit(held.block, held.atSec));
+      const { block, atSec } = holding.current ?? {};
+      if (block) setTimeout(() => onSplit(block, atSec));
+      holding.current = null;
       setHeld(null);
     },
     beginPinch: () => (pinchedFrom.current = zoom),
