@@ -3,6 +3,7 @@ import { i18n, speakLanguage } from '../i18n';
 import { openDatabase } from '../platform/database';
 import { devices } from '../platform/devices';
 import { deviceDefaults, deviceLocale } from '../platform/locale';
+import { stayOnDevice } from '../platform/offline';
 import { claimSoleAccess } from '../platform/soleAccess';
 import { openEnvironment } from '../services/environment';
 import { createOwner, loadOwner, updateOwner } from '../services/profile';
@@ -28,6 +29,7 @@ export async function openSession() {
     await claimSoleAccess(() => useSession.setState({ status: 'otherTab' }));
     env = await openEnvironment(await openDatabase(), devices);
     adoptProfile(await loadOwner(env), { status: 'open', env });
+    stayOnDevice();
   } catch (error) {
     await env?.db.close().catch(() => {});
     useSession.setState({ status: 'failed', error });

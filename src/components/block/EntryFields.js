@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { readAmount } from '../../domain/money';
 import { TEXT_LIMITS } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
-import { AmountField } from '../common/AmountField';
+import { MoneyField } from '../common/MoneyField';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { Choices } from '../common/Choices';
@@ -58,7 +58,7 @@ export function EntryFields({ entry, date, row, autoFocus }) {
   const { t } = useFormat();
   return (
     <Card>
-      <AmountField
+      <MoneyField
         autoFocus={autoFocus}
         value={entry.amount}
         onChange={(amount) => row.change({ amount }, 'amount')}

@@ -8,7 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { showNotice } from '../../store/notice';
 import { useOwner } from '../../store/session';
 import { useToday } from '../../store/ticker';
-import { AmountField } from '../common/AmountField';
+import { MoneyField } from '../common/MoneyField';
 import { Chip } from '../common/Chip';
 import { Choices } from '../common/Choices';
 import { DateField } from '../common/DateField';
@@ -85,7 +85,7 @@ function ItemFields({ item }) {
         autoFocus={!item.name}
         {...form.field('name')}
       />
-      <AmountField
+      <MoneyField
         label={t('item.price')}
         currency={currency}
         onCurrencyChange={(code) => form.set({ currency: code, price, resale })}

@@ -5,7 +5,7 @@ import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { openOverlay } from '../../store/overlays';
 import { useToday } from '../../store/ticker';
-import { AmountField } from '../common/AmountField';
+import { MoneyField } from '../common/MoneyField';
 import { Choices } from '../common/Choices';
 import { DateField } from '../common/DateField';
 import { FormSheet } from '../common/FormSheet';
@@ -23,7 +23,7 @@ export function RetirementFields({ form, currency }) {
         value={retireReason}
         onChange={(reason) => form.set({ retireReason: reason === retireReason ? null : reason })}
       />
-      <AmountField label={t('item.resale')} currency={currency} {...form.field('resale')} />
+      <MoneyField label={t('item.resale')} currency={currency} {...form.field('resale')} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { openOverlay } from '../../store/overlays';
 import { useToday } from '../../store/ticker';
-import { AmountField } from '../common/AmountField';
+import { MoneyField } from '../common/MoneyField';
 import { Button } from '../common/Button';
 import { DateField } from '../common/DateField';
 import { askToDelete } from '../common/Dialog';
@@ -42,7 +42,7 @@ function UpkeepSheet({ item, entry, close }) {
       onDelete={entry && remove}
       close={close}
     >
-      <AmountField
+      <MoneyField
         currency={currency}
         onCurrencyChange={(code) => form.set({ currency: code, amount: form.values.amount })}
         hint={currency === item.currency ? null : t('item.upkeep.otherCurrency', { currency: item.currency })}

@@ -23,7 +23,7 @@ export function pickCurrency(value, usual = []) {
 }
 
 /** `value` is the text as typed, for `readAmount`. Without `onCurrencyChange` the currency is fixed. */
-export function AmountField({ label, error, hint, currency, onCurrencyChange, ...input }) {
+export function MoneyField({ label, error, hint, currency, onCurrencyChange, ...input }) {
   const styles = useStyles();
   const { t, decimalMark } = useFormat();
   const profile = useOwner();

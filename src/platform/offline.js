@@ -1,0 +1,2 @@
+/** An installed app and its files are on the phone already. */
+export function stayOnDevice() {}

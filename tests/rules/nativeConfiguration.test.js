@@ -1,0 +1,88 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { dependencies } from '../../package.json';
+
+const project = mkdtempSync(join(tmpdir(), 'ledger-prebuild-'));
+const generated = (path) => readFileSync(join(project, path), 'utf8');
+
+// Generates both native projects from the template that Expo ships, which needs no SDK and no network.
+beforeAll(() => {
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins'])
+    cpSync(name, join(project, name), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
+  const command = [
+    require.resolve('expo/bin/cli'),
+    'prebuild',
+    '--no-install',
+    '--template',
+    resolve('node_modules/expo/template.tgz'),
+  ];
+  execFileSync(process.execPath, command, {
+    cwd: project,
+    stdio: 'pipe',
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1' },
+  });
+}, 240_000);
+
+afterAll(() => rmSync(project, { recursive: true, force: true }));
+
+const permissionsIn = (manifest) =>
+  [...manifest.matchAll(/<uses-permission[^>]*"android\.permission\.(\w+)"[^>]*>/g)].map(([tag, name]) => ({
+    name,
+    isRemoved: tag.includes('tools:node="remove"'),
+  }));
+
+describe('Android', () => {
+  const main = () => generated('android/app/src/main/AndroidManifest.xml');
+
+  test('nothing is backed up to the cloud, and a direct transfer takes the files', () => {
+    expect(main()).toContain('android:allowBackup="false"');
+    expect(main()).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+    const [cloud, transfer] = generated('android/app/src/main/res/xml/data_extraction_rules.xml').split(
+      '</cloud-backup>',
+    );
+    expect(cloud).toContain('<exclude domain="file" path="." />');
+    expect(cloud).not.toContain('<include');
+    expect(transfer).toContain('<include domain="file" path="." />');
+  });
+
+  test('a release build has no network, and only the permissions of the camera and the lock', () => {
+    const libraries = Object.keys(dependencies)
+      .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+      .filter((path) => existsSync(path));
+    const declared = [
+      main(),
+      generated('android/app/src/release/AndroidManifest.xml'),
+      ...libraries.map(generated),
+    ].flatMap(permissionsIn);
+    const removed = declared.filter(({ isRemoved }) => isRemoved).map(({ name }) => name);
+    const kept = new Set(declared.map(({ name }) => name).filter((name) => !removed.includes(name)));
+
+    expect([...kept].sort()).toEqual([
+      'CAMERA',
+      'DETECT_SCREEN_CAPTURE',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+    expect(main()).toMatch(/WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
+  });
+});
+
+describe('iOS', () => {
+  test('the documents are excluded from iCloud backup before the app starts', () => {
+    expect(generated('ios/TimeLedger/AppDelegate.swift')).toMatch(
+      /didFinishLaunchingWithOptions[^]*\.documentDirectory[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*startReactNative/,
+    );
+  });
+
+  test('arbitrary loads are off, and only the camera, photos and Face ID are asked for', () => {
+    const plist = generated('ios/TimeLedger/Info.plist');
+    expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+    const asked = [...plist.matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*?)</g)];
+    expect(asked.map(([, name]) => name).sort()).toEqual(['Camera', 'FaceID', 'PhotoLibrary']);
+    for (const [, , text] of asked) expect(text).toContain('your ledger');
+  });
+});
