@@ -2,7 +2,7 @@ import { insertRecords } from './rows';
 import { linkedTime } from './usage';
 
 // Enough to know the habit, and the same cost at any age.
-const RECENT_USES = 200;
+const RECENT_USES = 100;
 
 // Money that comes back, such as a refund, lowers the upkeep.
 const UPKEEP_BY_CURRENCY = `(SELECT json_group_object(currency, total) FROM (

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { itemFigures } from '../domain/itemFigures';
 import * as service from '../services/items';
 import { useCoarseNow, useToday } from '../store/ticker';
-import { onceRead, screenRead, writeAction } from './data';
+import { callService, onceRead, screenRead, writeAction } from './data';
 
 const useItemCards = screenRead('itemCards', service.loadItemCards);
 
@@ -20,6 +20,7 @@ export function useItemRows() {
 
 export const useItemLife = screenRead('itemLife', service.loadItemLife);
 export const useItemToEdit = onceRead('itemToEdit', service.loadItem);
+export const findUsualCategory = (id) => callService(service.loadUsualCategory, id);
 
 export const storeItem = writeAction(service.storeItem);
 export const retireItem = writeAction(service.retireItem);

@@ -1,7 +1,7 @@
 import { selectNewestBlocks } from '../db/blockList';
 import { selectLinkedNames } from '../db/blocks';
 
-const PAGE_BLOCKS = 30;
+const PAGE_BLOCKS = 20;
 const ALL_TIME = { startSec: Number.MIN_SAFE_INTEGER, endSec: Number.MAX_SAFE_INTEGER };
 
 /**

@@ -20,7 +20,7 @@ export const loadItemCards = (env) => env.db.read(selectItemCards);
 
 export const loadItem = (env, id) => env.db.read((sql) => selectItem(sql, id));
 
-/** The item with its `usage`, its upkeep `entries` and its `usualCategoryId`, or null. */
+/** The item with its `usage` and its upkeep `entries`, or null. */
 export const loadItemLife = (env, id) =>
   env.db.read(async (sql) => {
     const item = await selectItem(sql, id);
@@ -29,10 +29,11 @@ export const loadItemLife = (env, id) =>
         ...item,
         usage: await selectUsage(sql, id),
         entries: await selectUpkeep(sql, id),
-        usualCategoryId: await selectUsualCategory(sql, id),
       }
     );
   });
+
+export const loadUsualCategory = (env, id) => env.db.read((sql) => selectUsualCategory(sql, id));
 
 /** Creates an item from a draft (`itemToDraft`), or changes the one with its `id`. Resolves to the id. */
 export const storeItem = (env, draft, decimalMark) =>

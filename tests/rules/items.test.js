@@ -170,13 +170,13 @@ describe('ledger edits', () => {
 
   test('the usual category has most of its time and is not archived', async () => {
     const id = await add();
-    expect((await life(id)).usualCategoryId).toBeNull();
+    expect(await items.loadUsualCategory(env, id)).toBeNull();
     await use(id, '06:00', '09:00');
     await use(id, '10:00', '10:30', { category: 'Commute' });
     await startBlock(env, { categoryId: ledger.category.Commute, links: [{ kind: 'item', refId: id }] });
-    expect((await life(id)).usualCategoryId).toBe(ledger.category.Exercise);
+    expect(await items.loadUsualCategory(env, id)).toBe(ledger.category.Exercise);
     ledger.handle.raw.exec("UPDATE categories SET is_archived = 1 WHERE name = 'Exercise'");
-    expect((await life(id)).usualCategoryId).toBe(ledger.category.Commute);
+    expect(await items.loadUsualCategory(env, id)).toBe(ledger.category.Commute);
   });
 
   test('deleting an item leaves its blocks and their money', async () => {

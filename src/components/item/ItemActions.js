@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { isRetired } from '../../domain/itemFigures';
-import { eraseItem, reinstateItem } from '../../hooks/items';
+import { eraseItem, findUsualCategory, reinstateItem } from '../../hooks/items';
 import { startBlock } from '../../hooks/ledger';
 import { useFormat } from '../../hooks/useFormat';
 import { pickCategory } from '../category/CategoryField';
@@ -48,7 +48,8 @@ async function confirmReturn(item, format) {
 }
 
 async function startUsing(item, t) {
-  const categoryId = item.usualCategoryId ?? (await pickCategory({ title: t('item.useFor', { name: item.name }) }));
+  const categoryId =
+    (await findUsualCategory(item.id)) ?? (await pickCategory({ title: t('item.useFor', { name: item.name }) }));
   if (categoryId) await startBlock({ categoryId, links: [{ kind: 'item', refId: item.id }] });
 }
 

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { LIFESPAN_UNITS, blankItem, itemToDraft } from '../../domain/itemDraft';
 import { isRetired } from '../../domain/itemFigures';
 import { TEXT_LIMITS } from '../../domain/text';
@@ -24,14 +25,14 @@ function PurchaseDateField({ value, onChange, error }) {
   const { t } = useFormat();
   const today = useToday();
   return (
-    <Across style={!value && { alignItems: 'flex-end' }}>
+    <Across style={styles.dateLine}>
       <DateField optional label={t('item.purchasedOn')} value={value} onChange={onChange} error={error} style={FILL} />
       {!value && (
         <Chip
           title={t('common.today')}
           label={t('item.boughtToday')}
           onPress={() => onChange(today)}
-          style={{ marginBottom: 4 }}
+          style={styles.today}
         />
       )}
     </Across>
@@ -125,3 +126,5 @@ export function NewItemForm({ prefill }) {
 export function StoredItemForm({ id }) {
   return <Loaded query={useItemToEdit(id)}>{(item) => <ItemFields item={item} />}</Loaded>;
 }
+
+const styles = StyleSheet.create({ dateLine: { alignItems: 'flex-end' }, today: { marginBottom: 4 } });

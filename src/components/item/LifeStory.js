@@ -4,6 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { Card } from '../common/Card';
 import { IconDisc } from '../common/IconDisc';
 import { Row } from '../common/Row';
+import { Txt } from '../common/Txt';
 import { editRetirement } from './Retirement';
 import { editUpkeep } from './UpkeepSheet';
 
@@ -43,7 +44,7 @@ export function LifeStory({ item }) {
   const [shownUpkeep, setShownUpkeep] = useState(UPKEEP_AT_FIRST);
   const folded = new Set(item.entries.slice(0, -shownUpkeep));
   const events = lifeEvents(item, format.zone).filter(({ entry }) => !folded.has(entry) || entry === item.entries[0]);
-  if (!events.length) return null;
+  if (!events.length) return <Txt color="muted">{format.t('item.noLife')}</Txt>;
   return (
     <Card flush>
       {events.map((event) =>

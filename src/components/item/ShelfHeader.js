@@ -66,6 +66,7 @@ export function ShelfHeader({ totals, view, onChange }) {
               title={t(`item.status.${status}`)}
               isChosen={status === view.status}
               onPress={() => onChange({ status })}
+              style={styles.chip}
             />
           ))}
         </Across>
@@ -74,6 +75,7 @@ export function ShelfHeader({ totals, view, onChange }) {
           title={sortTitle}
           label={t('item.sortedBy', { sort: sortTitle, direction })}
           onPress={chooseSort}
+          style={styles.chip}
         />
       </Across>
     </Down>
@@ -83,5 +85,6 @@ export function ShelfHeader({ totals, view, onChange }) {
 const styles = StyleSheet.create({
   count: { alignItems: 'center' },
   controls: { justifyContent: 'space-between' },
+  chip: { paddingHorizontal: 11 },
   filters: { flexShrink: 1 },
 });

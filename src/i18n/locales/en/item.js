@@ -92,6 +92,7 @@ export default {
     lifespanShare: '{{percent}} of its expected lifespan',
     lifespanDays: '{{owned, number}} of {{days, number}} days, to {{date}}',
     life: 'Its life',
+    noLife: 'Its purchase, first use, upkeep and retirement will be listed here.',
     bought: 'Bought',
     firstUsed: 'First used',
     noBlocks: 'In no block yet. Tap Use now, or add it to a block in the editor.',

@@ -85,6 +85,7 @@ export default {
     lifespanShare: '已达预期寿命的 {{percent}}',
     lifespanDays: '{{owned, number}} / {{days, number}} 天，至{{date}}',
     life: '它的一生',
+    noLife: '购入、首次使用、维护和退役都会记在这里。',
     bought: '购入',
     firstUsed: '首次使用',
     noBlocks: '还没有使用记录。点“立即使用”，或在编辑时间块时添加它。',
