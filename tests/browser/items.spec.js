@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '../support/browserApp';
 
 async function expectFigures(app, figures) {
@@ -11,6 +11,13 @@ async function countTaps(app, steps) {
   const before = app.taps;
   await steps();
   return app.taps - before;
+}
+
+async function endBlock(app, date, time) {
+  await app.tap('Set an end');
+  await app.field('End time').fill(time);
+  await app.field('End date').fill(date);
+  await app.tap('Save');
 }
 
 const seedBike = (ledger) =>
@@ -50,8 +57,7 @@ test('an item from purchase through use, repair and sale, and back', async ({ ap
   await app.field('Label').fill('Repair');
   await app.tap('Item upkeep');
   await app.tap(/^Bike/);
-  await app.tap('Set an end');
-  await app.tap('Save');
+  await endBlock(app, '2024-05-01', '18:00');
   await app.tap('Repair, 1 May 2024, €100.00');
   await app.field('Amount').fill('80');
   await app.tap('Save');
@@ -65,8 +71,7 @@ test('an item from purchase through use, repair and sale, and back', async ({ ap
   await app.tap('Ledger', 'tab');
   await app.setNow('2024-06-13 10:00');
   await app.tap(/^Open the live block/);
-  await app.tap('Set an end');
-  await app.tap('Save');
+  await endBlock(app, '2024-06-13', '10:00');
 
   await app.setNow('2026-03-14 12:00');
   await app.tap('Index', 'tab');
