@@ -137,6 +137,34 @@ test('retiring takes two taps, and dates out of order are refused at the field',
   await expect(app.control(/^Bike, Retired/)).toBeVisible();
 });
 
+test('a double tap on Retire only opens the sheet', async ({ app, page }) => {
+  await app.launch({ url: '/directory', seed: seedBike });
+  await app.tap(/^Bike/);
+  const { x, y } = await app.control('Retire').boundingBox();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await page.touchscreen.tap(x + 40, y + 20);
+  await app.control('Retire Bike', 'dialog').waitFor();
+  await page.touchscreen.tap(x + 40, y + 20);
+  await page.clock.resume();
+  await app.tap('Close');
+  await expect(app.control('Use now')).toBeVisible();
+});
+
+test('a photo and a receipt are saved with the item', async ({ app, page }) => {
+  await app.launch({ url: '/item/form?name=Lamp', seed: () => {} });
+  for (const button of ['Add photo', 'Add receipt']) {
+    await app.tap(button);
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(/^Choose from library/)]);
+    await chooser.setFiles('tests/support/pictures/blue.png');
+  }
+  await expect(page.locator('img')).toHaveCount(2);
+  await app.tap('Save');
+  await app.tap('Open: Added Lamp');
+  await expect(app.text('Receipts')).toBeVisible();
+  // The first photo also stands beside the name.
+  await expect(page.locator('img')).toHaveCount(3);
+});
+
 test('an expense tracked as an item fills the form, and Save returns to the block', async ({ app, page }) => {
   let block;
   await app.launch({

@@ -5,8 +5,14 @@ import { GUTTER, RADIUS, themedStyles } from '../../theme';
 import { askToDiscard } from './Dialog';
 import { IconButton } from './IconButton';
 import { BesideKeyboard } from './keyboard';
-import { Scrim } from './Scrim';
+import { Scrim, useSettled } from './Scrim';
 import { Txt } from './Txt';
+
+/** It appears right over a screen's pinned buttons, so a double tap on one of those would otherwise confirm it. */
+function SheetFooter({ children }) {
+  const styles = useStyles();
+  return <View style={[styles.footer, !useSettled() && styles.untouchable]}>{children}</View>;
+}
 
 /**
  * The frame of a bottom sheet, for a component shown by `openOverlay`. Its children scroll, unless `holdsList`
@@ -40,7 +46,7 @@ export function Sheet({ title, close, isDirty, holdsList, flush, footer, childre
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <SheetFooter>{footer}</SheetFooter> : null}
       </View>
     </BesideKeyboard>
   );
@@ -60,6 +66,7 @@ const useStyles = themedStyles((colors) => ({
   content: { padding: GUTTER, paddingTop: 4, gap: 16 },
   flush: { paddingBottom: 12 },
   list: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
   footer: {
     paddingHorizontal: GUTTER,
     paddingVertical: 12,
