@@ -1,0 +1,13 @@
+import { quarterOf } from '../domain/periods';
+
+/** `Wed 6 Jan 2027`, `4 Jan – 10 Jan 2027`, `January 2027`, `Q1 2027` or `2027`. */
+export function periodTitle(format, { level, first, last }) {
+  return format.t(`period.titles.${level}`, {
+    weekday: format.date(first, 'weekday'),
+    first: format.date(first, 'short'),
+    last: format.date(last, 'short'),
+    month: format.date(first, 'month'),
+    quarter: quarterOf(first),
+    year: format.date(last, 'year'),
+  });
+}
