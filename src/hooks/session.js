@@ -30,6 +30,8 @@ export async function openSession() {
     env = await openEnvironment(await openDatabase(), devices);
     adoptProfile(await loadOwner(env), { status: 'open', env });
     stayOnDevice();
+    // Only frees room, and the next export tries again.
+    env.exporter.clear().catch(() => {});
   } catch (error) {
     await env?.db.close().catch(() => {});
     useSession.setState({ status: 'failed', error });

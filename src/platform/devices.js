@@ -1,10 +1,13 @@
 import { deviceClock } from './clock';
+import { createExporter } from './exporter';
 import { deviceFiles } from './files';
 import { devicePhotoPicker } from './photoPicker';
+import { shareFile } from './share';
 
 /** The parts of the device that services are handed in `env`. Tests hand them stand-ins. */
 export const devices = {
   clock: deviceClock,
+  exporter: createExporter(deviceFiles, shareFile),
   files: deviceFiles,
   photoPicker: devicePhotoPicker,
 };

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 const fileAt = (path) => new File(Paths.document, path);
 
@@ -26,6 +26,34 @@ export const deviceFiles = {
     const file = fileAt(path);
     return file.exists ? file.uri : null;
   },
+
+  /** Makes or replaces a file. Resolves to its `write(bytes)` and `close()`, which is due after a failure too. */
+  async create(path) {
+    const file = fileAt(path);
+    file.create({ intermediates: true, overwrite: true });
+    const handle = file.open(FileMode.WriteOnly);
+    return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+  },
+
+  /** A file's length in bytes, or null when there is no such file. */
+  async size(path) {
+    const file = fileAt(path);
+    return file.exists ? file.size : null;
+  },
+
+  /** Up to `length` bytes of a file, from `offset`. */
+  async read(path, offset, length) {
+    const handle = fileAt(path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+
+  /** The target's folder must exist, and the target must not. */
+  move: (path, target) => fileAt(path).move(fileAt(target)),
 
   /** The paths of what lies directly in a folder. */
   async list(folder) {

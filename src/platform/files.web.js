@@ -19,6 +19,8 @@ async function inFolderOf(path, work, options) {
 
 const openFile = (path, options) => inFolderOf(path, (folder, name) => folder.getFileHandle(name, options), options);
 
+const findFile = async (path) => (await openFile(path).catch(nullIfMissing))?.getFile();
+
 async function remove(path) {
   await inFolderOf(path, (folder, name) => folder.removeEntry(name)).catch(nullIfMissing);
   URL.revokeObjectURL(addresses.get(path));
@@ -38,10 +40,27 @@ export const deviceFiles = {
   },
 
   async locate(path) {
-    const file = await (await openFile(path).catch(nullIfMissing))?.getFile();
+    const file = await findFile(path);
     if (!file) return null;
     if (!addresses.has(path)) addresses.set(path, URL.createObjectURL(file));
     return addresses.get(path);
+  },
+
+  async create(path) {
+    const stream = await (await openFile(path, { create: true })).createWritable();
+    return { write: (bytes) => stream.write(bytes), close: () => stream.close() };
+  },
+
+  size: async (path) => (await findFile(path))?.size ?? null,
+
+  async read(path, offset, length) {
+    const file = await (await openFile(path)).getFile();
+    return new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+  },
+
+  async move(path, target) {
+    const file = await openFile(path);
+    await inFolderOf(target, (folder, name) => file.move(folder, name));
   },
 
   async list(folder) {

@@ -7,11 +7,33 @@ import { phone } from './phoneDevice';
 const statOf = (path) => fs.statSync(path, { throwIfNoEntry: false });
 
 /** Like a real disk, keeps what still fitted before it fails. */
-function writeBytes(path, bytes) {
+function writeBytes(path, bytes, flag = 'w') {
   const fitting = bytes.subarray(0, Math.min(bytes.length, phone.freeBytes));
-  fs.writeFileSync(path, fitting);
+  fs.writeFileSync(path, fitting, { flag });
   phone.freeBytes -= fitting.length;
   if (fitting.length < bytes.length) throw new Error('write failed: ENOSPC (No space left on device)');
+}
+
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
+
+/** Writes only at the end, which is all that the app does. */
+function openHandle(path, mode) {
+  const descriptor = fs.openSync(path, 'r');
+  return {
+    offset: 0,
+    readBytes(length) {
+      if (mode === FileMode.WriteOnly) throw new Error('Cannot read. File opened in write-only mode.');
+      const bytes = new Uint8Array(length);
+      const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
+      this.offset += count;
+      return bytes.subarray(0, count);
+    },
+    writeBytes(bytes) {
+      if (mode === FileMode.ReadOnly) throw new Error('Cannot write. File opened in read-only mode.');
+      writeBytes(path, bytes, 'a');
+    },
+    close: () => fs.closeSync(descriptor),
+  };
 }
 
 class Entry {
@@ -54,6 +76,16 @@ export class Directory extends Entry {
 export class File extends Entry {
   get exists() {
     return Boolean(statOf(this.path)?.isFile());
+  }
+  get size() {
+    return statOf(this.path)?.size ?? 0;
+  }
+  create({ intermediates = false, overwrite = false } = {}) {
+    if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });
+    fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
+  }
+  open(mode) {
+    return openHandle(this.path, mode);
   }
   write(content) {
     writeBytes(this.path, Buffer.from(content));

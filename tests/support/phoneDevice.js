@@ -15,6 +15,8 @@ export function resetPhone() {
     freeBytes: Infinity,
     /** Permissions, and what the keeper picks: see `imagePicker.js`. */
     picker: { library: 'undetermined', camera: 'undetermined', chosen: null, pending: null, openedWith: null },
+    /** What went to the share sheet, as { path, mimeType }. */
+    shared: [],
     /** The handle that the app opened last. */
     database: null,
   });

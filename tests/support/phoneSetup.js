@@ -20,6 +20,11 @@ jest.mock('expo-localization', () => {
   };
 });
 
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri, { mimeType }) =>
+    void require('./phoneDevice').phone.shared.push({ path: require('node:url').fileURLToPath(uri), mimeType }),
+}));
+
 jest.mock('expo-sqlite', () => {
   const { databasePath, phone } = require('./phoneDevice');
   const { openSqliteHandle } = require('./sqliteHandle');

@@ -1,1 +1,3 @@
-export default {};
+export default {
+  export: { progress: '{{percent}}% done', cancelled: 'Cancelled. No file was kept.' },
+};

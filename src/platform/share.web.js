@@ -1,0 +1,3 @@
+export async function shareFile(address, { name }) {
+  Object.assign(document.createElement('a'), { href: address, download: name }).click();
+}

@@ -1,0 +1,72 @@
+import { Zip, ZipDeflate, ZipPassThrough, strToU8 } from 'fflate';
+import { createPace } from './pace';
+
+// What a phone, which has no JIT, gets through in a frame or two.
+const DEFLATED_SLICE = 32 * 1024;
+const STORED_SLICE = 256 * 1024;
+
+function createZipWriter(files, write, pace) {
+  const ready = [];
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    ready.push(bytes);
+  });
+  let writtenBytes = 0;
+
+  async function flush() {
+    for (const bytes of ready.splice(0)) {
+      if (bytes.length) await write(bytes);
+      writtenBytes += bytes.length;
+    }
+    await pace();
+  }
+
+  async function add(name, content, { stored = false } = {}) {
+    const entry = stored ? new ZipPassThrough(name) : new ZipDeflate(name, { level: 1 });
+    const slice = stored ? STORED_SLICE : DEFLATED_SLICE;
+    async function put(chunk) {
+      const bytes = typeof chunk === 'string' ? strToU8(chunk) : chunk;
+      for (let offset = 0; offset < bytes.length; offset += slice) {
+        entry.push(bytes.subarray(offset, offset + slice));
+        await flush();
+      }
+    }
+    zip.add(entry);
+    await (typeof content === 'function' ? content(put) : put(content));
+    entry.push(new Uint8Array(0), true);
+    await flush();
+  }
+
+  async function addFile(name, path) {
+    const size = await files.size(path);
+    if (size === null) return false;
+    const copy = async (put) => {
+      for (let offset = 0; offset < size; offset += STORED_SLICE)
+        await put(await files.read(path, offset, STORED_SLICE));
+    };
+    await add(name, copy, { stored: true });
+    return true;
+  }
+
+  function end() {
+    zip.end();
+    return flush();
+  }
+
+  return { add, addFile, pace, size: () => writtenBytes, end };
+}
+
+/**
+ * Streams an archive through the Exporter and resolves to its path. `fill(zip)` adds the entries, one at a time:
+ *   await zip.add(name, content, { stored })   text, bytes, or `async (put) => …` that awaits `put(text or bytes)`
+ *   await zip.addFile(name, path)              a file of `env.files`, stored; false when there is no such file
+ *   await zip.pace()                           between steps that put nothing
+ *   zip.size()                                 the bytes written so far
+ * An entry's sizes follow its data, so read the archive by its central directory.
+ */
+export const saveZip = ({ exporter, files }, { name, signal }, fill) =>
+  exporter.save(name, async (write) => {
+    const { end, ...zip } = createZipWriter(files, write, createPace(signal));
+    await fill(zip);
+    await end();
+  });
