@@ -1,6 +1,7 @@
 import { deviceClock } from './clock';
 import { createExporter } from './exporter';
 import { deviceFiles } from './files';
+import { deviceLock } from './lock';
 import { devicePhotoPicker } from './photoPicker';
 import { shareFile } from './share';
 
@@ -9,5 +10,6 @@ export const devices = {
   clock: deviceClock,
   exporter: createExporter(deviceFiles, shareFile),
   files: deviceFiles,
+  lock: deviceLock,
   photoPicker: devicePhotoPicker,
 };

@@ -17,6 +17,8 @@ export function resetPhone() {
     picker: { library: 'undetermined', camera: 'undetermined', chosen: null, pending: null, openedWith: null },
     /** What went to the share sheet, as { path, mimeType }. */
     shared: [],
+    /** The secure store's entries by key. An Error stands for one that cannot be decrypted. */
+    keychain: new Map(),
     /** The handle that the app opened last. */
     database: null,
   });

@@ -21,6 +21,7 @@ import { FILL } from '../common/Layout';
 import { NoticeBar } from './NoticeBar';
 import { OverlayHost } from './OverlayHost';
 import { SessionGate } from './SessionGate';
+import { useSystemLook } from './useSystemLook';
 
 const FONTS = { WorkSans_400Regular, WorkSans_600SemiBold, WorkSans_700Bold, ionicons };
 
@@ -29,7 +30,9 @@ SplashScreen.preventAutoHideAsync();
 function useChosenColors() {
   const system = useColorScheme();
   const chosen = useSession((session) => session.profile?.theme ?? 'system');
-  return (chosen === 'system' ? system : chosen) === 'dark' ? DARK : LIGHT;
+  const colors = (chosen === 'system' ? system : chosen) === 'dark' ? DARK : LIGHT;
+  useSystemLook(colors, chosen);
+  return colors;
 }
 
 /** Everything that screens take for granted: fonts, colours, the open database, overlays and notices. */

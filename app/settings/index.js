@@ -1,0 +1,16 @@
+import { Screen, Scrolling } from '../../src/components/common/Screen';
+import { OwnerCard } from '../../src/components/settings/OwnerCard';
+import { Preferences } from '../../src/components/settings/Preferences';
+import { useFormat } from '../../src/hooks/useFormat';
+
+export default function SettingsRoute() {
+  const { t } = useFormat();
+  return (
+    <Screen title={t('common.settings')}>
+      <Scrolling>
+        <OwnerCard />
+        <Preferences />
+      </Scrolling>
+    </Screen>
+  );
+}
