@@ -1,5 +1,6 @@
 import { insertRecords, selectRecords, updateRecord } from '../db/rows';
 import { CATEGORY_COLORS } from '../domain/categories';
+import { BUILT_IN_TEMPLATES } from '../domain/reflections';
 import { readFields } from '../domain/refusal';
 import { nameColumns, readText, TEXT_LIMITS } from '../domain/text';
 
@@ -19,6 +20,11 @@ export const createOwner = (env, { displayName, currency, weekStart, categoryNam
       sql,
       'categories',
       categoryNames.map((name, index) => ({ id: env.newId(), ...nameColumns(name), color: colors[index] })),
+    );
+    await insertRecords(
+      sql,
+      'templates',
+      BUILT_IN_TEMPLATES.map((template) => ({ id: env.newId(), ...template })),
     );
     return selectProfile(sql);
   });

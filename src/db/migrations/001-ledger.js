@@ -97,6 +97,7 @@ CREATE TABLE todos (
   status TEXT NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'in_progress', 'done')),
   done_sec INTEGER
 ) STRICT;
+CREATE INDEX todos_by_status ON todos (status, done_sec, id);
 
 -- No two blocks share a start, and keying rows by it keeps a day's blocks side by side on disk.
 CREATE TABLE blocks (
@@ -210,7 +211,7 @@ CREATE TABLE reflections (
   prompts_json TEXT NOT NULL,
   answers_json TEXT NOT NULL
 ) STRICT;
-CREATE INDEX reflections_by_date ON reflections (date);
+CREATE INDEX reflections_by_date ON reflections (date, id);
 
 CREATE TABLE diary_pages (
   date TEXT PRIMARY KEY CHECK (${isDate('date')}),

@@ -1,0 +1,9 @@
+import { i18n } from '../../i18n';
+import { askToDelete } from '../common/Dialog';
+
+/** Asks before it calls `erase`. Resolves to whether it did, as a form's `onDelete` must. */
+export async function confirmErase(name, message, erase) {
+  if (!(await askToDelete({ title: i18n.t('studio.deleteTitle', { name }), message }))) return false;
+  await erase();
+  return true;
+}

@@ -1,0 +1,32 @@
+import { TEXT_LIMITS } from '../../domain/text';
+import { eraseTodo, storeTodo } from '../../hooks/todos';
+import { useForm } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { openOverlay } from '../../store/overlays';
+import { CategoryField } from '../category/CategoryField';
+import { DateField } from '../common/DateField';
+import { FormSheet } from '../common/FormSheet';
+import { TextField } from '../common/TextField';
+import { confirmErase } from '../studio/confirmErase';
+
+function TodoSheet({ todo, close }) {
+  const { t } = useFormat();
+  const { id, title = '', categoryId = null, due = null } = todo ?? {};
+  const form = useForm({ id, title, categoryId, due });
+  return (
+    <FormSheet
+      title={t(id ? 'todo.edit' : 'todo.new')}
+      form={form}
+      onSave={storeTodo}
+      onDelete={id && (() => confirmErase(title, t('todo.deleting'), () => eraseTodo(id)))}
+      close={close}
+    >
+      <TextField label={t('todo.title')} limit={TEXT_LIMITS.title} autoFocus={!id} {...form.field('title')} />
+      <CategoryField optional {...form.field('categoryId')} />
+      <DateField optional label={t('todo.due')} {...form.field('due')} />
+    </FormSheet>
+  );
+}
+
+/** Edits a todo, or makes one. Resolves to its id once saved. */
+export const editTodo = (todo) => openOverlay(TodoSheet, { todo });

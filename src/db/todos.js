@@ -1,0 +1,11 @@
+/** Those in progress first, then by due date, and those with none last. */
+export const selectUnfinishedTodos = (sql) =>
+  sql.all(`SELECT * FROM todos WHERE status IN ('open', 'in_progress') ORDER BY status = 'open', due NULLS LAST, id`);
+
+/** The todos finished before the one given ({ doneSec, id }), or all of them, the latest first. */
+export const selectDoneTodosBefore = (sql, cursor, limit) =>
+  sql.all(
+    `SELECT * FROM todos WHERE status = 'done' AND (done_sec, id) < (:doneSec, :id)
+     ORDER BY done_sec DESC, id DESC LIMIT :limit`,
+    { doneSec: cursor?.doneSec ?? Number.MAX_SAFE_INTEGER, id: cursor?.id ?? '', limit },
+  );

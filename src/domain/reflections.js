@@ -1,0 +1,56 @@
+import { readDate } from './dates';
+import { Refusal, readFields } from './refusal';
+import { TEXT_LIMITS, exceedsLimit, nameKey, readName, readText } from './text';
+
+const MAX_PROMPTS = 30;
+
+/** A built-in template stores the keys of its prompts, so that they are worded in the app's language. */
+export const BUILT_IN_TEMPLATES = Object.entries({
+  GROW: ['goal', 'reality', 'options', 'will'],
+  PDCA: ['plan', 'do', 'check', 'act'],
+  KISS: ['keep', 'improve', 'start', 'stop'],
+}).map(([name, keys]) => ({ name, isBuiltIn: true, promptsJson: JSON.stringify(keys) }));
+
+/** One prompt from each line that is not blank. */
+function readPrompts(typed) {
+  const prompts = typed
+    .split(/[\r\n\u2028\u2029]/)
+    .map((line) => readText(line, Infinity))
+    .filter(nameKey);
+  if (!prompts.length) throw new Refusal('template.errors.noPrompts');
+  if (prompts.length > MAX_PROMPTS) throw new Refusal('template.errors.tooMany', { limit: MAX_PROMPTS });
+  const place = prompts.findIndex((prompt) => exceedsLimit(prompt, TEXT_LIMITS.title)) + 1;
+  if (place) throw new Refusal('template.errors.promptTooLong', { place, limit: TEXT_LIMITS.title });
+  return prompts;
+}
+
+/** The columns of a template from its `name` and its `lines`. `others` are the templates that stand beside it. */
+export function readTemplate(draft, others) {
+  const { name, lines } = readFields({
+    name: () => {
+      const twin = others.find((other) => nameKey(other.name) === nameKey(draft.name));
+      if (twin) throw new Refusal('errors.nameTaken', { name: twin.name });
+      return readName(draft.name);
+    },
+    lines: () => readPrompts(draft.lines),
+  });
+  return { name, promptsJson: JSON.stringify(lines) };
+}
+
+/** The form field of an answer. */
+export const answerField = (index) => `answers.${index}`;
+
+/** The date and answers of a reflection. Its `storedDate` may lie ahead of today after a flight west. */
+export function readReflection(draft, { today, storedDate }) {
+  const { date, ...byField } = readFields({
+    date: () => (draft.date === storedDate ? storedDate : readDate(draft.date, { today })),
+    ...Object.fromEntries(draft.answers.map((answer, index) => [answerField(index), () => readText(answer)])),
+  });
+  const answers = Object.values(byField);
+  if (!answers.some(Boolean)) throw new Refusal('reflection.errors.noAnswers');
+  return { date, answersJson: JSON.stringify(answers) };
+}
+
+/** The prompts that have an answer, as { prompt, answer }. */
+export const answeredPrompts = ({ prompts, answers }) =>
+  prompts.map((prompt, index) => ({ prompt, answer: answers[index] })).filter(({ answer }) => answer);
