@@ -1,5 +1,6 @@
 // The one way to read and the one way to write. Each takes a service, a function of (env, ...args).
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { dequal } from 'dequal/lite';
 import { useIsFocused } from 'expo-router';
 import { useSession } from '../store/session';
 import { refreshReads } from './queryClient';
@@ -36,18 +37,35 @@ export const pagedRead = (name, service) =>
     });
   };
 
-/** The same for what a form starts from: never from the cache, and never replaced under the user's hands. */
-export const onceRead = (name, service) =>
+/**
+ * The same for what a form starts from: never from the cache, and never replaced under the user's hands.
+ * The hook's `preload` reads just before its screen opens, which saves drawing that screen twice.
+ */
+export function onceRead(name, service) {
+  let preloaded;
   function useOnceRead(...args) {
-    return useQuery({ ...queryOf(name, service, args), gcTime: 0, staleTime: Infinity, meta: { once: true } });
-  };
+    function initialData() {
+      const data = dequal(preloaded?.args, args) ? preloaded.data : undefined;
+      preloaded = undefined;
+      return data;
+    }
+    return useQuery({
+      ...queryOf(name, service, args),
+      initialData,
+      gcTime: 0,
+      staleTime: Infinity,
+      meta: { once: true },
+    });
+  }
+  const preload = async (...args) => void (preloaded = { args, data: await callService(service, ...args) });
+  return Object.assign(useOnceRead, { preload });
+}
 
 /** Makes an action of a service that writes. The action resolves once the screens show the change. */
 export const writeAction =
   (service) =>
   async (...args) => {
     const result = await callService(service, ...args);
-    readClock({ coarse: true });
-    await refreshReads();
+    await refreshReads(() => readClock({ coarse: true }));
     return result;
   };

@@ -5,7 +5,6 @@ import { undoableAction } from './history';
 
 export const useDay = liveRead('day', reads.loadDay);
 export const usePresent = liveRead('present', reads.loadPresent);
-export const useNeighbours = liveRead('neighbours', reads.loadNeighbours);
 export const useCoverage = screenRead('coverage', reads.loadCoverage);
 export const useFirstDate = screenRead('firstDate', reads.loadFirstDate);
 

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, notifyManager } from '@tanstack/react-query';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -13,10 +13,23 @@ export const queryClient = new QueryClient({
   },
 });
 
+let refreshes = 0;
+const heldBack = [];
+
+notifyManager.setScheduler((notify) => (refreshes ? heldBack.push(notify) : Promise.resolve().then(notify)));
+
 const followsWrites = { predicate: (query) => !query.meta?.once };
 
-/** Cancels first, since a read that began before the write would otherwise be kept as fresh. */
-export async function refreshReads() {
+/**
+ * Reads again all that is on screen. The results are held back until the last is in and then shown together with
+ * whatever `alongside` changes, so the screen is drawn once and never mixes old records with new.
+ */
+export async function refreshReads(alongside) {
+  refreshes += 1;
+  // A read that began before the write would otherwise be kept as fresh.
   await queryClient.cancelQueries(followsWrites);
   await queryClient.invalidateQueries(followsWrites);
+  refreshes -= 1;
+  alongside?.();
+  if (!refreshes) for (const notify of heldBack.splice(0)) notify();
 }

@@ -1,22 +1,31 @@
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import { i18n } from '../i18n';
 import { createFormat } from '../i18n/format';
 import { deviceLocale } from '../platform/locale';
-import { useTicker, useZone } from '../store/ticker';
+import { useTicker } from '../store/ticker';
 
 let latest;
+const listeners = new Set();
 
-function formatFor(language, zone) {
+/** For code outside components. */
+export function currentFormat() {
+  const { language } = i18n;
+  const { zone } = useTicker.getState();
   if (latest?.language !== language || latest.zone !== zone) {
     latest = createFormat({ t: i18n.getFixedT(language), language, zone, locale: deviceLocale() });
   }
   return latest;
 }
 
-/** For code outside components. */
-export const currentFormat = () => formatFor(i18n.language, useTicker.getState().zone);
+// Nearly every component reads the format, so they share two subscriptions and stay out of the ticking.
+const announce = () => listeners.forEach((listener) => listener());
+i18n.on('languageChanged', announce);
+useTicker.subscribe((ticker, before) => ticker.zone !== before.zone && announce());
+
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
 
 /** `t` and the formats of `src/i18n/format.js`, in the current language and zone. */
-export function useFormat() {
-  return formatFor(useTranslation().i18n.language, useZone());
-}
+export const useFormat = () => useSyncExternalStore(subscribe, currentFormat);

@@ -4,8 +4,22 @@ import { decimalsOf, toMajorUnits } from '../domain/money';
 import { Refusal } from '../domain/refusal';
 import { dateAt, timeAt } from '../domain/zones';
 
+const REMEMBERED_TEXTS = 2000;
+
+/** A day's bands ask for the same few hundred texts on every drawing, and i18next takes its time over each. */
+function remembering(translate) {
+  const texts = new Map();
+  return (key, params) => {
+    const id = params ? key + JSON.stringify(params) : key;
+    if (texts.size > REMEMBERED_TEXTS) texts.clear();
+    if (!texts.has(id)) texts.set(id, translate(key, params));
+    return texts.get(id);
+  };
+}
+
 /** How values are shown. Words follow the app's `language`; numbers follow the device's `locale`. */
-export function createFormat({ t, language, zone, locale }) {
+export function createFormat({ t: translate, language, zone, locale }) {
+  const t = remembering(translate);
   const numberFormats = new Map();
   function formatNumber(key, options, value) {
     if (!numberFormats.has(key)) numberFormats.set(key, new Intl.NumberFormat(locale.tag, options));

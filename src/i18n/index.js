@@ -1,11 +1,10 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import en from './locales/en';
 import zhCN from './locales/zh-CN';
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+i18n.init({
   resources: { en: { translation: en }, 'zh-CN': { translation: zhCN } },
   lng: 'en',
   fallbackLng: 'en',

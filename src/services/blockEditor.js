@@ -14,7 +14,7 @@ import { storeChoices } from './linkChoices';
 
 const fieldById = (records, field) => Object.fromEntries(records.map((record) => [record.id, record[field]]));
 
-/** A block with the names that it refers to and the `edges` that its times snap to, or null if it is gone. */
+/** A block with its neighbours, the names that it refers to and the `edges` that its times snap to, or null if it is gone. */
 export const loadBlockToEdit = (env, id) =>
   env.db.read(async (sql) => {
     const block = await selectBlock(sql, id);
@@ -28,7 +28,8 @@ export const loadBlockToEdit = (env, id) =>
         startSec: [previous?.endSec ?? null, block.startSec],
         endSec: [next?.startSec ?? null, block.endSec],
       },
-      isLast: !next,
+      previous,
+      next,
     };
   });
 

@@ -44,12 +44,6 @@ export const loadSlot = (env, sec) =>
     return { previous, next: await selectBlockAfter(sql, sec) };
   });
 
-export const loadNeighbours = (env, startSec) =>
-  env.db.read(async (sql) => ({
-    previous: await selectBlockBefore(sql, startSec),
-    next: await selectBlockAfter(sql, startSec),
-  }));
-
 /** What the split and merge sheets call a block's metrics and todo, by id. */
 export const loadDetailNames = (env, blocks) =>
   env.db.read(async (sql) => {

@@ -39,3 +39,8 @@ export function themedStyles(build) {
     return sheets.get(colors);
   };
 }
+
+/** A text style for each colour of the palette. A sheet's style is much cheaper to draw than an inline one. */
+export const useInks = themedStyles(({ isDark, ...colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

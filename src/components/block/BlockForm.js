@@ -20,7 +20,7 @@ import { LinkedNames, SameAsLastTime } from './LinkedNames';
 import { MetricList } from './MetricList';
 import { TimesCard } from './TimesCard';
 
-export function BlockForm({ block, names, edges, isLast }) {
+export function BlockForm({ block, names, edges, previous, next }) {
   const { t, decimalMark } = useFormat();
   const [base] = useState(() => blockToDraft(block, names, decimalMark));
   const form = useForm(base);
@@ -39,7 +39,7 @@ export function BlockForm({ block, names, edges, isLast }) {
   return (
     <FormBody form={form} onSave={save} onDelete={remove}>
       <BlockSlab form={form} recordedZone={block.zone} />
-      <TimesCard form={form} block={block} edges={edges} isLast={isLast} />
+      <TimesCard form={form} block={block} edges={edges} isLast={!next} />
       <DetailTiles form={form} onAddPhoto={async () => setPhotoRequests(photoRequests + 1)} />
       <SameAsLastTime form={form} block={block} />
       <LinkedNames form={form} />
@@ -67,7 +67,7 @@ export function BlockForm({ block, names, edges, isLast }) {
           {t('block.saveFirst')}
         </Txt>
       ) : (
-        <BlockActions block={block} onDone={goBack} />
+        <BlockActions block={block} previous={previous} next={next} onDone={goBack} />
       )}
     </FormBody>
   );

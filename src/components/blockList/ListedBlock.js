@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { lengthSoFar } from '../../domain/spans';
@@ -7,6 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { summariseBlock } from '../../i18n/blockSummary';
 import { useTicker } from '../../store/ticker';
 import { RADIUS } from '../../theme';
+import { openBlock } from '../block/openBlock';
 import { Card } from '../common/Card';
 import { Dot } from '../common/Dot';
 import { Across, FILL } from '../common/Layout';
@@ -21,7 +21,7 @@ export const ListedBlock = memo(function ListedBlock({ block, names, title, colo
   return (
     <Card
       label={[title, when, length, note, details].filter(Boolean).join(', ')}
-      onPress={() => router.navigate(`/block/${block.id}`)}
+      onPress={() => openBlock(block)}
       style={styles.card}
     >
       <Across>

@@ -1,17 +1,15 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
-import { Text } from 'react-native';
-import { useColors } from '../../theme';
+import { StyleSheet, Text } from 'react-native';
+import { useInks } from '../../theme';
 
 /** An Ionicons glyph, hidden from screen readers: its control carries the label. `color` is a palette key. */
 export function Icon({ name, size = 18, color = 'text' }) {
-  const colors = useColors();
+  const inks = useInks();
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={{ fontFamily: 'ionicons', fontSize: size, color: colors[color], userSelect: 'none' }}
-    >
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, inks[color], { fontSize: size }]}>
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: 'ionicons', userSelect: 'none' } });

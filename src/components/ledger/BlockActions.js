@@ -1,5 +1,4 @@
 import { useCategories } from '../../hooks/categories';
-import { useNeighbours } from '../../hooks/ledger';
 import { useFormat } from '../../hooks/useFormat';
 import { Chip } from '../common/Chip';
 import { Across } from '../common/Layout';
@@ -9,10 +8,9 @@ import { openMerge } from './MergeSheet';
 import { openSplit } from './SplitSheet';
 
 /** The timeline's gestures as plain buttons, for a stored block. `onDone` follows an edit that was made. */
-export function BlockActions({ block, onDone }) {
+export function BlockActions({ block, previous, next, onDone }) {
   const { t, time } = useFormat();
   const { byId } = useCategories();
-  const { previous, next } = useNeighbours(block.startSec).data ?? {};
   const run =
     (open, ...blocks) =>
     async () =>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { quickRow } from '../../domain/categories';
 import { useCategories } from '../../hooks/categories';
 import { startBlock, usePresent } from '../../hooks/ledger';
@@ -9,7 +10,7 @@ import { QuickRow } from './QuickRow';
 import { StartSheet } from './StartSheet';
 
 /** What is running now, and the ways to start what comes next. */
-export function Dock({ onStarted }) {
+export const Dock = memo(function Dock({ onStarted }) {
   const { all, byId } = useCategories();
   const query = usePresent();
   return (
@@ -30,4 +31,4 @@ export function Dock({ onStarted }) {
       }}
     </Loaded>
   );
-}
+});

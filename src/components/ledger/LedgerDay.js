@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { segmentDay, summariseDay } from '../../domain/day';
 import { useCategories } from '../../hooks/categories';
@@ -13,13 +13,13 @@ import { useCoarseNow, useToday } from '../../store/ticker';
 import { GUTTER, themedStyles } from '../../theme';
 import { Blank } from '../common/Blank';
 import { Card } from '../common/Card';
+import { openBlock } from '../block/openBlock';
 import { TAB_BAR_HEIGHT } from '../shell/TabBar';
 import { openBackfill } from './BackfillSheet';
 import { DayList } from './DayList';
 import { DayToolbar } from './DayToolbar';
 import { describeSegment } from './describeSegment';
 import { Dock } from './Dock';
-import { openBlock } from './LiveSlab';
 import { SelectionBar } from './SelectionBar';
 import { openSplit } from './SplitSheet';
 import { Timeline } from './Timeline';
@@ -37,7 +37,7 @@ function useNoticeAboveDock() {
   return ({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height);
 }
 
-export function LedgerDay({ day }) {
+export const LedgerDay = memo(function LedgerDay({ day }) {
   const styles = useStyles();
   const format = useFormat();
   const nowSec = useCoarseNow();
@@ -60,7 +60,7 @@ export function LedgerDay({ day }) {
     isMarked: !segment.block && target.isGap === true && target.sec === segment.startSec,
   }));
 
-  const { press, hold } = useStable({
+  const { press, hold, showNow } = useStable({
     press(index) {
       const { block, ...gap } = segments[index];
       if (!block) return openBackfill(gap, day);
@@ -69,6 +69,7 @@ export function LedgerDay({ day }) {
         isSelected(block) ? selected.filter(({ id }) => id !== block.id) : [...selected.slice(-1), block],
       );
     },
+    showNow: () => (day.date === today ? reset() : selectDay(today)),
     hold: (index) => !selected && openSplit(segments[index].block),
   });
 
@@ -103,12 +104,12 @@ export function LedgerDay({ day }) {
             onDone={() => setSelected(null)}
           />
         ) : (
-          <Dock onStarted={() => (day.date === today ? reset() : selectDay(today))} />
+          <Dock onStarted={showNow} />
         )}
       </View>
     </>
   );
-}
+});
 
 const useStyles = themedStyles(() => ({
   day: { flex: 1, marginHorizontal: GUTTER - 4, paddingVertical: 0 },

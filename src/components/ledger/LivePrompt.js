@@ -4,9 +4,9 @@ import { extendOverSlot, stopBlock } from '../../hooks/ledger';
 import { useFormat } from '../../hooks/useFormat';
 import { useCoarseNow } from '../../store/ticker';
 import { RADIUS, themedStyles, wash } from '../../theme';
+import { openBlock } from '../block/openBlock';
 import { Button } from '../common/Button';
 import { Txt } from '../common/Txt';
-import { openBlock } from './LiveSlab';
 
 // Afterwards the gap is like any other, and is filled from the timeline.
 const PULL_BACK_OFFER_SEC = 10 * MINUTE_SEC;

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { lengthSoFar } from '../../domain/spans';
 import { dateAt } from '../../domain/zones';
 import { stopBlock } from '../../hooks/ledger';
 import { useFormat } from '../../hooks/useFormat';
 import { useTicker, useToday } from '../../store/ticker';
+import { openBlock } from '../block/openBlock';
 import { Button } from '../common/Button';
 import { Slab } from '../common/Card';
 import { Dot } from '../common/Dot';
@@ -12,8 +12,6 @@ import { IconButton } from '../common/IconButton';
 import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
-
-export const openBlock = (block) => router.navigate(`/block/${block.id}`);
 
 /** The only part of the app that is drawn every second. */
 function Stopwatch({ live }) {

@@ -16,8 +16,6 @@ import { useBoundaryDrag } from './useBoundaryDrag';
 
 // Room for the end of the day to scroll clear of the zoom buttons and a notice.
 const FOOT = 64;
-// A block that has just begun reaches past the now line, so that it can be read and tapped.
-const MIN_LIVE_HEIGHT = 45;
 const PINCH_PER_LEVEL = 1.5;
 
 /** The day to scale. `onSplit(block, sec)` follows a long press; without it, bands are being selected. */
@@ -87,21 +85,17 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
           <HourRules marks={scale.marks()} takenYs={handles.map((index) => scale.yOf(startOf(index)))} />
           <GestureDetector gesture={gestures} touchAction="pan-y">
             <View collapsable={false} style={styles.bands}>
-              {bands.map((band, index) => {
-                const top = scale.yOf(startOf(index));
-                const height = scale.yOf(endOf(index)) - top;
-                const minHeight = segments[index].isGrowing ? MIN_LIVE_HEIGHT : 0;
-                return (
-                  <Band
-                    key={index}
-                    {...band}
-                    index={index}
-                    top={top}
-                    height={Math.max(height, minHeight)}
-                    onPress={onPress}
-                  />
-                );
-              })}
+              {bands.map((band, index) => (
+                <Band
+                  key={index}
+                  {...band}
+                  index={index}
+                  top={scale.yOf(startOf(index))}
+                  height={scale.yOf(endOf(index)) - scale.yOf(startOf(index))}
+                  isGrowing={segments[index].isGrowing}
+                  onPress={onPress}
+                />
+              ))}
             </View>
           </GestureDetector>
           {nowSec >= day.startSec && nowSec < day.endSec && <MarkerLine y={scale.yOf(nowSec)} color="coral" />}

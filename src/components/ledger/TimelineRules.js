@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, themedStyles, useColors } from '../../theme';
 import { Txt } from '../common/Txt';
@@ -5,18 +6,26 @@ import { GUTTER_WIDTH } from './BoundaryHandle';
 
 const LABEL_CLEARANCE = 19;
 
+const HourRule = memo(function HourRule({ y, time }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.rule, { top: y - 8 }]}>
+      <Txt variant="meta" color="muted" maxFontSizeMultiplier={1.2} style={styles.time}>
+        {time}
+      </Txt>
+      <View style={styles.tick} />
+    </View>
+  );
+});
+
 /** The hour lines. A time gives way to any handle near it (`takenYs`). */
 export function HourRules({ marks, takenYs }) {
   const styles = useStyles();
+  const isTaken = (y) => takenYs.some((taken) => Math.abs(taken - y) < LABEL_CLEARANCE);
   return (
     <View aria-hidden style={styles.untouchable}>
       {marks.map(({ y, time }, index) => (
-        <View key={index} style={[styles.rule, { top: y - 8 }]}>
-          <Txt variant="meta" color="muted" maxFontSizeMultiplier={1.2} style={styles.time}>
-            {takenYs.some((taken) => Math.abs(taken - y) < LABEL_CLEARANCE) ? '' : time}
-          </Txt>
-          <View style={styles.tick} />
-        </View>
+        <HourRule key={index} y={y} time={isTaken(y) ? '' : time} />
       ))}
     </View>
   );

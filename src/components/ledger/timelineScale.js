@@ -7,7 +7,7 @@ import { TARGET } from '../../theme';
 export const ZOOM_LEVELS = [22, 44, 80, 140, 260, 520];
 export const DEFAULT_ZOOM = 2;
 
-const MIN_MARK_SPACING = 40;
+const MIN_MARK_SPACING = 44;
 // At this scale a finger can tell one minute from the next.
 const FINE_SCALE = 140;
 

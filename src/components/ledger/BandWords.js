@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../common/Icon';
+import { Txt } from '../common/Txt';
+
+export const LINE_HEIGHT = 16;
+export const SQUEEZED_LINE_HEIGHT = 11;
+const NOTE_LINES = 2;
+
+/** As many of `describeSegment`'s words as fit in `room` lines. With no room for one, a line of small print. */
+export function BandWords({ words, room, isSelected }) {
+  const { name, color, times, duration, continues, note, details, face, photoCount } = words;
+  const extras = [continues, details, note].filter(Boolean);
+  const lines = room > extras.length ? extras : [extras.join(' · ')].slice(0, Math.max(0, room - 1));
+  const squeezed = !room && styles.squeezed;
+  return (
+    <>
+      <View style={styles.heading}>
+        {isSelected !== undefined && (
+          <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={room ? 15 : 10} />
+        )}
+        <Txt variant="strong" color={color ? 'text' : 'muted'} lines={1} style={[styles.name, squeezed]}>
+          {face && room ? `${name} ${face}` : name}
+        </Txt>
+        {photoCount > 0 && room > 0 && <Icon name="image-outline" size={13} />}
+        <Txt variant="small" color={color ? 'soft' : 'muted'} lines={1} style={[styles.times, squeezed]}>
+          {`${times} · ${duration}`}
+        </Txt>
+      </View>
+      {lines.map((line, position) => (
+        <Txt
+          key={position}
+          variant="small"
+          color="soft"
+          lines={line === note ? Math.min(room - lines.length, NOTE_LINES) : 1}
+        >
+          {line}
+        </Txt>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  name: { flexShrink: 1, lineHeight: LINE_HEIGHT },
+  times: { marginLeft: 'auto', flexShrink: 1 },
+  squeezed: { fontSize: 10, lineHeight: SQUEEZED_LINE_HEIGHT + 1 },
+});
