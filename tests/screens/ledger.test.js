@@ -27,6 +27,7 @@ test('a day is recorded by single taps, and Undo takes one back', async () => {
 test('a long press splits, a drag moves the boundary, and a pinch zooms', async () => {
   const ledger = await launchApp({ seed: (seeded) => seeded.addBlock('Work', '14:00', '16:00') });
   await gesture('hold', [{}, { y: 15 * POINTS_PER_HOUR }]);
+  await wait();
   await tap('Split');
   expect(await ledger.outline()).toEqual(['Work 14:00-15:00', 'Work 15:00-16:00']);
 

@@ -6,6 +6,7 @@ import { closeOverlays, useOverlays } from '../../store/overlays';
 import { showProblem, useProblem } from '../../store/problem';
 import { Dialog } from '../common/Dialog';
 import { FILL } from '../common/Layout';
+import { CrashGuard } from './CrashGuard';
 
 const covered = (isCovered) => (isCovered ? { 'aria-hidden': true, inert: true } : null);
 
@@ -41,7 +42,9 @@ export function OverlayHost({ children }) {
       </View>
       {stack.map(({ key, Component, props, close }, index) => (
         <View key={key} style={StyleSheet.absoluteFill} {...covered(index < stack.length - 1 || error)}>
-          <Component {...props} close={close} />
+          <CrashGuard>
+            <Component {...props} close={close} />
+          </CrashGuard>
         </View>
       ))}
       {error && (

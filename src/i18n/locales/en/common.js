@@ -77,6 +77,8 @@ export default {
     otherTab: 'Your ledger can be open in one tab at a time. Close the other tab and this one will carry on.',
     failedTitle: 'Your ledger will not open',
     failed: 'Nothing has been changed or deleted.',
+    crashedTitle: 'This screen could not be shown',
+    crashed: 'Everything that was saved is still there.',
     missingTitle: 'Nothing here',
     missing: 'This page does not exist, or what it showed was deleted.',
     toLedger: 'Go to the Ledger',

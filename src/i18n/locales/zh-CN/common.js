@@ -77,6 +77,8 @@ export default {
     otherTab: '账本一次只能在一个标签页中打开。关闭另一个标签页后，这里会自动继续。',
     failedTitle: '账本无法打开',
     failed: '没有任何内容被修改或删除。',
+    crashedTitle: '这个页面无法显示',
+    crashed: '已保存的内容都还在。',
     missingTitle: '这里没有内容',
     missing: '此页面不存在，或其内容已被删除。',
     toLedger: '回到账本',
