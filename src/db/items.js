@@ -14,7 +14,7 @@ export const selectItemCards = async (sql) =>
   (
     await sql.get(
       `SELECT json_group_array(json_object(
-         'id', id, 'name', name, 'searchKey', search_key, 'status', status, 'currency', currency,
+         'id', id, 'name', name, 'status', status, 'currency', currency,
          'priceMinor', price_minor, 'resaleMinor', resale_minor, 'purchasedOn', purchased_on, 'retiredOn', retired_on,
          'retireReason', retire_reason, 'lifespanMonths', lifespan_months, 'earlierUseSec', earlier_use_sec,
          'createdSec', created_sec, 'usage', ${linkedTime('items.id')}, 'upkeep', json(${UPKEEP_BY_CURRENCY}),

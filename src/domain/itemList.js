@@ -1,7 +1,6 @@
 // The list of items. A row is { item, figures }.
 import { compareText } from './ids';
 import { isRetired } from './itemFigures';
-import { searchKey } from './text';
 
 const SORTS = {
   lastUsed: { valueOf: ({ figures }) => figures.lastSec },
@@ -18,11 +17,10 @@ export const ITEM_FILTERS = ['active', 'retired', 'all'];
 const usualFirst = (usual) => (a, b) => (b === usual) - (a === usual) || compareText(a, b);
 
 /**
- * The rows of a `status` whose names hold every word of `search`, highest or latest first unless `isReversed`.
+ * The rows of a `status`, highest or latest first unless `isReversed`.
  * Those without the figure come last either way. Currencies are never compared, so money sorts within each.
  */
-export function arrangeItems(rows, { status, search, sort, isReversed }, usualCurrency) {
-  const words = searchKey(search).split(' ');
+export function arrangeItems(rows, { status, sort, isReversed }, usualCurrency) {
   const { valueOf, isMoney } = SORTS[sort];
   const byCurrency = usualFirst(usualCurrency);
   function compare(a, b) {
@@ -33,10 +31,7 @@ export function arrangeItems(rows, { status, search, sort, isReversed }, usualCu
     );
   }
   return rows
-    .filter(
-      ({ item }) =>
-        (status === 'all' || item.status === status) && words.every((word) => item.searchKey.includes(word)),
-    )
+    .filter(({ item }) => status === 'all' || item.status === status)
     .sort((a, b) => compare(a, b) || compareText(b.item.id, a.item.id));
 }
 

@@ -5,8 +5,8 @@ const PAGE_BLOCKS = 20;
 const ALL_TIME = { startSec: Number.MIN_SAFE_INTEGER, endSec: Number.MAX_SAFE_INTEGER };
 
 /**
- * A page of blocks, newest first, with the names that they refer to. `filter` has `refIds` (linked to any of them)
- * or `categoryIds`, and optionally `startSec` and `endSec`. `cursor` is the previous page's `next`.
+ * A page of blocks, newest first, with the names that they refer to. `filter` has any of `refIds`,
+ * `categoryIds` and a note's `words`, and optionally `startSec` and `endSec`. `cursor` is the previous page's `next`.
  */
 export const loadBlockPage = (env, filter, cursor = null) =>
   env.db.read(async (sql) => {

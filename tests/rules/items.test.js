@@ -247,7 +247,7 @@ describe('input', () => {
   });
 });
 
-test('the list filters, searches, sorts within each currency and totals what is in use', async () => {
+test('the list filters, sorts within each currency and totals what is in use', async () => {
   await add({ name: 'Pen' });
   await add({ name: 'Camera', price: '90000', currency: 'JPY' });
   await use(await add({ name: 'CAFÉ table', price: '80' }), '09:00', '10:00');
@@ -255,13 +255,12 @@ test('the list filters, searches, sorts within each currency and totals what is 
   await retire(await add({ name: 'Old bike', price: '100' }));
   const all = await rows();
   const names = (view) =>
-    arrangeItems(all, { status: 'active', search: '', sort: 'price', ...view }, 'EUR').map(({ item }) => item.name);
+    arrangeItems(all, { status: 'active', sort: 'price', ...view }, 'EUR').map(({ item }) => item.name);
 
   expect(names()).toEqual(['Bike', 'CAFÉ table', 'Camera', 'Pen']);
   expect(names({ isReversed: true })).toEqual(['CAFÉ table', 'Bike', 'Camera', 'Pen']);
   expect(names({ sort: 'lastUsed' })).toEqual(['CAFÉ table', 'Bike', 'Camera', 'Pen']);
-  expect(names({ search: ' table cafe' })).toEqual(['CAFÉ table']);
-  expect(names({ search: 'bike', status: 'all' })).toEqual(['Bike', 'Old bike']);
+  expect(names({ status: 'retired' })).toEqual(['Old bike']);
   expect(totalItems(all, 'EUR')).toEqual({
     active: 4,
     retired: 1,

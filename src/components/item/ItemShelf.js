@@ -19,13 +19,13 @@ export function ItemShelf() {
   const { t } = useFormat();
   const { currency } = useOwner();
   const { query, rows } = useItemRows();
-  const [view, setView] = useState({ status: 'active', search: '', sort: 'lastUsed', isReversed: false });
+  const [view, setView] = useState({ status: 'active', sort: 'lastUsed', isReversed: false });
   const change = (fields) => setView((current) => ({ ...current, ...fields }));
   const totals = useMemo(() => totalItems(rows, currency), [rows, currency]);
   const shown = useMemo(() => arrangeItems(rows, view, currency), [rows, view, currency]);
 
   const noneShown = (
-    <Blank message={t(view.search.trim() ? 'fields.noMatch' : `item.noneAre.${view.status}`)}>
+    <Blank message={t(`item.noneAre.${view.status}`)}>
       {view.status !== 'all' && (
         <Button small kind="soft" title={t('item.showAll')} onPress={() => change({ status: 'all' })} />
       )}

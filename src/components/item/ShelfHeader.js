@@ -5,7 +5,6 @@ import { Slab } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { Across, Down, FILL } from '../common/Layout';
 import { pickOption } from '../common/OptionSheet';
-import { SearchBox } from '../common/SearchBox';
 import { Txt } from '../common/Txt';
 
 function Count({ count, title, color }) {
@@ -57,7 +56,6 @@ export function ShelfHeader({ totals, view, onChange }) {
           <Count count={format.number(totals.retired)} title={t('item.status.retired')} color="onSlab" />
         </Across>
       </Slab>
-      <SearchBox label={t('item.search')} value={view.search} onChange={(search) => onChange({ search })} />
       <Across wrap gap={6} style={styles.controls}>
         <Across wrap gap={6} role="radiogroup" aria-label={t('item.statusLabel')} style={styles.filters}>
           {ITEM_FILTERS.map((status) => (

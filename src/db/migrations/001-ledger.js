@@ -116,6 +116,8 @@ CREATE TABLE blocks (
 -- An index on end_sec itself would allow two, since nulls differ.
 CREATE UNIQUE INDEX one_live_block ON blocks ((end_sec IS NULL)) WHERE end_sec IS NULL;
 CREATE INDEX blocks_by_category ON blocks (category_id, start_sec);
+-- Search reads only the notes, not every block.
+CREATE INDEX blocks_with_notes ON blocks (start_sec, end_sec, note_key) WHERE note_key <> '';
 CREATE INDEX blocks_by_todo ON blocks (todo_id) WHERE todo_id IS NOT NULL;
 
 CREATE TRIGGER no_overlap_on_insert BEFORE INSERT ON blocks BEGIN ${refuseOverlap('TRUE')} END;

@@ -23,6 +23,7 @@ export default {
     save: 'Save',
     search: 'Search',
     settings: 'Settings',
+    showMore: 'Show more ({{left, number}})',
     today: 'Today',
     yesterday: 'Yesterday',
   },

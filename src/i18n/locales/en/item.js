@@ -16,7 +16,6 @@ export default {
     open: 'Open',
     emptyTitle: 'No items yet',
     empty: 'Tap + to add something you own. Link it to blocks, and see what it costs by the day and by the hour.',
-    search: 'Search items',
     statusLabel: 'Status',
     status: { active: 'Active', retired: 'Retired', all: 'All' },
     noneAre: { active: 'Every item has been retired.', retired: 'No item has been retired.' },

@@ -1,4 +1,28 @@
 export default {
+  review: {
+    distribution: 'Distribution',
+    shares: 'Shares of recorded time: {{shares}}',
+    recorded: 'Recorded',
+    unrecorded: 'Unrecorded',
+    ranking: 'Ranking',
+    emotion: 'Emotion',
+    emotionRange: 'Emotion line, between {{low}} and {{high}}',
+    peaks: 'Peaks',
+    valleys: 'Valleys',
+    money: 'Money',
+    expense: 'Spent in {{currency}}',
+    income: 'Received in {{currency}}',
+    empty: {
+      time: 'Nothing was recorded in this period. Start or backfill a block in the Ledger.',
+      category: 'Record blocks to see their categories ranked.',
+      tag: 'Add tags to blocks to see them ranked.',
+      person: 'Add people to blocks to see them ranked.',
+      place: 'Add places to blocks to see them ranked.',
+      emotion: 'Give blocks an emotion to see its peaks and valleys.',
+      money: 'Add an expense or income to a block to see totals.',
+      blocks: 'No block of this period has it any more. Go back to the ranking.',
+    },
+  },
   period: {
     level: 'Length of the period',
     levels: { day: 'Day', week: 'Week', month: 'Month', quarter: 'Quarter', year: 'Year' },

@@ -23,6 +23,7 @@ export default {
     save: '保存',
     search: '搜索',
     settings: '设置',
+    showMore: '显示更多（{{left, number}}）',
     today: '今天',
     yesterday: '昨天',
   },

@@ -1,1 +1,47 @@
-export default {};
+export default {
+  kinds: { category: '类别', person: '人物', place: '地点', item: '物品', tag: '标签' },
+  directory: {
+    search: '搜索名称、标签和备注',
+    hours: '总时长',
+    noBlocks: '还没有关联的时间块。在账本中打开一个时间块即可添加。',
+    noBlockMatches: '没有匹配的时间块。点名称可查看详情。',
+    person: {
+      one: '人物',
+      add: '添加人物',
+      edit: '编辑人物',
+      count: '见面次数',
+      emptyTitle: '还没有人物',
+      empty: '点 + 添加一个人，或在时间块里写下名字。',
+    },
+    place: {
+      one: '地点',
+      add: '添加地点',
+      edit: '编辑地点',
+      count: '到访次数',
+      emptyTitle: '还没有地点',
+      empty: '点 + 添加一个地点，或在时间块里写下它。',
+    },
+    tag: {
+      one: '标签',
+      add: '添加标签',
+      edit: '编辑标签',
+      count: '时间块数',
+      emptyTitle: '还没有标签',
+      empty: '点 + 添加一个标签，或在时间块里输入。',
+      path: '路径',
+      pathHint: '用斜杠分出层级，如：工作/客户/甲方',
+      parent: '上级标签',
+      parentHint: '它的下级标签会一起移动。',
+      topLevel: '无上级',
+      expand: '展开{{name}}',
+      collapse: '收起{{name}}',
+      includes: '包含它的 {{count, number}} 个下级标签。',
+    },
+    deleting: {
+      descendants: '它的 {{count, number}} 个下级标签也会删除。',
+      blocks: '涉及 {{count, number}} 个时间块，这些时间块会保留。',
+      budgets: '依赖它的 {{count, number}} 个预算也会删除：{{names}}。',
+    },
+    errors: { slashInName: '名称不能包含斜杠。要移动标签，请选择它的上级标签。' },
+  },
+};

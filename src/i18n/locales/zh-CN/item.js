@@ -16,7 +16,6 @@ export default {
     open: '查看',
     emptyTitle: '还没有物品',
     empty: '点 + 添加一件你的东西。把它关联到时间块，就能看到每天、每小时花了多少。',
-    search: '搜索物品',
     statusLabel: '状态',
     status: { active: '在用', retired: '已退役', all: '全部' },
     noneAre: { active: '所有物品都已退役。', retired: '还没有退役的物品。' },

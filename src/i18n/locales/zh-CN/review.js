@@ -1,4 +1,28 @@
 export default {
+  review: {
+    distribution: '时间分布',
+    shares: '已记录时间的占比：{{shares}}',
+    recorded: '已记录',
+    unrecorded: '未记录',
+    ranking: '排行',
+    emotion: '情绪',
+    emotionRange: '情绪曲线，介于 {{low}} 和 {{high}} 之间',
+    peaks: '高峰',
+    valleys: '低谷',
+    money: '收支',
+    expense: '支出（{{currency}}）',
+    income: '收入（{{currency}}）',
+    empty: {
+      time: '这段时间没有记录。去账本开始或补记一个时间块吧。',
+      category: '记录时间块后，就能看到类别排行。',
+      tag: '给时间块加上标签，就能看到排行。',
+      person: '给时间块加上人物，就能看到排行。',
+      place: '给时间块加上地点，就能看到排行。',
+      emotion: '给时间块记下情绪，就能看到高峰和低谷。',
+      money: '给时间块添加支出或收入，就能看到合计。',
+      blocks: '这段时间已没有相关的时间块，请返回排行。',
+    },
+  },
   period: {
     level: '周期长度',
     levels: { day: '日', week: '周', month: '月', quarter: '季度', year: '年' },

@@ -1,0 +1,66 @@
+import { addTagPath, changeTag, readTagTree } from '../../hooks/directory';
+import { useForm } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { openOverlay } from '../../store/overlays';
+import { Field } from '../common/Field';
+import { FormSheet } from '../common/FormSheet';
+import { pickOption } from '../common/OptionSheet';
+import { PickerBox } from '../common/PickerBox';
+import { TextField } from '../common/TextField';
+
+function NewTagSheet({ close }) {
+  const { t } = useFormat();
+  const form = useForm({ name: '' });
+  return (
+    <FormSheet title={t('directory.tag.add')} form={form} onSave={({ name }) => addTagPath(name)} close={close}>
+      <TextField
+        label={t('directory.tag.path')}
+        hint={t('directory.tag.pathHint')}
+        autoCapitalize="none"
+        autoFocus
+        {...form.field('name')}
+      />
+    </FormSheet>
+  );
+}
+
+function TagSheet({ tag, tags, onDelete, close }) {
+  const { t } = useFormat();
+  const form = useForm({ name: tag.name, parentId: tag.parentId });
+  const parent = form.field('parentId');
+  const title = t('directory.tag.parent');
+  const options = [
+    { value: null, title: t('directory.tag.topLevel') },
+    ...tags.filter(({ id }) => !tag.refIds.includes(id)).map(({ id, name }) => ({ value: id, title: name })),
+  ];
+
+  async function pickParent() {
+    const picked = await pickOption({ title, options, value: parent.value });
+    if (picked !== undefined) parent.onChange(picked);
+  }
+
+  return (
+    <FormSheet
+      title={t('directory.tag.edit')}
+      form={form}
+      onSave={(values) => changeTag({ id: tag.id, ...values })}
+      onDelete={onDelete}
+      close={close}
+    >
+      <TextField label={t('common.name')} autoCapitalize="none" {...form.field('name')} />
+      <Field label={title} hint={t('directory.tag.parentHint')} error={parent.error}>
+        <PickerBox
+          label={title}
+          text={options.find(({ value }) => value === parent.value).title}
+          isInvalid={Boolean(parent.error)}
+          onPress={pickParent}
+        />
+      </Field>
+    </FormSheet>
+  );
+}
+
+/** Resolves to the new tag's id once saved. */
+export const addTag = () => openOverlay(NewTagSheet);
+
+export const editTag = async (tag, onDelete) => openOverlay(TagSheet, { tag, tags: await readTagTree(), onDelete });

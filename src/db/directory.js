@@ -1,0 +1,45 @@
+import { linkedTime } from './usage';
+
+export const LISTING_TABLES = { person: 'people', place: 'places', tag: 'tags' };
+
+/** People or places from A to Z, after the one with `searchKey` and `id`, each with its `usage`. */
+export const selectNamesAfter = (sql, kind, { searchKey, id }, limit) =>
+  sql.all(
+    `SELECT id, name, search_key, ${linkedTime('page.id')} AS usage_json FROM (
+       SELECT id, name, search_key FROM ${LISTING_TABLES[kind]} WHERE (search_key, id) > (:searchKey, :id)
+       ORDER BY search_key, id LIMIT :limit) page`,
+    { searchKey, id, limit },
+  );
+
+/** `endedSec`, `last` and the number of `blocks`, where a block with several of the tags counts once. */
+export async function selectTagUsage(sql, ids) {
+  const { lastSec, lastEndSec, ...usage } = await sql.get(
+    // Beside max(), a bare column comes from the row that holds the maximum.
+    `SELECT coalesce(sum(end_sec - start_sec), 0) AS ended_sec, count(*) AS blocks,
+       max(start_sec) AS last_sec, end_sec AS last_end_sec
+     FROM (SELECT start_sec, end_sec FROM block_links INDEXED BY links_by_ref
+           WHERE ref_id IN (SELECT value FROM json_each(:ids)) GROUP BY start_sec)`,
+    { ids },
+  );
+  return { ...usage, last: usage.blocks ? { startSec: lastSec, endSec: lastEndSec } : null };
+}
+
+export const selectTagBudgets = (sql, ids) =>
+  sql.all(
+    `SELECT id, name FROM budgets WHERE scope_type = 'tag' AND scope_id IN (SELECT value FROM json_each(:ids)) ORDER BY id`,
+    { ids },
+  );
+
+/** People, places and items whose name holds the word, and all that have a note, since those are stored unfolded. */
+export const selectNameCandidates = async (sql, word) =>
+  (
+    await sql.get(
+      `SELECT json_group_array(json_object('kind', kind, 'id', id, 'name', name, 'searchKey', search_key,
+         'note', note, 'status', status) ORDER BY search_key, id) AS found_json
+       FROM (SELECT 'person' AS kind, id, name, search_key, note, NULL AS status FROM people UNION ALL
+             SELECT 'place', id, name, search_key, note, NULL FROM places UNION ALL
+             SELECT 'item', id, name, search_key, note, status FROM items)
+       WHERE instr(search_key, :word) OR note <> ''`,
+      { word },
+    )
+  ).found;

@@ -1,0 +1,58 @@
+// A period's sums. Each query walks the period's own stretch of a table, so history costs nothing.
+import { meetsSpan, secondsInSpan } from './blocks';
+
+/** Groups as [ids, seconds], in one JSON value. `rows` selects `ids`, a JSON list, and `seconds`. */
+const selectGroups = (rows) => async (sql, span) =>
+  (await sql.get(`SELECT json_group_array(json_array(json(ids), seconds)) AS groups_json FROM (${rows})`, span)).groups;
+
+// The plus keeps SQLite from grouping through an index, which it would read from end to end.
+export const selectCategoryGroups = selectGroups(`
+  SELECT json_array(category_id) AS ids, sum(${secondsInSpan('b')}) AS seconds
+  FROM blocks b WHERE ${meetsSpan('b')} GROUP BY +category_id`);
+
+/** Time by the set of tags that a block has, so that a shared parent can count the block once. */
+export const selectTagGroups = selectGroups(`
+  SELECT ids, sum(seconds) AS seconds FROM (
+    SELECT json_group_array(ref_id) AS ids, ${secondsInSpan('link')} AS seconds
+    FROM block_links link WHERE ${meetsSpan('link')} AND kind = 'tag' GROUP BY start_sec)
+  GROUP BY ids`);
+
+/** People and places as { kind, id, name, seconds }. */
+export const selectNamedSeconds = async (sql, span) =>
+  (
+    await sql.get(
+      `SELECT json_group_array(json_object('kind', kind, 'id', ref_id, 'seconds', seconds, 'name', coalesce(
+         (SELECT name FROM people WHERE id = ref_id), (SELECT name FROM places WHERE id = ref_id)))) AS named_json
+       FROM (SELECT kind, ref_id, sum(${secondsInSpan('link')}) AS seconds FROM block_links link
+             WHERE ${meetsSpan('link')} AND kind IN ('person', 'place') GROUP BY +ref_id)`,
+      span,
+    )
+  ).named;
+
+/** The duration-weighted mean emotion of each span, or null where no block has one. */
+export async function selectMeanEmotions(sql, spans, nowSec) {
+  const seconds = secondsInSpan('b', 'from_sec', 'to_sec');
+  const { means } = await sql.get(
+    `WITH span AS MATERIALIZED (SELECT key, value ->> 0 AS from_sec, value ->> 1 AS to_sec FROM json_each(:spans))
+     SELECT json_group_array((SELECT total(emotion * ${seconds}) / total(${seconds}) FROM blocks b
+       WHERE ${meetsSpan('b', 'from_sec', 'to_sec')} AND emotion IS NOT NULL) ORDER BY key) AS means_json FROM span`,
+    { spans: spans.map(({ startSec, endSec }) => [startSec, endSec]), nowSec },
+  );
+  return means;
+}
+
+/** The blocks of the span that have an emotion, each with its start and its seconds inside the span. */
+export const selectEmotionBlocks = (sql, span) =>
+  sql.all(
+    `SELECT max(start_sec, :startSec) AS from_sec, ${secondsInSpan('b')} AS seconds, emotion,
+       (SELECT name FROM categories WHERE id = category_id) AS category
+     FROM blocks b WHERE ${meetsSpan('b')} AND emotion IS NOT NULL ORDER BY start_sec`,
+    span,
+  );
+
+export const selectMoneyTotals = (sql, { first, last }) =>
+  sql.all(
+    `SELECT currency, direction, sum(amount_minor) AS amount_minor FROM money_entries
+     WHERE date BETWEEN :first AND :last GROUP BY currency, direction ORDER BY currency, direction`,
+    { first, last },
+  );

@@ -1,0 +1,41 @@
+import { withDescendants } from './categories';
+import { readTagPath, tagsAsOptions } from './links';
+import { Refusal, readFields } from './refusal';
+import { nameColumns, nameKey } from './text';
+
+/** The rows to update, as { id, fields }, so that a tag takes a name and a parent and its descendants follow. */
+export function planTagChange(tags, { id, name: typed, parentId }) {
+  const family = withDescendants(tags, id);
+  const { name } = readFields({
+    name() {
+      const [leaf, ...deeper] = readTagPath(typed);
+      if (deeper.length) throw new Refusal('directory.errors.slashInName');
+      const twin = tags.find((tag) => tag.id !== id && tag.parentId === parentId && tag.nameKey === nameKey(leaf));
+      if (twin) throw new Refusal('errors.nameTaken', { name: twin.path });
+      return leaf;
+    },
+    parentId() {
+      if (family.includes(parentId)) throw new Refusal('errors.ownAncestor');
+    },
+  });
+  const own = { ...nameColumns(name), parentId };
+  const moved = tagsAsOptions(tags.map((tag) => (tag.id === id ? { ...tag, ...own } : tag))).filter((tag) =>
+    family.includes(tag.id),
+  );
+  // A path that could not be typed, because it is too deep, cannot be made by a move either.
+  readFields({ parentId: () => moved.forEach((tag) => readTagPath(tag.name)) });
+  return moved.map((tag) => ({ id: tag.id, fields: { ...(tag.id === id && own), path: tag.name } }));
+}
+
+/** The lines on show, from tags in tree order and the ids that are open. Each says whether it `hasChildren`. */
+export function visibleTags(tags, openIds) {
+  const lines = [];
+  let deepestShown = 0;
+  tags.forEach((tag, index) => {
+    if (tag.depth > deepestShown) return;
+    const isOpen = openIds.includes(tag.id);
+    deepestShown = tag.depth + Number(isOpen);
+    lines.push({ ...tag, isOpen, hasChildren: tags[index + 1]?.depth > tag.depth });
+  });
+  return lines;
+}

@@ -1,0 +1,4 @@
+import { loadReview } from '../services/review';
+import { screenRead } from './data';
+
+export const useReview = screenRead('review', loadReview);
