@@ -10,3 +10,22 @@ export const hasMisfitValue = async (sql, metricId, type) =>
       metricId,
     }),
   );
+
+export const countMetricBlocks = async (sql, metricId) =>
+  (
+    await sql.get('SELECT count(DISTINCT block_id) AS blocks FROM metric_values WHERE metric_id = :metricId', {
+      metricId,
+    })
+  ).blocks;
+
+/** [span's index, metricId, value] in time order, for the blocks that start in the spans. */
+export const selectMetricValues = async (sql, spans) =>
+  (
+    await sql.get(
+      `WITH span AS MATERIALIZED (SELECT key, value ->> 0 AS from_sec, value ->> 1 AS to_sec FROM json_each(:spans))
+       SELECT json_group_array(json_array(key, metric_id, v.value) ORDER BY b.start_sec, v.id) AS values_json
+       FROM span CROSS JOIN blocks b ON b.start_sec >= from_sec AND b.start_sec < to_sec
+         CROSS JOIN metric_values v ON v.block_id = b.id`,
+      { spans: spans.map(({ startSec, endSec }) => [startSec, endSec]) },
+    )
+  ).values;

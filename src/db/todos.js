@@ -1,6 +1,8 @@
+export const UNFINISHED = "status IN ('open', 'in_progress')";
+
 /** Those in progress first, then by due date, and those with none last. */
 export const selectUnfinishedTodos = (sql) =>
-  sql.all(`SELECT * FROM todos WHERE status IN ('open', 'in_progress') ORDER BY status = 'open', due NULLS LAST, id`);
+  sql.all(`SELECT * FROM todos WHERE ${UNFINISHED} ORDER BY status = 'open', due NULLS LAST, id`);
 
 /** The todos finished before the one given ({ doneSec, id }), or all of them, the latest first. */
 export const selectDoneTodosBefore = (sql, cursor, limit) =>

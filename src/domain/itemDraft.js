@@ -1,6 +1,6 @@
 // An item as a form holds it: amounts and quantities are the text as typed.
 import { HOUR_SEC, isCalendarDate, readDate } from './dates';
-import { amountToText, isCurrency, readAmount, splitTypedNumber } from './money';
+import { amountToText, isCurrency, parseHours, parseQuantity, readAmount } from './money';
 import { Refusal, readFields } from './refusal';
 import { nameColumns, readName, readText } from './text';
 
@@ -55,13 +55,6 @@ export function itemToDraft(item, decimalMark) {
   };
 }
 
-/** A typed number of zero or more, null if nothing was typed, or NaN. */
-function parseQuantity(typed, decimalMark) {
-  if (!typed.trim()) return null;
-  const digits = splitTypedNumber(typed, decimalMark);
-  return digits ? Number(`0${digits.whole}.${digits.fraction}`) : NaN;
-}
-
 function readLifespan({ lifespan, lifespanUnit }, decimalMark) {
   const quantity = parseQuantity(lifespan, decimalMark);
   if (quantity === null) return null;
@@ -71,7 +64,7 @@ function readLifespan({ lifespan, lifespanUnit }, decimalMark) {
 }
 
 function readEarlierUse(typed, decimalMark) {
-  const hours = parseQuantity(typed.replace(/(h|hrs?|hours?|小时)\s*$/i, ''), decimalMark) ?? 0;
+  const hours = parseHours(typed, decimalMark) ?? 0;
   if (hours <= MAX_EARLIER_HOURS) return Math.round(hours * HOUR_SEC);
   throw new Refusal('item.errors.earlierHours', { limit: MAX_EARLIER_HOURS });
 }

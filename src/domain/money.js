@@ -36,6 +36,17 @@ export function splitTypedNumber(typed, decimalMark) {
   return { whole: whole.replace(/\D/g, ''), fraction };
 }
 
+/** A typed number of zero or more, null if nothing was typed, or NaN. */
+export function parseQuantity(typed, decimalMark) {
+  if (!typed.trim()) return null;
+  const digits = splitTypedNumber(typed, decimalMark);
+  return digits ? Number(`0${digits.whole}.${digits.fraction}`) : NaN;
+}
+
+/** The same, with or without a word for hours after it. */
+export const parseHours = (typed, decimalMark) =>
+  parseQuantity(typed.replace(/(h|hrs?|hours?|小时)\s*$/i, ''), decimalMark);
+
 /** A typed amount in minor units, or null for an empty optional one. */
 export function readAmount(typed, { currency, decimalMark, optional = false }) {
   const text = (typed ?? '').replace(/^\s*[$€£¥￥₹₩+]|[$€£¥￥₹₩元]\s*$/g, '').trim();

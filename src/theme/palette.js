@@ -6,6 +6,7 @@ const onSlab = {
   slabGreen: '#5BBB78',
   slabOrange: '#F59A66',
   slabCoral: '#F29090',
+  slabRed: '#FF7570',
   slabPlum: '#E2B3CC',
   apricot: '#FFB690',
 };

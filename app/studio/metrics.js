@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { MetricCard } from '../../src/components/metric/MetricCard';
+import { editMetric } from '../../src/components/metric/MetricSheet';
+import { PeriodPager } from '../../src/components/review/PeriodPager';
+import { ToolList } from '../../src/components/studio/ToolList';
+import { ToolScreen } from '../../src/components/studio/ToolScreen';
+import { POINT_LEVELS } from '../../src/domain/metricSeries';
+import { useMetricCharts } from '../../src/hooks/metricCharts';
+import { useFormat } from '../../src/hooks/useFormat';
+import { usePeriod } from '../../src/hooks/period';
+
+export default function MetricsRoute() {
+  const { t } = useFormat();
+  const [choice, setChoice] = useState({ level: 'month', date: null });
+  const period = usePeriod(choice);
+  const query = useMetricCharts(period);
+  const pager = <PeriodPager period={period} onChange={setChoice} levels={Object.keys(POINT_LEVELS)} />;
+  return (
+    <ToolScreen title={t('studio.tools.metrics')} addLabel={t('metricChart.add')} onAdd={() => editMetric()}>
+      <ToolList
+        query={query}
+        draw={(metric) => <MetricCard metric={metric} />}
+        header={query.data?.length ? pager : null}
+        blank={{ icon: 'stats-chart-outline', message: t('metricChart.empty') }}
+      />
+    </ToolScreen>
+  );
+}

@@ -1,0 +1,91 @@
+// A budget's `limitValue` is in minutes or in minor units of its currency. A draft holds it as the text typed.
+import { MINUTE_SEC } from './dates';
+import { amountToText, parseHours, parseQuantity, readAmount } from './money';
+import { Refusal, readFields } from './refusal';
+import { secondsWithin } from './spans';
+import { readName } from './text';
+
+export const BUDGET_KINDS = ['money', 'time'];
+export const BUDGET_SCOPES = ['all', 'category', 'tag'];
+
+const NEAR_PERCENT = 80;
+const HOUR_MINUTES = 60;
+const MOST_DAYS = { day: 1, week: 7, month: 31, quarter: 92, year: 366 };
+
+const NEW_BUDGET = { name: '', kind: 'money', scopeType: 'all', scopeId: null, period: 'month', limitValue: null };
+
+export function budgetToDraft(budget, { usualCurrency, decimalMark }) {
+  const { id, name, kind, scopeType, scopeId, period, limitValue } = budget ?? NEW_BUDGET;
+  const currency = budget?.currency ?? usualCurrency;
+  const minutes = kind === 'time' ? limitValue : 0;
+  return {
+    ...{ id, name, kind, scopeType, scopeId, period, currency },
+    amount: amountToText(kind === 'money' ? limitValue : null, { currency, decimalMark }),
+    hours: String(Math.floor(minutes / HOUR_MINUTES) || ''),
+    minutes: String(minutes % HOUR_MINUTES || ''),
+  };
+}
+
+/** The minutes in what was typed for hours: `8`, `7.5`, `7:30` or `7h30`. */
+function minutesOfHours(typed, decimalMark) {
+  const [, hours, minutes] = /^\s*(\d+) ?[:h] ?([0-5]\d)\s*$/i.exec(typed.normalize('NFKC')) ?? [];
+  if (hours) return hours * HOUR_MINUTES + Number(minutes);
+  return Math.round(parseHours(typed, decimalMark) * HOUR_MINUTES);
+}
+
+function readTimeLimit(draft, decimalMark) {
+  const fromHours = minutesOfHours(draft.hours, decimalMark);
+  if (Number.isNaN(fromHours)) throw new Refusal('budget.errors.hoursInvalid');
+  const minutes = parseQuantity(draft.minutes.replace(/(m|mins?|minutes?|分钟?)\s*$/i, ''), decimalMark) ?? 0;
+  if (!Number.isInteger(minutes)) throw new Refusal('budget.errors.minutesInvalid');
+  const hours = MOST_DAYS[draft.period] * 24;
+  if (fromHours + minutes > hours * HOUR_MINUTES) throw new Refusal('budget.errors.limitTooLong', { hours });
+  return fromHours + minutes;
+}
+
+/** The columns that a draft describes. `hasScope` is whether its category or tag exists. */
+export function readBudget(draft, { decimalMark, hasScope }) {
+  const { kind, scopeType, period } = draft;
+  const currency = kind === 'money' ? draft.currency : null;
+  const { limit, ...fields } = readFields({
+    name: () => readName(draft.name),
+    limit: () => {
+      const value = currency ? readAmount(draft.amount, { currency, decimalMark }) : readTimeLimit(draft, decimalMark);
+      if (!value) throw new Refusal('budget.errors.limitZero');
+      return value;
+    },
+    scopeId: () => {
+      if (scopeType === 'all') return null;
+      if (!hasScope) throw new Refusal(`budget.errors.scopeRequired.${scopeType}`);
+      return draft.scopeId;
+    },
+  });
+  return { ...fields, kind, scopeType, period, currency, limitValue: limit };
+}
+
+function timeUsed({ span, time: { endedSec, liveStartSec } }, nowSec) {
+  return endedSec + (liveStartSec === null ? 0 : secondsWithin({ startSec: liveStartSec, endSec: null }, span, nowSec));
+}
+
+function stateOf(used, limit) {
+  if (used >= limit) return used > limit ? 'over' : 'reached';
+  return used * 100 >= limit * NEAR_PERCENT ? 'near' : 'normal';
+}
+
+/**
+ * `used` and `limit` in seconds or minor units, and the `state` that their exact ratio gives. `percent` is rounded
+ * down, so that 80% never shows before the warning does. `leftOut` is what was spent in other currencies.
+ */
+export function budgetProgress(budget, nowSec) {
+  const { kind, limitValue, currency, spending = [] } = budget;
+  const limit = kind === 'time' ? limitValue * MINUTE_SEC : limitValue;
+  const own = spending.find((total) => total.currency === currency);
+  const used = kind === 'time' ? timeUsed(budget, nowSec) : (own?.amountMinor ?? 0);
+  return {
+    used,
+    limit,
+    percent: Math.floor((used * 100) / limit),
+    state: stateOf(used, limit),
+    leftOut: spending.filter((total) => total !== own && total.amountMinor),
+  };
+}

@@ -1,0 +1,4 @@
+import { loadToolCounts } from '../services/studio';
+import { screenRead } from './data';
+
+export const useToolCounts = screenRead('toolCounts', loadToolCounts);

@@ -1,0 +1,3 @@
+import { selectToolCounts } from '../db/studio';
+
+export const loadToolCounts = (env) => env.db.read(selectToolCounts);
