@@ -1,7 +1,15 @@
+import { Loaded } from '../../src/components/common/Loaded';
 import { TabScreen } from '../../src/components/common/Screen';
-import { useFormat } from '../../src/hooks/useFormat';
+import { DaySwitcher } from '../../src/components/day/DaySwitcher';
+import { DiaryPage } from '../../src/components/diary/DiaryPage';
+import { useDiary } from '../../src/hooks/diary';
+import { useSelectedDay } from '../../src/store/selectedDay';
 
 export default function DiaryTab() {
-  const { t } = useFormat();
-  return <TabScreen title={t('tabs.diary')} />;
+  const diary = useDiary(useSelectedDay());
+  return (
+    <TabScreen header={<DaySwitcher />}>
+      <Loaded query={diary}>{(page) => <DiaryPage key={page.date} page={page} />}</Loaded>
+    </TabScreen>
+  );
 }

@@ -16,13 +16,13 @@ import { dateAt, spanOfDay } from '../domain/zones';
 import { momentOf } from './environment';
 
 /** The whole blocks that meet a date, and the names that they refer to. */
-export const loadDay = (env, date) =>
-  env.db.read(async (sql) => {
-    const zone = env.clock.zone();
-    const span = spanOfDay(date, zone);
-    const blocks = await selectBlocksInSpan(sql, span);
-    return { date, zone, ...span, blocks, names: await selectLinkedNames(sql, blocks) };
-  });
+export async function readDay(sql, date, zone) {
+  const span = spanOfDay(date, zone);
+  const blocks = await selectBlocksInSpan(sql, span);
+  return { date, zone, ...span, blocks, names: await selectLinkedNames(sql, blocks) };
+}
+
+export const loadDay = (env, date) => env.db.read((sql) => readDay(sql, date, env.clock.zone()));
 
 /** The ledger's growing end: the last block, the one before it if that one is live, and what tends to come next. */
 export const loadPresent = (env) =>

@@ -37,12 +37,14 @@ function createZipWriter(files, write, pace) {
     await flush();
   }
 
-  async function addFile(name, path) {
+  async function addFile(name, path, ranges) {
     const size = await files.size(path);
     if (size === null) return false;
     const copy = async (put) => {
-      for (let offset = 0; offset < size; offset += STORED_SLICE)
-        await put(await files.read(path, offset, STORED_SLICE));
+      for (const [from, to] of ranges ?? [[0, size]]) {
+        for (let at = from; at < to; at += STORED_SLICE)
+          await put(await files.read(path, at, Math.min(STORED_SLICE, to - at)));
+      }
     };
     await add(name, copy, { stored: true });
     return true;
@@ -59,7 +61,7 @@ function createZipWriter(files, write, pace) {
 /**
  * Streams an archive through the Exporter and resolves to its path. `fill(zip)` adds the entries, one at a time:
  *   await zip.add(name, content, { stored })   text, bytes, or `async (put) => …` that awaits `put(text or bytes)`
- *   await zip.addFile(name, path)              a file of `env.files`, stored; false when there is no such file
+ *   await zip.addFile(name, path, ranges)      a file of `env.files` or its [from, to) ranges, stored; false if missing
  *   await zip.pace()                           between steps that put nothing
  *   zip.size()                                 the bytes written so far
  * An entry's sizes follow its data, so read the archive by its central directory.

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useFormat } from '../../hooks/useFormat';
+import { openOverlay } from '../../store/overlays';
+import { Button } from '../common/Button';
+import { Chip } from '../common/Chip';
+import { FieldScroll } from '../common/keyboard';
+import { Across } from '../common/Layout';
+import { CONTENT } from '../common/Screen';
+import { LINK_ICONS } from '../link/linkIcons';
+import { PhotoStrip } from '../photo/PhotoStrip';
+import { DayReflections } from '../reflection/DayReflections';
+import { Addendum } from './Addendum';
+import { OnThisDay } from './OnThisDay';
+import { Prose } from './Prose';
+import { WordSheet } from './WordSheet';
+
+const PHOTO_SIZE = 112;
+
+export function DiaryPage({ page }) {
+  const { t } = useFormat();
+  const { date, links } = page;
+  return (
+    <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
+      <Prose paragraphs={page.paragraphs} />
+      {links.length > 0 && (
+        <Across wrap>
+          {links.map(({ kind, id, name }) => (
+            <Chip key={id} icon={LINK_ICONS[kind]} title={name} onPress={() => router.navigate(`/${kind}/${id}`)} />
+          ))}
+        </Across>
+      )}
+      <PhotoStrip photos={page.photos} size={PHOTO_SIZE} />
+      <Addendum page={page} />
+      <DayReflections date={date} />
+      <OnThisDay days={page.onThisDay} />
+      <Button
+        kind="quiet"
+        icon="document-text-outline"
+        title={t('export.word.action')}
+        onPress={() => openOverlay(WordSheet, { date })}
+      />
+    </FieldScroll>
+  );
+}

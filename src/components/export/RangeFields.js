@@ -1,0 +1,36 @@
+import { periodAround } from '../../domain/periods';
+import { useFormat } from '../../hooks/useFormat';
+import { useOwner } from '../../store/session';
+import { useToday } from '../../store/ticker';
+import { Choices } from '../common/Choices';
+import { DateField } from '../common/DateField';
+
+const LEVELS = ['week', 'month', 'year'];
+
+/** A form's `first` and `last` date, under shortcuts: the `named` ranges ({ title, first, last }), then this period's. */
+export function RangeFields({ form, named }) {
+  const { t } = useFormat();
+  const today = useToday();
+  const { weekStart } = useOwner();
+  const ranges = [
+    ...named,
+    ...LEVELS.map((level) => ({ title: t(`export.range.${level}`), ...periodAround(today, level, weekStart) })),
+  ];
+  return (
+    <>
+      <Choices
+        label={t('export.range.label')}
+        options={ranges.map(({ title }, value) => ({ title, value }))}
+        value={ranges.findIndex(({ first, last }) => first === form.values.first && last === form.values.last)}
+        onChange={(index) => form.set({ first: ranges[index].first, last: ranges[index].last })}
+      />
+      <DateField
+        label={t('export.range.first')}
+        {...form.field('first')}
+        // Either date can be what mends a backwards range.
+        onChange={(first) => form.set({ first, last: form.values.last })}
+      />
+      <DateField label={t('export.range.last')} {...form.field('last')} />
+    </>
+  );
+}

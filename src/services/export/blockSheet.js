@@ -1,0 +1,98 @@
+import { selectBlockRows } from '../../db/exports';
+import { LINK_KINDS } from '../../domain/block';
+import { offsetAt, offsetLabelAt } from '../../domain/zones';
+import { amountCell, durationCell, numberCell, textCell, timeCell } from './sheetXml';
+
+const LEADING = { start: 17, end: 17, duration: 10, category: 20, note: 44 };
+const TRAILING = { person: 20, place: 20, item: 20, tag: 24, emotion: 9, metrics: 24, offset: 12 };
+const DIRECTIONS = ['expense', 'income'];
+const MONEY_WIDTH = 15;
+
+/** Makes a function that builds each distinct key's value once. Most cells repeat thousands of times. */
+function remembering(build) {
+  const values = new Map();
+  return (key, ...rest) => values.get(key) ?? values.set(key, build(key, ...rest)).get(key);
+}
+
+function createRowBuilder({ currencies, categoryCells, linkables, metricDefs, zone, nowSec, format }) {
+  const firstMoney = Object.keys(LEADING).length;
+  const firstLink = firstMoney + currencies.length * DIRECTIONS.length;
+  const linkColumns = new Map([...linkables].map(([id, { kind }]) => [id, firstLink + LINK_KINDS.indexOf(kind)]));
+  const afterLinks = firstLink + LINK_KINDS.length;
+  const yesOrNo = [format.t('metric.no'), format.t('metric.yes')];
+
+  const namesCell = remembering((ids) => {
+    const names = ids.split(' ').map((id) => linkables.get(id).name);
+    return textCell(format.list(names.sort((a, b) => a.localeCompare(b))));
+  });
+  const offsetCell = remembering((_, ...instants) =>
+    textCell([...new Set(instants.map((sec) => offsetLabelAt(sec, zone)))].join(' / ')),
+  );
+  function metricText([id, value]) {
+    const { name, unit, type } = metricDefs.get(id);
+    return `${name}: ${type === 'boolean' ? yesOrNo[value] : `${value} ${unit}`.trim()}`;
+  }
+
+  function fillMoney(cells, entries) {
+    const totals = [];
+    for (const [currency, direction, amountMinor] of entries) {
+      const column = firstMoney + currencies.indexOf(currency) * DIRECTIONS.length + DIRECTIONS.indexOf(direction);
+      totals[column] = (totals[column] ?? 0) + amountMinor;
+      cells[column] = amountCell(totals[column], currency);
+    }
+  }
+
+  return function buildRows({ blocks, links }) {
+    let nextLink = 0;
+    return blocks.map(([startSec, endSec, categoryId, note, emotion, entries, metrics]) => {
+      const untilSec = endSec ?? Math.max(nowSec, startSec);
+      const startOffset = offsetAt(startSec, zone);
+      const endOffset = offsetAt(untilSec, zone);
+      const cells = new Array(afterLinks + 3).fill('');
+      cells[0] = timeCell(startSec + startOffset);
+      if (endSec !== null) cells[1] = timeCell(endSec + endOffset);
+      cells[2] = durationCell(untilSec - startSec);
+      cells[3] = categoryCells.get(categoryId);
+      cells[4] = textCell(note);
+      if (entries.length) fillMoney(cells, entries);
+      // Each link column first gathers its ids.
+      for (; links[nextLink]?.[0] === startSec; nextLink++) {
+        const id = links[nextLink][1];
+        const column = linkColumns.get(id);
+        cells[column] = cells[column] ? `${cells[column]} ${id}` : id;
+      }
+      for (let column = firstLink; column < afterLinks; column++) cells[column] &&= namesCell(cells[column]);
+      if (emotion !== null) cells[afterLinks] = numberCell(emotion);
+      if (metrics.length) cells[afterLinks + 1] = textCell(metrics.map(metricText).join('; '));
+      cells[afterLinks + 2] = offsetCell(startOffset === endOffset ? startOffset : `${startSec}`, startSec, untilSec);
+      return cells;
+    });
+  };
+}
+
+/** One row per block. Each currency has its own two columns, so that no sum of a column mixes them. */
+export function blockSheet(env, setting) {
+  const { currencies, blockCount, firstSec, endSec, limit, columnsOf, advance, format } = setting;
+  const moneyColumn = (currency, direction) => ({
+    title: `${format.t(`export.columns.${direction}`)} (${currency})`,
+    width: MONEY_WIDTH,
+  });
+  return {
+    name: format.t('export.sheets.blocks'),
+    columns: [
+      ...columnsOf(LEADING),
+      ...currencies.flatMap((currency) => DIRECTIONS.map((direction) => moneyColumn(currency, direction))),
+      ...columnsOf(TRAILING),
+    ],
+    async fill(putRows) {
+      const buildRows = createRowBuilder(setting);
+      for (let startSec = firstSec, hasMore = blockCount > 0; hasMore;) {
+        const page = await env.db.read((sql) => selectBlockRows(sql, { startSec, endSec, limit }));
+        await putRows(buildRows(page));
+        advance(page.blocks.length);
+        hasMore = page.blocks.length === limit;
+        startSec = page.blocks.at(-1)?.[0] + 1;
+      }
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { selectLinkables, selectRangeOutline } from '../../db/exports';
+import { selectRecords } from '../../db/rows';
+import { rangeStamp, readDateRange } from '../../domain/dateRange';
+import { Refusal } from '../../domain/refusal';
+import { spanOfDates } from '../../domain/zones';
+import { momentOf } from '../environment';
+import { loadOwner } from '../profile';
+import { blockSheet } from './blockSheet';
+import { moneySheet } from './moneySheet';
+import { MAX_ROWS, WORKBOOK_TYPE, addWorkbook, textCell } from './sheetXml';
+import { saveZip } from './zip';
+
+const PAGE_ROWS = 500;
+
+const byId = (records) => new Map(records.map((record) => [record.id, record]));
+
+async function readNames(sql) {
+  const categories = byId(await selectRecords(sql, 'categories'));
+  const pathOf = ({ name, parentId }) => (parentId ? `${pathOf(categories.get(parentId))} / ${name}` : name);
+  return {
+    categoryCells: new Map([...categories].map(([id, category]) => [id, textCell(pathOf(category))])),
+    linkables: byId(await selectLinkables(sql)),
+    metricDefs: byId(await selectRecords(sql, 'metric_defs')),
+  };
+}
+
+/** Checks a picked range. Resolves to the export's `mimeType`, and `write({ signal, onProgress })` for its path. */
+export async function planLedgerExport(env, picked, format) {
+  const range = readDateRange(picked);
+  const { zone, nowSec } = momentOf(env);
+  const span = spanOfDates(range.first, range.last, zone);
+  const outline = await env.db.read((sql) => selectRangeOutline(sql, { ...range, ...span, nowSec }));
+  const rowCount = outline.blockCount + outline.entryCount;
+  if (!rowCount) throw new Refusal('export.errors.empty');
+  if (Math.max(outline.blockCount, outline.entryCount) > MAX_ROWS) throw new Refusal('export.errors.tooManyRows');
+
+  async function write({ signal, onProgress } = {}) {
+    let rowsDone = 0;
+    const setting = {
+      ...range,
+      ...span,
+      ...outline,
+      ...(await env.db.read(readNames)),
+      currencies: [...new Set([(await loadOwner(env)).currency, ...outline.currencies.sort()])],
+      zone,
+      nowSec,
+      format,
+      limit: PAGE_ROWS,
+      columnsOf: (widths) =>
+        Object.entries(widths).map(([key, width]) => ({ title: format.t(`export.columns.${key}`), width })),
+      advance(rows) {
+        rowsDone += rows;
+        onProgress?.(rowsDone / rowCount);
+      },
+    };
+    const sheets = [blockSheet(env, setting), moneySheet(env, setting)];
+    return saveZip(env, { name: `ledger-${rangeStamp(range)}.xlsx`, signal }, (zip) => addWorkbook(zip, sheets));
+  }
+  return { mimeType: WORKBOOK_TYPE, write };
+}

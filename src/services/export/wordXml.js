@@ -1,0 +1,90 @@
+// WordprocessingML.
+import { NOT_XML, OFFICE_TYPE, RELATIONSHIPS, SCHEMAS, XML_HEAD, addPackageLists, escapeXml } from './office';
+
+export const DOCUMENT_TYPE = `${OFFICE_TYPE}.wordprocessingml.document`;
+
+const MAIN = `${SCHEMAS}/wordprocessingml/2006/main`;
+const DRAWING = `${SCHEMAS}/drawingml/2006`;
+const UNWRITABLE = new RegExp(`[${NOT_XML}]`, 'g');
+const PLUM = '8F4E72';
+const GREY = '5F6363';
+
+// Two pictures of this width fit side by side on A4. There are 360,000 of Word's units to a centimetre.
+const PICTURE_BOX = 7.6 * 360000;
+const ANGLE_UNITS = 60000;
+
+const style = (id, name, paragraph, run) =>
+  `<w:style w:type="paragraph" w:styleId="${id}"><w:name w:val="${name}"/><w:basedOn w:val="Normal"/><w:qFormat/>` +
+  `<w:pPr>${paragraph}</w:pPr><w:rPr>${run}</w:rPr></w:style>`;
+const ink = (color, halfPoints) => `<w:color w:val="${color}"/><w:sz w:val="${halfPoints}"/>`;
+const headingAt = (level, before) =>
+  `<w:keepNext/><w:spacing w:before="${before}" w:after="100"/><w:outlineLvl w:val="${level}"/>`;
+
+const STYLES = [
+  `${XML_HEAD}<w:styles xmlns:w="${MAIN}"><w:docDefaults><w:rPrDefault><w:rPr>`,
+  '<w:rFonts w:ascii="Calibri" w:hAnsi="Calibri"/><w:sz w:val="22"/><w:lang w:eastAsia="zh-CN"/></w:rPr></w:rPrDefault>',
+  '<w:pPrDefault><w:pPr><w:spacing w:after="120" w:line="271" w:lineRule="auto"/></w:pPr></w:pPrDefault></w:docDefaults>',
+  '<w:style w:type="paragraph" w:default="1" w:styleId="Normal"><w:name w:val="Normal"/><w:qFormat/></w:style>',
+  style('Title', 'Title', '<w:spacing w:after="40"/>', `<w:b/>${ink('1A1A1A', 48)}`),
+  style('Subtitle', 'Subtitle', '', ink(GREY, 20)),
+  style('Heading1', 'heading 1', headingAt(0, 440), `<w:b/>${ink(PLUM, 32)}`),
+  style('Heading2', 'heading 2', headingAt(1, 240), `<w:b/>${ink(GREY, 24)}`),
+  '</w:styles>',
+].join('');
+
+const OPENING =
+  `${XML_HEAD}<w:document xmlns:w="${MAIN}" xmlns:r="${RELATIONSHIPS}" xmlns:wp="${DRAWING}/wordprocessingDrawing" ` +
+  `xmlns:a="${DRAWING}/main" xmlns:pic="${DRAWING}/picture"><w:body>`;
+const CLOSING =
+  '<w:sectPr><w:pgSz w:w="11906" w:h="16838"/><w:pgMar w:top="1440" w:right="1440" w:bottom="1440" w:left="1440" ' +
+  'w:header="720" w:footer="720" w:gutter="0"/></w:sectPr></w:body></w:document>';
+
+const TEXT = '<w:t xml:space="preserve">';
+
+/** A run of text, with its line breaks and tabs. Other control characters are left out. */
+export function textRun(text, { bold = false } = {}) {
+  if (!text) return '';
+  const content = escapeXml(text)
+    .replace(/\r\n|[\n\r\v\f\t]/g, (gap) => `</w:t>${gap === '\t' ? '<w:tab/>' : '<w:br/>'}${TEXT}`)
+    .replace(UNWRITABLE, '');
+  return `<w:r>${bold ? '<w:rPr><w:b/></w:rPr>' : ''}${TEXT}${content}</w:t></w:r>`;
+}
+
+export const paragraph = (runs, styleId) =>
+  `<w:p>${styleId ? `<w:pPr><w:pStyle w:val="${styleId}"/></w:pPr>` : ''}${runs}</w:p>`;
+
+/** A picture that is `width` by `height` once it is `mirrored` and then turned by `degrees`. `number` is unique. */
+export function pictureRun({ partId, number, description, width, height, degrees, mirrored }) {
+  const scale = PICTURE_BOX / Math.max(width, height);
+  const [across, down] = (degrees % 180 ? [height, width] : [width, height]).map((side) => Math.ceil(side * scale));
+  const size = `cx="${across}" cy="${down}"`;
+  const identity = `id="${number}" name="Picture ${number}" descr="${escapeXml(description)}"`;
+  return (
+    `<w:r><w:drawing><wp:inline><wp:extent ${size}/><wp:docPr ${identity}/><a:graphic>` +
+    `<a:graphicData uri="${DRAWING}/picture"><pic:pic><pic:nvPicPr><pic:cNvPr ${identity}/><pic:cNvPicPr/></pic:nvPicPr>` +
+    `<pic:blipFill><a:blip r:embed="${partId}"/><a:stretch><a:fillRect/></a:stretch></pic:blipFill><pic:spPr>` +
+    `<a:xfrm rot="${degrees * ANGLE_UNITS}" flipH="${Number(mirrored)}"><a:off x="0" y="0"/><a:ext ${size}/></a:xfrm>` +
+    '<a:prstGeom prst="rect"><a:avLst/></a:prstGeom></pic:spPr></pic:pic></a:graphicData></a:graphic></wp:inline></w:drawing></w:r>'
+  );
+}
+
+/** Adds the document's text, which `fill(put)` puts as paragraphs. */
+export const addBody = (zip, fill) =>
+  zip.add('word/document.xml', async (put) => {
+    await put(OPENING);
+    await fill(put);
+    await put(CLOSING);
+  });
+
+/** Adds all else but the files of the `pictures` ({ id, path, type }), whose paths are inside `word/`. */
+export async function addDocumentParts(zip, pictures) {
+  await zip.add('word/styles.xml', STYLES);
+  await addPackageLists(zip, {
+    folder: 'word',
+    main: { path: 'document.xml', type: `${DOCUMENT_TYPE}.main+xml` },
+    parts: [
+      { id: 'styles', role: 'styles', path: 'styles.xml', type: `${OFFICE_TYPE}.wordprocessingml.styles+xml` },
+      ...pictures.map((picture) => ({ ...picture, role: 'image' })),
+    ],
+  });
+}

@@ -1,0 +1,166 @@
+import { strFromU8, unzipSync } from 'fflate';
+import { generateLife } from '../../bench/life/generate';
+import { openEnvironment } from '../../src/services/environment';
+import { saveCategory } from '../../src/services/categories';
+import { planLedgerExport } from '../../src/services/export/excel';
+import { loadExtent } from '../../src/services/export/extent';
+import { formatIn } from '../support/format';
+import { TODAY, ZONE, at, createLedger, refusal } from '../support/ledger';
+import { createMemoryDisk } from '../support/memoryExporter';
+import { AWKWARD, readWorkbook } from '../support/officeFiles';
+import { openSqliteHandle } from '../support/sqliteHandle';
+
+let disk, ledger;
+beforeEach(async () => {
+  disk = createMemoryDisk();
+  ledger = await createLedger({ devices: disk.devices });
+});
+
+async function exportRange({ first = TODAY, last = first, env = ledger.env, language, ...progress } = {}) {
+  const { write } = await planLedgerExport(env, { first, last }, formatIn(language));
+  const bytes = disk.contents.get(await write(progress));
+  return { bytes, ...(await readWorkbook(bytes)) };
+}
+
+test('a block is a row of real dates, numbers and text, under a frozen header', async () => {
+  const named = [
+    ['person', 'Sam'],
+    ['person', 'Kim'],
+    ['place', 'Café'],
+    ['item', 'Bike'],
+    ['tag', 'deep'],
+  ];
+  const links = await Promise.all(named.map((pair) => ledger.addNamed(...pair)));
+  const metric = (name, type, unit) =>
+    ledger.addRow('metric_defs', { name, nameKey: name, type, unit, aggregate: 'sum' });
+  await ledger.addBlock(
+    await saveCategory(ledger.env, { name: 'Calls', parentId: ledger.category.Work }),
+    '09:00',
+    '10:15:27',
+    {
+      note: AWKWARD,
+      emotion: 0,
+      links,
+      metrics: [
+        { metricId: await metric('Run', 'number', 'km'), value: 5.25 },
+        { metricId: await metric('Fun', 'boolean', ''), value: 1 },
+      ],
+      entries: [
+        { amountMinor: 10 },
+        { amountMinor: 20 },
+        { amountMinor: 1000, currency: 'JPY' },
+        { amountMinor: 1250, currency: 'KWD', direction: 'income' },
+      ],
+    },
+  );
+  await ledger.addBlock('Reading', '17:30', null);
+
+  const { workbook, rows } = await exportRange();
+  expect(rows('Blocks')).toEqual([
+    {
+      Start: '2026-06-10T09:00:00',
+      End: '2026-06-10T10:15:27',
+      Duration: '1899-12-30T01:15:27',
+      Category: 'Work / Calls',
+      Note: AWKWARD,
+      'Expense (EUR)': 0.3,
+      'Expense (JPY)': 1000,
+      'Income (KWD)': 1.25,
+      People: 'Kim, Sam',
+      Places: 'Café',
+      Items: 'Bike',
+      Tags: 'deep',
+      Emotion: 0,
+      Metrics: 'Run: 5.25 km; Fun: Yes',
+      'UTC offset': '+02:00',
+    },
+    { Start: '2026-06-10T17:30:00', Duration: '1899-12-30T00:30:00', Category: 'Reading', 'UTC offset': '+02:00' },
+  ]);
+  const sheet = workbook.getWorksheet('Blocks');
+  expect(sheet.views).toMatchObject([{ state: 'frozen', ySplit: 1 }]);
+  expect(['F2', 'H2', 'K2'].map((address) => sheet.getCell(address).numFmt)).toEqual([
+    '#,##0.00',
+    '#,##0',
+    '#,##0.000',
+  ]);
+  expect((await exportRange({ language: 'zh-CN' })).rows('收支')).toHaveLength(4);
+});
+
+test('text comes back as typed, never as a formula, and what one cell cannot hold follows in more', async () => {
+  const family = '👨‍👩‍👧‍👦'.repeat(5000);
+  const notes = ['_x0041_ and _x005F_ and _x0041\u0001', '@SUM(A1)', '-2', '007', 'a\r\nb\uffff', family];
+  for (const [hour, note] of notes.entries()) await ledger.addBlock('Work', `1${hour}:00`, `1${hour}:30`, { note });
+  const { bytes, rows } = await exportRange();
+  const read = rows('Blocks');
+  expect(read.map((row) => row.Note + (row[15] ?? ''))).toEqual(notes);
+  expect(read.at(-1).Note.length).toBeLessThanOrEqual(32767);
+  const xml = strFromU8(unzipSync(bytes)['xl/worksheets/sheet1.xml']);
+  expect(xml).not.toMatch(/<f>|[\0-\x08\r\uffff]/);
+  expect(xml).toContain('s="2" t="inlineStr"><is><t>@SUM');
+});
+
+test('a block across the edge is whole in both ranges, and the money sheet counts each entry once', async () => {
+  const { refId } = await ledger.addNamed('item', 'Bike');
+  await ledger.addBlock('Friends', '2025-10-25 23:00', '2025-10-26 07:00', {
+    entries: [{ amountMinor: 3000, date: '2025-10-25', label: '+taxi' }],
+  });
+  await ledger.addRow('money_entries', {
+    itemId: refId,
+    amountMinor: 12000,
+    currency: 'EUR',
+    direction: 'expense',
+    date: '2025-10-26',
+  });
+  const [before, after] = [await exportRange({ first: '2025-10-25' }), await exportRange({ first: '2025-10-26' })];
+  expect(before.rows('Blocks')).toMatchObject([{ Duration: '1899-12-30T09:00:00', 'UTC offset': '+02:00 / +01:00' }]);
+  expect(after.rows('Blocks')).toEqual(before.rows('Blocks'));
+  const expense = { Direction: 'Expense', Currency: 'EUR' };
+  expect(before.rows('Money')).toEqual([
+    {
+      ...expense,
+      Date: '2025-10-25T00:00:00',
+      Amount: 30,
+      Label: '+taxi',
+      Category: 'Friends',
+      'Block start': '2025-10-25T23:00:00',
+    },
+  ]);
+  expect(after.rows('Money')).toEqual([{ ...expense, Date: '2025-10-26T00:00:00', Amount: 120, 'Upkeep of': 'Bike' }]);
+});
+
+test('a ledger of many pages loses no row, link or cent', async () => {
+  const handle = openSqliteHandle();
+  const env = await openEnvironment(handle, {
+    clock: { nowSec: () => at('15:20'), zone: () => ZONE },
+    ...disk.devices,
+  });
+  await generateLife(env, { years: 0.75 });
+  const count = (query) => handle.raw.prepare(query).pluck().get();
+  const shares = [];
+  const { rows } = await exportRange({ env, ...(await loadExtent(env)), onProgress: (share) => shares.push(share) });
+  const [blocks, money] = [rows('Blocks'), rows('Money')];
+  expect([blocks.length, money.length]).toEqual(
+    ['blocks', 'money_entries'].map((table) => count(`SELECT count(*) FROM ${table}`)),
+  );
+  expect(money.length).toBeGreaterThan(500);
+  expect(blocks.flatMap((row) => row.People?.split(', ') ?? [])).toHaveLength(
+    count("SELECT count(*) FROM block_links WHERE kind = 'person'"),
+  );
+  expect(blocks.reduce((sum, row) => sum + Math.round(100 * (row['Expense (EUR)'] ?? 0)), 0)).toBe(
+    count(
+      "SELECT sum(amount_minor) FROM money_entries WHERE currency = 'EUR' AND direction = 'expense' AND block_id NOT NULL",
+    ),
+  );
+  expect(shares.at(-1)).toBe(1);
+});
+
+test.each([
+  [{ first: TODAY, last: '2026-06-09' }, refusal('export.errors.backwards', { field: 'last' })],
+  [{ first: null, last: TODAY }, refusal('errors.dateInvalid', { field: 'first' })],
+  [{ first: '2026-06-01' }, refusal('export.errors.empty')],
+  [{ first: '2026-06-11' }, refusal('export.errors.empty')],
+])('the range %j is refused', async (range, expected) => {
+  await ledger.addBlock('Work', '09:00', null);
+  await expect(exportRange(range)).rejects.toMatchObject(expected);
+  expect(disk.contents.size).toBe(0);
+});
