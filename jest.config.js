@@ -4,6 +4,7 @@ const transformIgnorePatterns = [`/node_modules/(?!${UNTRANSPILED})`];
 const moduleNameMapper = {
   '^expo-file-system$': '<rootDir>/tests/support/fileSystem.js',
   '^expo-image-picker$': '<rootDir>/tests/support/imagePicker.js',
+  '^expo-local-authentication$': '<rootDir>/tests/support/localAuthentication.js',
   '^expo-secure-store$': '<rootDir>/tests/support/secureStore.js',
 };
 

@@ -1,4 +1,5 @@
 import { Screen, Scrolling } from '../../src/components/common/Screen';
+import { LockSettings } from '../../src/components/lock/LockSettings';
 import { OwnerCard } from '../../src/components/settings/OwnerCard';
 import { Preferences } from '../../src/components/settings/Preferences';
 import { useFormat } from '../../src/hooks/useFormat';
@@ -10,6 +11,7 @@ export default function SettingsRoute() {
       <Scrolling>
         <OwnerCard />
         <Preferences />
+        <LockSettings />
       </Scrolling>
     </Screen>
   );

@@ -14,3 +14,13 @@ export const selectRecentStarts = async (sql) =>
          ORDER BY start_sec DESC LIMIT ${RECENT_BLOCKS})`,
     )
   ).starts;
+
+/** How many of each kind of record name a category. A budget's scope has no foreign key to guard it. */
+export const countCategoryUses = (sql, id) =>
+  sql.get(
+    `SELECT (SELECT count(*) FROM blocks WHERE category_id = :id) AS blocks,
+       (SELECT count(*) FROM todos WHERE category_id = :id) AS todos,
+       (SELECT count(*) FROM budgets WHERE scope_type = 'category' AND scope_id = :id) AS budgets,
+       (SELECT count(*) FROM categories WHERE parent_id = :id) AS children`,
+    { id },
+  );

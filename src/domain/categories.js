@@ -58,6 +58,12 @@ export const withDescendants = (records, id) => [
   ...records.filter((record) => record.parentId === id).flatMap((child) => withDescendants(records, child.id)),
 ];
 
+/** The id and those of all its ancestors. */
+export function withAncestors(records, id) {
+  const parentId = records.find((record) => record.id === id)?.parentId;
+  return parentId ? [id, ...withAncestors(records, parentId)] : [id];
+}
+
 // Having followed the last category at this hour says most; plain frequency only breaks ties.
 const WEIGHTS = { both: 8, atHour: 2, afterLast: 1, use: 0.001 };
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import * as service from '../services/categories';
-import { liveRead, writeAction } from './data';
+import { callService, liveRead, writeAction } from './data';
 
 const useCategoryList = liveRead('categories', service.listCategories);
 
@@ -19,3 +19,7 @@ export function useCategories() {
 }
 
 export const saveCategory = writeAction(service.saveCategory);
+export const archiveCategory = writeAction(service.archiveCategory);
+export const restoreCategory = writeAction(service.restoreCategory);
+export const deleteCategory = writeAction(service.deleteCategory);
+export const listCategoryUses = (id) => callService(service.listCategoryUses, id);

@@ -1,5 +1,6 @@
-import { insertRecords, selectRecords, updateRecord } from '../db/rows';
-import { QUICK_PLACES, inTreeOrder, leastUsedColor, withDescendants } from '../domain/categories';
+import { countCategoryUses } from '../db/categories';
+import { deleteRecords, insertRecords, selectRecord, selectRecords, updateRecord } from '../db/rows';
+import { QUICK_PLACES, inTreeOrder, leastUsedColor, withAncestors, withDescendants } from '../domain/categories';
 import { Refusal, mustExist, readFields } from '../domain/refusal';
 import { TEXT_LIMITS, nameColumns, nameKey, readName } from '../domain/text';
 
@@ -12,6 +13,15 @@ function readSiblingName(typed, siblings) {
   if (twin)
     throw new Refusal(twin.isArchived ? 'category.errors.archivedTwin' : 'errors.nameTaken', { name: twin.name });
   return name;
+}
+
+function readParent({ id, parentId, isArchived }, categories) {
+  if (parentId === null) return null;
+  const parent = mustExist(categories.find((category) => category.id === parentId));
+  if (withAncestors(categories, parentId).includes(id)) throw new Refusal('errors.ownAncestor');
+  if (parent.isArchived && !isArchived)
+    throw new Refusal('categoryManager.errors.archivedParent', { name: parent.name });
+  return parentId;
 }
 
 function firstFreePlace(categories) {
@@ -33,14 +43,34 @@ export const saveCategory = (env, { id, ...fields }) =>
     const siblings = categories.filter((other) => other.id !== id && other.parentId === draft.parentId);
     const { name, parentId, isPinned } = readFields({
       name: () => readSiblingName(draft.name, siblings),
-      parentId: () => {
-        if (id && withDescendants(categories, id).includes(draft.parentId)) throw new Refusal('errors.ownAncestor');
-        return draft.parentId;
-      },
-      isPinned: () => (draft.isPinned ? (stored.pinPlace ?? firstFreePlace(categories)) : null),
+      parentId: () => readParent(draft, categories),
+      isPinned: () => (draft.isPinned && !draft.isArchived ? (stored.pinPlace ?? firstFreePlace(categories)) : null),
     });
     const row = { ...nameColumns(name), color: draft.color, parentId, pinPlace: isPinned };
     const savedId = id ?? env.newId();
     await (id ? updateRecord(sql, 'categories', id, row) : insertRecords(sql, 'categories', [{ id: savedId, ...row }]));
     return savedId;
+  });
+
+const changeWith = (relatives, fields) => (env, id) =>
+  env.db.write(async (sql) => {
+    mustExist(await selectRecord(sql, 'categories', id));
+    for (const relative of relatives(await selectRecords(sql, 'categories'), id))
+      await updateRecord(sql, 'categories', relative, fields);
+  });
+
+// Between them, these keep every active category's parent active.
+export const archiveCategory = changeWith(withDescendants, { isArchived: true, pinPlace: null });
+export const restoreCategory = changeWith(withAncestors, { isArchived: false });
+
+const selectUses = async (sql, id) => Object.entries(await countCategoryUses(sql, id)).filter(([, count]) => count);
+
+/** What keeps a category from being deleted, as [kind, count]: blocks, todos, budgets and children. */
+export const listCategoryUses = (env, id) => env.db.read((sql) => selectUses(sql, id));
+
+export const deleteCategory = (env, id) =>
+  env.db.write(async (sql) => {
+    const { name } = mustExist(await selectRecord(sql, 'categories', id));
+    if ((await selectUses(sql, id)).length) throw new Refusal('categoryManager.errors.inUse', { name });
+    await deleteRecords(sql, 'categories', [id]);
   });

@@ -1,6 +1,14 @@
 import { CATEGORY_COLORS, QUICK_PLACES, STARTER_CATEGORIES, quickRow } from '../../src/domain/categories';
 import { listDates } from '../../src/domain/dates';
-import { listCategories, saveCategory } from '../../src/services/categories';
+import {
+  archiveCategory,
+  deleteCategory,
+  listCategories,
+  listCategoryUses,
+  restoreCategory,
+  saveCategory,
+} from '../../src/services/categories';
+import { deleteBlock, stopBlock, undoStep } from '../../src/services/ledgerEdits';
 import { loadPresent } from '../../src/services/ledgerReads';
 import { ZONE, createLedger, refusal } from '../support/ledger';
 
@@ -13,7 +21,7 @@ beforeEach(async () => {
 
 const save = (fields) => saveCategory(env, fields);
 const stored = async (id) => (await listCategories(env)).find((entry) => entry.id === id);
-const archive = (id) => env.db.write((sql) => sql.run('UPDATE categories SET is_archived = 1 WHERE id = :id', { id }));
+const archive = (id) => archiveCategory(env, id);
 
 describe('a category', () => {
   test('is made with a tidy name and a colour not yet in use', async () => {
@@ -65,6 +73,61 @@ describe('a category', () => {
     }
     await expect(save({ id: child, parentId: 'gone' })).rejects.toMatchObject(refusal('errors.gone'));
     await expect(save({ id: 'gone', name: 'Back' })).rejects.toMatchObject(refusal('errors.gone'));
+  });
+});
+
+describe('archiving', () => {
+  const archivedNames = async () =>
+    (await listCategories(env)).filter((entry) => entry.isArchived).map(({ name }) => name);
+
+  test('takes the descendants along and unpins them; restoring one brings back its ancestors', async () => {
+    const clients = await save({ name: 'Clients', parentId: category.Work, isPinned: true });
+    await save({ name: 'Acme', parentId: clients });
+    await archive(category.Work);
+    expect(await archivedNames()).toEqual(['Work', 'Clients', 'Acme']);
+    await save({ id: clients, isPinned: true });
+    await restoreCategory(env, clients);
+    expect(await archivedNames()).toEqual(['Acme']);
+    expect((await stored(clients)).pinPlace).toBeNull();
+  });
+
+  test('leaves no way to put an active category inside an archived one', async () => {
+    await archive(category.Work);
+    await expect(save({ id: category.Rest, parentId: category.Work })).rejects.toMatchObject(
+      refusal('categoryManager.errors.archivedParent', { field: 'parentId' }),
+    );
+  });
+
+  test('leaves the live block running, to be stopped as usual', async () => {
+    await ledger.addBlock('Work', '09:00', null);
+    await archive(category.Work);
+    await stopBlock(env);
+    expect(await ledger.outline()).toEqual(['Work 09:00-18:00']);
+  });
+});
+
+describe('deleting', () => {
+  const budget = { name: 'Less', kind: 'time', scopeType: 'category', period: 'day', limitValue: 60 };
+
+  test.each([
+    ['blocks', (id) => ledger.addBlock(id, '09:00', null)],
+    ['todos', (id) => ledger.addRow('todos', { title: 'Call', categoryId: id })],
+    ['budgets', (id) => ledger.addRow('budgets', { ...budget, scopeId: id })],
+    ['children', async (id) => archive(await save({ name: 'Calls', parentId: id }))],
+  ])('is refused while %s use the category', async (kind, putToUse) => {
+    await putToUse(category.Work);
+    expect(await listCategoryUses(env, category.Work)).toEqual([[kind, 1]]);
+    await expect(deleteCategory(env, category.Work)).rejects.toMatchObject(refusal('categoryManager.errors.inUse'));
+    await deleteCategory(env, category.Rest);
+    expect([await stored(category.Work), await stored(category.Rest)]).toEqual([expect.anything(), undefined]);
+  });
+
+  test('makes an undo step that names the category refuse, with the reason', async () => {
+    const block = await ledger.addBlock('Work', '09:00', '10:00');
+    const step = await deleteBlock(env, { blockId: block.id });
+    await deleteCategory(env, category.Work);
+    await expect(undoStep(env, step)).rejects.toMatchObject(refusal('history.errors.deletedSince', { isStale: true }));
+    expect(await ledger.outline()).toEqual([]);
   });
 });
 

@@ -19,6 +19,8 @@ export function resetPhone() {
     shared: [],
     /** The secure store's entries by key. An Error stands for one that cannot be decrypted. */
     keychain: new Map(),
+    /** The screen lock's SecurityLevel, and the system's prompts so far: see `localAuthentication.js`. */
+    screenLock: { level: 3, prompts: [] },
     /** The handle that the app opened last. */
     database: null,
   });

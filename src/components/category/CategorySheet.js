@@ -1,4 +1,4 @@
-import { CATEGORY_COLORS, leastUsedColor } from '../../domain/categories';
+import { CATEGORY_COLORS, leastUsedColor, withDescendants } from '../../domain/categories';
 import { TEXT_LIMITS } from '../../domain/text';
 import { saveCategory, useCategories } from '../../hooks/categories';
 import { useForm } from '../../hooks/useForm';
@@ -9,6 +9,8 @@ import { Dot } from '../common/Dot';
 import { Field } from '../common/Field';
 import { FormSheet } from '../common/FormSheet';
 import { Across } from '../common/Layout';
+import { pickOption } from '../common/OptionSheet';
+import { PickerBox } from '../common/PickerBox';
 import { TextField } from '../common/TextField';
 import { Tick } from '../common/Tick';
 import { Touch } from '../common/Touch';
@@ -36,12 +38,41 @@ function ColorField({ value, onChange }) {
   );
 }
 
-function CategorySheet({ category, close }) {
+// Deeper levels would leave no room for the name.
+const MAX_INDENT = 4;
+
+export const indentOf = (category) => Math.min(category.depth, MAX_INDENT);
+
+function ParentField({ category, value, onChange, error }) {
+  const { t } = useFormat();
+  const { all, active, byId } = useCategories();
+  const label = t('categoryManager.parent');
+  async function pick() {
+    const own = category ? withDescendants(all, category.id) : [];
+    const parents = active
+      .filter(({ id }) => !own.includes(id))
+      .map((parent) => ({ value: parent.id, title: parent.name, dot: parent.color, indent: indentOf(parent) }));
+    const picked = await pickOption({
+      title: label,
+      value,
+      options: [{ value: null, title: t('common.none') }, ...parents],
+    });
+    if (picked !== undefined) onChange(picked);
+  }
+  return (
+    <Field label={label} error={error}>
+      <PickerBox label={label} text={byId[value]?.name ?? t('common.none')} isInvalid={Boolean(error)} onPress={pick} />
+    </Field>
+  );
+}
+
+function CategorySheet({ category, onDelete, close }) {
   const { t } = useFormat();
   const { all } = useCategories();
   const form = useForm({
     name: category?.name ?? '',
     color: category?.color ?? leastUsedColor(all),
+    parentId: category?.parentId ?? null,
     isPinned: Boolean(category) && category.pinPlace !== null,
   });
   return (
@@ -49,17 +80,19 @@ function CategorySheet({ category, close }) {
       title={t(category ? 'category.edit' : 'category.new')}
       form={form}
       onSave={(values) => saveCategory({ id: category?.id, ...values })}
+      onDelete={onDelete}
       close={close}
     >
       <TextField label={t('common.name')} limit={TEXT_LIMITS.category} autoFocus={!category} {...form.field('name')} />
       <ColorField {...form.field('color')} />
-      <Tick title={t('category.pin')} {...form.field('isPinned')} />
+      <ParentField category={category} {...form.field('parentId')} />
+      {!category?.isArchived && <Tick title={t('category.pin')} {...form.field('isPinned')} />}
     </FormSheet>
   );
 }
 
-/** Edits a category, or makes one. Resolves to its id once saved. */
-export const editCategory = (category) => openOverlay(CategorySheet, { category });
+/** Edits a category, or makes one. Resolves to its id once saved. `onDelete` adds a bin. */
+export const editCategory = (category, onDelete) => openOverlay(CategorySheet, { category, onDelete });
 
 const useStyles = themedStyles((colors) => ({
   swatch: {

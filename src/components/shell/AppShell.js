@@ -9,6 +9,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useIsLocked } from '../../hooks/lock';
 import { queryClient } from '../../hooks/queryClient';
 import { closeSession, openSession } from '../../hooks/session';
 import { useTicking } from '../../hooks/ticking';
@@ -18,6 +19,7 @@ import { ColorsContext, DARK, LIGHT } from '../../theme';
 import '../common/browserExits';
 import { KeyboardRoot } from '../common/keyboard';
 import { FILL } from '../common/Layout';
+import { LockCover } from '../lock/LockCover';
 import { NoticeBar } from './NoticeBar';
 import { OverlayHost } from './OverlayHost';
 import { SessionGate } from './SessionGate';
@@ -35,12 +37,14 @@ function useChosenColors() {
   return colors;
 }
 
-/** Everything that screens take for granted: fonts, colours, the open database, overlays and notices. */
+/** Everything that screens take for granted: fonts, colours, the open database, overlays, notices and the lock. */
 export function AppShell({ children }) {
   const [hasFonts, fontError] = useFonts(FONTS);
   const colors = useChosenColors();
   const canDraw = hasFonts || Boolean(fontError);
   const isOpening = useSession((session) => session.status === 'opening');
+  // A notice is spoken as it appears, so it waits for the unlock.
+  const isLocked = useIsLocked();
 
   useEffect(() => {
     openSession();
@@ -57,10 +61,12 @@ export function AppShell({ children }) {
         <GestureHandlerRootView style={[FILL, { backgroundColor: colors.page }]}>
           <KeyboardRoot>
             <View style={styles.column}>
-              <OverlayHost>
-                {canDraw && <SessionGate>{children}</SessionGate>}
-                <NoticeBar />
-              </OverlayHost>
+              <LockCover canDraw={canDraw}>
+                <OverlayHost>
+                  {canDraw && <SessionGate>{children}</SessionGate>}
+                  {!isLocked && <NoticeBar />}
+                </OverlayHost>
+              </LockCover>
             </View>
           </KeyboardRoot>
           <StatusBar style={colors.isDark ? 'light' : 'dark'} />

@@ -1,0 +1,48 @@
+import { withDescendants } from '../../domain/categories';
+import { archiveCategory, deleteCategory, listCategoryUses, restoreCategory } from '../../hooks/categories';
+import { currentFormat } from '../../hooks/useFormat';
+import { showNotice } from '../../store/notice';
+import { ask, askToDelete } from '../common/Dialog';
+import { DOUBLE_TAP_MS } from '../common/Touch';
+
+const say = (key, words) => currentFormat().t(`categoryManager.${key}`, words);
+
+const askToArchive = (title, message, canArchive = true) =>
+  ask({ icon: 'archive-outline', title, message, actions: canArchive ? [{ title: say('archive') }] : [] });
+
+/** Asks first if any of the `active` categories would go with it. Resolves to whether it was archived. */
+async function archive({ id, name }, active) {
+  const count = withDescendants(active, id).length - 1;
+  if (count && !(await askToArchive(say('archiveTitle', { name }), say('archiveMessage', { count })))) return false;
+  await archiveCategory(id);
+  showNotice(say('archiveDone', { name }));
+  return true;
+}
+
+async function restore({ id, name }) {
+  await restoreCategory(id);
+  showNotice(say('restoreDone', { name }));
+}
+
+let toggledMs = 0;
+
+/** The row moves away at once, so the second half of a double tap would land on its neighbour. */
+export function toggleArchived(category, active) {
+  if (Math.abs(Date.now() - toggledMs) < DOUBLE_TAP_MS) return undefined;
+  toggledMs = Date.now();
+  return category.isArchived ? restore(category) : archive(category, active);
+}
+
+/** Deletes an unused category after asking, and offers to archive one in use. Resolves to whether either was done. */
+export async function deleteOrArchive(category, active) {
+  const { id, name, isArchived } = category;
+  const uses = (await listCategoryUses(id)).map(([kind, count]) => say(`uses.${kind}`, { count }));
+  if (uses.length) {
+    const why = say('inUse', { uses: currentFormat().list(uses) });
+    const message = isArchived ? why : `${why}\n${say('archiveInstead')}`;
+    return (await askToArchive(say('inUseTitle', { name }), message, !isArchived)) && archive(category, active);
+  }
+  if (!(await askToDelete({ title: say('deleteTitle', { name }), message: say('deleteMessage') }))) return false;
+  await deleteCategory(id);
+  return true;
+}
