@@ -1,4 +1,5 @@
 import { writeFileSync } from 'node:fs';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as capture from 'expo-screen-capture';
@@ -173,6 +174,17 @@ describe('with the phone’s own lock', () => {
     await answerPrompt();
     await tap('OK');
     expect(screen).toHavePathname('/item/form');
+  });
+
+  test('an open date picker does not stay above the cover', async () => {
+    const [, dismiss] = ['open', 'dismiss'].map((name) => jest.spyOn(DateTimePickerAndroid, name).mockImplementation());
+    const ledger = await launchUnlocked();
+    const [block] = await ledger.blocks();
+    act(() => router.push(`/block/${block.id}`));
+    await tap(/^Start date/);
+    await leaveAndReturn();
+    expect(buttons()).toEqual(['Unlock']);
+    expect(dismiss.mock.calls).toEqual(isIos ? [] : [['date']]);
   });
 
   test('a glance at the app switcher hides the ledger without locking it', async () => {

@@ -1,8 +1,14 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { AppState } from 'react-native';
+import { useSession } from '../../store/session';
 
 /** Android's own dialog. Resolves to the Date picked, or undefined. */
-export const openSystemPicker = ({ title, ...picker }) =>
-  new Promise((resolve, reject) =>
+export function openSystemPicker({ title, ...picker }) {
+  // It would stay above the lock's cover, and cannot be closed from the background.
+  const returns = AppState.addEventListener('change', (state) => {
+    if (state === 'active' && useSession.getState().profile?.isLockEnabled) DateTimePickerAndroid.dismiss(picker.mode);
+  });
+  return new Promise((resolve, reject) =>
     DateTimePickerAndroid.open({
       ...picker,
       is24Hour: true,
@@ -10,4 +16,5 @@ export const openSystemPicker = ({ title, ...picker }) =>
       onDismiss: () => resolve(),
       onError: reject,
     }),
-  );
+  ).finally(() => returns.remove());
+}
