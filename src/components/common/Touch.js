@@ -10,16 +10,18 @@ let justPressed = null;
 /**
  * The base of every control. When `onPress` returns a promise, a rejection is shown in a dialog, and further
  * presses are ignored until it settles and, unless it resolved to false, until a double tap's time has passed.
+ * Controls that take each other's place when pressed share a `group`, and count as one for a double tap.
  */
-export function Touch({ onPress, label, role = 'button', disabled, style, ...props }) {
+export function Touch({ onPress, label, role = 'button', group, disabled, style, ...props }) {
   const isBusy = useRef(false);
+  const control = group ?? isBusy;
 
   async function press(event) {
-    if (isBusy.current || justPressed?.control === isBusy) return;
+    if (isBusy.current || justPressed?.control === control) return;
     justPressed = null;
     const outcome = onPress?.(event);
     if (!outcome?.then) return;
-    const thisPress = { control: isBusy };
+    const thisPress = { control };
     const forget = () => justPressed === thisPress && (justPressed = null);
     justPressed = thisPress;
     setTimeout(forget, DOUBLE_TAP_MS);

@@ -32,9 +32,9 @@ export function MetricCard({ metric }) {
   const format = useFormat();
   const { t } = format;
   const { name, aggregate, overall, points, periods } = metric;
-  const pointName = ({ level, first }) => format.date(first, level === 'month' ? 'monthName' : 'short');
+  const dateName = (date) => format.date(date, periods[0].level === 'month' ? 'monthName' : 'short');
   const spoken = points.flatMap((figure, index) =>
-    figure === null ? [] : `${pointName(periods[index])} ${figureWithUnit(metric, figure, format)}`,
+    figure === null ? [] : `${dateName(periods[index].first)} ${figureWithUnit(metric, figure, format)}`,
   );
   return (
     <Card>
@@ -61,7 +61,7 @@ export function MetricCard({ metric }) {
           values={points}
           asBars={aggregate === 'sum'}
           show={(figure) => figureText(metric, figure, format)}
-          ends={[periods[0], periods.at(-1)].map(pointName)}
+          ends={[periods[0].first, periods.at(-1).last].map(dateName)}
           summary={t('metricChart.summary', { name, points: format.list(spoken) })}
         />
       )}

@@ -20,7 +20,7 @@ const axisText = (text) => (
 
 /**
  * `values` as bars from zero or as dots on a line, which breaks where one is null. `show` words a figure of the axis,
- * and `ends` name the first and last point. Screen readers get `summary` instead of the picture.
+ * and `ends` are its first and last date. Screen readers get `summary` instead of the picture.
  */
 export function MetricPlot({ values, asBars, show, ends, summary }) {
   const colors = useColors();

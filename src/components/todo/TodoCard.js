@@ -13,7 +13,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Dot } from '../common/Dot';
 import { IconButton } from '../common/IconButton';
-import { Across } from '../common/Layout';
+import { Across, FILL } from '../common/Layout';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
 import { editTodo } from './TodoSheet';
@@ -57,6 +57,7 @@ export function TodoCard({ todo, category, isLive }) {
     <Card style={styles.card}>
       <IconButton
         role="checkbox"
+        group="todoTicks"
         aria-checked={isDone}
         label={t('todo.finished', { title })}
         icon={isDone ? 'checkmark-circle' : 'ellipse-outline'}
@@ -75,7 +76,7 @@ export function TodoCard({ todo, category, isLive }) {
         {category && (
           <Across gap={6}>
             <Dot color={category.color} size={8} />
-            <Txt variant="small" color="muted" lines={1}>
+            <Txt variant="small" color="muted" lines={1} style={FILL}>
               {category.name}
             </Txt>
           </Across>
