@@ -2,6 +2,8 @@ const UNTRANSPILED = '(jest-)?react-native|@react-native|expo|@expo|standard-nav
 const transformIgnorePatterns = [`/node_modules/(?!${UNTRANSPILED})`];
 
 const moduleNameMapper = {
+  '^expo-document-picker$': '<rootDir>/tests/support/documentPicker.js',
+  '^expo-sqlite$': '<rootDir>/tests/support/sqlite.js',
   '^expo-file-system$': '<rootDir>/tests/support/fileSystem.js',
   '^expo-image-picker$': '<rootDir>/tests/support/imagePicker.js',
   '^expo-local-authentication$': '<rootDir>/tests/support/localAuthentication.js',

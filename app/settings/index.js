@@ -1,3 +1,5 @@
+import { BackupReminder } from '../../src/components/backup/BackupReminder';
+import { DataSettings } from '../../src/components/backup/DataSettings';
 import { Screen, Scrolling } from '../../src/components/common/Screen';
 import { LockSettings } from '../../src/components/lock/LockSettings';
 import { OwnerCard } from '../../src/components/settings/OwnerCard';
@@ -9,9 +11,11 @@ export default function SettingsRoute() {
   return (
     <Screen title={t('common.settings')}>
       <Scrolling>
+        <BackupReminder />
         <OwnerCard />
         <Preferences />
         <LockSettings />
+        <DataSettings />
       </Scrolling>
     </Screen>
   );

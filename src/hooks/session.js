@@ -1,14 +1,14 @@
 import { STARTER_CATEGORIES } from '../domain/categories';
 import { i18n, speakLanguage } from '../i18n';
-import { openDatabase } from '../platform/database';
 import { devices } from '../platform/devices';
 import { deviceDefaults, deviceLocale } from '../platform/locale';
 import { stayOnDevice } from '../platform/offline';
+import { restartApp } from '../platform/restart';
 import { claimSoleAccess } from '../platform/soleAccess';
-import { openEnvironment } from '../services/environment';
+import { openCurrentLedger } from '../services/backup/switching';
 import { createOwner, loadOwner, updateOwner } from '../services/profile';
 import { clearHistory } from '../store/history';
-import { hideNotice } from '../store/notice';
+import { hideNotice, showNotice } from '../store/notice';
 import { closeOverlays } from '../store/overlays';
 import { selectDay } from '../store/selectedDay';
 import { useSession } from '../store/session';
@@ -27,8 +27,11 @@ export async function openSession() {
   let env;
   try {
     await claimSoleAccess(() => useSession.setState({ status: 'otherTab' }));
-    env = await openEnvironment(await openDatabase(), devices);
-    adoptProfile(await loadOwner(env), { status: 'open', env });
+    const opened = await openCurrentLedger(devices);
+    env = opened.env;
+    const profile = await loadOwner(env);
+    adoptProfile(profile, { status: 'open', env });
+    if (opened.hasSwitched) showNotice(i18n.t(profile ? 'backup.restored' : 'backup.deleted'));
     stayOnDevice();
     // Only frees room, and the next export tries again.
     env.exporter.clear().catch(() => {});
@@ -48,6 +51,13 @@ export async function closeSession() {
   selectDay(null);
   queryClient.clear();
   await env?.db.close();
+}
+
+/** Opens the ledger afresh, on its first screen. */
+export async function restartSession() {
+  // A database that cannot even be closed must not keep its successor shut.
+  await closeSession().catch(() => {});
+  await restartApp(openSession);
 }
 
 export async function beginLedger(displayName) {

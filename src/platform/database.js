@@ -1,7 +1,13 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-export const DATABASE_NAME = 'ledger.db';
+const unlessMissing = (error) => (/not found/i.test(error.message) ? null : Promise.reject(error));
 
-// The connection finalizes its own statements.
-export const openDatabase = (name = DATABASE_NAME) =>
-  openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: false });
+export const deviceDatabases = {
+  // The connection finalizes its own statements.
+  open: (name) => openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: false }),
+
+  /** Deletes a closed database, if it is there, and the journal that a killed write leaves with rows in it. */
+  async remove(name) {
+    for (const file of [name, `${name}-journal`]) await deleteDatabaseAsync(file).catch(unlessMissing);
+  },
+};

@@ -1,20 +1,21 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { discard, readSlice } from './entries';
 
 const fileAt = (path) => new File(Paths.document, path);
 
-async function remove(path) {
-  const file = fileAt(path);
-  if (file.exists) file.delete();
+const remove = async (path) => discard(fileAt(path));
+
+function moveTo(file, target) {
+  target.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file.move(target);
 }
 
 /** The app's own files. Paths are relative to its document directory, which moves between installs on iOS. */
 export const deviceFiles = {
   /** Takes in what a picker handed over: here the address of a temporary file. A failure leaves nothing at `path`. */
   async adopt(source, path) {
-    const target = fileAt(path);
     try {
-      target.parentDirectory.create({ intermediates: true, idempotent: true });
-      await new File(source).move(target);
+      await moveTo(new File(source), fileAt(path));
     } catch (error) {
       await remove(path);
       throw error;
@@ -42,18 +43,10 @@ export const deviceFiles = {
   },
 
   /** Up to `length` bytes of a file, from `offset`. */
-  async read(path, offset, length) {
-    const handle = fileAt(path).open(FileMode.ReadOnly);
-    try {
-      handle.offset = offset;
-      return handle.readBytes(length);
-    } finally {
-      handle.close();
-    }
-  },
+  read: async (path, offset, length) => readSlice(fileAt(path), offset, length),
 
-  /** The target's folder must exist, and the target must not. */
-  move: (path, target) => fileAt(path).move(fileAt(target)),
+  /** The target must not exist. */
+  move: async (path, target) => moveTo(fileAt(path), fileAt(target)),
 
   /** The paths of what lies directly in a folder. */
   async list(folder) {
@@ -63,4 +56,7 @@ export const deviceFiles = {
 
   /** Does nothing when there is no such file. */
   remove,
+
+  /** The same for a folder, with all that it holds. */
+  removeFolder: async (folder) => discard(new Directory(Paths.document, folder)),
 };

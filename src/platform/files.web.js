@@ -21,8 +21,11 @@ const openFile = (path, options) => inFolderOf(path, (folder, name) => folder.ge
 
 const findFile = async (path) => (await openFile(path).catch(nullIfMissing))?.getFile();
 
+export const readSlice = async (blob, offset, length) =>
+  new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+
 async function remove(path) {
-  await inFolderOf(path, (folder, name) => folder.removeEntry(name)).catch(nullIfMissing);
+  await inFolderOf(path, (folder, name) => folder.removeEntry(name, { recursive: true })).catch(nullIfMissing);
   URL.revokeObjectURL(addresses.get(path));
   addresses.delete(path);
 }
@@ -53,14 +56,11 @@ export const deviceFiles = {
 
   size: async (path) => (await findFile(path))?.size ?? null,
 
-  async read(path, offset, length) {
-    const file = await (await openFile(path)).getFile();
-    return new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
-  },
+  read: async (path, offset, length) => readSlice(await (await openFile(path)).getFile(), offset, length),
 
   async move(path, target) {
     const file = await openFile(path);
-    await inFolderOf(target, (folder, name) => file.move(folder, name));
+    await inFolderOf(target, (folder, name) => file.move(folder, name), { create: true });
   },
 
   async list(folder) {
@@ -71,4 +71,5 @@ export const deviceFiles = {
   },
 
   remove,
+  removeFolder: remove,
 };

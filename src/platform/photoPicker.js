@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Refusal } from '../domain/refusal';
+import { discard } from './entries';
 
 // JPEG in place of HEIC, which Word and most browsers cannot show.
 const OPTIONS = { mediaTypes: ['images'], quality: 0.8, exif: true, preferredAssetRepresentationMode: 'compatible' };
@@ -28,8 +29,6 @@ function explained(error, source) {
   return new Refusal('photo.errors.pickerFailed');
 }
 
-const discard = (entry) => entry.exists && entry.delete();
-
 // Android may close the app while a picker is in front, so whom the pictures are for is kept on disk meanwhile.
 const ownerNote = () => new File(Paths.document, 'picking-for.json');
 
@@ -50,6 +49,8 @@ const toPicture = ({ uri, width, height, exif }) => ({
   exif,
 });
 
+const forget = () => [new Directory(Paths.cache, 'ImagePicker'), ownerNote()].forEach(discard);
+
 const openPicks = new Set();
 
 /** Lends the picker's copies to `keep`, then deletes those that are left. */
@@ -64,7 +65,7 @@ async function lend(launch, source, keep) {
     for (const { uri } of assets) if (uri.startsWith('file:')) discard(new File(uri));
     openPicks.delete(keep);
     // A slow pick can end while the next one still needs these.
-    if (!openPicks.size) [new Directory(Paths.cache, 'ImagePicker'), ownerNote()].forEach(discard);
+    if (!openPicks.size) forget();
   }
 }
 
@@ -89,4 +90,7 @@ export const devicePhotoPicker = {
       pictures.length ? keep(pictures, await note.json()) : null,
     );
   },
+
+  /** Deletes what an interrupted pick left behind. */
+  forget,
 };

@@ -40,4 +40,5 @@ export const devicePhotoPicker = {
     return keep(pictures);
   },
   resume: async () => null,
+  forget() {},
 };

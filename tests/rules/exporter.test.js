@@ -23,8 +23,8 @@ test('an archive holds its text, streams and files, and has its name only when w
   const path = await saveZip(env, { name: 'a.zip' }, async (zip) => {
     await zip.add('empty', '');
     await zip.add('text', (put) => put(line).then(() => put(line)));
-    expect(await zip.addFile('picture', 'photos/a.jpg')).toBe(true);
-    expect(await zip.addFile('lost', 'photos/b.jpg')).toBe(false);
+    expect(await zip.addFile('picture', 'photos/a.jpg')).toMatchObject({ name: 'picture', size: picture.length });
+    expect(await zip.addFile('lost', 'photos/b.jpg')).toBeNull();
     expect(await exported()).toEqual(['exports/a.zip.part']);
   });
   const entries = unzipSync(await deviceFiles.read(path, 0, await deviceFiles.size(path)));

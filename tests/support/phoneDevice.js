@@ -15,6 +15,8 @@ export function resetPhone() {
     freeBytes: Infinity,
     /** Permissions, and what the keeper picks: see `imagePicker.js`. */
     picker: { library: 'undetermined', camera: 'undetermined', chosen: null, pending: null, openedWith: null },
+    /** The paths that the keeper chooses in the document picker, or null to cancel it. */
+    documents: null,
     /** What went to the share sheet, as { path, mimeType }. */
     shared: [],
     /** The secure store's entries by key. An Error stands for one that cannot be decrypted. */

@@ -25,11 +25,5 @@ jest.mock('expo-sharing', () => ({
     void require('./phoneDevice').phone.shared.push({ path: require('node:url').fileURLToPath(uri), mimeType }),
 }));
 
-jest.mock('expo-sqlite', () => {
-  const { databasePath, phone } = require('./phoneDevice');
-  const { openSqliteHandle } = require('./sqliteHandle');
-  return { openDatabaseAsync: async (name) => (phone.database = openSqliteHandle(databasePath(name))) };
-});
-
 beforeEach(resetPhone);
 afterEach(discardPhone);

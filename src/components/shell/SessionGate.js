@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { openSession } from '../../hooks/session';
+import { restartSession } from '../../hooks/session';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../store/session';
+import { RestoreButton } from '../backup/restore';
 import { Blank } from '../common/Blank';
 import { Button } from '../common/Button';
 import { Welcome } from './Welcome';
@@ -24,7 +25,8 @@ export function SessionGate({ children }) {
           title={t('trouble.failedTitle')}
           message={`${format.error(error)}\n${t('trouble.failed')}`}
         >
-          <Button title={t('common.retry')} onPress={openSession} />
+          <Button title={t('common.retry')} onPress={restartSession} />
+          <RestoreButton />
         </Blank>
       )}
     </View>

@@ -7,6 +7,7 @@ import { beginLedger } from '../../hooks/session';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { RADIUS, themedStyles, useColors } from '../../theme';
+import { RestoreButton } from '../backup/restore';
 import { IconDisc } from '../common/IconDisc';
 import { AboveKeyboard, FieldScroll } from '../common/keyboard';
 import { Across, FILL } from '../common/Layout';
@@ -53,6 +54,7 @@ export function Welcome() {
       <AboveKeyboard>
         <Footer>
           <SaveBar form={form} title={t('welcome.start')} onSave={start} />
+          <RestoreButton small />
         </Footer>
       </AboveKeyboard>
     </SafeAreaView>

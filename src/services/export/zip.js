@@ -35,19 +35,19 @@ function createZipWriter(files, write, pace) {
     await (typeof content === 'function' ? content(put) : put(content));
     entry.push(new Uint8Array(0), true);
     await flush();
+    return { name, size: entry.size, crc32: entry.crc >>> 0 };
   }
 
   async function addFile(name, path, ranges) {
     const size = await files.size(path);
-    if (size === null) return false;
+    if (size === null) return null;
     const copy = async (put) => {
       for (const [from, to] of ranges ?? [[0, size]]) {
         for (let at = from; at < to; at += STORED_SLICE)
           await put(await files.read(path, at, Math.min(STORED_SLICE, to - at)));
       }
     };
-    await add(name, copy, { stored: true });
-    return true;
+    return add(name, copy, { stored: true });
   }
 
   function end() {
@@ -61,10 +61,11 @@ function createZipWriter(files, write, pace) {
 /**
  * Streams an archive through the Exporter and resolves to its path. `fill(zip)` adds the entries, one at a time:
  *   await zip.add(name, content, { stored })   text, bytes, or `async (put) => …` that awaits `put(text or bytes)`
- *   await zip.addFile(name, path, ranges)      a file of `env.files` or its [from, to) ranges, stored; false if missing
+ *   await zip.addFile(name, path, ranges)      a file of `env.files` or its [from, to) ranges, stored; null if missing
  *   await zip.pace()                           between steps that put nothing
  *   zip.size()                                 the bytes written so far
- * An entry's sizes follow its data, so read the archive by its central directory.
+ * Adding resolves to the entry's { name, size, crc32 }. Its sizes follow its data, so read the archive by its
+ * central directory.
  */
 export const saveZip = ({ exporter, files }, { name, signal }, fill) =>
   exporter.save(name, async (write) => {

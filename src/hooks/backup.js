@@ -1,0 +1,43 @@
+import { BACKUP_MIME_TYPE } from '../domain/backup';
+import { devices } from '../platform/devices';
+import { createBackup } from '../services/backup/create';
+import { stageRestore } from '../services/backup/restore';
+import { isBackupDue, loadHoldings } from '../services/backup/status';
+import { beginSuccessor } from '../services/backup/switching';
+import { useSession } from '../store/session';
+import { callService, liveRead } from './data';
+import { changeProfile, restartSession } from './session';
+
+const useDueRead = liveRead('backupDue', isBackupDue);
+
+export const useIsBackupDue = () => useDueRead().data === true;
+
+export const makeBackup = (options) => callService(createBackup, options);
+
+export const sharePart = ({ path }) => devices.exporter.share(path, BACKUP_MIME_TYPE);
+
+export const noteBackupKept = ({ createdSec }) => changeProfile({ lastBackupSec: createdSec });
+
+export const pickBackup = (take) => devices.backupPicker.pick(take);
+
+/** Also works while no ledger is open. */
+export const prepareRestore = (sources, options) =>
+  stageRestore(devices, sources, { ...options, isLockEnabled: useSession.getState().profile?.isLockEnabled });
+
+/** What a restore would replace: holdings, 'nothing' or 'unreadable'. */
+export async function loadPresent() {
+  const { status, profile } = useSession.getState();
+  if (status !== 'open') return 'unreadable';
+  return profile ? callService(loadHoldings).catch(() => 'unreadable') : 'nothing';
+}
+
+export async function switchTo(successor) {
+  await successor.commit();
+  await restartSession();
+}
+
+export async function deleteAllData() {
+  // First, since a full disk has no room even for the marks of a switch.
+  await devices.exporter.clear();
+  await switchTo(await beginSuccessor(devices));
+}

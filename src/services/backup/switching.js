@@ -1,0 +1,98 @@
+// Restore and Delete all data never change the ledger that is in use. They make its successor in a spare database and
+// a folder of incoming photos, and then make or remove one empty file, which either happens or does not.
+// The next opening finishes the switch or clears an abandoned one away, in steps that can all be repeated.
+import { selectUnusedPaths } from '../../db/photos';
+import { PHOTO_FOLDER } from '../../domain/photos';
+import { Refusal } from '../../domain/refusal';
+import { openEnvironment } from '../environment';
+import { loadOwner } from '../profile';
+
+const DATABASES = ['ledger.db', 'ledger-b.db'];
+const INCOMING = 'incoming';
+const MARKS = 'marks';
+const SECOND_IN_USE = `${MARKS}/second-in-use`;
+const switchMark = (database) => `${MARKS}/switching-to-${database}`;
+
+async function readMarks({ files }) {
+  const marks = await files.list(MARKS);
+  const [current, spare] = marks.includes(SECOND_IN_USE) ? [...DATABASES].reverse() : DATABASES;
+  const [hasSwitched, isAbandoned] = [current, spare].map((database) => marks.includes(switchMark(database)));
+  return { current, spare, hasSwitched, isAbandoned };
+}
+
+export const refuseNoRoom = (cause) => Promise.reject(Object.assign(new Refusal('backup.errors.noRoom'), { cause }));
+
+const setMark = ({ files }, path) =>
+  files
+    .create(path)
+    .then((file) => file.close())
+    .catch(refuseNoRoom);
+
+async function clearSpare({ files, databases }, spare) {
+  await databases.remove(spare);
+  await files.removeFolder(INCOMING);
+  await files.remove(switchMark(spare));
+}
+
+async function moveIn(devices, spare) {
+  const { files } = devices;
+  for (const incoming of await files.list(`${INCOMING}/${PHOTO_FOLDER}`)) {
+    const path = incoming.slice(INCOMING.length + 1);
+    await files.remove(path);
+    await files.move(incoming, path);
+  }
+  await clearSpare(devices, spare);
+}
+
+async function forgetPredecessor(env) {
+  const profile = await loadOwner(env);
+  if (!profile) await env.files.removeFolder(PHOTO_FOLDER);
+  const paths = await env.files.list(PHOTO_FOLDER);
+  for (const path of await env.db.read((sql) => selectUnusedPaths(sql, paths))) await env.files.remove(path);
+  await env.exporter.clear();
+  env.photoPicker.forget();
+  env.backupPicker.forget();
+  if (!profile?.isLockEnabled) await env.lock.forget();
+}
+
+/** Opens the ledger that is in use. Resolves to its `env`, and whether it `hasSwitched` since it was last open. */
+export async function openCurrentLedger(devices) {
+  const { current, spare, hasSwitched, isAbandoned } = await readMarks(devices);
+  if (hasSwitched) await moveIn(devices, spare);
+  // Leftovers must not keep a sound ledger shut, and the next launch tries again.
+  if (isAbandoned) await clearSpare(devices, spare).catch(() => {});
+  const env = await openEnvironment(await devices.databases.open(current), devices);
+  if (!hasSwitched) return { env, hasSwitched };
+  try {
+    await forgetPredecessor(env);
+    await devices.files.remove(switchMark(current));
+  } catch (error) {
+    await env.db.close();
+    throw error;
+  }
+  return { env, hasSwitched };
+}
+
+/**
+ * Begins an empty successor: its `database` name, and `incomingPath(path)` for each of its photos.
+ * After `commit()` the ledger must be closed and opened again; `discard()` leaves the present one as it was.
+ */
+export async function beginSuccessor(devices) {
+  const { files } = devices;
+  const { current, spare, hasSwitched } = await readMarks(devices);
+  await (hasSwitched ? moveIn : clearSpare)(devices, spare);
+  await files.remove(switchMark(current));
+  await setMark(devices, switchMark(spare));
+  const discard = () => clearSpare(devices, spare);
+
+  async function commit() {
+    try {
+      await (spare === DATABASES[1] ? setMark(devices, SECOND_IN_USE) : files.remove(SECOND_IN_USE));
+    } catch (error) {
+      if ((await readMarks(devices)).hasSwitched) return;
+      await discard();
+      throw error;
+    }
+  }
+  return { database: spare, incomingPath: (path) => `${INCOMING}/${path}`, commit, discard };
+}

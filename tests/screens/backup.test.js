@@ -1,0 +1,124 @@
+import { copyFileSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { screen } from 'expo-router/testing-library';
+import { addDays } from '../../src/domain/dates';
+import { hashPhotos, seedForBackup, writePhoto } from '../support/backupLedger';
+import { Paths } from '../support/fileSystem';
+import { TODAY, dumpTables } from '../support/ledger';
+import { launchApp, tap, typeInto, wait } from '../support/phoneApp';
+import { databasePath, phone } from '../support/phoneDevice';
+
+const FIXTURE = 'tests/fixtures/version-1/backup.zip';
+
+let elsewhere;
+beforeEach(() => (elsewhere = mkdtempSync(join(tmpdir(), 'ledger-elsewhere-'))));
+afterEach(() => rmSync(elsewhere, { recursive: true }));
+
+const seed = (ledger) => seedForBackup(ledger, Paths.document.path);
+const contents = (handle = phone.database) => ({ rows: dumpTables(handle), photos: hashPhotos(Paths.document.path) });
+const fileNames = () =>
+  readdirSync(phone.directory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => entry.name)
+    .sort();
+
+/** Resolves to a copy of the shared file, under another name. */
+async function backUp(control = /^Back up/) {
+  await tap(control);
+  await tap('Save the file');
+  await wait();
+  await tap('I have saved it');
+  const copy = join(elsewhere, 'renamed.bin');
+  copyFileSync(phone.shared.at(-1).path, copy);
+  return copy;
+}
+
+async function choose(file) {
+  phone.documents = file && [file];
+  await tap('Restore from a backup');
+  await wait();
+}
+
+test('back up, Delete all data and restore give equal rows and equal photos', async () => {
+  await launchApp({ url: '/settings', seed });
+  const file = await backUp('Back up, No backup yet');
+  expect(screen.getByText('Last backup: 10 Jun 2026')).toBeOnTheScreen();
+  const before = contents();
+  writePhoto(Paths.cache.path, 'ImagePicker/left.jpg', 'left');
+  writePhoto(Paths.document.path, 'picking-for.json', '{}');
+  phone.keychain.set('app-lock', '{}');
+
+  await tap('Delete all data');
+  await wait();
+  await typeInto('Type DELETE to confirm', 'delet');
+  await tap('Delete everything');
+  expect(screen.getByText('Type DELETE to go ahead.')).toBeOnTheScreen();
+  expect(contents()).toEqual(before);
+  await typeInto('Type DELETE to confirm', ' delete ');
+  await tap('Delete everything');
+  expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  expect(fileNames()).toEqual(['ledger-b.db', 'second-in-use']);
+  expect(contents().rows.profile).toEqual([]);
+  expect(phone.keychain.size).toBe(0);
+
+  await choose(file);
+  expect(await screen.findByText('2 blocks, 2 photos, 1 item\n10 Jun 2026')).toBeOnTheScreen();
+  await tap('Restore');
+  expect(await screen.findByRole('button', { name: /^Work, 09:00 to 10:00/ })).toBeOnTheScreen();
+  expect(contents()).toEqual(before);
+  expect(fileNames()).toEqual(['ledger.db', 'one.jpg', 'two.jpg']);
+});
+
+test('restoring in Settings changes nothing until it is confirmed, and then drops the undo steps', async () => {
+  await launchApp({ seed });
+  await tap('Stop');
+  await tap('Settings');
+  const [present, before, names] = [phone.database, contents(), fileNames()];
+  await choose(null);
+  await choose('tests/support/pictures/blue.png');
+  expect(await screen.findByText(/^This is not a Time Ledger backup/)).toBeOnTheScreen();
+  await tap('OK');
+  phone.freeBytes = 100;
+  await choose(FIXTURE);
+  expect(await screen.findByText(/^There is not enough room/)).toBeOnTheScreen();
+  await tap('OK');
+  phone.freeBytes = Infinity;
+  await choose(FIXTURE);
+  expect(await screen.findByText('2 blocks, 2 photos, 1 item\n10 Jun 2026')).toBeOnTheScreen();
+  await tap('Cancel');
+  expect([contents(present), fileNames()]).toEqual([before, names]);
+
+  await choose(FIXTURE);
+  await tap('Replace my ledger');
+  expect(await screen.findByRole('tab', { name: 'Ledger', selected: true })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Undo/, disabled: false })).toBeNull();
+  const restored = contents();
+  expect(restored.rows.profile[0]).toContain('Alex');
+  await wait(20_000);
+  expect(contents()).toEqual(restored);
+});
+
+test('a database that will not open can be restored over', async () => {
+  writeFileSync(databasePath(), 'this is not a database '.repeat(400));
+  await launchApp();
+  await choose(FIXTURE);
+  expect(await screen.findByText('The ledger that will not open')).toBeOnTheScreen();
+  await tap('Replace my ledger');
+  expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
+  expect(screen.getAllByRole('tab')).toHaveLength(5);
+});
+
+test('30 days without a backup mark the cog, until a backup is said to be saved', async () => {
+  const dates = Array.from({ length: 30 }, (_, days) => addDays(TODAY, -days));
+  await launchApp({
+    seed: (ledger) => Promise.all(dates.map((date) => ledger.addBlock('Work', `${date} 09:00`, `${date} 10:00`))),
+  });
+  await tap('Settings, a backup is due');
+  await tap(/^Time for a backup/);
+  await tap('Save the file');
+  await wait();
+  await tap('Close');
+  await backUp(/^Time for a backup/);
+  expect(screen.queryByText('Time for a backup')).toBeNull();
+});
