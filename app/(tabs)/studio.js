@@ -1,3 +1,4 @@
+import { BackupReminder } from '../../src/components/backup/BackupReminder';
 import { BudgetList } from '../../src/components/budget/BudgetList';
 import { editBudget } from '../../src/components/budget/BudgetSheet';
 import { Button } from '../../src/components/common/Button';
@@ -10,7 +11,12 @@ export default function StudioTab() {
   return (
     <TabScreen title={t('tabs.studio')}>
       <BudgetList
-        header={<ToolTiles />}
+        header={
+          <>
+            <BackupReminder />
+            <ToolTiles />
+          </>
+        }
         action={<Button small kind="soft" title={t('budget.add')} onPress={() => editBudget()} />}
       />
     </TabScreen>

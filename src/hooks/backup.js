@@ -5,6 +5,7 @@ import { stageRestore } from '../services/backup/restore';
 import { isBackupDue, loadHoldings } from '../services/backup/status';
 import { beginSuccessor } from '../services/backup/switching';
 import { useSession } from '../store/session';
+import { saveAddenda } from './addendum';
 import { callService, liveRead } from './data';
 import { changeProfile, restartSession } from './session';
 
@@ -12,7 +13,11 @@ const useDueRead = liveRead('backupDue', isBackupDue);
 
 export const useIsBackupDue = () => useDueRead().data === true;
 
-export const makeBackup = (options) => callService(createBackup, options);
+export async function makeBackup(options) {
+  // One that cannot be saved stays in its field, and must not stand in the way of a backup.
+  await saveAddenda().catch(() => {});
+  return callService(createBackup, options);
+}
 
 export const sharePart = ({ path }) => devices.exporter.share(path, BACKUP_MIME_TYPE);
 

@@ -10,6 +10,7 @@ import { createOwner, loadOwner, updateOwner } from '../services/profile';
 import { clearHistory } from '../store/history';
 import { hideNotice, showNotice } from '../store/notice';
 import { closeOverlays } from '../store/overlays';
+import { useReviewed } from '../store/reviewed';
 import { selectDay } from '../store/selectedDay';
 import { useSession } from '../store/session';
 import { callService, writeAction } from './data';
@@ -49,6 +50,7 @@ export async function closeSession() {
   hideNotice();
   clearHistory();
   selectDay(null);
+  useReviewed.setState(useReviewed.getInitialState());
   queryClient.clear();
   await env?.db.close();
 }
@@ -57,8 +59,11 @@ export async function closeSession() {
 export async function restartSession() {
   // A database that cannot even be closed must not keep its successor shut.
   await closeSession().catch(() => {});
-  await restartApp(openSession);
+  useSession.setState({ status: 'closed' });
 }
+
+/** The second half of a restart, for once the screens that showed the closed ledger are gone. */
+export const reopenSession = () => restartApp(openSession);
 
 export async function beginLedger(displayName) {
   const categoryNames = STARTER_CATEGORIES.map((key) => i18n.t(`category.starters.${key}`));

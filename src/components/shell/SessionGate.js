@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { restartSession } from '../../hooks/session';
+import { reopenSession, restartSession } from '../../hooks/session';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../store/session';
 import { RestoreButton } from '../backup/restore';
@@ -12,7 +13,10 @@ export function SessionGate({ children }) {
   const { status, profile, error } = useSession();
   const format = useFormat();
   const { t } = format;
-  if (status === 'opening') return null;
+  useEffect(() => {
+    if (status === 'closed') reopenSession();
+  }, [status]);
+  if (status === 'opening' || status === 'closed') return null;
   if (status === 'open') return profile ? children : <Welcome />;
   return (
     <View style={styles.centred}>
