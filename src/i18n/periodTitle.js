@@ -4,8 +4,8 @@ import { quarterOf } from '../domain/periods';
 export function periodTitle(format, { level, first, last }) {
   return format.t(`period.titles.${level}`, {
     weekday: format.date(first, 'weekday'),
-    first: format.date(first, 'short'),
-    last: format.date(last, 'short'),
+    first: format.date(first, 'weekFirst'),
+    last: format.date(last, 'weekLast'),
     month: format.date(first, 'month'),
     quarter: quarterOf(first),
     year: format.date(last, 'year'),

@@ -39,4 +39,4 @@ export function PeriodReview() {
   );
 }
 
-const styles = StyleSheet.create({ pager: { paddingHorizontal: GUTTER } });
+const styles = StyleSheet.create({ pager: { paddingHorizontal: GUTTER, paddingBottom: 4 } });

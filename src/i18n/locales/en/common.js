@@ -60,6 +60,8 @@ export default {
     month: 'MMMM YYYY',
     monthName: 'MMM',
     weekdayName: 'dddd',
+    weekFirst: 'D MMM',
+    weekLast: 'D MMM YYYY',
     weekdayLetter: 'dd',
     year: 'YYYY',
   },

@@ -30,7 +30,7 @@ export default {
     next: 'Next period',
     titles: {
       day: '{{weekday}} {{year}}',
-      week: '{{first}} – {{last}} {{year}}',
+      week: '{{first}} – {{last}}',
       month: '{{month}}',
       quarter: 'Q{{quarter}} {{year}}',
       year: '{{year}}',

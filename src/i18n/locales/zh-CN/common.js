@@ -60,6 +60,8 @@ export default {
     month: 'YYYY年M月',
     monthName: 'M月',
     weekdayName: 'dddd',
+    weekFirst: 'YYYY年M月D日',
+    weekLast: 'M月D日',
     weekdayLetter: 'dd',
     year: 'YYYY年',
   },

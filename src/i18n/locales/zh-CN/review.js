@@ -30,7 +30,7 @@ export default {
     next: '下一周期',
     titles: {
       day: '{{year}}{{weekday}}',
-      week: '{{first}} – {{last}}（{{year}}）',
+      week: '{{first}}–{{last}}',
       month: '{{month}}',
       quarter: '{{year}}第{{quarter}}季度',
       year: '{{year}}',
