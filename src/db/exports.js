@@ -21,25 +21,25 @@ export const selectRangeOutline = (sql, { first, last, startSec, endSec, nowSec 
     { first, last, startSec, endSec, nowSec },
   );
 
-/**
- * Up to `limit` blocks that start in a span, as [startSec, endSec, categoryId, note, emotion, entries, metrics],
- * with entries as [currency, direction, amountMinor] and metrics as [metricId, value]. `links` are
- * [startSec, refId], in the blocks' order.
- */
+const rowsJson = (columns, source) =>
+  `(SELECT json_group_array(json_array(${columns})) FROM (SELECT ${columns} FROM ${source}))`;
+
+const IN_PAGE = 'WHERE start_sec >= :startSec AND start_sec < :endSec ORDER BY start_sec';
+const ownedRows = (table) => `blocks b CROSS JOIN ${table} ON block_id = b.id ${IN_PAGE}`;
+
+/** Up to `limit` blocks that start in a span, and their links, entries and metrics. Each list is in order of start. */
 export async function selectBlockRows(sql, { startSec, endSec, limit }) {
   const { blocks } = await sql.get(
-    `SELECT json_group_array(json_array(start_sec, end_sec, category_id, note, emotion,
-       (SELECT json_group_array(json_array(currency, direction, amount_minor)) FROM money_entries WHERE block_id = b.id),
-       (SELECT json_group_array(json_array(metric_id, value)) FROM metric_values WHERE block_id = b.id))) AS blocks_json
-     FROM (SELECT * FROM blocks WHERE start_sec >= :startSec AND start_sec < :endSec ORDER BY start_sec LIMIT :limit) b`,
+    `SELECT ${rowsJson('start_sec, end_sec, category_id, note, emotion', `blocks ${IN_PAGE} LIMIT :limit`)} AS blocks_json`,
     { startSec, endSec, limit },
   );
-  const { links } = await sql.get(
-    `SELECT json_group_array(json_array(start_sec, ref_id)) AS links_json
-     FROM (SELECT start_sec, ref_id FROM block_links WHERE start_sec BETWEEN :startSec AND :lastSec ORDER BY start_sec)`,
-    { startSec, lastSec: blocks.at(-1)?.[0] ?? null },
+  const details = await sql.get(
+    `SELECT ${rowsJson('start_sec, ref_id', `block_links ${IN_PAGE}`)} AS links_json,
+       ${rowsJson('start_sec, currency, direction, amount_minor', ownedRows('money_entries'))} AS entries_json,
+       ${rowsJson('start_sec, metric_id, value', ownedRows('metric_values'))} AS metrics_json`,
+    { startSec, endSec: blocks.length ? blocks.at(-1)[0] + 1 : startSec },
   );
-  return { blocks, links };
+  return { blocks, ...details };
 }
 
 /**

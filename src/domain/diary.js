@@ -84,7 +84,7 @@ export function composeDiary(day, { categories, nowSec, format }) {
     const blocks = run.map((segment) => segment.block);
     const { name, color } = categories[first.block.categoryId];
     const from = format.time(first.startSec);
-    const to = last.isGrowing ? t('common.now') : last.endSec === day.endSec ? '24:00' : format.time(last.endSec);
+    const to = last.endSec === day.endSec ? '24:00' : format.time(last.endSec);
     const sentences = [
       ...tellTimes(run, day, format),
       ...blocks.map((block) => block.note),
@@ -94,7 +94,7 @@ export function composeDiary(day, { categories, nowSec, format }) {
     return {
       id: first.block.id,
       color,
-      lead: close(t('diary.prose.lead', { from, to, name })),
+      lead: close(t(last.isGrowing ? 'diary.prose.liveLead' : 'diary.prose.lead', { from, to, name })),
       rest: sentences.map((sentence) => space + close(sentence)).join(''),
     };
   }

@@ -9,18 +9,14 @@ export function WordSheet({ date, close }) {
   const { t } = useFormat();
   const day = { first: date, last: date };
   const form = useForm(day);
-  const { data: extent = day } = useExtent();
-  const named = [
-    { title: t('export.range.day'), ...day },
-    { title: t('export.range.all'), ...extent },
-  ];
+  const { data: extent } = useExtent();
   return (
     <Sheet
       title={t('export.word.action')}
       close={close}
       footer={<ExportButton title={t('export.title')} form={form} prepare={prepareDiaryExport} onDone={close} />}
     >
-      <RangeFields form={form} named={named} />
+      <RangeFields form={form} day={day} extent={extent} />
     </Sheet>
   );
 }

@@ -16,7 +16,7 @@ export function LedgerExport({ extent }) {
       <Scrolling>
         <Txt color="muted">{t('export.excel.about')}</Txt>
         <Card>
-          <RangeFields form={form} named={[{ title: t('export.range.all'), ...extent }]} />
+          <RangeFields form={form} extent={extent} />
         </Card>
       </Scrolling>
       <Footer>

@@ -7,15 +7,16 @@ import { DateField } from '../common/DateField';
 
 const LEVELS = ['week', 'month', 'year'];
 
-/** A form's `first` and `last` date, under shortcuts: the `named` ranges ({ title, first, last }), then this period's. */
-export function RangeFields({ form, named }) {
+/** A form's `first` and `last` date, under shortcuts: one `day` if given, the present periods, and the whole `extent`. */
+export function RangeFields({ form, day, extent }) {
   const { t } = useFormat();
   const today = useToday();
   const { weekStart } = useOwner();
   const ranges = [
-    ...named,
+    day && { title: t('export.range.day'), ...day },
     ...LEVELS.map((level) => ({ title: t(`export.range.${level}`), ...periodAround(today, level, weekStart) })),
-  ];
+    extent && { title: t('export.range.all'), ...extent },
+  ].filter(Boolean);
   return (
     <>
       <Choices

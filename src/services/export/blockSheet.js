@@ -1,7 +1,7 @@
 import { selectBlockRows } from '../../db/exports';
 import { LINK_KINDS } from '../../domain/block';
 import { offsetAt, offsetLabelAt } from '../../domain/zones';
-import { amountCell, durationCell, numberCell, textCell, timeCell } from './sheetXml';
+import { amountCell, durationCell, numberCell, textCell, timeCell } from './sheetCells';
 
 const LEADING = { start: 17, end: 17, duration: 10, category: 20, note: 44 };
 const TRAILING = { person: 20, place: 20, item: 20, tag: 24, emotion: 9, metrics: 24, offset: 12 };
@@ -14,7 +14,17 @@ function remembering(build) {
   return (key, ...rest) => values.get(key) ?? values.set(key, build(key, ...rest)).get(key);
 }
 
-function createRowBuilder({ currencies, categoryCells, linkables, metricDefs, zone, nowSec, format }) {
+/** Makes a function that hands out the rows of each start in turn, or null, from rows in order of their start. */
+function dealing(rows) {
+  let next = 0;
+  return function take(startSec) {
+    const first = next;
+    while (next < rows.length && rows[next][0] === startSec) next++;
+    return next > first ? rows.slice(first, next) : null;
+  };
+}
+
+function createRowBuilder({ currencies, sharedText, categoryCells, linkables, metricDefs, zone, nowSec, format }) {
   const firstMoney = Object.keys(LEADING).length;
   const firstLink = firstMoney + currencies.length * DIRECTIONS.length;
   const linkColumns = new Map([...linkables].map(([id, { kind }]) => [id, firstLink + LINK_KINDS.indexOf(kind)]));
@@ -23,28 +33,40 @@ function createRowBuilder({ currencies, categoryCells, linkables, metricDefs, zo
 
   const namesCell = remembering((ids) => {
     const names = ids.split(' ').map((id) => linkables.get(id).name);
-    return textCell(format.list(names.sort((a, b) => a.localeCompare(b))));
+    return sharedText.cell(format.list(names.sort((a, b) => a.localeCompare(b))));
   });
   const offsetCell = remembering((_, ...instants) =>
-    textCell([...new Set(instants.map((sec) => offsetLabelAt(sec, zone)))].join(' / ')),
+    sharedText.cell([...new Set(instants.map((sec) => offsetLabelAt(sec, zone)))].join(' / ')),
   );
-  function metricText([id, value]) {
+  function metricText([, id, value]) {
     const { name, unit, type } = metricDefs.get(id);
     return `${name}: ${type === 'boolean' ? yesOrNo[value] : `${value} ${unit}`.trim()}`;
   }
 
   function fillMoney(cells, entries) {
     const totals = [];
-    for (const [currency, direction, amountMinor] of entries) {
+    for (const [, currency, direction, amountMinor] of entries) {
       const column = firstMoney + currencies.indexOf(currency) * DIRECTIONS.length + DIRECTIONS.indexOf(direction);
       totals[column] = (totals[column] ?? 0) + amountMinor;
       cells[column] = amountCell(totals[column], currency);
     }
   }
 
-  return function buildRows({ blocks, links }) {
-    let nextLink = 0;
-    return blocks.map(([startSec, endSec, categoryId, note, emotion, entries, metrics]) => {
+  function fillLinks(cells, links) {
+    // Each column first gathers its ids.
+    for (const [, id] of links) {
+      const column = linkColumns.get(id);
+      cells[column] = cells[column] ? `${cells[column]} ${id}` : id;
+    }
+    for (let column = firstLink; column < afterLinks; column++) cells[column] &&= namesCell(cells[column]);
+  }
+
+  return function buildRows(page) {
+    const [linksOf, entriesOf, metricsOf] = [page.links, page.entries, page.metrics].map(dealing);
+    return page.blocks.map(([startSec, endSec, categoryId, note, emotion]) => {
+      const links = linksOf(startSec);
+      const entries = entriesOf(startSec);
+      const metrics = metricsOf(startSec);
       const untilSec = endSec ?? Math.max(nowSec, startSec);
       const startOffset = offsetAt(startSec, zone);
       const endOffset = offsetAt(untilSec, zone);
@@ -54,16 +76,10 @@ function createRowBuilder({ currencies, categoryCells, linkables, metricDefs, zo
       cells[2] = durationCell(untilSec - startSec);
       cells[3] = categoryCells.get(categoryId);
       cells[4] = textCell(note);
-      if (entries.length) fillMoney(cells, entries);
-      // Each link column first gathers its ids.
-      for (; links[nextLink]?.[0] === startSec; nextLink++) {
-        const id = links[nextLink][1];
-        const column = linkColumns.get(id);
-        cells[column] = cells[column] ? `${cells[column]} ${id}` : id;
-      }
-      for (let column = firstLink; column < afterLinks; column++) cells[column] &&= namesCell(cells[column]);
+      if (entries) fillMoney(cells, entries);
+      if (links) fillLinks(cells, links);
       if (emotion !== null) cells[afterLinks] = numberCell(emotion);
-      if (metrics.length) cells[afterLinks + 1] = textCell(metrics.map(metricText).join('; '));
+      if (metrics) cells[afterLinks + 1] = textCell(metrics.map(metricText).join('; '));
       cells[afterLinks + 2] = offsetCell(startOffset === endOffset ? startOffset : `${startSec}`, startSec, untilSec);
       return cells;
     });

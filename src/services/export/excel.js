@@ -7,18 +7,19 @@ import { momentOf } from '../environment';
 import { loadOwner } from '../profile';
 import { blockSheet } from './blockSheet';
 import { moneySheet } from './moneySheet';
-import { MAX_ROWS, WORKBOOK_TYPE, addWorkbook, textCell } from './sheetXml';
+import { createSharedText } from './sheetCells';
+import { MAX_ROWS, WORKBOOK_TYPE, addWorkbook } from './sheetXml';
 import { saveZip } from './zip';
 
 const PAGE_ROWS = 500;
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
-async function readNames(sql) {
+async function readNames(sql, sharedText) {
   const categories = byId(await selectRecords(sql, 'categories'));
   const pathOf = ({ name, parentId }) => (parentId ? `${pathOf(categories.get(parentId))} / ${name}` : name);
   return {
-    categoryCells: new Map([...categories].map(([id, category]) => [id, textCell(pathOf(category))])),
+    categoryCells: new Map([...categories].map(([id, category]) => [id, sharedText.cell(pathOf(category))])),
     linkables: byId(await selectLinkables(sql)),
     metricDefs: byId(await selectRecords(sql, 'metric_defs')),
   };
@@ -35,12 +36,14 @@ export async function planLedgerExport(env, picked, format) {
   if (Math.max(outline.blockCount, outline.entryCount) > MAX_ROWS) throw new Refusal('export.errors.tooManyRows');
 
   async function write({ signal, onProgress } = {}) {
+    const sharedText = createSharedText();
     let rowsDone = 0;
     const setting = {
       ...range,
       ...span,
       ...outline,
-      ...(await env.db.read(readNames)),
+      ...(await env.db.read((sql) => readNames(sql, sharedText))),
+      sharedText,
       currencies: [...new Set([(await loadOwner(env)).currency, ...outline.currencies.sort()])],
       zone,
       nowSec,
@@ -54,7 +57,9 @@ export async function planLedgerExport(env, picked, format) {
       },
     };
     const sheets = [blockSheet(env, setting), moneySheet(env, setting)];
-    return saveZip(env, { name: `ledger-${rangeStamp(range)}.xlsx`, signal }, (zip) => addWorkbook(zip, sheets));
+    return saveZip(env, { name: `ledger-${rangeStamp(range)}.xlsx`, signal }, (zip) =>
+      addWorkbook(zip, sheets, sharedText),
+    );
   }
   return { mimeType: WORKBOOK_TYPE, write };
 }

@@ -1,23 +1,24 @@
 import { selectEntryRows } from '../../db/exports';
 import { dateToWallSec } from '../../domain/dates';
 import { wallSecAt } from '../../domain/zones';
-import { amountCell, dateCell, textCell, timeCell } from './sheetXml';
+import { amountCell, dateCell, textCell, timeCell } from './sheetCells';
 
 const WIDTHS = { date: 12, direction: 11, amount: 14, currency: 10, label: 30, upkeep: 20, category: 20, block: 17 };
 
 /** One row per money entry dated in the range, upkeep outside any block included. */
-export function moneySheet(env, { first, last, limit, categoryCells, linkables, zone, columnsOf, advance, format }) {
+export function moneySheet(env, setting) {
+  const { first, last, limit, sharedText, categoryCells, linkables, zone, columnsOf, advance, format } = setting;
   const directionCells = {
-    expense: textCell(format.t('export.columns.expense')),
-    income: textCell(format.t('export.columns.income')),
+    expense: sharedText.cell(format.t('export.columns.expense')),
+    income: sharedText.cell(format.t('export.columns.income')),
   };
   const buildRow = ([date, , direction, amountMinor, currency, label, itemId, categoryId, startSec]) => [
     dateCell(dateToWallSec(date)),
     directionCells[direction],
     amountCell(amountMinor, currency),
-    textCell(currency),
+    sharedText.cell(currency),
     textCell(label),
-    textCell(linkables.get(itemId)?.name),
+    sharedText.cell(linkables.get(itemId)?.name),
     categoryCells.get(categoryId),
     startSec !== null && timeCell(wallSecAt(startSec, zone)),
   ];

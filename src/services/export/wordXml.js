@@ -60,8 +60,8 @@ export function pictureRun({ partId, number, description, width, height, degrees
   const size = `cx="${across}" cy="${down}"`;
   const identity = `id="${number}" name="Picture ${number}" descr="${escapeXml(description)}"`;
   return (
-    `<w:r><w:drawing><wp:inline><wp:extent ${size}/><wp:docPr ${identity}/><a:graphic>` +
-    `<a:graphicData uri="${DRAWING}/picture"><pic:pic><pic:nvPicPr><pic:cNvPr ${identity}/><pic:cNvPicPr/></pic:nvPicPr>` +
+    `<w:r><w:drawing><wp:inline distT="0" distB="0" distL="0" distR="0"><wp:extent ${size}/>` +
+    `<wp:docPr ${identity}/><a:graphic><a:graphicData uri="${DRAWING}/picture"><pic:pic><pic:nvPicPr><pic:cNvPr ${identity}/><pic:cNvPicPr/></pic:nvPicPr>` +
     `<pic:blipFill><a:blip r:embed="${partId}"/><a:stretch><a:fillRect/></a:stretch></pic:blipFill><pic:spPr>` +
     `<a:xfrm rot="${degrees * ANGLE_UNITS}" flipH="${Number(mirrored)}"><a:off x="0" y="0"/><a:ext ${size}/></a:xfrm>` +
     '<a:prstGeom prst="rect"><a:avLst/></a:prstGeom></pic:spPr></pic:pic></a:graphicData></a:graphic></wp:inline></w:drawing></w:r>'

@@ -7,6 +7,7 @@ export default {
       space: ' ',
       and: ' and ',
       lead: 'From {{from}} to {{to}}, {{name}}',
+      liveLead: 'From {{from}} to now, {{name}}',
       began: 'It began at {{time}} on {{date}}',
       ended: 'It went on until {{time}} on {{date}}',
       goesOn: 'It is still going on',

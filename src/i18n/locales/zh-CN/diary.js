@@ -6,6 +6,7 @@ export default {
       space: '',
       and: '和',
       lead: '从 {{from}} 到 {{to}}，{{name}}',
+      liveLead: '从 {{from}} 到现在，{{name}}',
       began: '这是从{{date}} {{time}} 开始的',
       ended: '一直持续到{{date}} {{time}}',
       goesOn: '到现在还在继续',
