@@ -3,10 +3,11 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as capture from 'expo-screen-capture';
-import { AccessibilityInfo, Appearance, AppState, BackHandler, Keyboard, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, Keyboard } from 'react-native';
 import { updateOwner } from '../../src/services/profile';
 import { showNotice } from '../../src/store/notice';
 import { showProblem } from '../../src/store/problem';
+import { answerPrompt, isIos, leaveAndReturn, moveTo, prompts } from '../support/appState';
 import { launchApp, setNow, tap, typeInto, wait } from '../support/phoneApp';
 import { databasePath, phone } from '../support/phoneDevice';
 
@@ -17,7 +18,6 @@ jest.mock('expo-screen-capture', () => ({
   disableAppSwitcherProtectionAsync: jest.fn(async () => {}),
 }));
 
-const isIos = Platform.OS === 'ios';
 const backListeners = [];
 
 beforeEach(() => {
@@ -30,28 +30,6 @@ beforeEach(() => {
     return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
   });
 });
-
-async function moveTo(...states) {
-  const { calls, results } = AppState.addEventListener.mock;
-  for (const state of states) {
-    AppState.currentState = state;
-    const listening = calls.filter(([event], at) => event === 'change' && !results[at].value.remove.mock.calls.length);
-    act(() => listening.forEach(([, listener]) => listener(state)));
-    await wait(10);
-  }
-}
-
-const leaveAndReturn = () => (isIos ? moveTo('inactive', 'background', 'active') : moveTo('background', 'active'));
-const prompts = () => phone.screenLock.prompts;
-
-/** Face ID's prompt makes the app inactive, and older Android's passcode screen sends it to the background. */
-async function answerPrompt(error) {
-  await moveTo(isIos ? 'inactive' : 'background');
-  prompts().at(-1).answer(error);
-  await wait(10);
-  await moveTo('active');
-  await wait();
-}
 
 async function lockedLedger(ledger) {
   await ledger.addBlock('Work', '09:00', '10:00', { note: 'Secret plan' });
@@ -270,15 +248,4 @@ test('a locked ledger that will not open shows none of it, and keeps its lock', 
   expect(screen.getByText('Your ledger will not open')).toBeOnTheScreen();
   expect(screen.queryByText(/Secret/, { includeHiddenElements: true })).toBeNull();
   expect(phone.keychain.size).toBe(1);
-});
-
-test('the system’s own controls follow the chosen theme', async () => {
-  jest.spyOn(Appearance, 'setColorScheme');
-  await launchApp({ seed() {}, url: '/settings' });
-  await tap('Theme, Same as device');
-  await tap('Dark', 'radio');
-  expect(Appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
-  await tap('Theme, Dark');
-  await tap('Same as device', 'radio');
-  expect(Appearance.setColorScheme).toHaveBeenLastCalledWith('unspecified');
 });
