@@ -32,7 +32,7 @@ export async function openSession() {
     env = opened.env;
     const profile = await loadOwner(env);
     adoptProfile(profile, { status: 'open', env });
-    if (opened.hasSwitched) showNotice(i18n.t(profile ? 'backup.restored' : 'backup.deleted'));
+    if (opened.hasSwitched && profile) showNotice(i18n.t('backup.restored'));
     stayOnDevice();
     // Only frees room, and the next export tries again.
     env.exporter.clear().catch(() => {});

@@ -1,13 +1,20 @@
 // Beside expo-sqlite's pool in the origin's private file system.
 const ROOT = 'documents';
 
+// Every call to the file system is a trip to another process, so writes are gathered and folders kept open.
+const GATHERED_BYTES = 1024 * 1024;
+
 const addresses = new Map();
+const folders = new Map();
 
 const nullIfMissing = (error) => (error.name === 'NotFoundError' ? null : Promise.reject(error));
 
 async function openFolder(names, options) {
+  const path = names.join('/');
+  if (folders.has(path)) return folders.get(path);
   let folder = await navigator.storage.getDirectory();
   for (const name of [ROOT, ...names]) folder = await folder.getDirectoryHandle(name, options);
+  folders.set(path, folder);
   return folder;
 }
 
@@ -51,7 +58,24 @@ export const deviceFiles = {
 
   async create(path) {
     const stream = await (await openFile(path, { create: true })).createWritable();
-    return { write: (bytes) => stream.write(bytes), close: () => stream.close() };
+    const gathered = [];
+    let gatheredBytes = 0;
+    async function flush() {
+      const bytes = new Uint8Array(gatheredBytes);
+      for (const chunk of gathered.splice(0)) {
+        bytes.set(chunk, bytes.length - gatheredBytes);
+        gatheredBytes -= chunk.length;
+      }
+      await stream.write(bytes);
+    }
+    return {
+      async write(bytes) {
+        gathered.push(bytes);
+        gatheredBytes += bytes.length;
+        if (gatheredBytes >= GATHERED_BYTES) await flush();
+      },
+      close: () => flush().then(() => stream.close()),
+    };
   },
 
   size: async (path) => (await findFile(path))?.size ?? null,
@@ -71,5 +95,6 @@ export const deviceFiles = {
   },
 
   remove,
-  removeFolder: remove,
+
+  removeFolder: (folder) => remove(folder).finally(() => folders.clear()),
 };

@@ -144,8 +144,8 @@ describe('a backup', () => {
     const { env, directory } = await startLedger();
     const before = filesIn(directory);
     const read = async (path, offset, length) =>
-      (await env.files.read(path, offset, length)).map((byte) =>
-        length === 256 * 1024 && /zip$/.test(path) ? 0 : byte,
+      (await env.files.read(path, offset, length)).map((byte, index) =>
+        offset + index === 100_000 && /zip$/.test(path) ? 0 : byte,
       );
     const unread = createBackup({ ...env, files: { ...env.files, read } });
     await expect(unread).rejects.toMatchObject(refusal('backup.errors.checkFailed'));

@@ -1,12 +1,27 @@
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { reopenSession, restartSession } from '../../hooks/session';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../store/session';
+import { useColors } from '../../theme';
 import { RestoreButton } from '../backup/restore';
 import { Blank } from '../common/Blank';
 import { Button } from '../common/Button';
 import { Welcome } from './Welcome';
+
+// An ordinary launch is over by then. The first one after a restore also moves its photos in.
+const SLOW_OPENING_MS = 800;
+
+function Opening() {
+  const { t } = useFormat();
+  const colors = useColors();
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_OPENING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSlow && <ActivityIndicator aria-label={t('common.loading')} color={colors.plum} style={styles.centred} />;
+}
 
 /** Shows its children once the database is open and has an owner, and until then what stands in the way. */
 export function SessionGate({ children }) {
@@ -16,7 +31,7 @@ export function SessionGate({ children }) {
   useEffect(() => {
     if (status === 'closed') reopenSession();
   }, [status]);
-  if (status === 'opening' || status === 'closed') return null;
+  if (status === 'opening' || status === 'closed') return <Opening />;
   if (status === 'open') return profile ? children : <Welcome />;
   return (
     <View style={styles.centred}>

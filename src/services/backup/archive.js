@@ -11,6 +11,7 @@ const [STORED, DEFLATED] = [0, 8];
 const ZIP64_FIELD = 1;
 const IN_ZIP64_FIELD = 0xffffffff;
 const READ_BYTES = 256 * 1024;
+const AHEAD_BYTES = 4 * READ_BYTES;
 // Deflate expands a thousandfold at most, so one step never yields more than 16 MB.
 const INFLATE_BYTES = 16 * 1024;
 
@@ -23,9 +24,23 @@ function fieldsOf(bytes) {
   return { u16: number(2), u32: number(4), u64: number(8) };
 }
 
+/** Serves the many small reads of neighbouring entries from one large one. */
+function readingAhead({ size, read }) {
+  let ahead = { offset: 0, bytes: new Uint8Array(0) };
+  return {
+    size,
+    async read(offset, length) {
+      if (offset < ahead.offset || offset + length > ahead.offset + ahead.bytes.length) {
+        ahead = { offset, bytes: await read(offset, Math.min(Math.max(length, AHEAD_BYTES), size - offset)) };
+      }
+      return ahead.bytes.subarray(offset - ahead.offset, offset - ahead.offset + length);
+    },
+  };
+}
+
 async function readExactly(source, offset, length) {
   if (offset + length > source.size) throw damaged();
-  const bytes = length ? await source.read(offset, length) : new Uint8Array(0);
+  const bytes = await source.read(offset, length);
   if (bytes.length !== length) throw damaged();
   return bytes;
 }
@@ -62,7 +77,8 @@ function widen(entry, extra) {
 }
 
 /** Every entry, with its `name`, `size` and `crc32`. */
-export async function listEntries(source, pace) {
+export async function listEntries(file, pace) {
+  const source = readingAhead(file);
   const { offset, length } = await locateDirectory(source);
   refusePast(UNPACK_LIMITS.textBytes, length);
   const directory = await readExactly(source, offset, length);

@@ -14,6 +14,7 @@ import { dateAt } from '../../domain/zones';
 import { createPace } from '../export/pace';
 import { saveZip } from '../export/zip';
 import { streamEntry } from './archive';
+import { inBatches } from './batches';
 import { openBackup } from './open';
 import { RECORD_WEIGHT, trackProgress } from './progress';
 
@@ -21,12 +22,8 @@ const WRITING_SHARE = 0.75;
 
 /** The photos that have a file, with its size, and how many have none. */
 async function measurePhotos({ files }, paths, pace) {
-  const photos = [];
-  for (const path of paths) {
-    const size = await files.size(path);
-    if (size !== null) photos.push({ path, size });
-    await pace();
-  }
+  const measured = await inBatches(paths, async (path) => ({ path, size: await files.size(path) }), pace);
+  const photos = measured.filter(({ size }) => size !== null);
   return { photos, missingPhotos: paths.length - photos.length };
 }
 

@@ -6,6 +6,7 @@ import { PHOTO_FOLDER } from '../../domain/photos';
 import { Refusal } from '../../domain/refusal';
 import { openEnvironment } from '../environment';
 import { loadOwner } from '../profile';
+import { inBatches } from './batches';
 
 const DATABASES = ['ledger.db', 'ledger-b.db'];
 const INCOMING = 'incoming';
@@ -36,11 +37,12 @@ async function clearSpare({ files, databases }, spare) {
 
 async function moveIn(devices, spare) {
   const { files } = devices;
-  for (const incoming of await files.list(`${INCOMING}/${PHOTO_FOLDER}`)) {
+  const present = new Set(await files.list(PHOTO_FOLDER));
+  await inBatches(await files.list(`${INCOMING}/${PHOTO_FOLDER}`), async (incoming) => {
     const path = incoming.slice(INCOMING.length + 1);
-    await files.remove(path);
+    if (present.has(path)) await files.remove(path);
     await files.move(incoming, path);
-  }
+  });
   await clearSpare(devices, spare);
 }
 
@@ -48,7 +50,7 @@ async function forgetPredecessor(env) {
   const profile = await loadOwner(env);
   if (!profile) await env.files.removeFolder(PHOTO_FOLDER);
   const paths = await env.files.list(PHOTO_FOLDER);
-  for (const path of await env.db.read((sql) => selectUnusedPaths(sql, paths))) await env.files.remove(path);
+  await inBatches(await env.db.read((sql) => selectUnusedPaths(sql, paths)), env.files.remove);
   await env.exporter.clear();
   env.photoPicker.forget();
   env.backupPicker.forget();

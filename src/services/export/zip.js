@@ -1,9 +1,23 @@
-import { Zip, ZipDeflate, ZipPassThrough, strToU8 } from 'fflate';
+import { buf as crc32 } from 'crc-32';
+import { Zip, ZipDeflate, strToU8 } from 'fflate';
 import { createPace } from './pace';
 
 // What a phone, which has no JIT, gets through in a frame or two.
 const DEFLATED_SLICE = 32 * 1024;
 const STORED_SLICE = 256 * 1024;
+
+/** In place of fflate's ZipPassThrough, whose checksum takes nearly three times as long without a JIT. */
+const createStoredEntry = (filename) => ({
+  filename,
+  compression: 0,
+  size: 0,
+  crc: 0,
+  push(bytes, isLast = false) {
+    this.size += bytes.length;
+    this.crc = crc32(bytes, this.crc);
+    this.ondata(null, bytes, isLast);
+  },
+});
 
 function createZipWriter(files, write, pace) {
   const ready = [];
@@ -22,7 +36,7 @@ function createZipWriter(files, write, pace) {
   }
 
   async function add(name, content, { stored = false } = {}) {
-    const entry = stored ? new ZipPassThrough(name) : new ZipDeflate(name, { level: 1 });
+    const entry = stored ? createStoredEntry(name) : new ZipDeflate(name, { level: 1 });
     const slice = stored ? STORED_SLICE : DEFLATED_SLICE;
     async function put(chunk) {
       const bytes = typeof chunk === 'string' ? strToU8(chunk) : chunk;

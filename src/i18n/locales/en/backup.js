@@ -45,7 +45,6 @@ export default {
     deleteWord: 'DELETE',
     typeWord: 'Type {{word}} to confirm',
     deleteEverything: 'Delete everything',
-    deleted: 'All data deleted',
     errors: {
       checkFailed: 'The backup did not read back correctly, so it was thrown away. Free some space and try again.',
       damaged: 'This backup is damaged or was edited. Try another copy of it. Nothing was changed.',

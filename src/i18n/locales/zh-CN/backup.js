@@ -38,7 +38,6 @@ export default {
     deleteWord: '删除',
     typeWord: '输入“{{word}}”以确认',
     deleteEverything: '全部删除',
-    deleted: '已删除全部数据',
     errors: {
       checkFailed: '备份未通过校验，已被丢弃。请腾出空间后重试。',
       damaged: '这份备份已损坏或被改动过，请换一个副本。现有数据未改动。',
