@@ -11,7 +11,7 @@ import { createSharedText } from './sheetCells';
 import { MAX_ROWS, WORKBOOK_TYPE, addWorkbook } from './sheetXml';
 import { saveZip } from './zip';
 
-const PAGE_ROWS = 500;
+const PAGE_ROWS = 300;
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 

@@ -1,6 +1,6 @@
 import { Refusal } from '../../domain/refusal';
 
-const BUSY_MS = 30;
+const BUSY_MS = 20;
 
 /** For long work: `await pace()` between its steps lets the screen draw when that is due, and throws once cancelled. */
 export function createPace(signal) {

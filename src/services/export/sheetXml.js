@@ -33,6 +33,7 @@ async function putSheet(put, { columns, fill: fillRows }) {
   await put(
     `${XML_HEAD}<worksheet xmlns="${MAIN}"><sheetViews><sheetView workbookViewId="0">` +
       '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>' +
+      '<sheetFormatPr defaultRowHeight="15"/>' +
       `<cols>${columns.map(width).join('')}</cols><sheetData>`,
   );
   let count = 0;
