@@ -1,0 +1,157 @@
+import { blankItem, itemToDraft } from '../../src/domain/itemDraft';
+import * as budgets from '../../src/services/budgets';
+import * as categories from '../../src/services/categories';
+import * as diary from '../../src/services/diary';
+import * as directory from '../../src/services/directory';
+import * as items from '../../src/services/items';
+import * as edits from '../../src/services/ledgerEdits';
+import { eraseMetric } from '../../src/services/metricCharts';
+import { saveMetricDef } from '../../src/services/metricDefs';
+import { attachToBlock, attachToItem } from '../../src/services/photos';
+import { createOwner, updateOwner } from '../../src/services/profile';
+import * as reflections from '../../src/services/reflections';
+import * as todos from '../../src/services/todos';
+import { openDraft, typedEntries, typedName } from '../support/blockDraft';
+import { TODAY, at, createLedger, dumpTables, refusal } from '../support/ledger';
+import { addReferences } from '../support/ledgerDetails';
+
+const PHOTO = { id: 'photo', path: 'photos/new.jpg', width: 4, height: 3, takenSec: null };
+const GAP = { slotSec: at('11:00'), startSec: at('11:00'), endSec: at('12:00') };
+const BUDGET = { name: 'Food', kind: 'money', scopeType: 'all', period: 'week', amount: '100', currency: 'EUR' };
+const REFLECTION = { templateId: null, templateName: 'Own', prompts: ['Why?'], answers: ['Because'], date: TODAY };
+const SOLD = { retiredOn: TODAY, retireReason: 'sold', resale: '150' };
+
+async function furnishedLedger() {
+  const ledger = await createLedger();
+  const { env, category } = ledger;
+  const references = await addReferences(ledger);
+  const first = await ledger.addBlock('Work', '09:00', '10:00', references.everything());
+  const second = await ledger.addBlock('Work', '10:00', '11:00', references.everything());
+  await ledger.addBlock('Reading', '12:00', null, references.everything());
+  await categories.archiveCategory(env, category.Chores);
+  const retiredId = await items.storeItem(env, itemToDraft(blankItem({ name: 'Kettle' }, 'EUR'), '.'), '.');
+  await items.retireItem(env, retiredId, SOLD, '.');
+  return {
+    ...ledger,
+    ...references,
+    first,
+    retiredId,
+    blockId: first.id,
+    blockIds: [first.id, second.id],
+    categoryId: category.Lunch,
+    itemId: references.bike.refId,
+    draft: await openDraft(ledger, first),
+    budgetId: await budgets.storeBudget(env, { ...BUDGET, scopeType: 'tag', scopeId: references.tag.refId }, '.'),
+    templateId: await reflections.storeTemplate(env, { name: 'Own', lines: 'Why?' }),
+    reflectionId: await reflections.storeReflection(env, REFLECTION),
+    step: await edits.startBlock(env, { categoryId: category.Rest }),
+  };
+}
+
+// Restore, backup and the exports write files too, and have their own tests of this.
+const WRITES = {
+  start: ({ env, categoryId }) => edits.startBlock(env, { categoryId }),
+  stop: ({ env }) => edits.stopBlock(env),
+  backfill: ({ env, categoryId }) => edits.backfillSlot(env, { ...GAP, categoryId }),
+  extend: ({ env }) => edits.extendOverSlot(env, { ...GAP, side: 'previous' }),
+  split: ({ env, blockId }) => edits.splitBlock(env, { blockId, atSec: at('09:30') }),
+  insert: ({ env, blockId, categoryId }) =>
+    edits.insertIntoBlock(env, { blockId, categoryId, startSec: at('09:10'), endSec: at('09:20') }),
+  merge: ({ env, blockIds }) => edits.mergeBlocks(env, { blockIds }),
+  'move a boundary': ({ env, blockIds }) => edits.moveBoundary(env, { blockIds, atSec: at('09:45') }),
+  'delete a block': ({ env, blockId }) => edits.deleteBlock(env, { blockId }),
+  undo: ({ env, step }) => edits.undoStep(env, step),
+  'save a block': ({ draft }) =>
+    draft.save({
+      note: 'New',
+      links: [typedName('person', 'Mia'), typedName('tag', 'a/b')],
+      entries: typedEntries({ amount: '5' }),
+    }),
+  'recover a block’s photo': ({ env, first }) => attachToBlock(env, first, [PHOTO]),
+  'recover an item’s photo': ({ env, itemId }) => attachToItem(env, { kind: 'item', id: itemId }, [PHOTO]),
+  'change the profile': ({ env }) => updateOwner(env, { currency: 'JPY' }),
+  'save a category': ({ env }) => categories.saveCategory(env, { name: 'Piano', isPinned: true }),
+  'archive a category': ({ env, categoryId }) => categories.archiveCategory(env, categoryId),
+  'restore a category': ({ env, category }) => categories.restoreCategory(env, category.Chores),
+  'delete a category': ({ env, categoryId }) => categories.deleteCategory(env, categoryId),
+  'save an item': ({ env }) =>
+    items.storeItem(env, itemToDraft({ ...blankItem({ name: 'Tent' }, 'EUR'), photos: [PHOTO] }, '.'), '.'),
+  'retire an item': ({ env, itemId }) => items.retireItem(env, itemId, SOLD, '.'),
+  'bring an item back': ({ env, retiredId }) => items.reinstateItem(env, retiredId),
+  'delete an item': ({ env, itemId }) => items.eraseItem(env, itemId),
+  'save upkeep': ({ env, itemId }) =>
+    items.storeUpkeep(env, { itemId, amount: '9', currency: 'EUR', direction: 'expense', date: TODAY }, '.'),
+  'delete upkeep': ({ env, first }) => items.eraseUpkeep(env, first.entries[1].id),
+  'save a person': ({ env }) => directory.storeNamed(env, 'person', { name: 'Mia', note: '' }),
+  'delete a person': ({ env, sam }) => directory.eraseListing(env, 'person', sam.refId),
+  'add a tag path': ({ env }) => directory.addTagPath(env, 'work/clients/acme'),
+  'rename a tag': ({ env, tag }) => directory.changeTag(env, { id: tag.refId, name: 'job', parentId: null }),
+  'delete a tag': ({ env, tag }) => directory.eraseListing(env, 'tag', tag.refId),
+  'define a metric': ({ env }) => saveMetricDef(env, { name: 'Pages', unit: '', type: 'count', aggregate: 'sum' }),
+  'delete a metric': ({ env, metricId }) => eraseMetric(env, metricId),
+  'save a todo': ({ env }) => todos.storeTodo(env, { title: 'Call' }),
+  'start a todo': ({ env, todoId, categoryId }) => todos.startTodo(env, todoId, categoryId),
+  'finish a todo': ({ env, todoId }) => todos.finishTodo(env, todoId),
+  'delete a todo': ({ env, todoId }) => todos.eraseTodo(env, todoId),
+  'save a budget': ({ env }) => budgets.storeBudget(env, BUDGET, '.'),
+  'delete a budget': ({ env, budgetId }) => budgets.eraseBudget(env, budgetId),
+  'save a template': ({ env }) => reflections.storeTemplate(env, { name: 'Other', lines: 'How?' }),
+  'delete a template': ({ env, templateId }) => reflections.eraseTemplate(env, templateId),
+  'save a reflection': ({ env }) => reflections.storeReflection(env, REFLECTION),
+  'delete a reflection': ({ env, reflectionId }) => reflections.eraseReflection(env, reflectionId),
+  'save an addendum': ({ env }) => diary.saveAddendum(env, TODAY, 'Later'),
+};
+
+const FAULTS = [
+  {
+    strike() {
+      throw new Error('injected');
+    },
+    reported: { message: 'injected' },
+  },
+  {
+    // SQLite's own failure on a full disk, with whatever that does to the open transaction.
+    strike(raw) {
+      raw.pragma(`max_page_count = ${raw.pragma('page_count', { simple: true })}`);
+      raw.exec("INSERT INTO diary_pages (date, addendum) VALUES ('1999-01-01', hex(zeroblob(1000000)))");
+    },
+    reported: refusal('errors.storageFull'),
+  },
+];
+
+/** Fails each statement of the write in turn, in each way, until the write has no statement left to fail. */
+async function expectAllOrNothing(handle, write) {
+  const before = dumpTables(handle);
+  for (let attempt = 0; ; attempt++) {
+    const { strike, reported } = FAULTS[attempt % FAULTS.length];
+    let remaining = Math.floor(attempt / FAULTS.length);
+    handle.beforeStatement = () => remaining-- === 0 && strike(handle.raw);
+    const error = await write().then(
+      () => null,
+      (thrown) => thrown,
+    );
+    handle.raw.pragma('max_page_count = 1000000');
+    if (remaining >= 0) {
+      expect(error).toBeNull();
+      expect(attempt).toBeGreaterThanOrEqual(3 * FAULTS.length);
+      expect(dumpTables(handle)).not.toEqual(before);
+      return;
+    }
+    expect(error).toMatchObject(reported);
+    expect(handle.raw.inTransaction).toBe(false);
+    expect(dumpTables(handle)).toEqual(before);
+    expect(handle.raw.pragma('integrity_check', { simple: true })).toBe('ok');
+  }
+}
+
+test.each(Object.keys(WRITES))('%s: a failure at any statement is reported and changes nothing', async (name) => {
+  const ledger = await furnishedLedger();
+  await expectAllOrNothing(ledger.handle, () => WRITES[name](ledger));
+});
+
+test('Start: a failure at any statement is reported and changes nothing', async () => {
+  const { env, handle } = await createLedger();
+  handle.raw.exec('DELETE FROM profile; DELETE FROM categories; DELETE FROM templates');
+  const owner = { displayName: '', currency: 'EUR', weekStart: 1, categoryNames: ['Work'] };
+  await expectAllOrNothing(handle, () => createOwner(env, owner));
+});
