@@ -10,6 +10,7 @@ import { createOwner, loadOwner, updateOwner } from '../services/profile';
 import { clearHistory } from '../store/history';
 import { hideNotice, showNotice } from '../store/notice';
 import { closeOverlays } from '../store/overlays';
+import { showProblem } from '../store/problem';
 import { useReviewed } from '../store/reviewed';
 import { selectDay } from '../store/selectedDay';
 import { useSession } from '../store/session';
@@ -32,7 +33,8 @@ export async function openSession() {
     env = opened.env;
     const profile = await loadOwner(env);
     adoptProfile(profile, { status: 'open', env });
-    if (opened.hasSwitched && profile) showNotice(i18n.t('backup.restored'));
+    if (opened.problem) showProblem(opened.problem);
+    else if (opened.hasSwitched && profile) showNotice(i18n.t('backup.restored'));
     stayOnDevice();
     // Only frees room, and the next export tries again.
     env.exporter.clear().catch(() => {});

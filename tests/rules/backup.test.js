@@ -280,6 +280,17 @@ describe('the switch', () => {
     }
   });
 
+  test('that cannot be finished opens the new ledger, says so, and is finished by the next launch', async () => {
+    const { directory } = await presentLedger();
+    await restoring(openDevice(directory));
+    const devices = openDevice(directory);
+    const move = () => Promise.reject(new Error('busy'));
+    const { env, problem } = await openCurrentLedger({ ...devices, files: { ...devices.files, move } });
+    await env.db.close();
+    expect(problem).toMatchObject(refusal('backup.errors.unfinished'));
+    expect(await contentsOf(directory)).toEqual(backup.contents);
+  });
+
   test('keeps a database that will not open until the restore is whole', async () => {
     const directory = newDirectory();
     const broken = 'this is not a database '.repeat(400);

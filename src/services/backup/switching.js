@@ -46,7 +46,7 @@ async function moveIn(devices, spare) {
   await clearSpare(devices, spare);
 }
 
-async function forgetPredecessor(env) {
+async function forgetPredecessor(env, current) {
   const profile = await loadOwner(env);
   if (!profile) await env.files.removeFolder(PHOTO_FOLDER);
   const paths = await env.files.list(PHOTO_FOLDER);
@@ -55,24 +55,22 @@ async function forgetPredecessor(env) {
   env.photoPicker.forget();
   env.backupPicker.forget();
   if (!profile?.isLockEnabled) await env.lock.forget();
+  await env.files.remove(switchMark(current));
 }
 
-/** Opens the ledger that is in use. Resolves to its `env`, and whether it `hasSwitched` since it was last open. */
+/**
+ * Opens the ledger that is in use. Resolves to its `env`, whether it `hasSwitched` since it was last open, and the
+ * `problem` that kept that switch from finishing. Leftovers never keep a sound ledger shut: the next launch tries again.
+ */
 export async function openCurrentLedger(devices) {
   const { current, spare, hasSwitched, isAbandoned } = await readMarks(devices);
-  if (hasSwitched) await moveIn(devices, spare);
-  // Leftovers must not keep a sound ledger shut, and the next launch tries again.
+  let problem;
+  const noteProblem = ({ message }) => (problem = new Refusal('backup.errors.unfinished', { cause: message }));
+  if (hasSwitched) await moveIn(devices, spare).catch(noteProblem);
   if (isAbandoned) await clearSpare(devices, spare).catch(() => {});
   const env = await openEnvironment(await devices.databases.open(current), devices);
-  if (!hasSwitched) return { env, hasSwitched };
-  try {
-    await forgetPredecessor(env);
-    await devices.files.remove(switchMark(current));
-  } catch (error) {
-    await env.db.close();
-    throw error;
-  }
-  return { env, hasSwitched };
+  if (hasSwitched && !problem) await forgetPredecessor(env, current).catch(noteProblem);
+  return { env, hasSwitched, problem };
 }
 
 /**

@@ -58,6 +58,8 @@ export default {
       partMissing: 'Part {{part}} of {{parts}} is missing. Choose all the parts together. Nothing was changed.',
       tooLarge: 'Something in this file unpacks past the limit of {{megabytes, number}} MB. Nothing was changed.',
       truncated: 'This file is cut short. Copy or download it again. Nothing was changed.',
+      unfinished:
+        'Some files of the last restore or deletion could not be moved or removed. The next launch tries again. ({{cause}})',
       unsafePath: 'This file names a path outside the app’s folders, so it was refused. Nothing was changed.',
       wrongWord: 'Type {{word}} to go ahead.',
     },

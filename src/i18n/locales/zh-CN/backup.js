@@ -50,6 +50,7 @@ export default {
       partMissing: '备份共 {{parts}} 卷，缺少第 {{part}} 卷。请同时选中所有分卷。现有数据未改动。',
       tooLarge: '文件中的内容解压后超过 {{megabytes, number}} MB 的上限。现有数据未改动。',
       truncated: '文件不完整，请重新复制或下载。现有数据未改动。',
+      unfinished: '上次恢复或删除时，有些文件未能移动或清除，下次启动时会重试。（{{cause}}）',
       unsafePath: '文件中含有指向应用文件夹之外的路径，已拒绝。现有数据未改动。',
       wrongWord: '请输入“{{word}}”后再继续。',
     },
