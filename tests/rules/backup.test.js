@@ -1,87 +1,28 @@
-import { cpSync, mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { rmSync } from 'node:fs';
 import { join } from 'node:path';
-import fc from 'fast-check';
-import { strFromU8, strToU8, zipSync } from 'fflate';
-import { buf as crc32 } from 'crc-32';
+import { strToU8, zipSync } from 'fflate';
 import { MIGRATIONS } from '../../src/db/migrate';
 import { addDays } from '../../src/domain/dates';
 import { createBackup } from '../../src/services/backup/create';
-import { stageRestore } from '../../src/services/backup/restore';
 import { isBackupDue } from '../../src/services/backup/status';
-import { beginSuccessor, openCurrentLedger } from '../../src/services/backup/switching';
 import { updateOwner } from '../../src/services/profile';
-import { hashPhotos, seedForBackup, unzipFile, writePhoto } from '../support/backupLedger';
-import { createDiskDevices, sourceAt } from '../support/diskDevices';
-import { TODAY, at, createLedger, dumpTables, refusal } from '../support/ledger';
-import { contentsOf, openDevice } from '../support/restoring';
+import {
+  backUp,
+  filesIn,
+  inMemory,
+  newDirectory,
+  presentLedger,
+  restoreInto,
+  setUpBackup,
+  startLedger,
+} from '../support/backupScene';
+import { sourceAt } from '../support/diskDevices';
+import { TODAY, at, createLedger, refusal } from '../support/ledger';
 
-let scratch;
-const newDirectory = () => mkdtempSync(join(scratch, 'device-'));
-const filesIn = (directory) =>
-  readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => join(entry.parentPath, entry.name).slice(directory.length + 1))
-    .sort();
-
-async function startLedger(words) {
-  const directory = newDirectory();
-  const ledger = await createLedger({ file: join(directory, 'ledger.db'), devices: createDiskDevices(directory) });
-  await seedForBackup(ledger, directory, words);
-  return { ...ledger, directory };
-}
-
-/** Resolves to the files, and the `contents` that restoring them must give. */
-async function backUp({ env, handle, directory }, options) {
-  const backup = await createBackup(env, options);
-  await updateOwner(env, { lastBackupSec: backup.createdSec });
-  const files = backup.parts.map(({ path }) => join(directory, path));
-  return { ...backup, files, contents: { rows: dumpTables(handle), photos: hashPhotos(directory) } };
-}
-
-const inMemory = (bytes) => ({ size: bytes.length, read: async (from, length) => bytes.subarray(from, from + length) });
-
-async function restoreInto(directory, sources, options) {
-  await (await stageRestore(openDevice(directory), sources, options)).commit();
-  return contentsOf(directory);
-}
-
-let origin, backup, bytes, entries;
-beforeAll(async () => {
-  scratch = mkdtempSync(join(tmpdir(), 'ledger-backup-'));
-  origin = await startLedger();
-  backup = await backUp(origin);
-  bytes = readFileSync(backup.files[0]);
-  entries = unzipFile(backup.files[0]);
-});
-afterAll(() => rmSync(scratch, { recursive: true }));
-
-/** Another ledger, closed, which has one photo of its own and one under a path of the backup's. */
-async function presentLedger() {
-  const { env, directory } = await startLedger(['two', 'mine']);
-  writePhoto(directory, 'photos/two.jpg', 'not the backup’s');
-  await env.db.close();
-  return { directory, before: await contentsOf(directory), files: filesIn(directory) };
-}
+let backup, bytes, entries;
+setUpBackup((made) => ({ backup, bytes, entries } = made));
 
 const renamed = (rename) => Object.fromEntries(Object.entries(entries).map(([name, data]) => [rename(name), data]));
-const manifest = () => JSON.parse(strFromU8(entries['manifest.json']));
-const withManifest = (changes, files) =>
-  zipSync({ ...entries, ...files, 'manifest.json': strToU8(JSON.stringify({ ...manifest(), ...changes })) });
-
-/** The backup with one entry rewritten, and a manifest that agrees. */
-function withEntry(name, rewrite) {
-  const data = strToU8(rewrite(entries[name] && strFromU8(entries[name])));
-  const others = manifest().files.filter((file) => file.name !== name);
-  return withManifest({ files: [...others, { name, size: data.length, crc32: crc32(data) >>> 0 }] }, { [name]: data });
-}
-
-/** The archive with the size that its directory states for an entry changed. */
-function statingSize(archive, name, size) {
-  const changed = Buffer.from(archive);
-  changed.writeUInt32LE(size, changed.lastIndexOf(name) - 46 + 24);
-  return changed;
-}
 
 describe('a backup', () => {
   test('restores every row and photo over another ledger, and leaves nothing of that one', async () => {
@@ -183,122 +124,6 @@ describe('a backup', () => {
     ],
   ])('restores when zipped again %s', async (_, pack) => {
     expect(await restoreInto(newDirectory(), [inMemory(pack())])).toEqual(backup.contents);
-  });
-});
-
-describe('a refused file leaves the present ledger untouched', () => {
-  const BLOCKS = 'records/blocks-00001.json';
-  const withRows = (name, change) => withEntry(name, (text) => JSON.stringify(change(JSON.parse(text))));
-  const without = (name) => zipSync(Object.fromEntries(Object.entries(entries).filter(([key]) => key !== name)));
-  let present;
-  beforeAll(async () => (present = await presentLedger()));
-
-  test.each([
-    ['truncated', 'empty', () => bytes.subarray(0, 0)],
-    ['truncated', 'short of a byte', () => bytes.subarray(0, -1)],
-    ['truncated', 'cut inside a photo', () => bytes.subarray(0, bytes.length / 2)],
-    ['foreign', 'a picture', () => readFileSync('tests/support/pictures/blue.png')],
-    ['foreign', 'another program’s zip', () => zipSync({ 'manifest.json': strToU8('{"name":"other"}') })],
-    ['newer', 'a newer format', () => withManifest({ version: 2, files: 'elsewhere' })],
-    ['newer', 'a newer database', () => withManifest({ databaseVersion: MIGRATIONS.length + 1 })],
-    ['damaged', 'no manifest', () => without('manifest.json')],
-    ['damaged', 'a flipped byte', () => bytes.map((byte, index) => (index === 400_000 ? ~byte : byte))],
-    ['damaged', 'a changed photo, zipped again', () => zipSync({ ...entries, 'photos/one.jpg': strToU8('x') })],
-    ['damaged', 'overlapping blocks', () => withRows(BLOCKS, ([a, b]) => [a, b.with(0, a[0] + 1)])],
-    ['damaged', 'a lost row', () => withRows(BLOCKS, (rows) => rows.slice(0, 1))],
-    ['damaged', 'an unknown category', () => withRows(BLOCKS, ([a, b]) => [a, b.with(3, 'none')])],
-    ['damaged', 'rows that are no JSON', () => withEntry(BLOCKS, () => '[[')],
-    ['damaged', 'more bytes than stated', () => statingSize(withManifest({}), 'manifest.json', 10)],
-    ['fileMissing', 'a lost photo', () => without('photos/one.jpg')],
-    ['unsafePath', 'an entry above the folder', () => zipSync({ ...entries, '..\\ledger.db': strToU8('x') })],
-    ['unsafePath', 'an absolute entry', () => zipSync({ ...entries, '/ledger.db': strToU8('x') })],
-    ['unsafePath', 'a listed entry above it', () => withEntry('photos/../ledger.db', () => 'x')],
-    ['unsafePath', 'a row above it', () => withEntry('records/photos-00001.json', (t) => t.replace('photos/', '../'))],
-    ['tooLarge', 'a page past the limit', () => withEntry(BLOCKS, (text) => text + ' '.repeat(16e6))],
-    ['tooLarge', 'a photo past the limit', () => statingSize(bytes, 'photos/one.jpg', 1e9 + 1)],
-  ])('%s: %s', async (code, _, make) => {
-    const staging = stageRestore(openDevice(present.directory), [inMemory(make())]);
-    await expect(staging).rejects.toMatchObject(refusal(`backup.errors.${code}`));
-    expect(filesIn(present.directory)).toEqual(present.files);
-    expect(await contentsOf(present.directory)).toEqual(present.before);
-  });
-
-  test('any changed byte is refused, or changes nothing that is restored', async () => {
-    const { files, contents } = await backUp(await startLedger([]));
-    const small = readFileSync(files[0]);
-    const change = fc.asyncProperty(fc.nat(small.length - 1), fc.integer({ min: 1, max: 255 }), async (place, mask) => {
-      const changed = small.map((byte, index) => (index === place ? byte ^ mask : byte));
-      await restoreInto(newDirectory(), [inMemory(changed)]).then(
-        (restored) => expect(restored).toEqual(contents),
-        (error) => expect(error.code).toMatch(/^backup\.errors\./),
-      );
-    });
-    await fc.assert(change, { seed: 7, numRuns: 120 });
-  });
-});
-
-describe('the switch', () => {
-  const restoring = async (devices) => (await stageRestore(devices, [inMemory(bytes)])).commit();
-  const deleting = async (devices) => (await beginSuccessor(devices)).commit();
-
-  test.each([
-    ['a restore', restoring, () => backup.contents],
-    ['Delete all data', deleting, () => contentsOf(newDirectory())],
-  ])('of %s, killed before any one of its steps, gives the old ledger or the new', async (_, replace, expected) => {
-    const [{ directory, before }, after] = [await presentLedger(), await expected()];
-    const copies = [];
-    const devices = openDevice(directory, () => {
-      copies.push(newDirectory());
-      cpSync(directory, copies.at(-1), { recursive: true });
-    });
-    await replace(devices);
-    await (await openCurrentLedger(devices)).env.db.close();
-
-    const outcomes = [];
-    for (const copy of copies) {
-      const contents = await contentsOf(copy);
-      const isOld = contents.rows.profile[0] === before.rows.profile[0];
-      expect(contents).toEqual(isOld ? before : after);
-      expect(filesIn(copy).filter((path) => !/^photos|second-in-use/.test(path))).toHaveLength(1);
-      outcomes.push(isOld ? 'old' : 'new');
-    }
-    expect(outcomes.join(' ')).toMatch(/^(old )+(new ?)+$/);
-  });
-
-  test('of a restore that runs out of room at any step changes nothing, and a retry works', async () => {
-    const { directory, before } = await presentLedger();
-    let isDone = false;
-    for (let failing = 0; !isDone; failing++) {
-      let step = 0;
-      const devices = openDevice(directory, (kind) => {
-        if (kind === 'grow' && step++ === failing) throw new Error('database or disk is full');
-      });
-      const error = await restoring(devices).catch((thrown) => thrown);
-      isDone = !error;
-      if (error) expect(error).toMatchObject(refusal('backup.errors.noRoom'));
-      expect(await contentsOf(directory)).toEqual(isDone ? backup.contents : before);
-    }
-  });
-
-  test('that cannot be finished opens the new ledger, says so, and is finished by the next launch', async () => {
-    const { directory } = await presentLedger();
-    await restoring(openDevice(directory));
-    const devices = openDevice(directory);
-    const move = () => Promise.reject(new Error('busy'));
-    const { env, problem } = await openCurrentLedger({ ...devices, files: { ...devices.files, move } });
-    await env.db.close();
-    expect(problem).toMatchObject(refusal('backup.errors.unfinished'));
-    expect(await contentsOf(directory)).toEqual(backup.contents);
-  });
-
-  test('keeps a database that will not open until the restore is whole', async () => {
-    const directory = newDirectory();
-    const broken = 'this is not a database '.repeat(400);
-    writeFileSync(join(directory, 'ledger.db'), broken);
-    await (await stageRestore(openDevice(directory), [inMemory(bytes)])).discard();
-    await expect(contentsOf(directory)).rejects.toThrow('not a database');
-    expect(readFileSync(join(directory, 'ledger.db'), 'utf8')).toBe(broken);
-    expect(await restoreInto(directory, [inMemory(bytes)])).toEqual(backup.contents);
   });
 });
 
