@@ -17,6 +17,9 @@ const useStyles = themedStyles((colors) => ({
     height: 60,
     borderRadius: 30,
     backgroundColor: colors.strong,
+    // Keeps its shape over a slab of the same colour.
+    borderWidth: 2,
+    borderColor: colors.page,
     boxShadow: SHADOW.deep,
   },
 }));

@@ -1,0 +1,85 @@
+import { i18n } from '../../src/i18n';
+import { TODAY } from './ledger';
+
+const CLOSE = { key: 'Escape' };
+const tab = (name) => ({ name, role: 'tab' });
+
+/**
+ * Every screen and sheet, as [name, ...steps], each going on from the one before. A step is an address, a control
+ * (by the key of its label) or a key to press. `idOf(table)` gives some record's id.
+ */
+const stopsOf = (idOf) => [
+  ['ledger', '/'],
+  ['start', 'ledger.startBlock'],
+  ['category', 'category.new'],
+  ['calendar', CLOSE, CLOSE, 'calendar.open'],
+  ['years', 'calendar.chooseMonth'],
+  ['selecting', CLOSE, 'ledger.merge.select'],
+  ['boundary', 'common.cancel', 'ledger.boundary.with'],
+  ['list', CLOSE, 'ledger.showList'],
+  ['editor', 'ledger.showTimeline', 'ledger.openLive'],
+  ['split', 'ledger.split.action'],
+  ['insert', CLOSE, 'ledger.insert.action'],
+  ['people picker', CLOSE, 'block.add.person'],
+  ['tag picker', CLOSE, 'block.add.tag'],
+  ['expense', CLOSE, 'block.add.expense', 'common.save'],
+  ['discard', 'common.back'],
+  ['backfill', 'discard.confirm', 'ledger.unrecorded'],
+  ['diary', CLOSE, tab('tabs.diary')],
+  ['word', 'export.word.action'],
+  ['review', CLOSE, tab('tabs.review')],
+  ['review of a year', tab('period.levels.year')],
+  ['items', tab('tabs.index')],
+  ['people', tab('kinds.person')],
+  ['tags', tab('kinds.tag')],
+  ['studio', tab('tabs.studio')],
+  ['ranked', `/ranked?kind=category&id=${idOf('categories')}&level=week&date=${TODAY}`],
+  ['person', `/person/${idOf('people')}`],
+  ['place', `/place/${idOf('places')}`],
+  ['tag', `/tag/${idOf('tags')}`],
+  ['item', `/item/${idOf('items')}`],
+  ['upkeep', 'item.upkeep.add'],
+  ['item form', `/item/form?id=${idOf('items')}`],
+  ['todos', '/studio/todos'],
+  ['todo', 'todo.add'],
+  ['budgets', '/studio/budgets'],
+  ['budget', 'budget.add'],
+  ['metrics', '/studio/metrics'],
+  ['metric', 'metricChart.add'],
+  ['templates', '/studio/templates'],
+  ['reflection', 'template.fillOf'],
+  ['reflections', '/studio/reflections'],
+  ['excel', '/studio/export'],
+  ['settings', '/settings'],
+  ['delete all', 'backup.deleteAll'],
+  ['categories', '/settings/categories'],
+  ['missing page', '/nowhere'],
+];
+
+/** Matches a label that starts with the key's wording, whatever fills its placeholders. */
+function labelPattern(key, language) {
+  const wording = i18n.getResource(language, 'translation', key);
+  return new RegExp(`^${wording.replace(/[.*+?()]/g, '\\$&').replace(/{{.*?}}/g, '.+')}($|[,，])`);
+}
+
+/** Walks through the app, which must hold `raw`'s well-filled ledger, and calls `visit(name)` at each stop. */
+export async function tourApp({ app, page, language, raw }, visit) {
+  const idOf = (table) => raw.prepare(`SELECT min(id) FROM ${table}`).pluck().get();
+  async function take(step) {
+    const { name = step, role, key } = step;
+    if (key) return page.keyboard.press(key);
+    if (name.startsWith('/')) return page.goto(name).then(() => page.getByRole('heading').first().waitFor());
+    return app.control(labelPattern(name, language), role).tap();
+  }
+  for (const [name, ...steps] of stopsOf(idOf)) {
+    for (const step of steps) {
+      await take(step);
+      await page.waitForTimeout(150);
+    }
+    await page
+      .getByRole('progressbar', { name: labelPattern('common.loading', language) })
+      .first()
+      .waitFor({ state: 'hidden' });
+    await visit(name);
+  }
+}
