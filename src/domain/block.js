@@ -1,3 +1,5 @@
+import { compareText } from './text';
+
 /*
  * A whole block:
  *   { id, startSec, endSec, categoryId, zone, note, emotion, todoId, createdSec, updatedSec,
@@ -7,7 +9,6 @@
  *     metrics: [{ id, metricId, value }] }
  * Functions that make or change one take a `moment`: { nowSec, zone, newId }.
  */
-import { compareText } from './ids';
 
 export const LINK_KINDS = ['person', 'place', 'item', 'tag'];
 

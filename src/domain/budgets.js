@@ -1,6 +1,7 @@
 // A budget's `limitValue` is in minutes or in minor units of its currency. A draft holds it as the text typed.
 import { MINUTE_SEC } from './dates';
-import { amountToText, parseHours, parseQuantity, readAmount } from './money';
+import { amountToText, readAmount } from './money';
+import { parseHours, parseQuantity } from './numbers';
 import { Refusal, readFields } from './refusal';
 import { secondsWithin } from './spans';
 import { readName } from './text';
@@ -19,22 +20,21 @@ export function budgetToDraft(budget, { usualCurrency, decimalMark }) {
   const currency = budget?.currency ?? usualCurrency;
   const minutes = kind === 'time' ? limitValue : 0;
   return {
-    ...{ id, name, kind, scopeType, scopeId, period, currency },
+    id,
+    name,
+    kind,
+    scopeType,
+    scopeId,
+    period,
+    currency,
     amount: amountToText(kind === 'money' ? limitValue : null, { currency, decimalMark }),
     hours: String(Math.floor(minutes / HOUR_MINUTES) || ''),
     minutes: String(minutes % HOUR_MINUTES || ''),
   };
 }
 
-/** The minutes in what was typed for hours: `8`, `7.5`, `7:30` or `7h30`. */
-function minutesOfHours(typed, decimalMark) {
-  const [, hours, minutes] = /^\s*(\d+) ?[:h] ?([0-5]\d)\s*$/i.exec(typed.normalize('NFKC')) ?? [];
-  if (hours) return hours * HOUR_MINUTES + Number(minutes);
-  return Math.round(parseHours(typed, decimalMark) * HOUR_MINUTES);
-}
-
 function readTimeLimit(draft, decimalMark) {
-  const fromHours = minutesOfHours(draft.hours, decimalMark);
+  const fromHours = Math.round(parseHours(draft.hours, decimalMark) * HOUR_MINUTES);
   if (Number.isNaN(fromHours)) throw new Refusal('budget.errors.hoursInvalid');
   const minutes = parseQuantity(draft.minutes.replace(/(m|mins?|minutes?|分钟?)\s*$/i, ''), decimalMark) ?? 0;
   if (!Number.isInteger(minutes)) throw new Refusal('budget.errors.minutesInvalid');

@@ -14,5 +14,3 @@ export function createIdSource(nowSec, random = Math.random) {
     return firstIdAt(nowSec()) + counter.toString(36).padStart(5, '0');
   };
 }
-
-export const compareText = (a, b) => (a < b ? -1 : Number(a > b));

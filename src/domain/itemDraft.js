@@ -1,6 +1,7 @@
 // An item as a form holds it: amounts and quantities are the text as typed.
 import { HOUR_SEC, isCalendarDate, readDate } from './dates';
-import { amountToText, isCurrency, parseHours, parseQuantity, readAmount } from './money';
+import { amountToText, isCurrency, readAmount } from './money';
+import { parseHours, parseQuantity } from './numbers';
 import { Refusal, readFields } from './refusal';
 import { nameColumns, readName, readText } from './text';
 
@@ -46,7 +47,13 @@ export function itemToDraft(item, decimalMark) {
   const lifespan = lifespanInUnits(item.lifespanMonths ?? 0);
   const earlierHours = Math.round((item.earlierUseSec / HOUR_SEC) * 100) / 100;
   return {
-    ...{ id, name, note, purchasedOn, currency, photos, receipts },
+    id,
+    name,
+    note,
+    purchasedOn,
+    currency,
+    photos,
+    receipts,
     price: amountToText(item.priceMinor, { currency, decimalMark }),
     lifespan: String(lifespan.count || ''),
     lifespanUnit: lifespan.unit,

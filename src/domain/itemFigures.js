@@ -1,6 +1,6 @@
 // What an item has cost and how much it has been used. A figure whose input is missing is null.
 import { HOUR_SEC, MINUTE_SEC, addMonths, daysApart } from './dates';
-import { compareText } from './ids';
+import { compareText } from './text';
 import { usageSoFar } from './usage';
 import { dateAt } from './zones';
 

@@ -1,6 +1,6 @@
 // The list of items. A row is { item, figures }.
-import { compareText } from './ids';
 import { isRetired } from './itemFigures';
+import { compareText } from './text';
 
 const SORTS = {
   lastUsed: { valueOf: ({ figures }) => figures.lastSec },

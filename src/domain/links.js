@@ -1,7 +1,7 @@
 // Choosing what a block links to. A choice is { kind, refId, name }, with a null refId until the name is stored.
-import { inTreeOrder } from './categories';
 import { Refusal } from './refusal';
 import { nameKey, readName, searchKey } from './text';
+import { inTreeOrder } from './trees';
 
 const MAX_TAG_DEPTH = 10;
 

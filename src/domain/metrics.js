@@ -1,4 +1,4 @@
-import { splitTypedNumber } from './money';
+import { MINUS, splitTypedNumber } from './numbers';
 import { Refusal } from './refusal';
 
 export const METRIC_TYPES = ['number', 'count', 'boolean'];
@@ -8,8 +8,6 @@ export const UNIT_LIMIT = 20;
 // Together these stay within the fifteen digits that a float holds exactly.
 const MAX_WHOLE_DIGITS = 9;
 const MAX_DECIMALS = 6;
-
-export const MINUS = /^\s*[-−–－]/;
 
 /** A value as it would be typed. Yes is `1` and no is `0`. */
 export const metricToText = (value, decimalMark) => String(value).replace('.', decimalMark);

@@ -1,7 +1,7 @@
 import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { HOUR_SEC } from './dates';
-import { westernDigits } from './money';
+import { westernDigits } from './numbers';
 import { Refusal, readFields } from './refusal';
 
 export const PASSCODE_DIGITS = { min: 6, max: 20 };

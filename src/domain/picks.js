@@ -1,6 +1,6 @@
 // From a date and time as picked on a clock face to an instant.
 import { MINUTE_SEC, addDays, isCalendarDate } from './dates';
-import { westernDigits } from './money';
+import { westernDigits } from './numbers';
 import { Refusal } from './refusal';
 import { dayStartSec, instantsAt } from './zones';
 

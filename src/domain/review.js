@@ -1,4 +1,4 @@
-import { compareText } from './ids';
+import { compareText } from './text';
 
 export const RANKED_KINDS = ['category', 'tag', 'person', 'place'];
 

@@ -1,5 +1,5 @@
-import { withDescendants } from './categories';
 import { searchKey } from './text';
+import { withDescendants } from './trees';
 
 /** What search looks for, the longest word first. */
 export const searchWords = (typed) =>

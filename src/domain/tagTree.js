@@ -1,7 +1,7 @@
-import { withDescendants } from './categories';
 import { readTagPath, tagsAsOptions } from './links';
 import { Refusal, readFields } from './refusal';
 import { nameColumns, nameKey } from './text';
+import { withDescendants } from './trees';
 
 /** The rows to update, as { id, fields }, so that a tag takes a name and a parent and its descendants follow. */
 export function planTagChange(tags, { id, name: typed, parentId }) {

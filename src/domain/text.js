@@ -49,3 +49,6 @@ export const searchKey = (text) =>
 
 /** The stored columns of a name. */
 export const nameColumns = (name) => ({ name, nameKey: nameKey(name), searchKey: searchKey(name) });
+
+/** By code unit, as SQLite sorts. */
+export const compareText = (a, b) => (a < b ? -1 : Number(a > b));

@@ -1,8 +1,9 @@
 import { countCategoryUses } from '../db/categories';
 import { deleteRecords, insertRecords, selectRecord, selectRecords, updateRecord } from '../db/rows';
-import { QUICK_PLACES, inTreeOrder, leastUsedColor, withAncestors, withDescendants } from '../domain/categories';
+import { QUICK_PLACES, leastUsedColor } from '../domain/categories';
 import { Refusal, mustExist, readFields } from '../domain/refusal';
 import { TEXT_LIMITS, nameColumns, nameKey, readName } from '../domain/text';
+import { inTreeOrder, withAncestors, withDescendants } from '../domain/trees';
 
 /** All categories, archived ones too, in tree order. */
 export const listCategories = (env) => env.db.read(async (sql) => inTreeOrder(await selectRecords(sql, 'categories')));

@@ -9,12 +9,12 @@ import {
 import { selectByNameKey, selectLinkOptions } from '../db/linkChoices';
 import { deleteRecords, insertRecords, selectRecord, selectRecords, updateRecord } from '../db/rows';
 import { selectUsage } from '../db/usage';
-import { withDescendants } from '../domain/categories';
 import { optionNamed, readTagPath, tagsAsOptions } from '../domain/links';
 import { Refusal, mustExist, readFields } from '../domain/refusal';
 import { findMatches, searchWords } from '../domain/search';
 import { planTagChange } from '../domain/tagTree';
 import { nameColumns, nameKey, readName, readText } from '../domain/text';
+import { withDescendants } from '../domain/trees';
 import { momentOf } from './environment';
 import { storeChoices } from './linkChoices';
 

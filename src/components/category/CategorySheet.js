@@ -1,5 +1,6 @@
-import { CATEGORY_COLORS, leastUsedColor, withDescendants } from '../../domain/categories';
+import { CATEGORY_COLORS, leastUsedColor } from '../../domain/categories';
 import { TEXT_LIMITS } from '../../domain/text';
+import { withDescendants } from '../../domain/trees';
 import { saveCategory, useCategories } from '../../hooks/categories';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,4 +1,4 @@
-import { withDescendants } from '../../domain/categories';
+import { withDescendants } from '../../domain/trees';
 import { archiveCategory, deleteCategory, listCategoryUses, restoreCategory } from '../../hooks/categories';
 import { currentFormat } from '../../hooks/useFormat';
 import { showNotice } from '../../store/notice';

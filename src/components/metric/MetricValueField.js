@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { MINUS } from '../../domain/metrics';
+import { MINUS } from '../../domain/numbers';
 import { useFormat } from '../../hooks/useFormat';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
