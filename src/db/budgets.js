@@ -1,6 +1,5 @@
 import { meetsSpan, secondsInSpan } from './blocks';
-
-export const SCOPE_TABLES = { category: 'categories', tag: 'tags' };
+import { TABLE_OF } from './rows';
 
 /** Each with its `scopeName`: a category's name, a tag's path, or null. */
 export const selectBudgets = (sql) =>
@@ -12,8 +11,8 @@ export const selectBudgets = (sql) =>
 // The scope and its descendants. A budget for everything has no scope, and passes null.
 const family = (scopeType) =>
   `WITH RECURSIVE family (id) AS (SELECT :scopeId ${
-    SCOPE_TABLES[scopeType]
-      ? `UNION SELECT child.id FROM family CROSS JOIN ${SCOPE_TABLES[scopeType]} child ON child.parent_id = family.id`
+    TABLE_OF[scopeType]
+      ? `UNION SELECT child.id FROM family CROSS JOIN ${TABLE_OF[scopeType]} child ON child.parent_id = family.id`
       : ''
   })`;
 

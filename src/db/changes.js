@@ -1,8 +1,7 @@
 import { dequal } from 'dequal/lite';
+import { idsOf } from '../domain/ids';
 import { insertBlocks, selectBlocks, selectLooseEntries } from './blocks';
 import { deleteRecords, insertRecords, selectRecord, updateRecord } from './rows';
-
-const idsOf = (records) => records.map((record) => record.id);
 
 /** The one way that blocks are written: remove what was before, write what is after. */
 export async function applyChange(sql, { before, after }) {

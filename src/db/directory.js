@@ -1,12 +1,11 @@
+import { TABLE_OF } from './rows';
 import { linkedTime } from './usage';
-
-export const LISTING_TABLES = { person: 'people', place: 'places', tag: 'tags' };
 
 /** People or places from A to Z, after the one with `searchKey` and `id`, each with its `usage`. */
 export const selectNamesAfter = (sql, kind, { searchKey, id }, limit) =>
   sql.all(
     `SELECT id, name, search_key, ${linkedTime('page.id')} AS usage_json FROM (
-       SELECT id, name, search_key FROM ${LISTING_TABLES[kind]} WHERE (search_key, id) > (:searchKey, :id)
+       SELECT id, name, search_key FROM ${TABLE_OF[kind]} WHERE (search_key, id) > (:searchKey, :id)
        ORDER BY search_key, id LIMIT :limit) page`,
     { searchKey, id, limit },
   );

@@ -1,5 +1,8 @@
 // Plain row access for any table. Table and column names come from the code, never from what users type.
 
+/** The table of each kind of record that a link or a budget's scope can name. */
+export const TABLE_OF = { category: 'categories', person: 'people', place: 'places', item: 'items', tag: 'tags' };
+
 const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
 /** Inserts rows that share their keys with one statement, which on web is twenty times quicker than one each. */

@@ -14,3 +14,7 @@ export function createIdSource(nowSec, random = Math.random) {
     return firstIdAt(nowSec()) + counter.toString(36).padStart(5, '0');
   };
 }
+
+export const idsOf = (records) => records.map((record) => record.id);
+
+export const indexById = (records) => Object.fromEntries(records.map((record) => [record.id, record]));

@@ -1,6 +1,6 @@
 import { readDate } from './dates';
 import { Refusal, readFields } from './refusal';
-import { TEXT_LIMITS, exceedsLimit, nameKey, readName, readText } from './text';
+import { TEXT_LIMITS, exceedsLimit, nameKey, readFreeName, readText } from './text';
 
 const MAX_PROMPTS = 30;
 
@@ -27,11 +27,7 @@ function readPrompts(typed) {
 /** The columns of a template from its `name` and its `lines`. `others` are the templates that stand beside it. */
 export function readTemplate(draft, others) {
   const { name, lines } = readFields({
-    name: () => {
-      const twin = others.find((other) => nameKey(other.name) === nameKey(draft.name));
-      if (twin) throw new Refusal('errors.nameTaken', { name: twin.name });
-      return readName(draft.name);
-    },
+    name: () => readFreeName(draft.name, others),
     lines: () => readPrompts(draft.lines),
   });
   return { name, promptsJson: JSON.stringify(lines) };

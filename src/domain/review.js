@@ -1,3 +1,4 @@
+import { indexById } from './ids';
 import { compareText } from './text';
 
 export const RANKED_KINDS = ['category', 'tag', 'person', 'place'];
@@ -13,12 +14,12 @@ export const rankByTime = (entries) =>
  * An entry's `ids` are those, of itself and its descendants, that brought it time.
  */
 export function rankTree(records, groups) {
-  const byId = new Map(records.map((record) => [record.id, record]));
+  const byId = indexById(records);
   const entries = new Map();
   for (const [ids, seconds] of groups) {
     const reached = new Set();
     for (const id of ids) {
-      for (let record = byId.get(id); record; record = byId.get(record.parentId)) {
+      for (let record = byId[id]; record; record = byId[record.parentId]) {
         if (!entries.has(record)) entries.set(record, { seconds: 0, ids: new Set() });
         entries.get(record).ids.add(id);
         reached.add(entries.get(record));

@@ -1,18 +1,17 @@
 import { readTagPath, tagsAsOptions } from './links';
 import { Refusal, readFields } from './refusal';
-import { nameColumns, nameKey } from './text';
+import { nameColumns, readFreeName } from './text';
 import { withDescendants } from './trees';
 
 /** The rows to update, as { id, fields }, so that a tag takes a name and a parent and its descendants follow. */
 export function planTagChange(tags, { id, name: typed, parentId }) {
   const family = withDescendants(tags, id);
+  const siblings = tags.filter((tag) => tag.id !== id && tag.parentId === parentId);
   const { name } = readFields({
     name() {
       const [leaf, ...deeper] = readTagPath(typed);
       if (deeper.length) throw new Refusal('directory.errors.slashInName');
-      const twin = tags.find((tag) => tag.id !== id && tag.parentId === parentId && tag.nameKey === nameKey(leaf));
-      if (twin) throw new Refusal('errors.nameTaken', { name: twin.path });
-      return leaf;
+      return readFreeName(leaf, siblings);
     },
     parentId() {
       if (family.includes(parentId)) throw new Refusal('errors.ownAncestor');

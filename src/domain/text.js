@@ -40,6 +40,24 @@ export const nameKey = (name) =>
     .toLowerCase()
     .replaceAll('ς', 'σ');
 
+/** The record with the same name, if there is one. */
+export function findNamed(records, name) {
+  const key = nameKey(name);
+  return records.find((record) => (record.nameKey ?? nameKey(record.name)) === key);
+}
+
+/** Refuses a name if another record, its `twin`, was found to have it. A tag is told by its path. */
+export function refuseTwin(twin) {
+  if (twin) throw new Refusal('errors.nameTaken', { name: twin.path ?? twin.name });
+}
+
+/** A required name that none of the `others` has. */
+export function readFreeName(typed, others) {
+  const name = readName(typed);
+  refuseTwin(findNamed(others, name));
+  return name;
+}
+
 /** What search compares: the name key without accents. */
 export const searchKey = (text) =>
   nameKey(text)

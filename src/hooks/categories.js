@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import * as service from '../services/categories';
+import { indexById } from '../domain/ids';
 import { callService, liveRead, writeAction } from './data';
 
 const useCategoryList = liveRead('categories', service.listCategories);
@@ -13,7 +14,7 @@ export function useCategories() {
       isLoaded: Boolean(data),
       all,
       active: all.filter((category) => !category.isArchived),
-      byId: Object.fromEntries(all.map((category) => [category.id, category])),
+      byId: indexById(all),
     };
   }, [data]);
 }

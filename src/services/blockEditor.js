@@ -8,11 +8,10 @@ import {
 import { selectMetricDefs } from '../db/metricDefs';
 import { selectRecords } from '../db/rows';
 import { amendBlock, planAmend } from '../domain/edits/amend';
+import { indexById } from '../domain/ids';
 import { mustExist } from '../domain/refusal';
 import { commitEdit } from './ledgerEdits';
 import { storeChoices } from './linkChoices';
-
-const fieldById = (records, field) => Object.fromEntries(records.map((record) => [record.id, record[field]]));
 
 /** A block with its neighbours, the names that it refers to and the `edges` that its times snap to, or null if it is gone. */
 export const loadBlockToEdit = (env, id) =>
@@ -41,11 +40,11 @@ export async function saveBlockDraft(env, { blockId, base, draft, decimalMark, m
   const step = await commitEdit(env, 'edit', async (sql, moment) => {
     const stored = mustExist(await selectBlock(sql, blockId));
     const links = await storeChoices(sql, moment, draft.links);
-    const metricTypes = fieldById(await selectMetricDefs(sql), 'type');
-    const amended = amendBlock(moment, { stored, base, draft: { ...draft, links } }, { decimalMark, metricTypes });
+    const metricDefs = indexById(await selectMetricDefs(sql));
+    const amended = amendBlock(moment, { stored, base, draft: { ...draft, links } }, { decimalMark, metricDefs });
     const others = await selectBlocksInTheWay(sql, amended);
-    const categoryNames = others.length ? fieldById(await selectRecords(sql, 'categories'), 'name') : {};
-    return planAmend(moment, stored, amended, { others, categoryNames, movesBoundaries });
+    const categories = others.length ? indexById(await selectRecords(sql, 'categories')) : {};
+    return planAmend(moment, stored, amended, { others, categories, movesBoundaries });
   });
   return step.after.blocks.length ? step : null;
 }

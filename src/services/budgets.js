@@ -1,5 +1,6 @@
-import { SCOPE_TABLES, selectBudgets, selectScopeSpending, selectScopeTime } from '../db/budgets';
-import { selectRecord, selectRecords } from '../db/rows';
+import { selectBudgets, selectScopeSpending, selectScopeTime } from '../db/budgets';
+import { selectProfile } from '../db/profile';
+import { TABLE_OF, selectRecord } from '../db/rows';
 import { readBudget } from '../domain/budgets';
 import { periodAround } from '../domain/periods';
 import { dateAt, spanOfDates } from '../domain/zones';
@@ -10,7 +11,7 @@ import { eraserOf, putRecord } from './records';
 export const loadBudgets = (env) =>
   env.db.read(async (sql) => {
     const { nowSec, zone } = momentOf(env);
-    const [{ weekStart }] = await selectRecords(sql, 'profile');
+    const { weekStart } = await selectProfile(sql);
     const budgets = await selectBudgets(sql);
     for (const budget of budgets) {
       const period = periodAround(dateAt(nowSec, zone), budget.period, weekStart);
@@ -27,7 +28,7 @@ export const loadBudgets = (env) =>
 /** Makes a budget from a draft (`budgetToDraft`), or changes the one with its `id`. Resolves to the id. */
 export const storeBudget = (env, draft, decimalMark) =>
   env.db.write(async (sql) => {
-    const table = SCOPE_TABLES[draft.scopeType];
+    const table = TABLE_OF[draft.scopeType];
     const hasScope = Boolean(table && (await selectRecord(sql, table, draft.scopeId)));
     return putRecord(env, sql, 'budgets', draft.id, readBudget(draft, { decimalMark, hasScope }));
   });

@@ -1,18 +1,19 @@
 import { countCategoryUses } from '../db/categories';
-import { deleteRecords, insertRecords, selectRecord, selectRecords, updateRecord } from '../db/rows';
+import { deleteRecords, selectRecord, selectRecords, updateRecord } from '../db/rows';
 import { QUICK_PLACES, leastUsedColor } from '../domain/categories';
 import { Refusal, mustExist, readFields } from '../domain/refusal';
-import { TEXT_LIMITS, nameColumns, nameKey, readName } from '../domain/text';
+import { TEXT_LIMITS, findNamed, nameColumns, readName, refuseTwin } from '../domain/text';
 import { inTreeOrder, withAncestors, withDescendants } from '../domain/trees';
+import { putRecord } from './records';
 
 /** All categories, archived ones too, in tree order. */
 export const listCategories = (env) => env.db.read(async (sql) => inTreeOrder(await selectRecords(sql, 'categories')));
 
 function readSiblingName(typed, siblings) {
   const name = readName(typed, TEXT_LIMITS.category);
-  const twin = siblings.find((sibling) => sibling.nameKey === nameKey(name));
-  if (twin)
-    throw new Refusal(twin.isArchived ? 'category.errors.archivedTwin' : 'errors.nameTaken', { name: twin.name });
+  const twin = findNamed(siblings, name);
+  if (twin?.isArchived) throw new Refusal('category.errors.archivedTwin', { name: twin.name });
+  refuseTwin(twin);
   return name;
 }
 
@@ -48,9 +49,7 @@ export const saveCategory = (env, { id, ...fields }) =>
       isPinned: () => (draft.isPinned && !draft.isArchived ? (stored.pinPlace ?? firstFreePlace(categories)) : null),
     });
     const row = { ...nameColumns(name), color: draft.color, parentId, pinPlace: isPinned };
-    const savedId = id ?? env.newId();
-    await (id ? updateRecord(sql, 'categories', id, row) : insertRecords(sql, 'categories', [{ id: savedId, ...row }]));
-    return savedId;
+    return putRecord(env, sql, 'categories', id, row);
   });
 
 const changeWith = (relatives, fields) => (env, id) =>

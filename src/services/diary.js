@@ -2,12 +2,13 @@ import { selectFirstStart } from '../db/blocks';
 import { selectDiaryPage, selectSpansWithBlocks, upsertAddendum, upsertGeneratedText } from '../db/diary';
 import { selectRecords } from '../db/rows';
 import { composeDiary, diaryText, earlierYears } from '../domain/diary';
+import { indexById } from '../domain/ids';
 import { dateAt, spanOfDay } from '../domain/zones';
 import { readDay } from './ledgerReads';
 
 /** What `readDiaryPage` needs and is the same for every day. */
 export async function readDiarySetting(sql, env, format) {
-  const categories = Object.fromEntries((await selectRecords(sql, 'categories')).map((row) => [row.id, row]));
+  const categories = indexById(await selectRecords(sql, 'categories'));
   return { categories, nowSec: env.clock.nowSec(), zone: env.clock.zone(), format };
 }
 

@@ -1,22 +1,19 @@
 // A listing is a person, a place or a tag.
-import {
-  LISTING_TABLES,
-  selectNameCandidates,
-  selectNamesAfter,
-  selectTagBudgets,
-  selectTagUsage,
-} from '../db/directory';
+import { selectNameCandidates, selectNamesAfter, selectTagBudgets, selectTagUsage } from '../db/directory';
 import { selectByNameKey, selectLinkOptions } from '../db/linkChoices';
-import { deleteRecords, insertRecords, selectRecord, selectRecords, updateRecord } from '../db/rows';
+import { TABLE_OF, deleteRecords, selectRecord, selectRecords, updateRecord } from '../db/rows';
 import { selectUsage } from '../db/usage';
+import { idsOf } from '../domain/ids';
 import { optionNamed, readTagPath, tagsAsOptions } from '../domain/links';
-import { Refusal, mustExist, readFields } from '../domain/refusal';
+import { mustExist, readFields } from '../domain/refusal';
 import { findMatches, searchWords } from '../domain/search';
 import { planTagChange } from '../domain/tagTree';
-import { nameColumns, nameKey, readName, readText } from '../domain/text';
+import { nameColumns, nameKey, readName, readText, refuseTwin } from '../domain/text';
 import { withDescendants } from '../domain/trees';
 import { momentOf } from './environment';
 import { storeChoices } from './linkChoices';
+import { pageOf } from './paging';
+import { putRecord } from './records';
 
 const PAGE_NAMES = 20;
 
@@ -27,7 +24,7 @@ const selectTagFamily = async (sql, id) => withDescendants(await selectRecords(s
 export const loadNamePage = (env, kind, cursor = null) =>
   env.db.read(async (sql) => {
     const names = await selectNamesAfter(sql, kind, cursor ?? { searchKey: '', id: '' }, PAGE_NAMES);
-    return { names, next: names.length === PAGE_NAMES ? names.at(-1) : null };
+    return pageOf(names, PAGE_NAMES);
   });
 
 export const loadTagTree = (env) => env.db.read(selectTagTree);
@@ -35,7 +32,7 @@ export const loadTagTree = (env) => env.db.read(selectTagTree);
 /** A listing with its `usage`, the `refIds` that count for it, and the `budgets` that depend on it. Or null. */
 export const loadListing = (env, kind, id) =>
   env.db.read(async (sql) => {
-    const record = await selectRecord(sql, LISTING_TABLES[kind], id);
+    const record = await selectRecord(sql, TABLE_OF[kind], id);
     if (!record) return null;
     if (kind !== 'tag') return { ...record, kind, refIds: [id], usage: await selectUsage(sql, id), budgets: [] };
     const refIds = await selectTagFamily(sql, id);
@@ -55,19 +52,16 @@ export const loadMatches = (env, typed) =>
 /** Creates a person or a place, or with an `id` changes one. Resolves to the id. */
 export const storeNamed = (env, kind, draft) =>
   env.db.write(async (sql) => {
-    const table = LISTING_TABLES[kind];
+    const table = TABLE_OF[kind];
     const twin = await selectByNameKey(sql, table, nameKey(draft.name.replaceAll('\0', '')));
     const { name, note } = readFields({
       name() {
-        if (twin && twin.id !== draft.id) throw new Refusal('errors.nameTaken', { name: twin.name });
+        if (twin?.id !== draft.id) refuseTwin(twin);
         return readName(draft.name);
       },
       note: () => readText(draft.note),
     });
-    const id = draft.id ?? env.newId();
-    if (draft.id) mustExist(await updateRecord(sql, table, id, { ...nameColumns(name), note }));
-    else await insertRecords(sql, table, [{ id, ...nameColumns(name), note }]);
-    return id;
+    return putRecord(env, sql, table, draft.id, { ...nameColumns(name), note });
   });
 
 /** Creates what is missing of a typed path. Resolves to the id of its last tag. */
@@ -77,8 +71,7 @@ export const addTagPath = (env, typed) =>
     const { name } = readFields({
       name() {
         const path = readTagPath(typed).join('/');
-        const twin = optionNamed('tag', tags, path);
-        if (twin) throw new Refusal('errors.nameTaken', { name: twin.name });
+        refuseTwin(optionNamed('tag', tags, path));
         return path;
       },
     });
@@ -99,11 +92,7 @@ export const eraseListing = (env, kind, id) =>
   env.db.write(async (sql) => {
     if (kind === 'tag') {
       const budgets = await selectTagBudgets(sql, await selectTagFamily(sql, id));
-      await deleteRecords(
-        sql,
-        'budgets',
-        budgets.map((budget) => budget.id),
-      );
+      await deleteRecords(sql, 'budgets', idsOf(budgets));
     }
-    await deleteRecords(sql, LISTING_TABLES[kind], [id]);
+    await deleteRecords(sql, TABLE_OF[kind], [id]);
   });

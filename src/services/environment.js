@@ -1,6 +1,7 @@
 import { connect } from '../db/connection';
 import { migrate } from '../db/migrate';
 import { createIdSource } from '../domain/ids';
+import { dateAt } from '../domain/zones';
 
 /**
  * What every service takes first, as `env`: the migrated database, an id source, the Clock ({ nowSec(), zone() })
@@ -20,3 +21,5 @@ export async function openEnvironment(handle, { clock, ...devices }) {
 
 /** One reading of the clock, for the pure rules. */
 export const momentOf = ({ clock, newId }) => ({ nowSec: clock.nowSec(), zone: clock.zone(), newId });
+
+export const todayOf = ({ clock }) => dateAt(clock.nowSec(), clock.zone());

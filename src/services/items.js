@@ -6,15 +6,16 @@ import {
   selectUpkeep,
   selectUsualCategory,
 } from '../db/items';
-import { deleteRecords, insertRecords, selectRecord, updateRecord } from '../db/rows';
+import { selectRecord, updateRecord } from '../db/rows';
 import { selectUsage } from '../db/usage';
 import { readEntry } from '../domain/entries';
 import { NOT_RETIRED, readItem, readRetirement } from '../domain/itemDraft';
 import { mustExist } from '../domain/refusal';
-import { dateAt } from '../domain/zones';
+import { todayOf } from './environment';
+import { eraserOf, putRecord } from './records';
 
 /** What reading typed text depends on. */
-const typingContext = ({ clock }, decimalMark) => ({ decimalMark, today: dateAt(clock.nowSec(), clock.zone()) });
+const typingContext = (env, decimalMark) => ({ decimalMark, today: todayOf(env) });
 
 export const loadItemCards = (env) => env.db.read(selectItemCards);
 
@@ -24,13 +25,8 @@ export const loadItem = (env, id) => env.db.read((sql) => selectItem(sql, id));
 export const loadItemLife = (env, id) =>
   env.db.read(async (sql) => {
     const item = await selectItem(sql, id);
-    return (
-      item && {
-        ...item,
-        usage: await selectUsage(sql, id),
-        entries: await selectUpkeep(sql, id),
-      }
-    );
+    if (!item) return null;
+    return { ...item, usage: await selectUsage(sql, id), entries: await selectUpkeep(sql, id) };
   });
 
 export const loadUsualCategory = (env, id) => env.db.read((sql) => selectUsualCategory(sql, id));
@@ -40,9 +36,10 @@ export const storeItem = (env, draft, decimalMark) =>
   env.db.write(async (sql) => {
     const stored = draft.id ? mustExist(await selectRecord(sql, 'items', draft.id)) : null;
     const columns = readItem(draft, stored, typingContext(env, decimalMark));
-    const id = draft.id ?? env.newId();
-    if (stored) await updateRecord(sql, 'items', id, columns);
-    else await insertRecords(sql, 'items', [{ id, createdSec: env.clock.nowSec(), ...columns }]);
+    const id = await putRecord(env, sql, 'items', draft.id, {
+      createdSec: stored?.createdSec ?? env.clock.nowSec(),
+      ...columns,
+    });
     await replaceItemPhotos(sql, id, draft);
     return id;
   });
@@ -62,8 +59,7 @@ export const eraseItem = (env, id) => env.db.write((sql) => deleteItemRows(sql, 
 export const storeUpkeep = (env, draft, decimalMark) =>
   env.db.write(async (sql) => {
     const { id, ...entry } = readEntry(draft, typingContext(env, decimalMark));
-    if (id) mustExist(await updateRecord(sql, 'money_entries', id, entry));
-    else await insertRecords(sql, 'money_entries', [{ id: env.newId(), ...entry }]);
+    await putRecord(env, sql, 'money_entries', id, entry);
   });
 
-export const eraseUpkeep = (env, id) => env.db.write((sql) => deleteRecords(sql, 'money_entries', [id]));
+export const eraseUpkeep = eraserOf('money_entries');

@@ -7,7 +7,9 @@ import {
   selectPreviousLinks,
   selectUsualIds,
 } from '../db/linkChoices';
-import { insertRecords, selectRecords } from '../db/rows';
+import { selectProfile } from '../db/profile';
+import { TABLE_OF, insertRecords } from '../db/rows';
+import { indexById } from '../domain/ids';
 import { readTagPath, tagsAsOptions } from '../domain/links';
 import { nameColumns, nameKey, readName } from '../domain/text';
 
@@ -18,9 +20,9 @@ export const loadLinkOptions = (env, kind, categoryId) =>
   env.db.read(async (sql) => {
     const rows = await selectLinkOptions(sql, kind);
     const options = kind === 'tag' ? tagsAsOptions(rows) : rows;
-    const byId = new Map(options.map((option) => [option.id, option]));
+    const byId = indexById(options);
     const usualIds = await selectUsualIds(sql, { kind, categoryId });
-    return { options, usual: usualIds.flatMap((id) => byId.get(id) ?? []).slice(0, MAX_USUAL) };
+    return { options, usual: usualIds.flatMap((id) => byId[id] ?? []).slice(0, MAX_USUAL) };
   });
 
 /** What "Same as last time" would fill in. */
@@ -41,10 +43,10 @@ const inTable = (table) => async (sql, moment, typed) =>
   (await selectByNameKey(sql, table, nameKey(typed))) ?? insertNamed(sql, moment, table, readName(typed));
 
 const FIND_OR_CREATE = {
-  person: inTable('people'),
-  place: inTable('places'),
+  person: inTable(TABLE_OF.person),
+  place: inTable(TABLE_OF.place),
   async item(sql, moment, typed) {
-    const [{ currency }] = await selectRecords(sql, 'profile');
+    const { currency } = await selectProfile(sql);
     return (
       (await selectActiveItemNamed(sql, nameKey(typed))) ??
       insertNamed(sql, moment, 'items', readName(typed), { currency, createdSec: moment.nowSec })

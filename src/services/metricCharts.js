@@ -1,5 +1,5 @@
 import { countMetricBlocks, selectMetricDefs, selectMetricValues } from '../db/metricDefs';
-import { selectRecords } from '../db/rows';
+import { selectProfile } from '../db/profile';
 import { metricSeries, pointPeriods } from '../domain/metricSeries';
 import { spanOfDates } from '../domain/zones';
 import { eraserOf } from './records';
@@ -7,7 +7,7 @@ import { eraserOf } from './records';
 /** Every metric with its series over the period, and the `periods` of its points. A value counts where its block starts. */
 export const loadMetricCharts = (env, period) =>
   env.db.read(async (sql) => {
-    const [{ weekStart }] = await selectRecords(sql, 'profile');
+    const { weekStart } = await selectProfile(sql);
     const periods = pointPeriods(period, weekStart);
     const metrics = await selectMetricDefs(sql);
     const spans = periods.map(({ first, last }) => spanOfDates(first, last, env.clock.zone()));

@@ -1,8 +1,8 @@
 import { hasMisfitValue, selectMetricDefs } from '../db/metricDefs';
-import { insertRecords, updateRecord } from '../db/rows';
 import { UNIT_LIMIT } from '../domain/metrics';
 import { Refusal, mustExist, readFields } from '../domain/refusal';
-import { nameKey, readName, readText } from '../domain/text';
+import { nameKey, readFreeName, readText } from '../domain/text';
+import { putRecord } from './records';
 
 export const listMetricDefs = (env) => env.db.read(selectMetricDefs);
 
@@ -12,12 +12,9 @@ export const saveMetricDef = (env, { id, name, unit, type, aggregate }) =>
     const metrics = await selectMetricDefs(sql);
     const isRetyped = id && mustExist(metrics.find((metric) => metric.id === id)).type !== type;
     const losesValues = isRetyped && (await hasMisfitValue(sql, id, type));
+    const others = metrics.filter((metric) => metric.id !== id);
     const fields = readFields({
-      name: () => {
-        const twin = metrics.find((metric) => metric.id !== id && metric.nameKey === nameKey(name));
-        if (twin) throw new Refusal('errors.nameTaken', { name: twin.name });
-        return readName(name);
-      },
+      name: () => readFreeName(name, others),
       unit: () => (type === 'boolean' ? '' : readText(unit, UNIT_LIMIT)),
       type: () => {
         if (losesValues) throw new Refusal('metric.errors.typeMisfit');
@@ -25,7 +22,5 @@ export const saveMetricDef = (env, { id, name, unit, type, aggregate }) =>
       },
     });
     const row = { ...fields, nameKey: nameKey(fields.name), aggregate };
-    const saved = { id: id ?? env.newId(), ...row };
-    await (id ? updateRecord(sql, 'metric_defs', id, row) : insertRecords(sql, 'metric_defs', [saved]));
-    return saved;
+    return { id: await putRecord(env, sql, 'metric_defs', id, row), ...row };
   });

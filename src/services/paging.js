@@ -1,9 +1,10 @@
 const PAGE_SIZE = 30;
 
-/** Makes a service for `pagedRead` of `select(sql, lastRow, limit)`, which lists the rows that follow `lastRow`. */
+/** A page for `pagedRead`, of rows that were selected with the limit `size`. Its `next` is the row to go on from. */
+export const pageOf = (rows, size) => ({ rows, next: rows.length === size ? rows.at(-1) : null });
+
+/** Makes a service of `select(sql, lastRow, limit)`, which lists the rows that follow `lastRow`. */
 export const inPages =
   (select) =>
-  async (env, cursor = null) => {
-    const rows = await env.db.read((sql) => select(sql, cursor, PAGE_SIZE));
-    return { rows, next: rows.length === PAGE_SIZE ? rows.at(-1) : null };
-  };
+  async (env, cursor = null) =>
+    pageOf(await env.db.read((sql) => select(sql, cursor, PAGE_SIZE)), PAGE_SIZE);

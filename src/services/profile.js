@@ -1,14 +1,12 @@
-import { insertRecords, selectRecords, updateRecord } from '../db/rows';
+import { selectProfile } from '../db/profile';
+import { insertRecords, updateRecord } from '../db/rows';
 import { CATEGORY_COLORS } from '../domain/categories';
 import { BUILT_IN_TEMPLATES } from '../domain/reflections';
 import { readFields } from '../domain/refusal';
 import { nameColumns, readText, TEXT_LIMITS } from '../domain/text';
 
-const selectProfile = async (sql) => (await selectRecords(sql, 'profile'))[0] ?? null;
-
 const readDisplayName = (typed) => readFields({ displayName: () => readText(typed, TEXT_LIMITS.name) });
 
-/** Null until Start has been tapped. */
 export const loadOwner = (env) => env.db.read(selectProfile);
 
 export const createOwner = (env, { displayName, currency, weekStart, categoryNames }) =>

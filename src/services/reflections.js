@@ -2,7 +2,7 @@ import { selectReflectionsBefore, selectReflectionsOn } from '../db/reflections'
 import { deleteRecords, selectRecord, selectRecords } from '../db/rows';
 import { readReflection, readTemplate } from '../domain/reflections';
 import { Refusal, mustExist } from '../domain/refusal';
-import { dateAt } from '../domain/zones';
+import { todayOf } from './environment';
 import { inPages } from './paging';
 import { eraserOf, putRecord } from './records';
 
@@ -37,7 +37,7 @@ export const loadReflectionPage = inPages(selectReflectionsBefore);
 export const storeReflection = (env, { id, templateId, templateName, prompts, ...draft }) =>
   env.db.write(async (sql) => {
     const storedDate = id && mustExist(await selectRecord(sql, 'reflections', id)).date;
-    const columns = readReflection(draft, { today: dateAt(env.clock.nowSec(), env.clock.zone()), storedDate });
+    const columns = readReflection(draft, { today: todayOf(env), storedDate });
     if (id) return putRecord(env, sql, 'reflections', id, columns);
     const template = await selectRecord(sql, 'templates', templateId);
     const origin = { templateId: template?.id ?? null, templateName, promptsJson: JSON.stringify(prompts) };

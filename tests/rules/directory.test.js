@@ -56,7 +56,7 @@ describe.each(['person', 'place'])('a %s', (kind) => {
     for (const name of ['Zoë', ...names, 'ada']) await store(name);
     async function listed(cursor) {
       const page = await directory.loadNamePage(env, kind, cursor);
-      return [...page.names.map(({ name }) => name), ...(page.next ? await listed(page.next) : [])];
+      return [...page.rows.map(({ name }) => name), ...(page.next ? await listed(page.next) : [])];
     }
     expect(await listed()).toEqual(['ada', ...names, 'Zoë']);
   });

@@ -17,7 +17,7 @@ export function NameList({ kind }) {
     <ListingList
       kind={kind}
       query={query}
-      rows={query.data?.pages.flatMap((page) => page.names) ?? []}
+      rows={query.data?.pages.flatMap((page) => page.rows) ?? []}
       onAdd={() => editNamed({ kind })}
       onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
     >

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { indexById } from '../../domain/ids';
 import { RANKED_KINDS } from '../../domain/review';
 import { useFormat } from '../../hooks/useFormat';
 import { TARGET } from '../../theme';
@@ -16,7 +17,7 @@ import { Panel } from './Panel';
 export function Ranking({ rankings, period }) {
   const format = useFormat();
   const { t } = format;
-  const byId = Object.fromEntries(rankings.category.map((category) => [category.id, category]));
+  const byId = indexById(rankings.category);
   const [kind, setKind] = useState('category');
   const entries = rankings[kind];
 

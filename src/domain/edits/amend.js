@@ -61,7 +61,7 @@ function mergeLinks({ stored, base, draft }) {
 }
 
 /** The block that Save would store. `versions` is { stored, base, draft }, and the draft's links all have ids. */
-export function amendBlock(moment, versions, { decimalMark, metricTypes }) {
+export function amendBlock(moment, versions, { decimalMark, metricDefs }) {
   const { stored, base, draft } = versions;
   const changes = changedFields(base, draft);
   const wanted = { ...stored, ...changes };
@@ -76,7 +76,7 @@ export function amendBlock(moment, versions, { decimalMark, metricTypes }) {
   }
   function metricOf({ stored: row, changes: { metricId = row.metricId, text } }) {
     if (text === undefined) return row;
-    const value = () => readMetricValue(text, { type: mustExist(metricTypes[metricId]), decimalMark });
+    const value = () => readMetricValue(text, { type: mustExist(metricDefs[metricId]).type, decimalMark });
     return { id: row?.id ?? moment.newId(), metricId, ...readFields({ value }) };
   }
 
@@ -103,12 +103,12 @@ function yieldedEdge(block, other) {
   return keepsHead ? { endSec: block.startSec } : { startSec: block.endSec };
 }
 
-function overlapRefusal({ zone }, stored, collisions, categoryNames) {
+function overlapRefusal({ zone }, stored, collisions, categories) {
   const { other } = collisions.find(({ edge }) => !edge) ?? collisions[0];
   const refusal = new Refusal(
     isLive(other) ? 'block.errors.overlapLive' : 'block.errors.overlap',
     {
-      name: categoryNames[other.categoryId],
+      name: categories[other.categoryId].name,
       from: timeAt(other.startSec, zone),
       to: isLive(other) ? '' : timeAt(other.endSec, zone),
     },
@@ -122,11 +122,11 @@ function overlapRefusal({ zone }, stored, collisions, categoryNames) {
  * Replaces `stored` with `amended`. `others` are the blocks in its way: they are refused, or with `movesBoundaries`
  * shortened. A refusal's `boundaries` are the instants that they would move to, if all of them would survive.
  */
-export function planAmend(moment, stored, amended, { others, categoryNames, movesBoundaries }) {
+export function planAmend(moment, stored, amended, { others, categories, movesBoundaries }) {
   if (dequal({ ...amended, updatedSec: stored.updatedSec }, stored)) return replaceBlocks([], []);
   const collisions = others.map((other) => ({ other, edge: yieldedEdge(amended, other) }));
   if (collisions.some(({ edge }) => !edge || !movesBoundaries)) {
-    throw overlapRefusal(moment, stored, collisions, categoryNames);
+    throw overlapRefusal(moment, stored, collisions, categories);
   }
   const shortened = collisions.map(({ other, edge }) => reviseBlock(moment, other, edge));
   return replaceBlocks([stored, ...others], [amended, ...shortened]);
