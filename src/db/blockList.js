@@ -1,4 +1,5 @@
-import { WHOLE_BLOCKS, meetsSpan } from './blocks';
+import { WHOLE_BLOCKS } from './blocks';
+import { meetsSpan } from './spans';
 
 // Each id gives its own newest rows from its index, so a page costs the same however rare or common the ids are.
 const newestWith = (table, column, ids) => `

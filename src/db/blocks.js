@@ -1,5 +1,7 @@
 import { searchKey } from '../domain/text';
+import { PHOTO_OBJECT } from './photos';
 import { insertRecords } from './rows';
+import { WITH_SPANS, meetsSpan, secondsInSpan, spanPairs } from './spans';
 
 const ENTRY_OBJECT = `json_object('id', id, 'amountMinor', amount_minor, 'currency', currency, 'direction', direction,
   'label', label, 'date', date, 'itemId', item_id)`;
@@ -10,23 +12,10 @@ export const WHOLE_BLOCKS = `
     (SELECT json_group_array(json_object('kind', kind, 'refId', ref_id))
       FROM block_links WHERE start_sec = b.start_sec) AS links_json,
     (SELECT json_group_array(${ENTRY_OBJECT} ORDER BY id) FROM money_entries WHERE block_id = b.id) AS entries_json,
-    (SELECT json_group_array(json_object('id', id, 'path', path, 'width', width, 'height', height, 'takenSec', taken_sec)
-      ORDER BY id) FROM photos WHERE block_id = b.id) AS photos_json,
+    (SELECT json_group_array(${PHOTO_OBJECT} ORDER BY id) FROM photos WHERE block_id = b.id) AS photos_json,
     (SELECT json_group_array(json_object('id', id, 'metricId', metric_id, 'value', value) ORDER BY id)
       FROM metric_values WHERE block_id = b.id) AS metrics_json
   FROM blocks b`;
-
-/**
- * The condition that a row of `blocks` or `block_links` meets the span from `from` to `to` (SQL expressions).
- * Only the last block to start by `from` can reach into the span from before, so no older row is read.
- */
-export const meetsSpan = (alias, from = ':startSec', to = ':endSec') => `
-  ${alias}.start_sec >= coalesce((SELECT max(start_sec) FROM blocks WHERE start_sec <= ${from}), ${from})
-  AND ${alias}.start_sec < ${to} AND (${alias}.end_sec IS NULL OR ${alias}.end_sec > ${from})`;
-
-/** Such a row's seconds inside the span. A live block counts up to `:nowSec`. */
-export const secondsInSpan = (alias, from = ':startSec', to = ':endSec') =>
-  `max(0, min(coalesce(${alias}.end_sec, :nowSec), ${to}) - max(${alias}.start_sec, ${from}))`;
 
 export const selectBlock = (sql, id) => sql.get(`${WHOLE_BLOCKS} WHERE b.id = :id`, { id });
 
@@ -90,11 +79,11 @@ export async function selectLinkedNames(sql, blocks) {
 export const selectRecordedSeconds = async (sql, spans, nowSec) =>
   (
     await sql.all(
-      `WITH span AS MATERIALIZED (SELECT key, value ->> 0 AS from_sec, value ->> 1 AS to_sec FROM json_each(:spans))
+      `${WITH_SPANS}
        SELECT (SELECT total(${secondsInSpan('b', 'from_sec', 'to_sec')}) FROM blocks b
                WHERE ${meetsSpan('b', 'from_sec', 'to_sec')}) AS seconds
        FROM span ORDER BY key`,
-      { spans: spans.map(({ startSec, endSec }) => [startSec, endSec]), nowSec },
+      { spans: spanPairs(spans), nowSec },
     )
   ).map((row) => row.seconds);
 

@@ -1,5 +1,5 @@
-import { meetsSpan, secondsInSpan } from './blocks';
 import { TABLE_OF } from './rows';
+import { meetsSpan, secondsInSpan } from './spans';
 
 /** Each with its `scopeName`: a category's name, a tag's path, or null. */
 export const selectBudgets = (sql) =>

@@ -1,4 +1,4 @@
-import { meetsSpan } from './blocks';
+import { meetsSpan, spanPairs } from './spans';
 
 export const selectDiaryPage = (sql, date) => sql.get('SELECT * FROM diary_pages WHERE date = :date', { date });
 
@@ -21,7 +21,7 @@ export const selectSpansWithBlocks = async (sql, spans) =>
     await sql.get(
       `SELECT json_group_array(key) AS indexes_json FROM json_each(:spans)
        WHERE EXISTS (SELECT 1 FROM blocks b WHERE ${meetsSpan('b', '(value ->> 0)', '(value ->> 1)')})`,
-      { spans: spans.map(({ startSec, endSec }) => [startSec, endSec]) },
+      { spans: spanPairs(spans) },
     )
   ).indexes;
 

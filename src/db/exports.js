@@ -1,5 +1,5 @@
 // Pages for the exports. Each crosses from SQLite as JSON arrays, which is several times quicker than rows.
-import { meetsSpan } from './blocks';
+import { meetsSpan } from './spans';
 
 // The live block has no end, but has not reached the days to come.
 const IN_RANGE = `${meetsSpan('b')} AND coalesce(b.end_sec, max(b.start_sec, :nowSec)) >= :startSec`;

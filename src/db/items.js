@@ -1,3 +1,4 @@
+import { PHOTO_OBJECT } from './photos';
 import { insertRecords } from './rows';
 import { linkedTime } from './usage';
 
@@ -27,8 +28,7 @@ export const selectItemCards = async (sql) =>
 /** An item with its `upkeep` totals, `photos` and `receipts`, or null. */
 export async function selectItem(sql, id) {
   const pictures = (isReceipt) => `(
-    SELECT json_group_array(json_object('id', id, 'path', path, 'width', width, 'height', height, 'takenSec', taken_sec)
-      ORDER BY id) FROM photos WHERE item_id = items.id AND is_receipt = ${isReceipt})`;
+    SELECT json_group_array(${PHOTO_OBJECT} ORDER BY id) FROM photos WHERE item_id = items.id AND is_receipt = ${isReceipt})`;
   return sql.get(
     `SELECT *, ${UPKEEP_BY_CURRENCY} AS upkeep_json, ${pictures(0)} AS photos_json, ${pictures(1)} AS receipts_json
      FROM items WHERE id = :id`,

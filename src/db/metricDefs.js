@@ -1,3 +1,5 @@
+import { WITH_SPANS, spanPairs } from './spans';
+
 export const selectMetricDefs = (sql) =>
   sql.all('SELECT id, name, name_key, unit, type, aggregate FROM metric_defs ORDER BY name_key');
 
@@ -22,10 +24,10 @@ export const countMetricBlocks = async (sql, metricId) =>
 export const selectMetricValues = async (sql, spans) =>
   (
     await sql.get(
-      `WITH span AS MATERIALIZED (SELECT key, value ->> 0 AS from_sec, value ->> 1 AS to_sec FROM json_each(:spans))
+      `${WITH_SPANS}
        SELECT json_group_array(json_array(key, metric_id, v.value) ORDER BY b.start_sec, v.id) AS values_json
        FROM span CROSS JOIN blocks b ON b.start_sec >= from_sec AND b.start_sec < to_sec
          CROSS JOIN metric_values v ON v.block_id = b.id`,
-      { spans: spans.map(({ startSec, endSec }) => [startSec, endSec]) },
+      { spans: spanPairs(spans) },
     )
   ).values;

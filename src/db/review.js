@@ -1,5 +1,5 @@
 // A period's sums. Each query walks the period's own stretch of a table, so history costs nothing.
-import { meetsSpan, secondsInSpan } from './blocks';
+import { WITH_SPANS, meetsSpan, secondsInSpan, spanPairs } from './spans';
 
 /** Groups as [ids, seconds], in one JSON value. `rows` selects `ids`, a JSON list, and `seconds`. */
 const selectGroups = (rows) => async (sql, span) =>
@@ -33,10 +33,10 @@ export const selectNamedSeconds = async (sql, span) =>
 export async function selectMeanEmotions(sql, spans, nowSec) {
   const seconds = secondsInSpan('b', 'from_sec', 'to_sec');
   const { means } = await sql.get(
-    `WITH span AS MATERIALIZED (SELECT key, value ->> 0 AS from_sec, value ->> 1 AS to_sec FROM json_each(:spans))
+    `${WITH_SPANS}
      SELECT json_group_array((SELECT total(emotion * ${seconds}) / total(${seconds}) FROM blocks b
        WHERE ${meetsSpan('b', 'from_sec', 'to_sec')} AND emotion IS NOT NULL) ORDER BY key) AS means_json FROM span`,
-    { spans: spans.map(({ startSec, endSec }) => [startSec, endSec]), nowSec },
+    { spans: spanPairs(spans), nowSec },
   );
   return means;
 }

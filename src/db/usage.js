@@ -1,5 +1,5 @@
 // How much a person, place, item or tag has been used. Each query reads links_by_ref and no block.
-import { meetsSpan, secondsInSpan } from './blocks';
+import { WITH_SPANS, meetsSpan, secondsInSpan, spanPairs } from './spans';
 
 /** The JSON object that `usageSoFar` takes, for the thing whose id is the SQL expression `ref`. */
 export const linkedTime = (ref) => `json_object(
@@ -24,10 +24,10 @@ export async function selectUsage(sql, refId) {
 export const selectLinkedSeconds = async (sql, refId, spans, nowSec) =>
   (
     await sql.all(
-      `WITH span AS MATERIALIZED (SELECT key, value ->> 0 AS from_sec, value ->> 1 AS to_sec FROM json_each(:spans))
+      `${WITH_SPANS}
        SELECT (SELECT total(${secondsInSpan('link', 'from_sec', 'to_sec')}) FROM block_links link
                WHERE ref_id = :refId AND ${meetsSpan('link', 'from_sec', 'to_sec')}) AS seconds
        FROM span ORDER BY key`,
-      { refId, spans: spans.map(({ startSec, endSec }) => [startSec, endSec]), nowSec },
+      { refId, spans: spanPairs(spans), nowSec },
     )
   ).map((row) => row.seconds);
