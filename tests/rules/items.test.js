@@ -7,7 +7,8 @@ import { arrangeItems, totalItems } from '../../src/domain/itemList';
 import { dateAt } from '../../src/domain/zones';
 import * as items from '../../src/services/items';
 import { deleteBlock, mergeBlocks, splitBlock, startBlock, undoStep } from '../../src/services/ledgerEdits';
-import { TODAY, ZONE, at, createLedger, dumpTables, refusal } from '../support/ledger';
+import { itemForms } from '../support/itemForms';
+import { TODAY, ZONE, createLedger, dumpTables, refusal } from '../support/ledger';
 
 let ledger;
 let env;
@@ -21,18 +22,7 @@ const present = () => ({
   today: dateAt(ledger.time.nowSec, ledger.time.zone),
   zone: ledger.time.zone,
 });
-const add = (fields, mark = '.') =>
-  items.storeItem(env, { ...itemToDraft(blankItem({ name: 'Bike' }, 'EUR'), mark), ...fields }, mark);
-const edit = async (id, fields) =>
-  items.storeItem(env, { ...itemToDraft(await items.loadItem(env, id), '.'), ...fields }, '.');
-const retire = (id, fields) =>
-  items.retireItem(env, id, { retiredOn: TODAY, retireReason: null, resale: '', ...fields }, '.');
-const upkeep = (itemId, amount, fields) =>
-  items.storeUpkeep(
-    env,
-    { itemId, amount, currency: 'EUR', direction: 'expense', label: '', date: TODAY, ...fields },
-    '.',
-  );
+const { add, edit, retire, upkeep } = itemForms(() => env);
 const use = (refId, start, end, { category = 'Exercise', ...fields } = {}) =>
   ledger.addBlock(category, start, end, { links: [{ kind: 'item', refId }], ...fields });
 const life = (id) => items.loadItemLife(env, id);
@@ -187,63 +177,6 @@ describe('ledger edits', () => {
     expect(await ledger.blocks()).toMatchObject([{ links: [], entries: [{ amountMinor: 2000, itemId: null }] }]);
     expect(dumpTables(ledger.handle)).toMatchObject({ items: [], photos: [], money_entries: [expect.any(String)] });
     await expect(upkeep(id, '7')).rejects.toMatchObject(refusal('errors.gone'));
-  });
-});
-
-describe('input', () => {
-  test.each([
-    ['name', ' ', 'errors.nameRequired'],
-    ['price', '12.345.6', 'errors.amountInvalid'],
-    ['price', '-5', 'errors.amountNegative'],
-    ['purchasedOn', '2026-06-11', 'errors.dateInFuture'],
-    ['lifespan', '0', 'item.errors.lifespan'],
-    ['lifespan', 'long', 'item.errors.lifespan'],
-    ['earlierHours', '-3', 'item.errors.earlierHours'],
-  ])('%s “%s” is refused at its field', async (field, typed, code) => {
-    await expect(add({ [field]: typed })).rejects.toMatchObject(refusal(code, { field }));
-  });
-
-  test('retirement before purchase is refused at the date that changed, and by the database', async () => {
-    const id = await add({ purchasedOn: '2026-01-10' });
-    const tooEarly = refusal('item.errors.retiredBeforeBought', { field: 'retiredOn' });
-    await expect(retire(id, { retiredOn: '2026-01-09' })).rejects.toMatchObject(tooEarly);
-    await expect(retire(id, { retiredOn: '2026-06-11' })).rejects.toMatchObject(refusal('errors.dateInFuture'));
-    await retire(id, { retiredOn: '2026-01-10' });
-    await expect(edit(id, { retiredOn: '2026-01-09' })).rejects.toMatchObject(tooEarly);
-    await expect(edit(id, { purchasedOn: '2026-01-11' })).rejects.toMatchObject(
-      refusal('item.errors.boughtAfterRetired', { field: 'purchasedOn' }),
-    );
-    expect(() => ledger.handle.raw.exec("UPDATE items SET purchased_on = '2026-01-11'")).toThrow(
-      /retired_after_purchase/,
-    );
-  });
-
-  test('an untouched form saves the same item, even where its date has not come yet', async () => {
-    const photo = (id) => ({ id, path: `${id}.jpg`, width: 4, height: 3, takenSec: null });
-    const fields = { price: '1.234,5', lifespan: '18', lifespanUnit: 'months', earlierHours: '7,25', note: 'a\nb' };
-    const id = await add({ ...fields, purchasedOn: TODAY, photos: [photo('p')], receipts: [photo('r')] }, ',');
-    await retire(id, { retireReason: 'lost', resale: '0' });
-    const before = dumpTables(ledger.handle);
-    Object.assign(ledger.time, { nowSec: at('01:00'), zone: 'America/Los_Angeles' });
-    await edit(id, {});
-    expect(dumpTables(ledger.handle)).toEqual(before);
-    expect(await life(id)).toMatchObject({ priceMinor: 123450, photos: [photo('p')], receipts: [photo('r')] });
-  });
-
-  test('a new currency keeps the typed price and resale, and leaves upkeep in its own', async () => {
-    const id = await add({ price: '699' });
-    await upkeep(id, '20');
-    await retire(id, { resale: '150' });
-    await expect(edit(id, { currency: 'JPY' })).rejects.toMatchObject(
-      refusal('errors.amountWhole', { field: 'price' }),
-    );
-    await edit(id, { currency: 'KWD' });
-    expect(await life(id)).toMatchObject({ priceMinor: 699000, resaleMinor: 150000, upkeep: { EUR: 2000 } });
-  });
-
-  test('nonsense in a link leaves the fields empty', () => {
-    const link = { priceMinor: '-1e3', currency: 'XYZ', purchasedOn: '2026-02-30' };
-    expect(blankItem(link, 'EUR')).toMatchObject({ priceMinor: null, currency: 'EUR', purchasedOn: null });
   });
 });
 
