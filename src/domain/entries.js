@@ -10,11 +10,11 @@ export const entryToDraft = ({ amountMinor, ...entry }, decimalMark) => ({
 });
 
 /** The entry that a draft describes. Refusals name the fields `amount`, `label` and `date`. */
-export function readEntry({ id, currency, direction, itemId = null, ...draft }, { decimalMark, today }) {
+export function readEntry({ id, currency, direction, itemId = null, ...draft }, { decimalMark, today, storedDate }) {
   const { amount, label, date } = readFields({
     amount: () => readAmount(draft.amount, { currency, decimalMark }),
     label: () => readText(draft.label, TEXT_LIMITS.name),
-    date: () => readDate(draft.date, { today }),
+    date: () => readDate(draft.date, { today, storedDate }),
   });
   return { id, amountMinor: amount, currency, direction, label, date, itemId };
 }

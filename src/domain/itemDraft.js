@@ -76,14 +76,11 @@ function readEarlierUse(typed, decimalMark) {
   throw new Refusal('item.errors.earlierHours', { limit: MAX_EARLIER_HOURS });
 }
 
-// A stored date may lie ahead of today after a flight west, and must not stop other changes from being saved.
-const readPastDate = (picked, stored, options) => (picked && picked === stored ? picked : readDate(picked, options));
-
 /** The columns of a retirement. `item` has the purchase date and currency that will stand beside it. */
 export function readRetirement(draft, item, { decimalMark, today }) {
   const { retiredOn, resale } = readFields({
     retiredOn: () => {
-      const date = readPastDate(draft.retiredOn, item.retiredOn, { today });
+      const date = readDate(draft.retiredOn, { today, storedDate: item.retiredOn });
       if (!item.purchasedOn || date >= item.purchasedOn) return date;
       // The fault lies with the date that was changed.
       if (date === item.retiredOn)
@@ -104,7 +101,7 @@ export function readItem(draft, stored, { decimalMark, today }) {
   const fields = readFields({
     name: () => readName(draft.name),
     price: () => readAmount(draft.price, { currency, decimalMark, optional: true }),
-    purchasedOn: () => readPastDate(draft.purchasedOn, stored?.purchasedOn, { today, optional: true }),
+    purchasedOn: () => readDate(draft.purchasedOn, { today, storedDate: stored?.purchasedOn, optional: true }),
     lifespan: () => readLifespan(draft, decimalMark),
     earlierHours: () => readEarlierUse(draft.earlierHours, decimalMark),
     note: () => readText(draft.note),

@@ -36,10 +36,10 @@ export function readTemplate(draft, others) {
 /** The form field of an answer. */
 export const answerField = (index) => `answers.${index}`;
 
-/** The date and answers of a reflection. Its `storedDate` may lie ahead of today after a flight west. */
+/** The date and answers of a reflection. */
 export function readReflection(draft, { today, storedDate }) {
   const { date, ...byField } = readFields({
-    date: () => (draft.date === storedDate ? storedDate : readDate(draft.date, { today })),
+    date: () => readDate(draft.date, { today, storedDate }),
     ...Object.fromEntries(draft.answers.map((answer, index) => [answerField(index), () => readText(answer)])),
   });
   const answers = Object.values(byField);

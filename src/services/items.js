@@ -58,7 +58,8 @@ export const eraseItem = (env, id) => env.db.write((sql) => deleteItemRows(sql, 
 /** Adds upkeep outside any block, or with an `id` changes that entry wherever it is. */
 export const storeUpkeep = (env, draft, decimalMark) =>
   env.db.write(async (sql) => {
-    const { id, ...entry } = readEntry(draft, typingContext(env, decimalMark));
+    const storedDate = draft.id && mustExist(await selectRecord(sql, 'money_entries', draft.id)).date;
+    const { id, ...entry } = readEntry(draft, { ...typingContext(env, decimalMark), storedDate });
     await putRecord(env, sql, 'money_entries', id, entry);
   });
 

@@ -65,3 +65,13 @@ test('nonsense in a link leaves the fields empty', () => {
   const link = { priceMinor: '-1e3', currency: 'XYZ', purchasedOn: '2026-02-30' };
   expect(blankItem(link, 'EUR')).toMatchObject({ priceMinor: null, currency: 'EUR', purchasedOn: null });
 });
+
+test('upkeep can still be corrected after a flight west has put its date ahead of today', async () => {
+  const id = await add({});
+  await upkeep(id, '20');
+  const [entry] = (await life(id)).entries;
+  Object.assign(ledger.time, { nowSec: at('01:00'), zone: 'America/Los_Angeles' });
+  await upkeep(id, '25', { id: entry.id });
+  expect((await life(id)).entries).toEqual([{ ...entry, amountMinor: 2500 }]);
+  await expect(upkeep(id, '5')).rejects.toMatchObject(refusal('errors.dateInFuture', { field: 'date' }));
+});

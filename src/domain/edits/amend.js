@@ -70,9 +70,9 @@ export function amendBlock(moment, versions, { decimalMark, metricDefs }) {
   function entryOf(row) {
     const entry = { ...(row.stored && entryToDraft(row.stored, decimalMark)), ...row.changes };
     const date = entryDateOf(entry, stored, wanted, calendar);
-    // A change of zone can leave a stored date ahead of today, so only a picked one is checked.
-    const today = entry.pickedDate && date !== row.stored?.date ? calendar.today : undefined;
-    return readEntry({ ...entry, id: row.stored?.id ?? moment.newId(), date }, { decimalMark, today });
+    // A date that follows the block is checked with the block's times.
+    const context = { decimalMark, today: entry.pickedDate ? calendar.today : undefined, storedDate: row.stored?.date };
+    return readEntry({ ...entry, id: row.stored?.id ?? moment.newId(), date }, context);
   }
   function metricOf({ stored: row, changes: { metricId = row.metricId, text } }) {
     if (text === undefined) return row;
