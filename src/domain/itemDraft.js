@@ -42,10 +42,12 @@ export const retirementToDraft = ({ retiredOn, retireReason, resaleMinor, curren
   resale: amountToText(resaleMinor, { currency, decimalMark }),
 });
 
+const hoursToText = (seconds, decimalMark) =>
+  String(Math.round((seconds / HOUR_SEC) * 100) / 100 || '').replace('.', decimalMark);
+
 export function itemToDraft(item, decimalMark) {
   const { id, name, note, purchasedOn, currency, photos, receipts } = item;
   const lifespan = lifespanInUnits(item.lifespanMonths ?? 0);
-  const earlierHours = Math.round((item.earlierUseSec / HOUR_SEC) * 100) / 100;
   return {
     id,
     name,
@@ -57,7 +59,7 @@ export function itemToDraft(item, decimalMark) {
     price: amountToText(item.priceMinor, { currency, decimalMark }),
     lifespan: String(lifespan.count || ''),
     lifespanUnit: lifespan.unit,
-    earlierHours: String(earlierHours || '').replace('.', decimalMark),
+    earlierHours: hoursToText(item.earlierUseSec, decimalMark),
     ...retirementToDraft(item, decimalMark),
   };
 }
@@ -70,7 +72,9 @@ function readLifespan({ lifespan, lifespanUnit }, decimalMark) {
   throw new Refusal('item.errors.lifespan', { years: MAX_LIFESPAN_YEARS });
 }
 
-function readEarlierUse(typed, decimalMark) {
+function readEarlierUse(typed, stored, decimalMark) {
+  // The form shows a rounded figure, which must not replace the exact one.
+  if (stored && typed === hoursToText(stored.earlierUseSec, decimalMark)) return stored.earlierUseSec;
   const hours = parseHours(typed, decimalMark) ?? 0;
   if (hours <= MAX_EARLIER_HOURS) return Math.round(hours * HOUR_SEC);
   throw new Refusal('item.errors.earlierHours', { limit: MAX_EARLIER_HOURS });
@@ -103,7 +107,7 @@ export function readItem(draft, stored, { decimalMark, today }) {
     price: () => readAmount(draft.price, { currency, decimalMark, optional: true }),
     purchasedOn: () => readDate(draft.purchasedOn, { today, storedDate: stored?.purchasedOn, optional: true }),
     lifespan: () => readLifespan(draft, decimalMark),
-    earlierHours: () => readEarlierUse(draft.earlierHours, decimalMark),
+    earlierHours: () => readEarlierUse(draft.earlierHours, stored, decimalMark),
     note: () => readText(draft.note),
     retirement: () =>
       stored?.status === 'retired'

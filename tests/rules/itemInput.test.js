@@ -75,3 +75,12 @@ test('upkeep can still be corrected after a flight west has put its date ahead o
   expect((await life(id)).entries).toEqual([{ ...entry, amountMinor: 2500 }]);
   await expect(upkeep(id, '5')).rejects.toMatchObject(refusal('errors.dateInFuture', { field: 'date' }));
 });
+
+test.each([
+  ['7:20', 26400],
+  ['0.125 h', 450],
+])('earlier hours of “%s” keep their exact value when another field changes', async (earlierHours, earlierUseSec) => {
+  const id = await add({ earlierHours });
+  await edit(id, { name: 'Tandem' });
+  expect(await life(id)).toMatchObject({ name: 'Tandem', earlierUseSec });
+});
