@@ -12,7 +12,7 @@ test('migrations are all or nothing, and work when tried again', async () => {
 
   await expect(
     migrate(ledger.env.db, [...MIGRATIONS, ADD_COLUMN, 'DELETE FROM blocks; SELECT no_such_column']),
-  ).rejects.toThrow('no_such_column');
+  ).rejects.toMatchObject({ message: expect.stringContaining('no_such_column') });
   expect(dumpTables(ledger.handle)).toEqual(before);
   expect(versionOf(ledger.handle)).toBe(MIGRATIONS.length);
 
