@@ -5,7 +5,7 @@ import { Refusal } from './refusal';
 export const BACKUP_FORMAT = { format: 'personal-time-ledger-backup', version: 1 };
 export const BACKUP_MIME_TYPE = 'application/zip';
 export const MANIFEST_NAME = 'manifest.json';
-export const RECORDS_FOLDER = 'records';
+const RECORDS_FOLDER = 'records';
 
 export const MEGABYTE = 1e6;
 

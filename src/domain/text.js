@@ -6,9 +6,7 @@ export const TEXT_LIMITS = { category: 40, name: 80, title: 200, note: 5000 };
 // The longest emoji takes 15 code units, so far longer text is past the limit without being counted.
 const MAX_UNITS_PER_CHARACTER = 32;
 
-/** Characters as people count them: an emoji is one. */
-export const countCharacters = countGraphemes;
-
+/** Characters count as people count them: an emoji is one. */
 export function exceedsLimit(text, limit) {
   if (text.length <= limit) return false;
   return text.length > limit * MAX_UNITS_PER_CHARACTER || countGraphemes(text) > limit;

@@ -6,7 +6,6 @@ import { undoableAction } from './history';
 export const useDay = liveRead('day', reads.loadDay);
 export const usePresent = liveRead('present', reads.loadPresent);
 export const useCoverage = screenRead('coverage', reads.loadCoverage);
-export const useFirstDate = screenRead('firstDate', reads.loadFirstDate);
 
 // Read before a sheet opens, so that it does not change height under the thumb.
 export const readSlot = (sec) => callService(reads.loadSlot, sec);

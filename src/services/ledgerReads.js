@@ -2,7 +2,6 @@ import {
   selectBlockAfter,
   selectBlockBefore,
   selectBlocksInSpan,
-  selectFirstStart,
   selectLastBlock,
   selectLinkedNames,
   selectRecordedSeconds,
@@ -12,7 +11,7 @@ import { selectRecord } from '../db/rows';
 import { learnHabits } from '../domain/categories';
 import { listDates } from '../domain/dates';
 import { isLive } from '../domain/spans';
-import { dateAt, spanOfDay } from '../domain/zones';
+import { spanOfDay } from '../domain/zones';
 import { momentOf } from './environment';
 
 /** The whole blocks that meet a date, and the names that they refer to. */
@@ -66,9 +65,3 @@ export const loadCoverage = (env, first, last) =>
       Math.min(1, seconds / Math.max(1, Math.min(endSec, nowSec) - startSec));
     return Object.fromEntries(dates.map((date, index) => [date, share(spans[index], recorded[index])]));
   });
-
-/** The date of the first block, or null in an empty ledger. */
-export async function loadFirstDate(env) {
-  const firstSec = await env.db.read(selectFirstStart);
-  return firstSec === null ? null : dateAt(firstSec, env.clock.zone());
-}

@@ -4,5 +4,4 @@ import { create } from 'zustand';
 export const useTicker = create(() => ({ nowSec: 0, coarseSec: 0, zone: 'UTC', today: '1970-01-01' }));
 
 export const useToday = () => useTicker((ticker) => ticker.today);
-export const useZone = () => useTicker((ticker) => ticker.zone);
 export const useCoarseNow = () => useTicker((ticker) => ticker.coarseSec);

@@ -4,8 +4,6 @@ const onSlab = {
   onSlabMuted: '#B4B5B7',
   slabLine: 'rgba(255,255,255,0.14)',
   slabGreen: '#5BBB78',
-  slabOrange: '#F59A66',
-  slabCoral: '#F29090',
   slabRed: '#FF7570',
   slabPlum: '#E2B3CC',
   apricot: '#FFB690',
@@ -34,7 +32,6 @@ export const LIGHT = {
   orange: '#9F4510',
   plumFill: '#A05C82',
   greenFill: '#4AA868',
-  coralFill: '#E86B6B',
   orangeFill: '#F28B50',
   amberFill: '#E8B830',
 };
@@ -63,7 +60,6 @@ export const DARK = {
   orange: '#F59A66',
   plumFill: '#B26E92',
   greenFill: '#5BBB78',
-  coralFill: '#EE8080',
   orangeFill: '#F59A66',
   amberFill: '#E8B830',
 };

@@ -1,8 +1,9 @@
 import { segmentDay, segmentLength, summariseDay } from '../../src/domain/day';
 import { lengthSoFar } from '../../src/domain/spans';
 import { timeAt } from '../../src/domain/zones';
+import { loadExtent } from '../../src/services/export/extent';
 import { startBlock, stopBlock } from '../../src/services/ledgerEdits';
-import { loadCoverage, loadDay, loadFirstDate, loadPresent } from '../../src/services/ledgerReads';
+import { loadCoverage, loadDay, loadPresent } from '../../src/services/ledgerReads';
 import { TODAY, at, createLedger } from '../support/ledger';
 import { addReferences } from '../support/ledgerDetails';
 
@@ -87,7 +88,7 @@ test('after a change of zone days are cut anew, and each block keeps the zone it
   await startBlock(ledger.env, { categoryId: ledger.category.Sleep });
   expect((await readDay(ledger, '2026-06-08')).recordedSec).toBe(0);
   expect((await readDay(ledger, '2026-06-09')).outline[1]).toBe('block 02:00-03:00');
-  expect(await loadFirstDate(ledger.env)).toBe('2026-06-09');
+  expect(await loadExtent(ledger.env)).toMatchObject({ first: '2026-06-09' });
   expect((await ledger.blocks()).map((block) => block.zone)).toEqual(['Europe/Berlin', 'Asia/Tokyo']);
 });
 

@@ -14,7 +14,7 @@ export function slotBetween(previous, next, nowSec) {
   };
 }
 
-export function clampToSlot(slot, span) {
+function clampToSlot(slot, span) {
   if (span.endSec <= span.startSec) throw new Refusal('ledger.errors.endBeforeStart');
   const clamped = { startSec: Math.max(span.startSec, slot.startSec), endSec: Math.min(span.endSec, slot.endSec) };
   if (clamped.endSec <= clamped.startSec) throw new Refusal('ledger.errors.outsideSlot');

@@ -4,7 +4,7 @@ import { Refusal } from '../refusal';
 import { endSoFar, isLive } from '../spans';
 import { TEXT_LIMITS, exceedsLimit } from '../text';
 
-export const isStrictlyInside = (block, sec, nowSec) => sec > block.startSec && sec < endSoFar(block, nowSec);
+const isStrictlyInside = (block, sec, nowSec) => sec > block.startSec && sec < endSoFar(block, nowSec);
 
 /** The block's later part, from `startSec`, with what both parts share. */
 const remainderOf = (moment, { endSec, categoryId, zone, emotion, todoId, links }, fields) =>
