@@ -5,7 +5,7 @@ import { useFormat } from '../../src/hooks/useFormat';
 export default function CategoriesRoute() {
   const { t } = useFormat();
   return (
-    <Screen title={t('settings.categories')}>
+    <Screen title={t('kinds.category')}>
       <CategoryManager />
     </Screen>
   );

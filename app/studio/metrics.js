@@ -16,7 +16,7 @@ export default function MetricsRoute() {
   const query = useMetricCharts(period);
   const pager = <PeriodPager period={period} onChange={setChoice} levels={Object.keys(POINT_LEVELS)} />;
   return (
-    <ToolScreen title={t('studio.tools.metrics')} addLabel={t('metricChart.add')} onAdd={() => editMetric()}>
+    <ToolScreen title={t('studio.tools.metrics')} addLabel={t('block.add.metric')} onAdd={() => editMetric()}>
       <ToolList
         query={query}
         draw={(metric) => <MetricCard metric={metric} />}

@@ -33,3 +33,19 @@ test('every key that the code names has wording', () => {
   expect(named.length).toBeGreaterThan(50);
   expect(named.filter((key) => !(key in known))).toEqual([]);
 });
+
+test('the code names every key: whole, or by a template and the words that fill it', () => {
+  const words = new Set(source.match(/-?\w+/g));
+  const templates = [...source.matchAll(/`(\w+\.[^`]*\$\{[^`]*)`/g)]
+    .map(([, template]) => template.replace(/\$\{[^}]*\}/g, '*'))
+    .filter((template) => /^[\w.*]+$/.test(template))
+    .map((template) => new RegExp(`^${template.replace(/\.\*$/, '.(.+)').replaceAll('*', '([^.]+)')}$`));
+  const isFilledIn = (key, template) =>
+    template
+      .exec(key)
+      ?.slice(1)
+      .flatMap((filling) => filling.split('.'))
+      .every((word) => words.has(word));
+  const isNamed = (key) => source.includes(`'${key}'`) || templates.some((template) => isFilledIn(key, template));
+  expect(Object.keys(outline(en)).filter((key) => !isNamed(key))).toEqual([]);
+});

@@ -14,5 +14,5 @@ export function describeHoldings(format, holdings) {
   );
   if (!holdings.blocks) return counts;
   const [first, last] = [holdings.firstSec, holdings.lastSec].map((sec) => describeDay(format, sec));
-  return `${counts}\n${first === last ? first : t('backup.span', { first, last })}`;
+  return `${counts}\n${first === last ? first : t('period.range', { first, last })}`;
 }

@@ -49,7 +49,7 @@ export function BlockForm({ block, names, edges, previous, next }) {
         <PhotoField
           key={photoRequests}
           startsOpen={photoRequests > 0}
-          label={t('block.kinds.photo')}
+          label={t('kinds.photo')}
           owner={{ kind: 'block', id: block.id }}
           {...form.field('photos')}
         />

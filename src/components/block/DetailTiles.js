@@ -19,7 +19,7 @@ function Tile({ kind, icon, color = 'plum', onPress }) {
     <Touch label={t(`block.add.${kind}`)} onPress={onPress} style={useStyles().tile}>
       <Icon name={icon} size={22} color={color} />
       <Txt variant="meta" lines={1}>
-        {t(`block.kinds.${kind}`)}
+        {t(`kinds.${kind}`)}
       </Txt>
     </Touch>
   );

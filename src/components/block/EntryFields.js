@@ -75,7 +75,7 @@ export function EntryFields({ entry, date, row, autoFocus }) {
         error={row.errors.label}
       />
       <DateField
-        label={t('block.entry.date')}
+        label={t('fields.date')}
         value={date}
         onChange={(picked) => row.change({ pickedDate: picked ?? '' }, 'date')}
         error={row.errors.date}
@@ -84,7 +84,7 @@ export function EntryFields({ entry, date, row, autoFocus }) {
       <Across>
         <Down style={FILL}>
           <Choices
-            options={Object.keys(DIRECTIONS).map((value) => ({ value, title: t(`block.kinds.${value}`) }))}
+            options={Object.keys(DIRECTIONS).map((value) => ({ value, title: t(`kinds.${value}`) }))}
             value={entry.direction}
             onChange={(direction) => row.change({ direction, ...(direction === 'income' && NO_ITEM) })}
           />

@@ -18,9 +18,9 @@ export const BudgetSlab = memo(function BudgetSlab({ budget }) {
   const { name, kind, currency, scopeName, period } = budget;
   const { used, limit, percent, state, leftOut } = budgetProgress(budget, useCoarseNow());
   const show = (amount) => (kind === 'time' ? format.duration(amount) : format.money(amount, currency));
-  const scope = [t(`budget.current.${period}`), scopeName].filter(Boolean).join(' · ');
+  const scope = [t(`period.current.${period}`), scopeName].filter(Boolean).join(' · ');
   const share = `${format.number(percent)}%`;
-  const usedOf = t('budget.usedOf', { used: show(used), limit: show(limit) });
+  const usedOf = t('fields.used', { used: show(used), limit: show(limit) });
   const standing = t(`budget.states.${state}`, { amount: show(Math.abs(limit - used)) });
   const amounts = format.list(leftOut.map((total) => format.money(total.amountMinor, total.currency)));
   const note = amounts && t('budget.leftOut', { amounts, currency });

@@ -42,7 +42,8 @@ export async function deleteOrArchive(category, active) {
     const message = isArchived ? why : `${why}\n${say('archiveInstead')}`;
     return (await askToArchive(say('inUseTitle', { name }), message, !isArchived)) && archive(category, active);
   }
-  if (!(await askToDelete({ title: say('deleteTitle', { name }), message: say('deleteMessage') }))) return false;
+  const title = currentFormat().t('common.deleteNamed', { name });
+  if (!(await askToDelete({ title, message: say('deleteMessage') }))) return false;
   await deleteCategory(id);
   return true;
 }

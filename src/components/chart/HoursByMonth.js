@@ -34,7 +34,7 @@ export function HoursByMonth({ refId, firstDate, lastDate }) {
   );
 
   function chart(months) {
-    const range = t('usage.range', {
+    const range = t('period.range', {
       first: format.date(months[0].month, 'month'),
       last: format.date(months.at(-1).month, 'month'),
     });

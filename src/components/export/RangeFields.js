@@ -14,7 +14,7 @@ export function RangeFields({ form, day, extent }) {
   const { weekStart } = useOwner();
   const ranges = [
     day && { title: t('export.range.day'), ...day },
-    ...LEVELS.map((level) => ({ title: t(`export.range.${level}`), ...periodAround(today, level, weekStart) })),
+    ...LEVELS.map((level) => ({ title: t(`period.current.${level}`), ...periodAround(today, level, weekStart) })),
     extent && { title: t('export.range.all'), ...extent },
   ].filter(Boolean);
   return (

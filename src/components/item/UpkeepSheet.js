@@ -55,7 +55,7 @@ function UpkeepSheet({ item, entry, close }) {
         limit={TEXT_LIMITS.name}
         {...form.field('label')}
       />
-      <DateField label={t('item.upkeep.date')} {...form.field('date')} />
+      <DateField label={t('fields.date')} {...form.field('date')} />
       {entry?.blockId && (
         <Button
           small

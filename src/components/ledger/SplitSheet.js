@@ -22,7 +22,7 @@ function movableDetails(block, named, format) {
   const { t } = format;
   const metricText = ({ metricId, value }) => {
     const { name, type, unit } = named[metricId];
-    return `${name}: ${type === 'boolean' ? t(value ? 'ledger.split.yes' : 'ledger.split.no') : format.number(value)} ${unit}`;
+    return `${name}: ${type === 'boolean' ? t(value ? 'metric.yes' : 'metric.no') : format.number(value)} ${unit}`;
   };
   return [
     ...(block.note ? [{ id: 'note', title: `${t('common.note')}: ${block.note}` }] : []),

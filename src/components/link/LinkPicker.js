@@ -48,7 +48,7 @@ function LinkSheet({ kind, categoryId = null, value, onChange, close }) {
     </>
   );
   return (
-    <Sheet title={t(`block.kinds.${kind}`)} close={close} holdsList footer={footer}>
+    <Sheet title={t(`kinds.${kind}`)} close={close} holdsList footer={footer}>
       <Loaded query={query}>
         {(offer) => (
           <>

@@ -35,7 +35,7 @@ export function OptionList({ kind, offer, typed, chosenIds, onPick, header, empt
       );
     }
     const isInTree = kind === 'tag' && section === 'all';
-    const detail = option.purchasedOn && t('link.bought', { date: format.date(option.purchasedOn) });
+    const detail = option.purchasedOn && t('item.boughtOn', { date: format.date(option.purchasedOn) });
     return (
       <Row
         title={isInTree ? option.leaf : option.name}

@@ -35,7 +35,7 @@ export function Distribution({ slices, recordedSec, unrecordedSec }) {
         />
         <Down style={FILL}>
           <Total label={t('review.recorded')} seconds={recordedSec} />
-          <Total label={t('review.unrecorded')} seconds={unrecordedSec} />
+          <Total label={t('ledger.unrecorded')} seconds={unrecordedSec} />
         </Down>
       </Across>
       {slices.length ? (

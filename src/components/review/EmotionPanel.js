@@ -69,7 +69,7 @@ export function EmotionPanel({ review }) {
   const values = points.map(({ value }) => value).filter((value) => value !== null);
   const [low, high] = [Math.min, Math.max].map((pick) => signed(pick(...values), format));
   return (
-    <Panel title={t('review.emotion')} emptyMessage={!values.length && t('review.empty.emotion')}>
+    <Panel title={t('block.emotion')} emptyMessage={!values.length && t('review.empty.emotion')}>
       <LineChart
         {...review.emotion}
         ticks={SCALE.map((value) => ({ value, label: signed(value, format) }))}

@@ -7,7 +7,7 @@ export function MoneyPanel({ totals }) {
   const format = useFormat();
   const { t } = format;
   return (
-    <Panel title={t('review.money')} emptyMessage={!totals.length && t('review.empty.money')}>
+    <Panel title={t('block.money')} emptyMessage={!totals.length && t('review.empty.money')}>
       {totals.map(({ currency, direction, amountMinor }) => {
         const title = t(`review.${direction}`, { currency });
         const amount = format.money(amountMinor, currency);

@@ -37,7 +37,7 @@ export function Preferences() {
       <RowGroup title={t('tabs.ledger')} hint={t('settings.currencyHint')}>
         <Row
           icon="color-palette-outline"
-          title={t('settings.categories')}
+          title={t('kinds.category')}
           value={number(active.length)}
           onPress={() => router.navigate('/settings/categories')}
         />

@@ -3,7 +3,7 @@ import { askToDelete } from '../common/Dialog';
 
 /** Asks before it calls `erase`. Resolves to whether it did, as a form's `onDelete` must. */
 export async function confirmErase(name, message, erase) {
-  if (!(await askToDelete({ title: i18n.t('studio.deleteTitle', { name }), message }))) return false;
+  if (!(await askToDelete({ title: i18n.t('common.deleteNamed', { name }), message }))) return false;
   await erase();
   return true;
 }

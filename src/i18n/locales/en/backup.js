@@ -33,7 +33,6 @@ export default {
       items_one: '{{count, number}} item',
       items_other: '{{count, number}} items',
     },
-    span: '{{first}} to {{last}}',
     present: { nothing: 'Nothing: there is no ledger here yet', unreadable: 'The ledger that will not open' },
     replaceWarning: 'Every record and photo that is here now and not in the backup will be gone for good.',
     restore: 'Restore',

@@ -20,16 +20,6 @@ export default {
     saveFirst: 'Save first to split, insert, merge or move a boundary.',
     deleteTitle: 'Delete this block?',
     deleteMessage: 'Its time becomes Unrecorded and its details go with it. Upkeep stays with its item.',
-    kinds: {
-      person: 'People',
-      place: 'Places',
-      item: 'Items',
-      tag: 'Tags',
-      expense: 'Expense',
-      income: 'Income',
-      metric: 'Metric',
-      photo: 'Photos',
-    },
     add: {
       person: 'Add people',
       place: 'Add places',
@@ -43,7 +33,6 @@ export default {
     entry: {
       label: 'Label',
       labelPrompt: 'What was it for?',
-      date: 'Date',
       remove: 'Remove this entry',
       track: 'Track as item',
       upkeep: 'Item upkeep',
@@ -60,7 +49,6 @@ export default {
     create: 'Add “{{name}}”',
     usual: 'Usual for this category',
     all: 'A to Z',
-    bought: 'Bought {{date}}',
     noItems: 'No items are in use. Add one in the Index, or tap Track as item.',
     empty: {
       person: 'Type the name of someone you were with.',

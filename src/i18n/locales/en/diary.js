@@ -44,9 +44,6 @@ export default {
       first: 'From',
       last: 'To',
       day: 'This day',
-      week: 'This week',
-      month: 'This month',
-      year: 'This year',
       all: 'Everything',
     },
     errors: {

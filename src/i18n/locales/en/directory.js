@@ -1,5 +1,4 @@
 export default {
-  kinds: { category: 'Categories', person: 'People', place: 'Places', item: 'Items', tag: 'Tags' },
   directory: {
     search: 'Search names, tags and notes',
     hours: 'Total hours',

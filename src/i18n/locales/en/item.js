@@ -2,7 +2,6 @@ export default {
   usage: {
     blocks: 'Blocks',
     byMonth: 'Hours by month',
-    range: '{{first}} to {{last}}',
     summary: 'Hours by month: {{months}}',
     earlier: 'Earlier months',
     later: 'Later months',
@@ -105,7 +104,6 @@ export default {
       edit: 'Edit upkeep',
       what: 'What for',
       example: 'Repair, part, service',
-      date: 'Date',
       otherCurrency: 'The net cost is in {{currency}}, so this will be listed apart.',
       openBlock: 'Open its block',
       earlier: 'Show earlier upkeep ({{count, number}})',

@@ -91,7 +91,6 @@ export default {
     idleSince: 'Since {{time}}',
     idleHint: 'Tap a category below',
     unrecorded: 'Unrecorded',
-    tapToFill: 'Tap to fill',
     spoken: '{{name}}, {{from}} to {{to}}, {{duration}}',
     spokenFromEarlier: 'continued from the day before',
     spokenIntoLater: 'continues the next day',
@@ -146,8 +145,6 @@ export default {
       secondCategory: 'Second half',
       move: 'Move to the second half',
       photo: 'Photo {{number}}',
-      yes: 'Yes',
-      no: 'No',
     },
     insert: {
       action: 'Insert a block',

@@ -3,13 +3,10 @@ export default {
     distribution: 'Distribution',
     shares: 'Shares of recorded time: {{shares}}',
     recorded: 'Recorded',
-    unrecorded: 'Unrecorded',
     ranking: 'Ranking',
-    emotion: 'Emotion',
     emotionRange: 'Emotion line, between {{low}} and {{high}}',
     peaks: 'Peaks',
     valleys: 'Valleys',
-    money: 'Money',
     expense: 'Spent in {{currency}}',
     income: 'Received in {{currency}}',
     empty: {
@@ -24,6 +21,8 @@ export default {
     },
   },
   period: {
+    current: { day: 'Today', week: 'This week', month: 'This month', quarter: 'This quarter', year: 'This year' },
+    range: '{{first}} to {{last}}',
     level: 'Length of the period',
     levels: { day: 'Day', week: 'Week', month: 'Month', quarter: 'Quarter', year: 'Year' },
     previous: 'Previous period',

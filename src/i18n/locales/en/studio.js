@@ -17,7 +17,6 @@ export default {
       export: 'To Excel',
     },
     editOf: 'Edit {{name}}',
-    deleteTitle: 'Delete “{{name}}”?',
   },
   todo: {
     add: 'Add todo',
@@ -59,11 +58,9 @@ export default {
     noTags: 'There are no tags yet. Add one to a block first.',
     period: 'Period',
     periods: { day: 'Day', week: 'Week', month: 'Month', quarter: 'Quarter', year: 'Year' },
-    current: { day: 'Today', week: 'This week', month: 'This month', quarter: 'This quarter', year: 'This year' },
     limit: 'Limit',
     hours: 'Hours',
     minutes: 'Minutes',
-    usedOf: '{{used}} of {{limit}}',
     states: {
       normal: '{{amount}} left',
       near: 'Near the limit: {{amount}} left',
@@ -81,7 +78,6 @@ export default {
     },
   },
   metricChart: {
-    add: 'Add metric',
     empty: 'Track any number, such as distance or weight. Tap + to define one, then add its values to blocks.',
     noValues: 'No values in this period. Add one to a block.',
     yeses: '{{value}} yes',

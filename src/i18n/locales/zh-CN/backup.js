@@ -27,7 +27,6 @@ export default {
       photos: '{{count, number}} 张照片',
       items: '{{count, number}} 件物品',
     },
-    span: '{{first}} 至 {{last}}',
     present: { nothing: '无：这里还没有账本', unreadable: '无法打开的账本' },
     replaceWarning: '现有的记录和照片，凡是备份里没有的，都将永久丢失。',
     restore: '恢复',

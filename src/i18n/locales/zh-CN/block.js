@@ -19,16 +19,6 @@ export default {
     saveFirst: '先保存，才能拆分、插入、合并或移动分界。',
     deleteTitle: '删除这个时间块？',
     deleteMessage: '这段时间会变为未记录，其中的内容一并删除。养护费用仍留在对应物品下。',
-    kinds: {
-      person: '人物',
-      place: '地点',
-      item: '物品',
-      tag: '标签',
-      expense: '支出',
-      income: '收入',
-      metric: '指标',
-      photo: '照片',
-    },
     add: {
       person: '添加人物',
       place: '添加地点',
@@ -42,7 +32,6 @@ export default {
     entry: {
       label: '名目',
       labelPrompt: '这笔钱是做什么的？',
-      date: '日期',
       remove: '移除这笔收支',
       track: '记为物品',
       upkeep: '物品养护',
@@ -59,7 +48,6 @@ export default {
     create: '添加“{{name}}”',
     usual: '这个类别常用',
     all: '全部',
-    bought: '{{date}}购入',
     noItems: '还没有使用中的物品。可以在索引中添加，或点“记为物品”。',
     empty: {
       person: '输入和你在一起的人的名字。',

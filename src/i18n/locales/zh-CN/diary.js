@@ -42,9 +42,6 @@ export default {
       first: '开始日期',
       last: '结束日期',
       day: '这一天',
-      week: '本周',
-      month: '本月',
-      year: '今年',
       all: '全部',
     },
     errors: {
@@ -69,7 +66,7 @@ export default {
       start: '开始',
       end: '结束',
       duration: '时长',
-      category: '分类',
+      category: '类别',
       note: '备注',
       expense: '支出',
       income: '收入',

@@ -1,5 +1,4 @@
 export default {
-  kinds: { category: '类别', person: '人物', place: '地点', item: '物品', tag: '标签' },
   directory: {
     search: '搜索名称、标签和备注',
     hours: '总时长',

@@ -2,7 +2,6 @@ export default {
   usage: {
     blocks: '时间块',
     byMonth: '每月时长',
-    range: '{{first}}至{{last}}',
     summary: '每月时长：{{months}}',
     earlier: '更早的月份',
     later: '之后的月份',
@@ -98,7 +97,6 @@ export default {
       edit: '编辑维护',
       what: '用途',
       example: '维修、配件、保养',
-      date: '日期',
       otherCurrency: '净成本以 {{currency}} 计，这笔费用将单独列出。',
       openBlock: '打开所在时间块',
       earlier: '显示更早的维护（{{count, number}}）',

@@ -91,7 +91,6 @@ export default {
     idleSince: '从 {{time}} 起',
     idleHint: '点下方类别开始',
     unrecorded: '未记录',
-    tapToFill: '点按补记',
     spoken: '{{name}}，{{from}} 至 {{to}}，{{duration}}',
     spokenFromEarlier: '接前一天',
     spokenIntoLater: '延续到第二天',
@@ -145,8 +144,6 @@ export default {
       secondCategory: '后半段',
       move: '移到后半段',
       photo: '照片 {{number}}',
-      yes: '是',
-      no: '否',
     },
     insert: {
       action: '插入时间块',

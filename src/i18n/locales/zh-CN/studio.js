@@ -10,7 +10,6 @@ export default {
       export: 'Excel 表格',
     },
     editOf: '编辑{{name}}',
-    deleteTitle: '删除“{{name}}”？',
   },
   todo: {
     add: '添加待办',
@@ -52,11 +51,9 @@ export default {
     noTags: '还没有标签。请先给时间块添加一个。',
     period: '周期',
     periods: { day: '每天', week: '每周', month: '每月', quarter: '每季度', year: '每年' },
-    current: { day: '今天', week: '本周', month: '本月', quarter: '本季度', year: '今年' },
     limit: '上限',
     hours: '小时',
     minutes: '分钟',
-    usedOf: '{{used}} / {{limit}}',
     states: {
       normal: '还剩 {{amount}}',
       near: '接近上限，还剩 {{amount}}',
@@ -74,7 +71,6 @@ export default {
     },
   },
   metricChart: {
-    add: '添加指标',
     empty: '距离、体重，任何数字都能记。点 + 新建指标，再到时间块里填写数值。',
     noValues: '这段时间没有数值。可以在时间块里添加。',
     yeses: '“是”：{{value}}',
