@@ -22,7 +22,7 @@ const present = () => ({
   today: dateAt(ledger.time.nowSec, ledger.time.zone),
   zone: ledger.time.zone,
 });
-const { add, edit, retire, upkeep } = itemForms(() => env);
+const { add, retire, upkeep } = itemForms(() => env);
 const use = (refId, start, end, { category = 'Exercise', ...fields } = {}) =>
   ledger.addBlock(category, start, end, { links: [{ kind: 'item', refId }], ...fields });
 const life = (id) => items.loadItemLife(env, id);

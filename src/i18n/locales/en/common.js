@@ -2,7 +2,6 @@ export default {
   appName: 'Time Ledger',
   tabs: { ledger: 'Ledger', diary: 'Diary', review: 'Review', index: 'Index', studio: 'Studio' },
   common: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear {{label}}',

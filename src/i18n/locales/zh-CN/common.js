@@ -2,7 +2,6 @@ export default {
   appName: '时间账本',
   tabs: { ledger: '账本', diary: '日记', review: '回顾', index: '索引', studio: '工作室' },
   common: {
-    add: '添加',
     back: '返回',
     cancel: '取消',
     clear: '清除{{label}}',
