@@ -72,5 +72,5 @@ export function BlockSlab({ form, recordedZone }) {
 const styles = StyleSheet.create({
   slab: { paddingVertical: 14, gap: 2 },
   name: { flexShrink: 1 },
-  length: { flexGrow: 1, maxWidth: '60%', marginLeft: 'auto', textAlign: 'right' },
+  length: { flexGrow: 1, flexShrink: 0, maxWidth: '60%', marginLeft: 'auto', textAlign: 'right' },
 });

@@ -18,7 +18,7 @@ export function Chip({ title, label = title, icon, trailingIcon, dot, isChosen, 
     >
       {dot && <Dot color={dot} />}
       {icon && <Icon name={icon} size={16} color={isChosen ? ink : 'plum'} />}
-      <Txt variant="strong" color={ink} lines={1} style={styles.title}>
+      <Txt variant="strong" color={ink} lines={2} style={styles.title}>
         {title}
       </Txt>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={isChosen ? ink : 'muted'} />}

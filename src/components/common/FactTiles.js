@@ -24,7 +24,7 @@ function FactTile({ label, value, detail }) {
   );
 }
 
-/** `facts` ({ label, value, detail }) as tiles, two to a line. One without a value is left out. */
+/** `facts` ({ label, value, detail }) as tiles, two to a line where they fit. One without a value is left out. */
 export function FactTiles({ facts }) {
   const known = facts.filter((fact) => fact.value);
   if (!known.length) return null;
@@ -39,5 +39,5 @@ export function FactTiles({ facts }) {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: 12, gap: 2, borderRadius: RADIUS.panel },
+  tile: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', paddingVertical: 12, gap: 2, borderRadius: RADIUS.panel },
 });

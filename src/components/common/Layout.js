@@ -13,7 +13,7 @@ export function Down({ gap = 8, style, ...props }) {
 const styles = StyleSheet.create({
   across: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });
 
 /** The style of whatever takes the room that is left. */

@@ -18,7 +18,7 @@ export function SearchBox({ label, value, onChange, style, ...props }) {
         onChange={onChange}
         autoCapitalize="none"
         autoCorrect={false}
-        style={styles.input}
+        style={[styles.input, value && styles.clearable]}
         {...props}
       />
       <View style={styles.glass}>
@@ -40,7 +40,8 @@ export function SearchBox({ label, value, onChange, style, ...props }) {
 
 const useStyles = themedStyles(() => ({
   frame: { justifyContent: 'center' },
-  input: { minHeight: TARGET, borderRadius: RADIUS.capsule, paddingLeft: 40, paddingRight: TARGET },
+  input: { minHeight: TARGET, borderRadius: RADIUS.capsule, paddingLeft: 40 },
+  clearable: { paddingRight: TARGET },
   glass: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }));

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { EARLIEST_DATE, addDays } from '../../domain/dates';
 import { useFormat } from '../../hooks/useFormat';
 import { openOverlay } from '../../store/overlays';
@@ -12,12 +12,16 @@ import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
 import { CalendarSheet } from './CalendarSheet';
 
+const DATE_WIDTH = 132;
+
 /** The header of a tab that shows the selected day. */
 export function DaySwitcher() {
   const format = useFormat();
   const { t } = format;
   const date = useSelectedDay();
   const today = useToday();
+  // A steady width keeps the arrow under the thumb while days go by.
+  const flexBasis = DATE_WIDTH * useWindowDimensions().fontScale;
   const nearby = { [today]: t('common.today'), [addDays(today, -1)]: t('common.yesterday') }[date];
   async function pick() {
     const picked = await openOverlay(CalendarSheet, { selected: date });
@@ -32,7 +36,11 @@ export function DaySwitcher() {
         disabled={date <= EARLIEST_DATE}
         onPress={() => selectDay(addDays(date, -1))}
       />
-      <Touch label={t('calendar.open', { date: format.date(date, 'long') })} onPress={pick} style={styles.date}>
+      <Touch
+        label={t('calendar.open', { date: format.date(date, 'long') })}
+        onPress={pick}
+        style={[styles.date, { flexBasis }]}
+      >
         <Txt variant="heading" lines={1} role="heading" aria-level={1}>
           {format.date(date, 'weekday')}
         </Txt>
@@ -54,7 +62,6 @@ export function DaySwitcher() {
 }
 
 const styles = StyleSheet.create({
-  // A steady width keeps the arrow under the thumb while days go by.
-  date: { flexBasis: 132, flexShrink: 1, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
+  date: { flexShrink: 1, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
   today: { marginLeft: 'auto', paddingHorizontal: 10 },
 });

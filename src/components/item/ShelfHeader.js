@@ -3,7 +3,7 @@ import { ITEM_FILTERS, ITEM_SORTS } from '../../domain/itemList';
 import { useFormat } from '../../hooks/useFormat';
 import { Slab } from '../common/Card';
 import { Chip } from '../common/Chip';
-import { Across, Down, FILL } from '../common/Layout';
+import { Across, Down } from '../common/Layout';
 import { pickOption } from '../common/OptionSheet';
 import { Txt } from '../common/Txt';
 
@@ -40,8 +40,8 @@ export function ShelfHeader({ totals, view, onChange }) {
   return (
     <Down gap={12}>
       <Slab>
-        <Across gap={16}>
-          <Down gap={2} style={FILL}>
+        <Across wrap gap={16}>
+          <Down gap={2} style={styles.prices}>
             <Txt variant="label" color="onSlabMuted">
               {t('item.totalActive')}
             </Txt>
@@ -81,6 +81,7 @@ export function ShelfHeader({ totals, view, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  prices: { flexGrow: 1, maxWidth: '100%' },
   count: { alignItems: 'center' },
   controls: { justifyContent: 'space-between' },
   chip: { paddingHorizontal: 11 },

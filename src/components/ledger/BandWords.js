@@ -43,6 +43,6 @@ export function BandWords({ words, room, isSelected }) {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1, lineHeight: LINE_HEIGHT },
-  times: { marginLeft: 'auto', flexShrink: 1 },
+  times: { flex: 1, textAlign: 'right' },
   squeezed: { fontSize: 10, lineHeight: SQUEEZED_LINE_HEIGHT + 1 },
 });

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
+    flexBasis: 150,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

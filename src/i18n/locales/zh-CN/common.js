@@ -62,7 +62,7 @@ export default {
     seconds: '{{seconds}} 秒',
     minutes: '{{minutes}} 分钟',
     hours: '{{hours}} 小时',
-    hoursMinutes: '{{hours}} 小时 {{minutes}} 分',
+    hoursMinutes: '{{hours}}\u00a0小时 {{minutes}}\u00a0分',
   },
   dateStyles: {
     short: 'M月D日',

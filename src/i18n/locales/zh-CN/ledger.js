@@ -148,7 +148,7 @@ export default {
     insert: {
       action: '插入时间块',
       instead: '改为在这里插入时间块',
-      title: '插入到{{category}}中',
+      title: '插入到：{{category}}',
     },
     boundary: {
       action: '移动分界',
