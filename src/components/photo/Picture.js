@@ -3,6 +3,9 @@ import { useState } from 'react';
 import { usePhotoAddress } from '../../hooks/photos';
 import { FILL } from '../common/Layout';
 
+// Android crashes on drawing a bitmap of over 100 MB, at four bytes a pixel.
+const MAX_WHOLE_PIXELS = 25_000_000;
+
 /** Fills its parent with a photo, or with `placeholder` when the file is missing or damaged. */
 export function Picture({ photo, fit, placeholder }) {
   const { data: uri, error } = usePhotoAddress(photo.path);
@@ -18,8 +21,8 @@ export function Picture({ photo, fit, placeholder }) {
       accessibilityLabel=""
       // A disk cache would keep a copy after the photo is deleted.
       cachePolicy="memory"
-      // A whole photo can be zoomed, so it keeps all its pixels.
-      allowDownscaling={fit === 'cover'}
+      // A whole photo can be zoomed, so it keeps all its pixels where it can.
+      allowDownscaling={fit === 'cover' || photo.width * photo.height > MAX_WHOLE_PIXELS}
       draggable={false}
       onError={() => setBrokenUri(uri)}
       style={FILL}
