@@ -86,3 +86,15 @@ describe('iOS', () => {
     for (const [, , text] of asked) expect(text).toContain('your ledger');
   });
 });
+
+test('a phone set to a right-to-left language does not mirror the English screens', () => {
+  expect(generated('android/app/src/main/res/values/strings.xml')).toMatch(/ExpoLocalization_supportsRTL"[^>]*>false</);
+  expect(generated('ios/TimeLedger/Info.plist')).toMatch(/ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
+});
+
+test('a Chinese phone names the app and asks for permissions in Chinese', () => {
+  expect(generated('android/app/src/main/res/values-b+zh+Hans/strings.xml')).toContain('时间账本');
+  const strings = generated('ios/TimeLedger/Supporting/zh-Hans.lproj/InfoPlist.strings');
+  expect(strings).toContain('时间账本');
+  expect(strings.match(/UsageDescription/g)).toHaveLength(3);
+});
