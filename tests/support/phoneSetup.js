@@ -1,6 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 import { discardPhone, resetPhone } from './phoneDevice';
 
+// Hermes has none of these.
+for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+  delete Intl[name];
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 

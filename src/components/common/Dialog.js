@@ -6,19 +6,28 @@ import { RADIUS, SHADOW, themedStyles } from '../../theme';
 import { Button } from './Button';
 import { IconDisc } from './IconDisc';
 import { Down } from './Layout';
+import { useReaderFocus } from './readerFocus';
 import { Scrim } from './Scrim';
 import { Txt } from './Txt';
 
 export function Dialog({ icon = 'help-outline', color = 'plum', title, message, actions = [], cancel, close }) {
   const styles = useStyles();
   const { t } = useFormat();
+  const heading = useReaderFocus();
   return (
     <View style={styles.layer}>
       <Scrim onDismiss={() => close()} />
-      <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        collapsable={false}
+        onAccessibilityEscape={() => close()}
+        style={styles.dialog}
+      >
         <ScrollView contentContainerStyle={styles.content}>
           <IconDisc name={icon} color={color} size={56} />
-          <Txt variant="heading" role="heading" aria-level={2} style={styles.centred}>
+          <Txt ref={heading} variant="heading" role="heading" aria-level={2} style={styles.centred}>
             {title}
           </Txt>
           {message ? (

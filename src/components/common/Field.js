@@ -1,4 +1,5 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { RADIUS, TYPE, themedStyles } from '../../theme';
 import { Icon } from './Icon';
@@ -12,16 +13,21 @@ export const ErrorLinesContext = createContext(null);
 export function ErrorLine({ error }) {
   const format = useFormat();
   const lines = useContext(ErrorLinesContext);
+  const message = error ? format.error(error) : null;
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   if (!error) return null;
   function join(line) {
     lines?.add(line);
     return () => void lines?.delete(line);
   }
   return (
-    <Across ref={join} gap={6} role="alert" accessible aria-live="polite">
+    <Across ref={join} gap={6} role="alert" accessible>
       <Icon name="alert-circle" size={16} color="coral" />
       <Txt color="coral" style={FILL}>
-        {format.error(error)}
+        {message}
       </Txt>
     </Across>
   );

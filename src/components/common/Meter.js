@@ -6,8 +6,16 @@ import { useColors } from '../../theme';
 export function Meter({ share, label, fill, track, height = 6 }) {
   const colors = useColors();
   const percent = clampTo(share, 0, 1) * 100;
+  // Phones speak the value only when it has both bounds.
   const spoken = label
-    ? { role: 'progressbar', accessible: true, 'aria-label': label, 'aria-valuenow': Math.round(percent) }
+    ? {
+        role: 'progressbar',
+        accessible: true,
+        'aria-label': label,
+        'aria-valuemin': 0,
+        'aria-valuemax': 100,
+        'aria-valuenow': Math.round(percent),
+      }
     : null;
   return (
     <View

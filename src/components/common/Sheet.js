@@ -1,17 +1,22 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat } from '../../hooks/useFormat';
 import { GUTTER, RADIUS, themedStyles } from '../../theme';
 import { askToDiscard } from './Dialog';
 import { IconButton } from './IconButton';
-import { BesideKeyboard } from './keyboard';
+import { BesideKeyboard, ShrinkingScroll } from './keyboard';
+import { useReaderFocus } from './readerFocus';
 import { Scrim, useSettled } from './Scrim';
 import { Txt } from './Txt';
 
 /** It appears right over a screen's pinned buttons, so a double tap on one of those would otherwise confirm it. */
 function SheetFooter({ children }) {
   const styles = useStyles();
-  return <View style={[styles.footer, !useSettled() && styles.untouchable]}>{children}</View>;
+  return (
+    <View collapsable={false} style={[styles.footer, !useSettled() && styles.untouchable]}>
+      {children}
+    </View>
+  );
 }
 
 /**
@@ -23,6 +28,7 @@ export function Sheet({ title, close, isDirty, holdsList, flush, footer, childre
   const styles = useStyles();
   const { t } = useFormat();
   const { top, bottom } = useSafeAreaInsets();
+  const heading = useReaderFocus();
   const dismiss = async () => (!isDirty || (await askToDiscard())) && close();
   return (
     <BesideKeyboard style={[styles.layer, { paddingTop: top + 24 }]}>
@@ -31,10 +37,12 @@ export function Sheet({ title, close, isDirty, holdsList, flush, footer, childre
         role="dialog"
         aria-modal
         aria-label={title}
+        collapsable={false}
+        onAccessibilityEscape={dismiss}
         style={[styles.sheet, holdsList && styles.tall, { paddingBottom: bottom }]}
       >
         <View style={styles.header}>
-          <Txt variant="heading" role="heading" aria-level={2} lines={2} style={styles.title}>
+          <Txt ref={heading} variant="heading" role="heading" aria-level={2} lines={2} style={styles.title}>
             {title}
           </Txt>
           <IconButton icon="close" color="muted" label={t('common.close')} onPress={dismiss} />
@@ -42,9 +50,12 @@ export function Sheet({ title, close, isDirty, holdsList, flush, footer, childre
         {holdsList ? (
           <View style={styles.list}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={flush ? styles.flush : styles.content}>
+          <ShrinkingScroll
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={flush ? styles.flush : styles.content}
+          >
             {children}
-          </ScrollView>
+          </ShrinkingScroll>
         )}
         {footer ? <SheetFooter>{footer}</SheetFooter> : null}
       </View>

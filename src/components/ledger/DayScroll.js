@@ -16,7 +16,11 @@ export function DayScroll({ target, offsetOf, ref, ...props }) {
     scroller.current.scrollTo({ y: scrolled.current, animated: Boolean(target.animated) });
   });
   useEffect(() => {
-    if (isMeasured) reveal();
+    if (!isMeasured) return undefined;
+    // Android scrolls before it applies a new layout, so at once it would stop at the old content's end.
+    reveal();
+    const frame = requestAnimationFrame(() => reveal());
+    return () => cancelAnimationFrame(frame);
   }, [target, isMeasured]);
   useImperativeHandle(ref, () => ({ middle: () => scrolled.current + height / 2 }), [height]);
 

@@ -8,7 +8,8 @@ import { Dialog } from '../common/Dialog';
 import { FILL } from '../common/Layout';
 import { CrashGuard } from './CrashGuard';
 
-const covered = (isCovered) => (isCovered ? { 'aria-hidden': true, inert: true } : null);
+// A view that phones flatten away comes back when it is hidden, which takes all that it holds off the screen and on again.
+const covered = (isCovered) => ({ collapsable: false, ...(isCovered && { 'aria-hidden': true, inert: true }) });
 
 function ProblemDialog({ error }) {
   const format = useFormat();

@@ -1,0 +1,2 @@
+/** A browser's screen reader finds a dialog by its role. */
+export function useReaderFocus() {}
