@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { blockToDraft, holdsDetails } from '../../domain/blockDraft';
 import { TEXT_LIMITS } from '../../domain/text';
 import { saveBlockDraft } from '../../hooks/blockEditor';
 import { deleteBlock } from '../../hooks/ledger';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { hideNotice } from '../../store/notice';
 import { askToDelete } from '../common/Dialog';
 import { FormBody } from '../common/FormBody';
 import { goBack } from '../common/Screen';
@@ -26,6 +27,8 @@ export function BlockForm({ block, names, edges, previous, next }) {
   const form = useForm(base);
   // Each tap on the photo tile mounts the field afresh, which opens its choice of library or camera.
   const [photoRequests, setPhotoRequests] = useState(0);
+  // A notice's Undo could take away the very block being edited.
+  useEffect(() => void hideNotice(), []);
 
   const save = (draft, options) => saveBlockDraft({ blockId: block.id, base, draft, decimalMark, ...options });
 
@@ -43,8 +46,6 @@ export function BlockForm({ block, names, edges, previous, next }) {
       <DetailTiles form={form} onAddPhoto={async () => setPhotoRequests(photoRequests + 1)} />
       <SameAsLastTime form={form} block={block} />
       <LinkedNames form={form} />
-      <EntryList form={form} block={block} />
-      <MetricList form={form} block={block} />
       {(photoRequests > 0 || base.photos.length > 0) && (
         <PhotoField
           key={photoRequests}
@@ -54,6 +55,8 @@ export function BlockForm({ block, names, edges, previous, next }) {
           {...form.field('photos')}
         />
       )}
+      <EntryList form={form} block={block} />
+      <MetricList form={form} block={block} />
       <EmotionField {...form.field('emotion')} />
       <TextField
         label={t('common.note')}

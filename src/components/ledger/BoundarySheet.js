@@ -6,7 +6,7 @@ import { openOverlay } from '../../store/overlays';
 import { useCoarseNow } from '../../store/ticker';
 import { FormSheet } from '../common/FormSheet';
 import { InstantField } from '../common/InstantField';
-import { rangeInside, refuseUnpicked } from './cuts';
+import { pickingWithin, rangeInside, refuseUnpicked } from './cuts';
 import { SpanPreview } from './SpanPreview';
 
 function BoundarySheet({ first, second, close }) {
@@ -28,7 +28,7 @@ function BoundarySheet({ first, second, close }) {
           { ...second, startSec: shownSec },
         ]}
       />
-      <InstantField label={t('ledger.boundary.at')} range={range} withSteps {...form.field('atSec')} />
+      <InstantField label={t('ledger.boundary.at')} {...pickingWithin(range)} {...form.field('atSec')} />
     </FormSheet>
   );
 }

@@ -9,7 +9,7 @@ import { useCoarseNow } from '../../store/ticker';
 import { CategoryChips } from '../category/CategoryChips';
 import { ErrorLine } from '../common/Field';
 import { Sheet } from '../common/Sheet';
-import { middleOf, rangeInside, refuseUnpicked } from './cuts';
+import { middleOf, rangeInside, refuseUnpicked, spansDays } from './cuts';
 import { SpanFields } from './SpanFields';
 
 const SUGGESTED_SEC = 15 * MINUTE_SEC;
@@ -30,7 +30,7 @@ function InsertSheet({ block, atSec, close }) {
   const seconds = Math.max(0, (form.values.endSec ?? 0) - (form.values.startSec ?? Infinity));
   return (
     <Sheet title={format.t('ledger.insert.title', { category })} close={close}>
-      <SpanFields form={form} range={range} />
+      <SpanFields form={form} range={range} withDate={spansDays(range)} />
       <ErrorLine error={form.error} />
       <CategoryChips label={format.t('ledger.backfill.what', { duration: format.duration(seconds) })} onPick={insert} />
     </Sheet>

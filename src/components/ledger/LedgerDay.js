@@ -1,11 +1,12 @@
 import { useFocusEffect } from 'expo-router';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { segmentDay, summariseDay } from '../../domain/day';
 import { useCategories } from '../../hooks/categories';
 import { changeProfile } from '../../hooks/session';
 import { useFormat } from '../../hooks/useFormat';
 import { useStable } from '../../hooks/useStable';
+import { useHistory } from '../../store/history';
 import { useNotice } from '../../store/notice';
 import { selectDay } from '../../store/selectedDay';
 import { useOwner } from '../../store/session';
@@ -16,6 +17,7 @@ import { Card } from '../common/Card';
 import { openBlock } from '../block/openBlock';
 import { TAB_BAR_HEIGHT } from '../shell/TabBar';
 import { openBackfill } from './BackfillSheet';
+import { middleOf, rangeInside } from './cuts';
 import { DayList } from './DayList';
 import { DayToolbar } from './DayToolbar';
 import { describeSegment } from './describeSegment';
@@ -49,6 +51,8 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
   // Null, or the up to two blocks selected. They stay selected from one day to the next, to merge across midnight.
   const [selected, setSelected] = useState(null);
   useFocusEffect(useCallback(() => () => setSelected(null), []));
+  // Undo and Redo can change or remove what is selected.
+  useEffect(() => useHistory.subscribe(() => setSelected((blocks) => blocks && [])), []);
 
   const everySegment = segmentDay(day, nowSec);
   const summary = summariseDay(everySegment, nowSec);
@@ -70,7 +74,7 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
       );
     },
     showNow: () => (day.date === today ? reset() : selectDay(today)),
-    hold: (index) => !selected && openSplit(segments[index].block),
+    hold: (index) => !selected && openSplit(segments[index].block, middleOf(rangeInside(segments[index], nowSec))),
   });
 
   function goToNextGap() {

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { lengthSoFar } from '../../domain/spans';
-import { dateAt } from '../../domain/zones';
 import { stopBlock } from '../../hooks/ledger';
 import { useFormat } from '../../hooks/useFormat';
-import { useTicker, useToday } from '../../store/ticker';
+import { useTicker } from '../../store/ticker';
 import { openBlock } from '../block/openBlock';
 import { Button } from '../common/Button';
 import { Slab } from '../common/Card';
@@ -12,6 +11,7 @@ import { IconButton } from '../common/IconButton';
 import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
+import { useWhen } from './useWhen';
 
 /** The only part of the app that is drawn every second. */
 function Stopwatch({ live }) {
@@ -24,10 +24,8 @@ function Stopwatch({ live }) {
 }
 
 export function LiveSlab({ present: { live, last }, category, onStart }) {
-  const format = useFormat();
-  const { t } = format;
-  const today = useToday();
-  const when = (sec) => (dateAt(sec, format.zone) === today ? format.time(sec) : format.dateTime(sec));
+  const { t } = useFormat();
+  const when = useWhen();
   const words = live && { category: category.name, time: when(live.startSec) };
   return (
     <Slab style={styles.slab}>

@@ -4,15 +4,21 @@ import { useFormat } from '../../hooks/useFormat';
 import { InstantField } from '../common/InstantField';
 import { Across } from '../common/Layout';
 
-/** The `startSec` and `endSec` of a form, each clamped to `range` as it is picked. */
+/** The `startSec` and `endSec` of a form, each clamped to `range` as it is picked. A start that passes the end takes it along. */
 export function SpanFields({ form, range, withDate }) {
   const { t } = useFormat();
   const { startSec, endSec } = form.values;
+  function pick(name, sec) {
+    const picked = sec === null ? null : clampTo(sec, range.minSec, range.maxSec);
+    const passesEnd = name === 'startSec' && picked !== null && endSec > startSec && picked >= endSec;
+    const carried = passesEnd && { endSec: Math.min(picked + endSec - (startSec ?? -Infinity), range.maxSec) };
+    form.set({ [name]: picked, ...carried });
+  }
   const field = (name, label, likelyRange) => (
     <InstantField
       label={label}
       value={form.values[name]}
-      onChange={(sec) => form.set({ [name]: sec === null ? null : clampTo(sec, range.minSec, range.maxSec) })}
+      onChange={(sec) => pick(name, sec)}
       range={likelyRange}
       edges={[range.minSec, range.maxSec]}
       withDate={withDate}
@@ -22,7 +28,7 @@ export function SpanFields({ form, range, withDate }) {
   );
   return (
     <Across wrap style={styles.fields}>
-      {field('startSec', t('ledger.from'), { ...range, maxSec: endSec ?? range.maxSec })}
+      {field('startSec', t('ledger.from'), range)}
       {field('endSec', t('ledger.to'), { ...range, minSec: startSec ?? range.minSec })}
     </Across>
   );

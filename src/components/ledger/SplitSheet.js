@@ -13,7 +13,7 @@ import { Down } from '../common/Layout';
 import { Tick } from '../common/Tick';
 import { Txt } from '../common/Txt';
 import { Thumbnail } from '../photo/Thumbnail';
-import { middleOf, rangeInside, refuseUnpicked } from './cuts';
+import { middleOf, pickingWithin, rangeInside, refuseUnpicked } from './cuts';
 import { openInsert } from './InsertSheet';
 import { SpanPreview } from './SpanPreview';
 
@@ -64,7 +64,7 @@ function SplitSheet({ block, atSec, named, close }) {
           { ...block, startSec: shownSec, categoryId },
         ]}
       />
-      <InstantField label={t('ledger.split.at')} range={range} withSteps {...form.field('atSec')} />
+      <InstantField label={t('ledger.split.at')} {...pickingWithin(range)} {...form.field('atSec')} />
       <CategoryField label={t('ledger.split.secondCategory')} {...form.field('categoryId')} />
       {details.length > 0 && (
         <Down gap={0}>

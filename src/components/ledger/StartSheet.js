@@ -1,4 +1,4 @@
-import { DAY_SEC, MINUTE_SEC } from '../../domain/dates';
+import { HOUR_SEC, MINUTE_SEC } from '../../domain/dates';
 import { earliestStart } from '../../domain/edits/live';
 import { clampTo, isLive } from '../../domain/spans';
 import { useCategories } from '../../hooks/categories';
@@ -11,13 +11,17 @@ import { Choices } from '../common/Choices';
 import { ErrorLine } from '../common/Field';
 import { InstantField } from '../common/InstantField';
 import { Sheet } from '../common/Sheet';
-import { refuseUnpicked } from './cuts';
+import { pickingWithin, refuseUnpicked } from './cuts';
+import { useWhen } from './useWhen';
 
 const MINUTES_AGO = [5, 10, 15, 30];
+// Short of a day, so that a time typed a little ahead of the clock means now and not yesterday.
+const FIRST_BLOCK_REACH_SEC = 18 * HOUR_SEC;
 
 /** Every category, and "started earlier". `last` is the latest block, live or not. */
 export function StartSheet({ last, close }) {
-  const { t, time } = useFormat();
+  const { t } = useFormat();
+  const wordsFor = useWhen();
   const { byId } = useCategories();
   const nowSec = useCoarseNow();
   const floorSec = earliestStart(last);
@@ -47,13 +51,8 @@ export function StartSheet({ last, close }) {
       close(await startBlock({ categoryId, atSec }));
     });
 
-  const effect =
-    live &&
-    atSec &&
-    t(atSec > floorSec ? 'ledger.start.ends' : 'ledger.start.replaces', {
-      category: byId[live.categoryId].name,
-      time: time(atSec),
-    });
+  const effectKey = !live ? 'ledger.start.begins' : atSec > floorSec ? 'ledger.start.ends' : 'ledger.start.replaces';
+  const effect = atSec && t(effectKey, { category: byId[live?.categoryId]?.name, time: wordsFor(atSec) });
   return (
     <Sheet title={t('ledger.startBlock')} close={close}>
       <Choices label={t('ledger.start.earlier')} options={options} value={when} onChange={choose} hint={effect} />
@@ -63,8 +62,7 @@ export function StartSheet({ last, close }) {
           value={atSec}
           onChange={setStart}
           edges={[floorSec]}
-          range={{ minSec: Math.max(floorSec, nowSec - DAY_SEC), maxSec: nowSec }}
-          withSteps
+          {...pickingWithin({ minSec: last ? floorSec : nowSec - FIRST_BLOCK_REACH_SEC, maxSec: nowSec })}
         />
       )}
       <ErrorLine error={form.error} />

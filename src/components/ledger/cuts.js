@@ -1,4 +1,4 @@
-import { MINUTE_SEC } from '../../domain/dates';
+import { DAY_SEC, MINUTE_SEC } from '../../domain/dates';
 import { floorToMinute } from '../../domain/picks';
 import { Refusal } from '../../domain/refusal';
 import { endSoFar } from '../../domain/spans';
@@ -10,7 +10,17 @@ export function rangeInside(span, nowSec) {
   return minutes.minSec <= minutes.maxSec ? minutes : { minSec: span.startSec + 1, maxSec: endSec - 1 };
 }
 
-export const middleOf = ({ minSec, maxSec }) => Math.max(minSec, floorToMinute((minSec + maxSec) / 2));
+/** The whole minute nearest below a range's middle, or the middle second if the range holds none. */
+export function middleOf({ minSec, maxSec }) {
+  const middleSec = Math.floor((minSec + maxSec) / 2);
+  return floorToMinute(middleSec) >= minSec ? floorToMinute(middleSec) : middleSec;
+}
+
+/** Whether a time alone could mean more than one instant of the range. */
+export const spansDays = ({ minSec, maxSec }) => maxSec - minSec > DAY_SEC;
+
+/** The props of an InstantField that picks within `range`. */
+export const pickingWithin = (range) => ({ range, withDate: spansDays(range), withSteps: !spansDays(range) });
 
 /** An InstantField reports null while its pick names no instant, and says why itself. */
 export function refuseUnpicked(...instants) {

@@ -3,8 +3,8 @@ import { AppState } from 'react-native';
 import { HOUR_SEC } from '../../domain/dates';
 import { useTicker } from '../../store/ticker';
 
-// Now rests low in the view, since all that is recorded lies above it.
-const NOW = { sec: null, share: 0.7 };
+// Now rests low in the view, since all that is recorded lies above it, but clear of the zoom buttons.
+const NOW = { sec: null, share: 0.62 };
 const MORNING_SEC = 7 * HOUR_SEC;
 
 /**

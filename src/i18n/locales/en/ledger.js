@@ -124,6 +124,7 @@ export default {
       atLastEnd: 'At the last block’s end',
       other: 'Other time',
       started: 'Started',
+      begins: 'The block will run from {{time}}.',
       ends: '{{category}} will end at {{time}}.',
       replaces: 'That is when {{category}} began, so this changes its category.',
     },

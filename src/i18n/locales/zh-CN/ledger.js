@@ -123,6 +123,7 @@ export default {
       atLastEnd: '上一块结束时',
       other: '其他时间',
       started: '开始',
+      begins: '时间块将从 {{time}} 算起。',
       ends: '“{{category}}”将在 {{time}} 结束。',
       replaces: '这正是“{{category}}”开始的时刻，所以会改掉它的类别。',
     },
