@@ -43,6 +43,12 @@ export const selectBlockBefore = (sql, sec) =>
 export const selectBlockAfter = (sql, sec) =>
   sql.get(`${WHOLE_BLOCKS} WHERE b.start_sec > :sec ORDER BY b.start_sec LIMIT 1`, { sec });
 
+/** The blocks on either side of the gap that holds `sec`. */
+export const selectBlocksAround = async (sql, sec) => ({
+  previous: await selectBlockBefore(sql, sec + 1),
+  next: await selectBlockAfter(sql, sec),
+});
+
 export const selectFirstStart = async (sql) => (await sql.get('SELECT min(start_sec) AS sec FROM blocks')).sec;
 
 /** Those of the money entries that are in no block. */

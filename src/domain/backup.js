@@ -1,6 +1,7 @@
 // The backup format, which docs/data-format.md describes.
 import { PHOTO_FOLDER } from './photos';
 import { Refusal } from './refusal';
+import { sumOf } from './spans';
 
 export const BACKUP_FORMAT = { format: 'personal-time-ledger-backup', version: 1 };
 export const BACKUP_MIME_TYPE = 'application/zip';
@@ -34,7 +35,7 @@ export const leavesFolder = (name) => /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i.test(name)
 export const partName = (date, part, parts) =>
   `time-ledger-backup-${date}${parts > 1 ? `-part-${part}-of-${parts}` : ''}.zip`;
 
-export const sumSizes = (files) => files.reduce((sum, file) => sum + file.size, 0);
+export const sumSizes = (files) => sumOf(files, (file) => file.size);
 
 export function refusePast(limitBytes, size) {
   if (size > limitBytes) throw new Refusal('backup.errors.tooLarge', { megabytes: limitBytes / MEGABYTE });

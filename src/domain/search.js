@@ -1,9 +1,10 @@
-import { searchKey } from './text';
+import { idsOf } from './ids';
+import { searchKey, withoutNul } from './text';
 import { withDescendants } from './trees';
 
 /** What search looks for, the longest word first. */
 export const searchWords = (typed) =>
-  searchKey(typed.replaceAll('\0', ''))
+  searchKey(withoutNul(typed))
     .split(' ')
     .filter(Boolean)
     .sort((a, b) => b.length - a.length);
@@ -27,7 +28,7 @@ export function findMatches(typed, { named, tags, categories }) {
     names: [...new Set([...byName.filter((entry) => entry.searchKey === exact), ...byName, ...byNote])],
     filter: {
       words,
-      refIds: byName.map(({ id }) => id),
+      refIds: idsOf(byName),
       categoryIds: categories
         .filter((category) => holdsAll(category.searchKey, words))
         .flatMap(({ id }) => withDescendants(categories, id)),

@@ -12,9 +12,12 @@ export function exceedsLimit(text, limit) {
   return text.length > limit * MAX_UNITS_PER_CHARACTER || countGraphemes(text) > limit;
 }
 
-/** Free text, kept as typed but for outer blanks. NUL goes because SQLite's bindings end a string there. */
+/** SQLite's bindings end a string at NUL. */
+export const withoutNul = (text) => text.replaceAll('\0', '');
+
+/** Free text, kept as typed but for outer blanks. */
 export function readText(typed, limit = TEXT_LIMITS.note) {
-  const text = (typed ?? '').replaceAll('\0', '').trim();
+  const text = withoutNul(typed ?? '').trim();
   if (exceedsLimit(text, limit)) throw new Refusal('errors.tooLong', { limit });
   return text;
 }

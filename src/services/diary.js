@@ -3,6 +3,7 @@ import { selectDiaryPage, selectSpansWithBlocks, upsertAddendum, upsertGenerated
 import { selectRecords } from '../db/rows';
 import { composeDiary, diaryText, earlierYears } from '../domain/diary';
 import { indexById } from '../domain/ids';
+import { withoutNul } from '../domain/text';
 import { dateAt, spanOfDay } from '../domain/zones';
 import { readDay } from './ledgerReads';
 
@@ -44,7 +45,7 @@ export const storeDiaryText = (env, page) =>
 
 /** Resolves to the text as stored: untrimmed and unlimited, since it is saved in the middle of typing. */
 export async function saveAddendum(env, date, typed) {
-  const addendum = typed.replaceAll('\0', '');
+  const addendum = withoutNul(typed);
   await env.db.write((sql) => upsertAddendum(sql, { date, addendum }));
   return addendum;
 }

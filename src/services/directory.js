@@ -8,7 +8,7 @@ import { optionNamed, readTagPath, tagsAsOptions } from '../domain/links';
 import { mustExist, readFields } from '../domain/refusal';
 import { findMatches, searchWords } from '../domain/search';
 import { planTagChange } from '../domain/tagTree';
-import { nameColumns, nameKey, readName, readText, refuseTwin } from '../domain/text';
+import { nameColumns, nameKey, readName, readText, refuseTwin, withoutNul } from '../domain/text';
 import { withDescendants } from '../domain/trees';
 import { momentOf } from './environment';
 import { storeChoices } from './linkChoices';
@@ -53,7 +53,7 @@ export const loadMatches = (env, typed) =>
 export const storeNamed = (env, kind, draft) =>
   env.db.write(async (sql) => {
     const table = TABLE_OF[kind];
-    const twin = await selectByNameKey(sql, table, nameKey(draft.name.replaceAll('\0', '')));
+    const twin = await selectByNameKey(sql, table, nameKey(withoutNul(draft.name)));
     const { name, note } = readFields({
       name() {
         if (twin?.id !== draft.id) refuseTwin(twin);

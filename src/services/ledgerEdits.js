@@ -1,4 +1,4 @@
-import { selectBlock, selectBlockAfter, selectBlockBefore, selectBlocks, selectLastBlock } from '../db/blocks';
+import { selectBlock, selectBlocks, selectBlocksAround, selectLastBlock } from '../db/blocks';
 import { applyChange, isStillStored } from '../db/changes';
 import { reverseChange } from '../domain/block';
 import { planBackfill, planExtend, slotBetween } from '../domain/edits/fill';
@@ -45,7 +45,8 @@ const onPair = editOf(async (sql, { blockIds }) => {
 
 /** `slotSec` is any instant of the gap that is meant. */
 const onSlot = editOf(async (sql, { slotSec }, { nowSec }) => {
-  const slot = slotBetween(await selectBlockBefore(sql, slotSec + 1), await selectBlockAfter(sql, slotSec), nowSec);
+  const { previous, next } = await selectBlocksAround(sql, slotSec);
+  const slot = slotBetween(previous, next, nowSec);
   if (slot.startSec > slotSec) throw new Refusal('ledger.errors.slotTaken');
   return [slot];
 });

@@ -1,6 +1,6 @@
 import {
-  selectBlockAfter,
   selectBlockBefore,
+  selectBlocksAround,
   selectBlocksInSpan,
   selectLastBlock,
   selectLinkedNames,
@@ -36,12 +36,7 @@ export const loadPresent = (env) =>
     };
   });
 
-/** The blocks on either side of the gap that holds `sec`. */
-export const loadSlot = (env, sec) =>
-  env.db.read(async (sql) => {
-    const previous = await selectBlockBefore(sql, sec + 1);
-    return { previous, next: await selectBlockAfter(sql, sec) };
-  });
+export const loadSlot = (env, sec) => env.db.read((sql) => selectBlocksAround(sql, sec));
 
 /** What the split and merge sheets call a block's metrics and todo, by id. */
 export const loadDetailNames = (env, blocks) =>
