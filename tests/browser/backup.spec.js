@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { AxeBuilder } from '@axe-core/playwright';
+import { WCAG_AA, findViolations } from '../support/accessibility';
 import { hashOf, unzipFile } from '../support/backupLedger';
 import { expect, test } from '../support/browserApp';
 import { installDatabase } from '../support/browserDatabase';
@@ -52,9 +52,6 @@ async function contents(page) {
   };
 }
 
-const expectAccessible = async (page) =>
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
-
 test('back up, Delete all data and restore give equal rows and equal photos', async ({ app, page }) => {
   await app.launch();
   await restore({ app, page }, BACKUP, 'Restore');
@@ -70,7 +67,7 @@ test('back up, Delete all data and restore give equal rows and equal photos', as
   const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Save the file')]);
   expect(download.suggestedFilename()).toBe('time-ledger-backup-2026-06-10.zip');
   const file = await download.path();
-  await expectAccessible(page);
+  expect(await findViolations(page, WCAG_AA)).toEqual([]);
   await app.tap('I have saved it');
   await expect(app.text('Backed up')).toBeVisible();
   const before = await contents(page);
@@ -99,7 +96,7 @@ test('a refused file, and a page closed before the answer, change nothing', asyn
   await app.tap('OK');
   await choose({ app, page }, BACKUP);
   await expect(page.getByText('1 block, 0 photos, 0 items')).toBeVisible();
-  await expectAccessible(page);
+  expect(await findViolations(page, WCAG_AA)).toEqual([]);
   await page.reload();
   await expect(app.control('Delete all data')).toBeVisible();
   expect(await contents(page)).toEqual(before);

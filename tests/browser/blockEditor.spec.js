@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { insertRecords } from '../../src/db/rows';
 import { nameColumns } from '../../src/domain/text';
+import { WCAG_AA, findViolations } from '../support/accessibility';
 import { expect, test } from '../support/browserApp';
 
 const LIVE = /^Open the live block/;
@@ -55,7 +55,7 @@ test('every kind of detail is still there after a reload', async ({ app, page })
   await expect(app.control('Photo 1 of 1')).toBeVisible();
   await app.tap('Neutral', 'radio');
   await app.field('Note').fill('Soup 图\nand bread');
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  expect(await findViolations(page, WCAG_AA)).toEqual([]);
   await app.tap('Save');
   await expect(page).toHaveURL('/');
 

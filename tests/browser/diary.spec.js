@@ -1,11 +1,9 @@
 import { readFileSync } from 'node:fs';
-import { AxeBuilder } from '@axe-core/playwright';
+import { findSeriousViolations } from '../support/accessibility';
 import { expect, test } from '../support/browserApp';
 import { AWKWARD, readDocument, readWorkbook } from '../support/officeFiles';
 
 const paragraphs = (page) => page.getByRole('list', { name: 'Diary' }).getByRole('listitem');
-const violations = async (page) =>
-  (await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) => /serious|critical/.test(impact));
 
 async function download({ app, page }, button) {
   const [file] = await Promise.all([page.waitForEvent('download'), app.tap(button)]);
@@ -34,7 +32,7 @@ test('check 6: three blocks read as three paragraphs, with a chip for Sam and th
     'From 14:00 to 15:00, Reading.',
   ]);
   await expect(app.control('Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 40);
-  expect(await violations(page)).toEqual([]);
+  expect(await findSeriousViolations(page)).toEqual([]);
 
   await app.field('Addendum').fill('A good day');
   await app.tap('Export to Word');
@@ -84,7 +82,7 @@ test('check 11: a week exports as one row per block, with start, end, category, 
   await app.field('To').fill('2026-06-01');
   await app.tap('Export to Excel');
   await expect(app.text('The last day cannot come before the first, 4 Jun 2026.')).toBeVisible();
-  expect(await violations(page)).toEqual([]);
+  expect(await findSeriousViolations(page)).toEqual([]);
   await app.tap('Everything', 'radio');
 
   const { name, bytes } = await download({ app, page }, 'Export to Excel');

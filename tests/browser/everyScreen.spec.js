@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { findSeriousViolations } from '../support/accessibility';
 import { expect, test } from '../support/browserApp';
 import { installLivedLedger } from '../support/livedLedger';
 import { tourApp } from '../support/tour';
@@ -32,8 +32,7 @@ for (const { language, ...browser } of SETTINGS) {
       test.setTimeout(600_000);
       const faults = [];
       async function inspect(name) {
-        const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
-        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+        const serious = await findSeriousViolations(page);
         const found = serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
         faults.push(...[...found, ...(await page.evaluate(layoutFaults))].map((fault) => `${name}: ${fault}`));
       }

@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { WCAG_AA, findViolations } from '../support/accessibility';
 import { expect, test } from '../support/browserApp';
 
 async function expectFigures(app, figures) {
@@ -204,13 +204,10 @@ for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
     const seed = async (ledger) =>
       ledger.addBlock('Exercise', '2025-01-01 09:00', '2025-01-01 10:00', { links: [await seedBike(ledger)] });
-    const faults = async () =>
-      (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).disableRules('document-title').analyze())
-        .violations;
     await app.launch({ url: '/directory', seed });
     for (const next of [/^Bike/, 'Edit item', 'Save']) {
       await app.control(next).waitFor();
-      expect(await faults()).toEqual([]);
+      expect(await findViolations(page, WCAG_AA)).toEqual([]);
       await app.tap(next);
     }
   });

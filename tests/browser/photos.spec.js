@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { AxeBuilder } from '@axe-core/playwright';
+import { findViolations } from '../support/accessibility';
 import { expect, test } from '../support/browserApp';
 
 const picture = (name, mimeType) => ({ name, mimeType, buffer: readFileSync(`tests/support/pictures/${name}`) });
@@ -55,7 +55,7 @@ test('photos keep their pixels and time over a reload, and unreadable files are 
   expect(await look(app.control('Photo 2 of 2'))).toBe('40x30 blue');
   await app.tap('Photo 1 of 2');
   await expect(app.text('Taken 9 Jun 2026 05:30')).toBeVisible();
-  expect((await new AxeBuilder({ page }).include('[role=dialog]').analyze()).violations).toEqual([]);
+  expect(await findViolations(page, { within: '[role=dialog]' })).toEqual([]);
 });
 
 test('the viewer pages by swiping, but not while zoomed', async ({ app, page, context }) => {

@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { addTagPath } from '../../src/services/directory';
+import { WCAG_AA, findViolations } from '../support/accessibility';
 import { expect, test } from '../support/browserApp';
 
 const SEARCH = 'Search names, tags and notes';
@@ -104,8 +104,7 @@ test('Review and the Index pass axe', async ({ app, page }) => {
   await app.control('Recorded: 4 h', 'group').waitFor();
   for (const [name, role] of steps) {
     await app.control(name, role).waitFor();
-    const axe = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).disableRules('document-title');
-    expect((await axe.analyze()).violations).toEqual([]);
+    expect(await findViolations(page, WCAG_AA)).toEqual([]);
     await app.tap(name, role);
   }
 });

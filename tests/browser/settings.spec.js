@@ -1,13 +1,11 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { findViolations } from '../support/accessibility';
 import { expect, test } from '../support/browserApp';
-
-const expectAccessible = async (page) => expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 
 test('preferences apply at once and outlast a reload', async ({ app, page }) => {
   await app.launch({ seed() {} });
   await app.tap('Settings');
   await expect(app.text('The lock is for phones only.')).toBeVisible();
-  await expectAccessible(page);
+  expect(await findViolations(page)).toEqual([]);
 
   await app.tap(/^Display name/);
   await app.field('Your name (optional)').fill('x'.repeat(81));
@@ -29,7 +27,7 @@ test('preferences apply at once and outlast a reload', async ({ app, page }) => 
   for (const row of ['显示名称, Ada', '每周起始日, 星期日', '货币, JPY', '主题, 深色'])
     await expect(app.control(row)).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'zh-CN');
-  await expectAccessible(page);
+  expect(await findViolations(page)).toEqual([]);
 });
 
 test('a category is nested, archived with its parent, restored and deleted', async ({ app, page }) => {
@@ -50,7 +48,7 @@ test('a category is nested, archived with its parent, restored and deleted', asy
   await expect(app.text('The category inside it is archived too.')).toBeVisible();
   await app.tap('Archive');
   await expect(app.control('Restore: Work')).toBeVisible();
-  await expectAccessible(page);
+  expect(await findViolations(page)).toEqual([]);
   await app.tap('Restore: Calls');
   await expect(app.control('Archive: Work')).toBeVisible();
 

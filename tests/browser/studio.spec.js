@@ -1,13 +1,10 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { saveMetricDef } from '../../src/services/metricDefs';
 import { updateOwner } from '../../src/services/profile';
+import { WCAG_AA, findViolations } from '../support/accessibility';
 import { expect, test } from '../support/browserApp';
 import { at } from '../support/ledger';
 
 const AMBER = 'rgb(232, 184, 48)';
-
-const expectAccessible = async (page) =>
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
 
 test('check 8: 85.00 spent of a weekly 100.00 shows 85% in amber', async ({ app, page }) => {
   await app.launch({
@@ -22,7 +19,7 @@ test('check 8: 85.00 spent of a weekly 100.00 shows 85% in amber', async ({ app,
   const slab = app.control(/^Food, This week, 85%, €85.00 of €100.00, Near the limit: €15.00 left, Not counted: £9.00/);
   await expect(app.text('85%')).toHaveCSS('color', AMBER);
   await expect(slab.locator('[style*="width: 85%"]')).toHaveCSS('background-color', AMBER);
-  await expectAccessible(page);
+  expect(await findViolations(page, WCAG_AA)).toEqual([]);
 
   await slab.tap();
   await app.field('Limit').fill('0');
@@ -47,7 +44,7 @@ test('check 9: Start now makes an open todo the live block', async ({ app, page 
   await app.tap('Todos, 1 to do');
   await expect(app.control('Report, Work, In progress')).toBeVisible();
   await expect(app.control('Live now: Report')).toBeDisabled();
-  await expectAccessible(page);
+  expect(await findViolations(page, WCAG_AA)).toEqual([]);
 
   await app.tap('Done: Report', 'checkbox');
   await app.tap('Done', 'tab');
@@ -120,7 +117,7 @@ test('a metric is charted, and deleting it says how many blocks it touches', asy
   });
   await expect(app.control('Balance: 1 Jun -300 kcal, 10 Jun 120.5 kcal', 'img')).toBeVisible();
   await expect(app.text('-179.5 kcal')).toBeVisible();
-  await expectAccessible(page);
+  expect(await findViolations(page, WCAG_AA)).toEqual([]);
   await app.tap('Previous period');
   await expect(page.getByText(/^No values in this period/)).toBeVisible();
   await app.tap('Edit Balance');
@@ -151,7 +148,7 @@ test('a reflection outlives its template, and can still be edited', async ({ app
   await app.tap('Save');
   await expect(app.control('Add reflection')).toBeVisible();
   await expect(app.text('Soup')).toBeVisible();
-  await expectAccessible(page);
+  expect(await findViolations(page, WCAG_AA)).toEqual([]);
   await page.goto('/diary');
   await expect(app.text('Soup')).toBeVisible();
 });
