@@ -6,6 +6,7 @@ import { DAY_SEC, HOUR_SEC, MINUTE_SEC, addDays, dateToWallSec, wallSecToDate } 
 const STRETCH_SEC = 4 * DAY_SEC;
 const stretchesByZone = new Map();
 
+// This reads Intl's `longOffset`, which Hermes has on both systems, for any zone that the system itself names.
 const askOffset = (sec, zone) => Math.round(tzOffset(zone, new Date(sec * 1000)) * MINUTE_SEC);
 
 /** The first second in (low, high] that passes a test which fails at `low` and passes at `high`. */

@@ -17,7 +17,7 @@ export function AboveKeyboard(props) {
   return <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }} {...props} />;
 }
 
-/** Shrinks to the room that the keyboard leaves, but for the home bar's inset, which the keyboard covers. */
+/** Shrinks to the room that the keyboard leaves. Its children keep the home bar's inset, which the keyboard covers. */
 export function BesideKeyboard(props) {
   return <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-useSafeAreaInsets().bottom} {...props} />;
 }

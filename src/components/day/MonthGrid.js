@@ -37,6 +37,8 @@ export function MonthGrid({ month, selected, onPick }) {
             key={date}
             label={format.t('calendar.day', { date: format.date(date, 'long'), percent: Math.floor(share * 100) })}
             aria-current={date === selected ? 'date' : undefined}
+            // Phones have no aria-current.
+            accessibilityState={{ selected: date === selected }}
             onPress={() => onPick(date)}
             style={[styles.day, date === today && styles.today, date === selected && styles.selected]}
           >

@@ -36,8 +36,8 @@ export function LockScreen() {
   }
 
   return (
-    <SafeAreaView style={FILL}>
-      <BesideKeyboard style={FILL}>
+    <BesideKeyboard style={FILL}>
+      <SafeAreaView style={FILL}>
         <Scrolling style={styles.content}>
           <Blank
             icon="lock-closed-outline"
@@ -48,8 +48,8 @@ export function LockScreen() {
           <ErrorLine error={form.error} />
           <Button title={t(method === 'nothing' ? 'lock.open' : 'lock.unlock')} onPress={open} />
         </Scrolling>
-      </BesideKeyboard>
-    </SafeAreaView>
+      </SafeAreaView>
+    </BesideKeyboard>
   );
 }
 

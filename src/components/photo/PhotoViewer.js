@@ -9,6 +9,7 @@ import { useBackKey } from '../common/backKey';
 import { Blank } from '../common/Blank';
 import { IconButton } from '../common/IconButton';
 import { Across } from '../common/Layout';
+import { useReaderFocus } from '../common/readerFocus';
 import { Txt } from '../common/Txt';
 import { Picture } from './Picture';
 import { ZoomArea } from './ZoomArea';
@@ -19,6 +20,7 @@ function PhotoViewer({ photos, first, close }) {
   const { top, bottom } = useSafeAreaInsets();
   const [index, setIndex] = useState(first);
   useBackKey(close);
+  const heading = useReaderFocus();
   const photo = photos[index];
   const turn = (by) => setIndex((current) => (photos[current + by] ? current + by : current));
   const pager = (by, icon, label) =>
@@ -36,11 +38,13 @@ function PhotoViewer({ photos, first, close }) {
         role="dialog"
         aria-modal
         aria-label={t('photo.viewer')}
+        collapsable={false}
+        onAccessibilityEscape={() => close()}
         style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}
       >
         <StatusBar style="light" />
         <Across style={[styles.bar, styles.header]}>
-          <Txt variant="value" role="heading" aria-level={2} aria-live="polite" style={styles.caption}>
+          <Txt ref={heading} variant="value" role="heading" aria-level={2} aria-live="polite" style={styles.caption}>
             {t('photo.position', { number: index + 1, total: photos.length })}
           </Txt>
           <IconButton icon="close" label={t('common.close')} onPress={() => close()} />
