@@ -1,5 +1,5 @@
 import { expect, test } from '../support/browserApp';
-import { expectBands } from '../support/timeline';
+import { expectBands, pointOn, touchAndHold } from '../support/timeline';
 
 const leftRunning = (ledger) => ledger.addBlock('Work', '2026-06-07 09:00', null);
 const morning = (ledger) => ledger.addBlock('Work', '08:00', '10:00');
@@ -42,11 +42,12 @@ test('a block of several days is split, and switched from, on a chosen date', as
   await expect(app.control('Open the live block: Rest, since 8 Jun 07:00')).toBeVisible();
 });
 
-test('a long press in the list splits on the day shown', async ({ app }) => {
+test('a long press in the list splits on the day shown, and lifting leaves the sheet open', async ({ app, page }) => {
   await app.launch({ now: '11:00', seed: leftRunning });
   await app.tap('Show as a list');
   await app.control('Show as a timeline').waitFor();
-  await app.control(/^Work, 00:00/).click({ delay: 800 });
+  await touchAndHold(page, await pointOn(app.control(/^Work, 00:00/)), { holdMs: 1200 });
+  await page.waitForTimeout(300);
   await expect(app.field('Split at date')).toHaveValue('2026-06-10');
   await expect(app.field('Split at time')).toHaveValue('05:30');
 });
@@ -80,4 +81,40 @@ test('a block of a few seconds splits in its middle', async ({ app, page }) => {
   await app.launch({ url: '/block/brief', seed });
   await app.tap('Split');
   await expect(page.getByRole('dialog').getByText('10:00–10:00 · 4 s')).toHaveCount(2);
+});
+
+/** Taps `first`, and then `second` where it appears, before any time has passed. */
+async function doubleTap({ app, page }, first, second, appeared) {
+  async function tapOn(name) {
+    const { x, y, width, height } = await app.control(name).boundingBox();
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+  }
+  await app.control(first).waitFor();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await tapOn(first);
+  await appeared();
+  await tapOn(second);
+  await page.clock.resume();
+}
+
+test('a double tap on Start block picks no category', async ({ app, page }) => {
+  await app.launch({ now: '10:00', seed: morning });
+  await doubleTap({ app, page }, 'Start block', 'Family', () => app.control('Family').waitFor());
+  await app.tap('Lunch');
+  await app.tap('Undo');
+  await expect(app.control('Undo')).toBeDisabled();
+});
+
+test('a double tap on an item’s Save does not start using it', async ({ app, page }) => {
+  async function seed(ledger) {
+    await ledger.addBlock('Exercise', '08:00', '09:00', { links: [await ledger.addNamed('item', 'Bike')] });
+  }
+  await app.launch({ url: '/directory', seed });
+  await app.tap(/^Bike/);
+  await app.tap('Add upkeep');
+  await app.field('Amount').fill('5');
+  await doubleTap({ app, page }, 'Save', 'Use now', () => app.control('Use now').waitFor());
+  await app.tap('Back');
+  await app.tap('Ledger', 'tab');
+  await expect(app.text('Nothing running')).toBeVisible();
 });

@@ -6,18 +6,8 @@ import { askToDiscard } from './Dialog';
 import { IconButton } from './IconButton';
 import { BesideKeyboard, ShrinkingScroll } from './keyboard';
 import { useReaderFocus } from './readerFocus';
-import { Scrim, useSettled } from './Scrim';
+import { Scrim, Settling } from './Scrim';
 import { Txt } from './Txt';
-
-/** It appears right over a screen's pinned buttons, so a double tap on one of those would otherwise confirm it. */
-function SheetFooter({ children }) {
-  const styles = useStyles();
-  return (
-    <View collapsable={false} style={[styles.footer, !useSettled() && styles.untouchable]}>
-      {children}
-    </View>
-  );
-}
 
 /**
  * The frame of a bottom sheet, for a component shown by `openOverlay`. Its children scroll, unless `holdsList`
@@ -57,7 +47,7 @@ export function Sheet({ title, close, isDirty, holdsList, flush, footer, childre
             {children}
           </ShrinkingScroll>
         )}
-        {footer ? <SheetFooter>{footer}</SheetFooter> : null}
+        {footer ? <Settling style={styles.footer}>{footer}</Settling> : null}
       </View>
     </BesideKeyboard>
   );
@@ -77,7 +67,6 @@ const useStyles = themedStyles((colors) => ({
   content: { padding: GUTTER, paddingTop: 4, gap: 16 },
   flush: { paddingBottom: 12 },
   list: { flex: 1 },
-  untouchable: { pointerEvents: 'none' },
   footer: {
     paddingHorizontal: GUTTER,
     paddingVertical: 12,

@@ -12,8 +12,9 @@ let justPressed = null;
  * presses are ignored until it settles and, unless it resolved to false, until a double tap's time has passed.
  * Controls that take each other's place when pressed share a `group`, and count as one for a double tap.
  */
-export function Touch({ onPress, label, role = 'button', group, disabled, style, ...props }) {
+export function Touch({ onPress, onLongPress, label, role = 'button', group, disabled, style, ...props }) {
   const isBusy = useRef(false);
+  const isHeld = useRef(false);
   const control = group ?? isBusy;
 
   async function press(event) {
@@ -30,6 +31,16 @@ export function Touch({ onPress, label, role = 'button', group, disabled, style,
     isBusy.current = false;
   }
 
+  // A browser clicks where a finger lifts, which after a long press is on the sheet that it opened.
+  const holding = onLongPress && {
+    onTouchStart: () => (isHeld.current = false),
+    onLongPress() {
+      isHeld.current = true;
+      onLongPress();
+    },
+    onTouchEnd: (event) => isHeld.current && event.preventDefault(),
+  };
+
   return (
     <Pressable
       role={role}
@@ -37,6 +48,7 @@ export function Touch({ onPress, label, role = 'button', group, disabled, style,
       disabled={disabled}
       onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...holding}
       {...props}
     />
   );

@@ -6,7 +6,7 @@ import { TEXT_LIMITS } from '../../domain/text';
 import { storeItem, useItemToEdit } from '../../hooks/items';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
-import { showNotice } from '../../store/notice';
+import { hideNotice, showNotice } from '../../store/notice';
 import { useOwner } from '../../store/session';
 import { useToday } from '../../store/ticker';
 import { MoneyField } from '../common/MoneyField';
@@ -72,7 +72,10 @@ function ItemFields({ item }) {
     if (item.id) return;
     showNotice(t('item.added', { name: draft.name.trim() }), {
       label: t('item.open'),
-      onPress: () => router.navigate(`/item/${id}`),
+      onPress() {
+        hideNotice();
+        router.navigate(`/item/${id}`);
+      },
     });
   }
 
