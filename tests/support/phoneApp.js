@@ -27,6 +27,8 @@ export async function launchApp({ now = '18:00', url = '/', seed } = {}) {
 
 export async function tap(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
+  // What the tap opens is drawn when the first wait ends, and settles during the second.
+  await wait(20);
   await wait();
 }
 
