@@ -7,9 +7,9 @@ import { Touch } from './Touch';
 import { Txt } from './Txt';
 
 /** A labelled checkbox. */
-export function Tick({ title, value, onChange, error, hint, leading }) {
+export function Tick({ title, value, onChange, error, leading }) {
   return (
-    <Field error={error} hint={hint}>
+    <Field error={error}>
       <Touch role="checkbox" label={title} aria-checked={value} onPress={() => onChange(!value)} style={styles.tick}>
         <Icon name={value ? 'checkbox' : 'square-outline'} size={24} color={value ? 'plum' : 'outline'} />
         {leading}
