@@ -3,7 +3,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { dequal } from 'dequal/lite';
 import { useIsFocused } from 'expo-router';
 import { useSession } from '../store/session';
-import { refreshReads } from './queryClient';
+import { queryClient, refreshReads } from './queryClient';
 import { readClock } from './ticking';
 
 /** Calls a service outside the cache. */
@@ -11,11 +11,17 @@ export const callService = (service, ...args) => service(useSession.getState().e
 
 const queryOf = (name, service, args) => ({ queryKey: [name, ...args], queryFn: () => callService(service, ...args) });
 
-/** Makes a hook of a cheap read, which follows every write. `name` is its cache key and must be unique. */
-export const liveRead = (name, service) =>
+/**
+ * Makes a hook of a cheap read, which follows every write. `name` is its cache key and must be unique.
+ * The hook's `prefetch` reads what is likely to be asked for next.
+ */
+export function liveRead(name, service) {
+  const optionsOf = (args) => ({ ...queryOf(name, service, args), meta: { live: true } });
   function useLiveRead(...args) {
-    return useQuery({ ...queryOf(name, service, args), placeholderData: keepPreviousData });
-  };
+    return useQuery({ ...optionsOf(args), placeholderData: keepPreviousData });
+  }
+  return Object.assign(useLiveRead, { prefetch: (...args) => queryClient.prefetchQuery(optionsOf(args)) });
+}
 
 /** The same for a heavier read, which rests while its screen is out of sight. */
 export const screenRead = (name, service) =>

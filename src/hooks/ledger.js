@@ -1,9 +1,24 @@
+import { useEffect } from 'react';
+import { addDays } from '../domain/dates';
 import * as edits from '../services/ledgerEdits';
 import * as reads from '../services/ledgerReads';
 import { callService, liveRead, screenRead } from './data';
 import { undoableAction } from './history';
 
-export const useDay = liveRead('day', reads.loadDay);
+const READ_AHEAD_MS = 150;
+
+const useOneDay = liveRead('day', reads.loadDay);
+
+/** A day, with the days on either side read ahead once it has been drawn. */
+export function useDay(date) {
+  const query = useOneDay(date);
+  useEffect(() => {
+    const timer = setTimeout(() => [-1, 1].forEach((step) => useOneDay.prefetch(addDays(date, step))), READ_AHEAD_MS);
+    return () => clearTimeout(timer);
+  }, [date, query.dataUpdatedAt]);
+  return query;
+}
+
 export const usePresent = liveRead('present', reads.loadPresent);
 export const useCoverage = screenRead('coverage', reads.loadCoverage);
 

@@ -28,6 +28,8 @@ export async function refreshReads(alongside) {
   refreshes += 1;
   // A read that began before the write would otherwise be kept as fresh.
   await queryClient.cancelQueries(followsWrites);
+  // Cheap to read again, and shown stale it could name a category that is gone.
+  queryClient.removeQueries({ type: 'inactive', predicate: (query) => query.meta?.live });
   await queryClient.invalidateQueries(followsWrites);
   refreshes -= 1;
   alongside?.();

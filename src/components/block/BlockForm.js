@@ -29,6 +29,8 @@ export function BlockForm({ block, names, edges, previous, next }) {
   const [photoRequests, setPhotoRequests] = useState(0);
   // A notice's Undo could take away the very block being edited.
   useEffect(() => void hideNotice(), []);
+  // What lies below the first screenful waits for the first drawing.
+  const isDrawn = useDeferredValue(true, false);
 
   const save = (draft, options) => saveBlockDraft({ blockId: block.id, base, draft, decimalMark, ...options });
 
@@ -70,7 +72,7 @@ export function BlockForm({ block, names, edges, previous, next }) {
           {t('block.saveFirst')}
         </Txt>
       ) : (
-        <BlockActions block={block} previous={previous} next={next} onDone={goBack} />
+        isDrawn && <BlockActions block={block} previous={previous} next={next} onDone={goBack} />
       )}
     </FormBody>
   );

@@ -2,7 +2,8 @@ import { dequal } from 'dequal/lite';
 import { describeTables, insertPage, prepareToLoad, selectHoldings, selectPhotoPaths } from '../../db/backup';
 import { connect } from '../../db/connection';
 import { MIGRATIONS, migrate } from '../../db/migrate';
-import { selectRecords, updateRecord } from '../../db/rows';
+import { selectProfile } from '../../db/profile';
+import { updateRecord } from '../../db/rows';
 import { damaged, isPhotoPath, sumSizes, tableOfPage } from '../../domain/backup';
 import { Refusal } from '../../domain/refusal';
 import { createPace } from '../export/pace';
@@ -34,7 +35,7 @@ async function loadTables(sql, { manifest, entries }, { pace, advance }) {
 
 /** The lock belongs to the device, which may have no way to undo one that came with a backup. */
 async function settleIn(sql, { createdSec }, isLockEnabled) {
-  const [profile] = await selectRecords(sql, 'profile');
+  const profile = await selectProfile(sql);
   if (!profile) throw damaged();
   if (!(await selectPhotoPaths(sql)).every(isPhotoPath)) throw new Refusal('backup.errors.unsafePath');
   await updateRecord(sql, 'profile', profile.id, { isLockEnabled, lastBackupSec: createdSec });

@@ -27,19 +27,21 @@ function dealing(rows) {
 function createRowBuilder({ currencies, sharedText, categoryCells, linkables, metricDefs, zone, nowSec, format }) {
   const firstMoney = Object.keys(LEADING).length;
   const firstLink = firstMoney + currencies.length * DIRECTIONS.length;
-  const linkColumns = new Map([...linkables].map(([id, { kind }]) => [id, firstLink + LINK_KINDS.indexOf(kind)]));
+  const linkColumns = new Map(
+    Object.entries(linkables).map(([id, { kind }]) => [id, firstLink + LINK_KINDS.indexOf(kind)]),
+  );
   const afterLinks = firstLink + LINK_KINDS.length;
   const yesOrNo = [format.t('metric.no'), format.t('metric.yes')];
 
   const namesCell = remembering((ids) => {
-    const names = ids.split(' ').map((id) => linkables.get(id).name);
+    const names = ids.split(' ').map((id) => linkables[id].name);
     return sharedText.cell(format.list(names.sort((a, b) => a.localeCompare(b))));
   });
   const offsetCell = remembering((_, ...instants) =>
     sharedText.cell([...new Set(instants.map((sec) => offsetLabelAt(sec, zone)))].join(' / ')),
   );
   function metricText([, id, value]) {
-    const { name, unit, type } = metricDefs.get(id);
+    const { name, unit, type } = metricDefs[id];
     return `${name}: ${type === 'boolean' ? yesOrNo[value] : `${value} ${unit}`.trim()}`;
   }
 

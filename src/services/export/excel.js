@@ -1,6 +1,7 @@
 import { selectLinkables, selectRangeOutline } from '../../db/exports';
 import { selectRecords } from '../../db/rows';
 import { rangeStamp, readDateRange } from '../../domain/dateRange';
+import { indexById } from '../../domain/ids';
 import { Refusal } from '../../domain/refusal';
 import { spanOfDates } from '../../domain/zones';
 import { momentOf } from '../environment';
@@ -13,15 +14,15 @@ import { saveZip } from './zip';
 
 const PAGE_ROWS = 300;
 
-const byId = (records) => new Map(records.map((record) => [record.id, record]));
-
 async function readNames(sql, sharedText) {
-  const categories = byId(await selectRecords(sql, 'categories'));
-  const pathOf = ({ name, parentId }) => (parentId ? `${pathOf(categories.get(parentId))} / ${name}` : name);
+  const categories = indexById(await selectRecords(sql, 'categories'));
+  const pathOf = ({ name, parentId }) => (parentId ? `${pathOf(categories[parentId])} / ${name}` : name);
   return {
-    categoryCells: new Map([...categories].map(([id, category]) => [id, sharedText.cell(pathOf(category))])),
-    linkables: byId(await selectLinkables(sql)),
-    metricDefs: byId(await selectRecords(sql, 'metric_defs')),
+    categoryCells: new Map(
+      Object.values(categories).map((category) => [category.id, sharedText.cell(pathOf(category))]),
+    ),
+    linkables: indexById(await selectLinkables(sql)),
+    metricDefs: indexById(await selectRecords(sql, 'metric_defs')),
   };
 }
 

@@ -2,6 +2,7 @@ import { selectFirstStart, selectLastBlock } from '../../db/blocks';
 import { selectDatedExtent } from '../../db/exports';
 import { endSoFar } from '../../domain/spans';
 import { dateAt } from '../../domain/zones';
+import { todayOf } from '../environment';
 
 /** The first and last date that a block meets, or null in an empty ledger. */
 export async function readBlockExtent(sql, { clock }) {
@@ -14,7 +15,7 @@ export async function readBlockExtent(sql, { clock }) {
 export const loadExtent = (env) =>
   env.db.read(async (sql) => {
     const ranges = [await readBlockExtent(sql, env), await selectDatedExtent(sql)];
-    const today = dateAt(env.clock.nowSec(), env.clock.zone());
+    const today = todayOf(env);
     const dates = [today, ...ranges.flatMap((range) => (range?.first ? [range.first, range.last] : []))].sort();
     return { first: dates[0], last: dates.at(-1) };
   });

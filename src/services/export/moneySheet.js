@@ -18,7 +18,7 @@ export function moneySheet(env, setting) {
     amountCell(amountMinor, currency),
     sharedText.cell(currency),
     textCell(label),
-    sharedText.cell(linkables.get(itemId)?.name),
+    sharedText.cell(linkables[itemId]?.name),
     categoryCells.get(categoryId),
     startSec !== null && timeCell(wallSecAt(startSec, zone)),
   ];
