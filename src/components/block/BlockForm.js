@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { blockToDraft, holdsDetails } from '../../domain/blockDraft';
 import { TEXT_LIMITS } from '../../domain/text';
 import { saveBlockDraft } from '../../hooks/blockEditor';
