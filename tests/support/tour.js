@@ -45,7 +45,7 @@ const stopsOf = (idOf) => [
   ['budgets', '/studio/budgets'],
   ['budget', 'budget.add'],
   ['metrics', '/studio/metrics'],
-  ['metric', 'metricChart.add'],
+  ['metric', 'block.add.metric'],
   ['templates', '/studio/templates'],
   ['reflection', 'template.fillOf'],
   ['reflections', '/studio/reflections'],
