@@ -6,6 +6,9 @@ import { useSession } from '../store/session';
 import { queryClient, refreshReads } from './queryClient';
 import { readClock } from './ticking';
 
+// As long as a tap takes. A press that turns into a scroll must not leave old data waiting.
+const PRELOAD_LIFE_MS = 500;
+
 /** Calls a service outside the cache. */
 export const callService = (service, ...args) => service(useSession.getState().env, ...args);
 
@@ -63,7 +66,20 @@ export function onceRead(name, service) {
       meta: { once: true },
     });
   }
-  const preload = async (...args) => void (preloaded = { args, data: await callService(service, ...args) });
+  function preload(...args) {
+    if (dequal(preloaded?.args, args)) return preloaded.reading;
+    // A failure is left for the hook to meet and show.
+    const entry = {
+      args,
+      reading: callService(service, ...args).then(
+        (data) => void (entry.data = data),
+        () => {},
+      ),
+    };
+    setTimeout(() => preloaded === entry && (preloaded = undefined), PRELOAD_LIFE_MS);
+    preloaded = entry;
+    return entry.reading;
+  }
   return Object.assign(useOnceRead, { preload });
 }
 

@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 import { useBlockToEdit } from '../../hooks/blockEditor';
 
+/** For when a finger lands on a block, so that it has been read by the time the finger lifts. */
+export const expectBlock = (id) => useBlockToEdit.preload(id);
+
 export async function openBlock({ id }) {
-  await useBlockToEdit.preload(id);
+  await expectBlock(id);
   router.navigate(`/block/${id}`);
 }

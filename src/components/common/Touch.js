@@ -12,7 +12,17 @@ let justPressed = null;
  * presses are ignored until it settles and, unless it resolved to false, until a double tap's time has passed.
  * Controls that take each other's place when pressed share a `group`, and count as one for a double tap.
  */
-export function Touch({ onPress, onLongPress, label, role = 'button', group, disabled, style, ...props }) {
+export function Touch({
+  onPress,
+  onLongPress,
+  onTouchStart,
+  label,
+  role = 'button',
+  group,
+  disabled,
+  style,
+  ...props
+}) {
   const isBusy = useRef(false);
   const isHeld = useRef(false);
   const control = group ?? isBusy;
@@ -33,7 +43,6 @@ export function Touch({ onPress, onLongPress, label, role = 'button', group, dis
 
   // A browser clicks where a finger lifts, which after a long press is on the sheet that it opened.
   const holding = onLongPress && {
-    onTouchStart: () => (isHeld.current = false),
     onLongPress() {
       isHeld.current = true;
       onLongPress();
@@ -48,6 +57,10 @@ export function Touch({ onPress, onLongPress, label, role = 'button', group, dis
       disabled={disabled}
       onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      onTouchStart={() => {
+        isHeld.current = false;
+        onTouchStart?.();
+      }}
       {...holding}
       {...props}
     />

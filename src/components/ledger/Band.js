@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { themedStyles, useColors, wash } from '../../theme';
+import { expectBlock } from '../block/openBlock';
 import { Touch } from '../common/Touch';
 import { BandWords, LINE_HEIGHT, SQUEEZED_LINE_HEIGHT } from './BandWords';
 import { hatched } from './hatch';
@@ -18,6 +19,7 @@ const PADDING = 6;
  */
 export const Band = memo(function Band({
   index,
+  blockId,
   top,
   height,
   isGrowing,
@@ -47,6 +49,7 @@ export const Band = memo(function Band({
       accessibilityHint={hint}
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
+      onTouchStart={blockId && (() => expectBlock(blockId))}
       onPress={() => onPress(index)}
       onLongPress={color ? () => onHold?.(index) : undefined}
       delayLongPress={HOLD_MS}

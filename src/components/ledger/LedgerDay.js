@@ -60,6 +60,7 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
   const isSelected = (block) => selected.some(({ id }) => id === block.id);
   const bands = segments.map((segment) => ({
     ...describeSegment(segment, day, byId, format),
+    blockId: segment.block?.id,
     isSelected: selected && segment.block ? isSelected(segment.block) : undefined,
     isMarked: !segment.block && target.isGap === true && target.sec === segment.startSec,
   }));

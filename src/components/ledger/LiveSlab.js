@@ -3,7 +3,7 @@ import { lengthSoFar } from '../../domain/spans';
 import { stopBlock } from '../../hooks/ledger';
 import { useFormat } from '../../hooks/useFormat';
 import { useTicker } from '../../store/ticker';
-import { openBlock } from '../block/openBlock';
+import { expectBlock, openBlock } from '../block/openBlock';
 import { Button } from '../common/Button';
 import { Slab } from '../common/Card';
 import { Dot } from '../common/Dot';
@@ -31,7 +31,12 @@ export function LiveSlab({ present: { live, last }, category, onStart }) {
     <Slab style={styles.slab}>
       {live ? (
         <>
-          <Touch label={t('ledger.openLive', words)} onPress={() => openBlock(live)} style={styles.readout}>
+          <Touch
+            label={t('ledger.openLive', words)}
+            onTouchStart={() => expectBlock(live.id)}
+            onPress={() => openBlock(live)}
+            style={styles.readout}
+          >
             <Across gap={6}>
               <Dot color={category.color} size={8} />
               <Txt variant="label" color="onSlabMuted" lines={1} style={styles.caption}>

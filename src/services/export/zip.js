@@ -3,7 +3,7 @@ import { Zip, ZipDeflate, strToU8 } from 'fflate';
 import { createPace } from './pace';
 
 // What a phone, which has no JIT, gets through in a frame or two.
-const DEFLATED_SLICE = 32 * 1024;
+const DEFLATED_SLICE = 16 * 1024;
 const STORED_SLICE = 256 * 1024;
 
 /** In place of fflate's ZipPassThrough, whose checksum takes nearly three times as long without a JIT. */
@@ -40,6 +40,7 @@ function createZipWriter(files, write, pace) {
     const slice = stored ? STORED_SLICE : DEFLATED_SLICE;
     async function put(chunk) {
       const bytes = typeof chunk === 'string' ? strToU8(chunk) : chunk;
+      await pace();
       for (let offset = 0; offset < bytes.length; offset += slice) {
         entry.push(bytes.subarray(offset, offset + slice));
         await flush();
