@@ -4,8 +4,8 @@ import { at, createLedger } from './ledger';
 
 export { expect };
 
-// Longer than the app's guard against double taps.
-const BETWEEN_TAPS_MS = 380;
+// Longer and wider than the app's guard against double taps.
+const DOUBLE_TAP = { ms: 450, points: 40 };
 
 /** Playwright's `test` with an `app` fixture. A request to another origin or an uncaught error fails the test. */
 export const test = base.extend({
@@ -16,7 +16,7 @@ export const test = base.extend({
       if (url.protocol !== 'data:' && url.origin !== baseURL) faults.push(`request to ${url}`);
     });
     page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
-    let lastTap = {};
+    let lastTap = { x: 0, y: 0, ms: 0 };
 
     const app = {
       /** The number of taps so far. */
@@ -25,10 +25,17 @@ export const test = base.extend({
       control: (name, role = 'button') => page.getByRole(role, { name, exact: true }).last(),
       field: (label) => page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).last(),
       text: (words) => page.getByText(words, { exact: true }).filter({ visible: true }).last(),
+      /** Taps a control, by its label or as a locator, late enough not to be the second half of a double tap. */
       async tap(name, role) {
-        if (lastTap.name === String(name)) await page.waitForTimeout(BETWEEN_TAPS_MS);
-        await app.control(name, role).tap();
-        lastTap = { name: String(name) };
+        const control = name.tap ? name : app.control(name, role);
+        await control.tap({ trial: true });
+        const { x, y, width, height } = await control.boundingBox();
+        const spot = { x: x + width / 2, y: y + height / 2 };
+        if (Math.hypot(spot.x - lastTap.x, spot.y - lastTap.y) < DOUBLE_TAP.points) {
+          await page.waitForTimeout(Math.max(0, lastTap.ms + DOUBLE_TAP.ms - Date.now()));
+        }
+        await control.tap();
+        lastTap = { ...spot, ms: Date.now() };
         app.taps += 1;
       },
       /** Sets the clock, which runs on from there, and lets the app notice. */

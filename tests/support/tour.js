@@ -69,7 +69,7 @@ export async function tourApp({ app, page, language, raw }, visit) {
     const { name = step, role, key } = step;
     if (key) return page.keyboard.press(key);
     if (name.startsWith('/')) return page.goto(name).then(() => page.getByRole('heading').first().waitFor());
-    return app.control(labelPattern(name, language), role).tap();
+    return app.tap(labelPattern(name, language), role);
   }
   for (const [name, ...steps] of stopsOf(idOf)) {
     for (const step of steps) {

@@ -45,7 +45,7 @@ export function BlockForm({ block, names, edges, previous, next }) {
     <FormBody form={form} onSave={save} onDelete={remove}>
       <BlockSlab form={form} recordedZone={block.zone} />
       <TimesCard form={form} block={block} edges={edges} isLast={!next} />
-      <DetailTiles form={form} onAddPhoto={async () => setPhotoRequests(photoRequests + 1)} />
+      <DetailTiles form={form} onAddPhoto={() => setPhotoRequests(photoRequests + 1)} />
       <SameAsLastTime form={form} block={block} />
       <LinkedNames form={form} />
       {(photoRequests > 0 || base.photos.length > 0) && (

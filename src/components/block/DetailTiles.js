@@ -41,7 +41,7 @@ export function DetailTiles({ form, onAddPhoto }) {
         <Tile key={kind} kind={kind} icon={LINK_ICONS[kind]} onPress={() => editLinks(form, kind)} />
       ))}
       {Object.entries(DIRECTIONS).map(([direction, look]) => (
-        <Tile key={direction} kind={direction} {...look} onPress={async () => addEntry(direction)} />
+        <Tile key={direction} kind={direction} {...look} onPress={() => addEntry(direction)} />
       ))}
       <Tile kind="photo" icon="camera-outline" onPress={onAddPhoto} />
       <Tile kind="metric" icon="speedometer-outline" onPress={addMetric} />

@@ -22,7 +22,7 @@ export function EmotionField({ value, onChange }) {
         role="radio"
         label={title}
         aria-checked={isChosen}
-        onPress={async () => onChange(isChosen ? null : emotion)}
+        onPress={() => onChange(isChosen ? null : emotion)}
         style={[styles.cell, isChosen && (emotion === null ? styles.none : styles.chosen)]}
       >
         <Txt variant="headline" allowFontScaling={false}>

@@ -4,7 +4,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { Across, Down, FILL } from '../common/Layout';
-import { Settling } from '../common/Scrim';
 import { Txt } from '../common/Txt';
 import { editCategory } from './CategorySheet';
 
@@ -35,22 +34,20 @@ export function CategoryChips({ label, value, onPick }) {
           onPress={() => setEditing(!isEditing)}
         />
       </Across>
-      <Settling>
-        <Across wrap>
-          {active.map((category) => (
-            <Chip
-              key={category.id}
-              title={categoryTitle(category, byId)}
-              dot={category.color}
-              trailingIcon={isEditing ? 'pencil' : category.pinPlace === null ? null : 'pin'}
-              isChosen={value === undefined || isEditing ? undefined : category.id === value}
-              onPress={() => (isEditing ? editCategory(category) : onPick(category.id))}
-              onLongPress={() => editCategory(category)}
-            />
-          ))}
-          <Chip icon="add" title={t('category.new')} onPress={create} />
-        </Across>
-      </Settling>
+      <Across wrap>
+        {active.map((category) => (
+          <Chip
+            key={category.id}
+            title={categoryTitle(category, byId)}
+            dot={category.color}
+            trailingIcon={isEditing ? 'pencil' : category.pinPlace === null ? null : 'pin'}
+            isChosen={value === undefined || isEditing ? undefined : category.id === value}
+            onPress={() => (isEditing ? editCategory(category) : onPick(category.id))}
+            onLongPress={() => editCategory(category)}
+          />
+        ))}
+        <Chip icon="add" title={t('category.new')} onPress={create} />
+      </Across>
     </Down>
   );
 }

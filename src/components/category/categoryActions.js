@@ -3,7 +3,6 @@ import { archiveCategory, deleteCategory, listCategoryUses, restoreCategory } fr
 import { currentFormat } from '../../hooks/useFormat';
 import { showNotice } from '../../store/notice';
 import { ask, askToDelete } from '../common/Dialog';
-import { DOUBLE_TAP_MS } from '../common/Touch';
 
 const say = (key, words) => currentFormat().t(`categoryManager.${key}`, words);
 
@@ -24,14 +23,8 @@ async function restore({ id, name }) {
   showNotice(say('restoreDone', { name }));
 }
 
-let toggledMs = 0;
-
-/** The row moves away at once, so the second half of a double tap would land on its neighbour. */
-export function toggleArchived(category, active) {
-  if (Math.abs(Date.now() - toggledMs) < DOUBLE_TAP_MS) return undefined;
-  toggledMs = Date.now();
-  return category.isArchived ? restore(category) : archive(category, active);
-}
+export const toggleArchived = (category, active) =>
+  category.isArchived ? restore(category) : archive(category, active);
 
 /** Deletes an unused category after asking, and offers to archive one in use. Resolves to whether either was done. */
 export async function deleteOrArchive(category, active) {

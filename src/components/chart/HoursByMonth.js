@@ -25,6 +25,7 @@ export function HoursByMonth({ refId, firstDate, lastDate }) {
   const query = useHoursByMonth(refId, lastMonth);
   const pager = (icon, key, years, disabled) => (
     <IconButton
+      repeats
       icon={icon}
       color="plum"
       label={t(key)}

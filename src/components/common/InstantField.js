@@ -48,6 +48,7 @@ export function InstantField({ label, value, onChange, edges = [], range, withDa
     const target = clampTo(snapToEdge(stepped, edges), range.minSec, range.maxSec);
     return (
       <IconButton
+        repeats
         icon={icon}
         color="plum"
         size={28}

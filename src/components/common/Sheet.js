@@ -6,7 +6,7 @@ import { askToDiscard } from './Dialog';
 import { IconButton } from './IconButton';
 import { BesideKeyboard, ShrinkingScroll } from './keyboard';
 import { useReaderFocus } from './readerFocus';
-import { Scrim, Settling } from './Scrim';
+import { Scrim } from './Scrim';
 import { Txt } from './Txt';
 
 /**
@@ -47,7 +47,7 @@ export function Sheet({ title, close, isDirty, holdsList, flush, footer, childre
             {children}
           </ShrinkingScroll>
         )}
-        {footer ? <Settling style={styles.footer}>{footer}</Settling> : null}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </BesideKeyboard>
   );

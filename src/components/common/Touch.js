@@ -1,16 +1,11 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { showProblem } from '../../store/problem';
-
-export const DOUBLE_TAP_MS = 350;
-
-// The control that a further press would be a double tap on.
-let justPressed = null;
+import { isSecondTap } from './doubleTap';
 
 /**
- * The base of every control. When `onPress` returns a promise, a rejection is shown in a dialog, and further
- * presses are ignored until it settles and, unless it resolved to false, until a double tap's time has passed.
- * Controls that take each other's place when pressed share a `group`, and count as one for a double tap.
+ * The base of every control. A double tap counts once, unless the control `repeats`, as arrows and steppers do.
+ * While a promise from `onPress` is pending the control takes no press, and its rejection is shown in a dialog.
  */
 export function Touch({
   onPress,
@@ -18,26 +13,22 @@ export function Touch({
   onTouchStart,
   label,
   role = 'button',
-  group,
+  repeats,
   disabled,
   style,
   ...props
 }) {
   const isBusy = useRef(false);
   const isHeld = useRef(false);
-  const control = group ?? isBusy;
 
   async function press(event) {
-    if (isBusy.current || justPressed?.control === control) return;
-    justPressed = null;
-    const outcome = onPress?.(event);
-    if (!outcome?.then) return;
-    const thisPress = { control };
-    const forget = () => justPressed === thisPress && (justPressed = null);
-    justPressed = thisPress;
-    setTimeout(forget, DOUBLE_TAP_MS);
+    if (isSecondTap(event, { repeats }) || isBusy.current) return;
     isBusy.current = true;
-    if ((await outcome.catch(showProblem)) === false) forget();
+    try {
+      await onPress?.(event);
+    } catch (error) {
+      showProblem(error);
+    }
     isBusy.current = false;
   }
 

@@ -18,9 +18,16 @@ const twelve = [...Array(12).keys()];
 function Pager({ back, forward, canGoBack, onStep, children }) {
   return (
     <Across>
-      <IconButton icon="chevron-back" color="plum" label={back} disabled={!canGoBack} onPress={() => onStep(-1)} />
+      <IconButton
+        repeats
+        icon="chevron-back"
+        color="plum"
+        label={back}
+        disabled={!canGoBack}
+        onPress={() => onStep(-1)}
+      />
       {children}
-      <IconButton icon="chevron-forward" color="plum" label={forward} onPress={() => onStep(1)} />
+      <IconButton repeats icon="chevron-forward" color="plum" label={forward} onPress={() => onStep(1)} />
     </Across>
   );
 }

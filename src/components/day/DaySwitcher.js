@@ -30,6 +30,7 @@ export function DaySwitcher() {
   return (
     <Across gap={0} style={FILL}>
       <IconButton
+        repeats
         icon="chevron-back"
         color="plum"
         label={t('calendar.previousDay')}
@@ -49,6 +50,7 @@ export function DaySwitcher() {
         </Txt>
       </Touch>
       <IconButton
+        repeats
         icon="chevron-forward"
         color="plum"
         label={t('calendar.nextDay')}

@@ -1,17 +1,14 @@
-import { useIsFocused } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { isRetired } from '../../domain/itemFigures';
 import { eraseItem, findUsualCategory, reinstateItem } from '../../hooks/items';
 import { startBlock } from '../../hooks/ledger';
 import { useFormat } from '../../hooks/useFormat';
-import { useOverlays } from '../../store/overlays';
 import { pickCategory } from '../category/CategoryField';
 import { Button } from '../common/Button';
 import { ask, askToDelete } from '../common/Dialog';
 import { Across } from '../common/Layout';
 import { BinButton } from '../common/SaveBar';
 import { Footer, goBack } from '../common/Screen';
-import { Settling } from '../common/Scrim';
 import { editRetirement } from './Retirement';
 
 function whatDeletingTouches(item, t) {
@@ -59,35 +56,30 @@ async function startUsing(item, t) {
 export function ItemActions({ item, isInUse }) {
   const format = useFormat();
   const { t } = format;
-  // Use now lies right under the Save of the item's forms and sheets.
-  const isFocused = useIsFocused();
-  const hasOverlay = useOverlays(({ stack }) => stack.length > 0);
   return (
     <Footer>
-      <Settling isCovered={!isFocused || hasOverlay}>
-        <Across gap={10}>
-          <BinButton onPress={() => confirmDelete(item, t)} />
-          {isRetired(item) ? (
+      <Across gap={10}>
+        <BinButton onPress={() => confirmDelete(item, t)} />
+        {isRetired(item) ? (
+          <Button
+            icon="arrow-undo-outline"
+            title={t('item.bringBack')}
+            onPress={() => confirmReturn(item, format)}
+            style={styles.wide}
+          />
+        ) : (
+          <>
+            <Button kind="quiet" title={t('item.retire')} onPress={() => editRetirement(item)} />
             <Button
-              icon="arrow-undo-outline"
-              title={t('item.bringBack')}
-              onPress={() => confirmReturn(item, format)}
+              icon={isInUse ? null : 'play'}
+              title={t(isInUse ? 'item.inUse' : 'item.useNow')}
+              disabled={isInUse}
+              onPress={() => startUsing(item, t)}
               style={styles.wide}
             />
-          ) : (
-            <>
-              <Button kind="quiet" title={t('item.retire')} onPress={() => editRetirement(item)} />
-              <Button
-                icon={isInUse ? null : 'play'}
-                title={t(isInUse ? 'item.inUse' : 'item.useNow')}
-                disabled={isInUse}
-                onPress={() => startUsing(item, t)}
-                style={styles.wide}
-              />
-            </>
-          )}
-        </Across>
-      </Settling>
+          </>
+        )}
+      </Across>
     </Footer>
   );
 }

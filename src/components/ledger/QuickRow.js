@@ -8,7 +8,6 @@ import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
 
-/** Tiles are keyed by place, so the second half of a double tap is ignored though another category has moved in. */
 export function QuickRow({ places, onSwitch }) {
   const styles = useStyles();
   const { t } = useFormat();

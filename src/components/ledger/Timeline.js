@@ -115,12 +115,19 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
       </DayScroll>
       <View style={styles.zoom}>
         <IconButton
+          repeats
           icon="add"
           label={t('ledger.zoomIn')}
           disabled={zoom === ZOOM_LEVELS.length - 1}
           onPress={() => zoomTo(zoom + 1)}
         />
-        <IconButton icon="remove" label={t('ledger.zoomOut')} disabled={zoom === 0} onPress={() => zoomTo(zoom - 1)} />
+        <IconButton
+          repeats
+          icon="remove"
+          label={t('ledger.zoomOut')}
+          disabled={zoom === 0}
+          onPress={() => zoomTo(zoom - 1)}
+        />
       </View>
     </View>
   );

@@ -30,6 +30,7 @@ function CountControl({ label, value, onChange, isInvalid }) {
   const count = Number(value.normalize('NFKC'));
   const step = (by, icon, key) => (
     <IconButton
+      repeats
       icon={icon}
       color="plum"
       size={28}

@@ -9,7 +9,7 @@ export function PhotoTile({ photos, index, size }) {
   return (
     <Touch
       label={t('photo.position', { number: index + 1, total: photos.length })}
-      onPress={() => void viewPhotos(photos, index)}
+      onPress={() => viewPhotos(photos, index)}
     >
       <Thumbnail photo={photos[index]} size={size} />
     </Touch>

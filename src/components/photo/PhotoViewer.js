@@ -25,7 +25,7 @@ function PhotoViewer({ photos, first, close }) {
   const turn = (by) => setIndex((current) => (photos[current + by] ? current + by : current));
   const pager = (by, icon, label) =>
     photos.length > 1 && (
-      <IconButton icon={icon} label={label} disabled={!photos[index + by]} onPress={() => turn(by)} />
+      <IconButton repeats icon={icon} label={label} disabled={!photos[index + by]} onPress={() => turn(by)} />
     );
   const placeholder = (
     <View style={styles.missing}>

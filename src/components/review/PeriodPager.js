@@ -27,6 +27,7 @@ export function PeriodPager({ period, onChange, levels = PERIOD_LEVELS }) {
       />
       <Across gap={0}>
         <IconButton
+          repeats
           icon="chevron-back"
           color="plum"
           label={t('period.previous')}
@@ -45,6 +46,7 @@ export function PeriodPager({ period, onChange, levels = PERIOD_LEVELS }) {
           />
         )}
         <IconButton
+          repeats
           icon="chevron-forward"
           color="plum"
           label={t('period.next')}

@@ -57,7 +57,6 @@ export function TodoCard({ todo, category, isLive }) {
     <Card style={styles.card}>
       <IconButton
         role="checkbox"
-        group="todoTicks"
         aria-checked={isDone}
         label={t('todo.finished', { title })}
         icon={isDone ? 'checkmark-circle' : 'ellipse-outline'}

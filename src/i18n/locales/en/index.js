@@ -1,5 +1,6 @@
 import common from './common';
 import ledger from './ledger';
+import history from './history';
 import block from './block';
 import photo from './photo';
 import item from './item';
@@ -13,6 +14,7 @@ import backup from './backup';
 export default {
   ...common,
   ...ledger,
+  ...history,
   ...block,
   ...photo,
   ...item,
