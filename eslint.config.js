@@ -6,7 +6,7 @@ const mayImport = (target, allowed) => ({
   target,
   from: LAYERS.filter((layer) => !allowed.includes(layer)).map((layer) => `./src/${layer}`),
 });
-const SCREEN_LAYERS = ['components', 'hooks', 'store', 'theme', 'i18n', 'domain'];
+const SCREEN_LAYERS = ['components', 'hooks', 'services', 'store', 'theme', 'i18n', 'domain'];
 
 const missingInHermes = [
   { property: 'toSorted' },

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
-import { PhotoCare } from '../src/components/photo/PhotoCare';
 import { AppShell } from '../src/components/shell/AppShell';
+import { Caretaker } from '../src/components/shell/Caretaker';
 import { guardScreen } from '../src/components/shell/CrashGuard';
 
 // A page opened by a link still has the tabs behind it.
@@ -10,7 +10,7 @@ export default function AppLayout() {
   return (
     <AppShell>
       <Stack screenLayout={guardScreen} screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
-      <PhotoCare />
+      <Caretaker />
     </AppShell>
   );
 }

@@ -3,13 +3,15 @@ import { TabScreen } from '../../src/components/common/Screen';
 import { DaySwitcher } from '../../src/components/day/DaySwitcher';
 import { LedgerDay } from '../../src/components/ledger/LedgerDay';
 import { useCategories } from '../../src/hooks/categories';
-import { useDay, usePresent } from '../../src/hooks/ledger';
+import { useLiveQuery } from '../../src/hooks/data';
+import { useDay } from '../../src/hooks/ledger';
+import { loadPresent } from '../../src/services/ledgerReads';
 import { useSelectedDay } from '../../src/store/selectedDay';
 
 export default function LedgerTab() {
   const { isLoaded } = useCategories();
   // Asked for here too, so that the day and the dock appear together.
-  const { isPending } = usePresent();
+  const { isPending } = useLiveQuery(loadPresent);
   const day = useDay(useSelectedDay());
   return (
     <TabScreen header={<DaySwitcher />}>

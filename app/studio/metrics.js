@@ -5,15 +5,16 @@ import { PeriodPager } from '../../src/components/review/PeriodPager';
 import { ToolList } from '../../src/components/studio/ToolList';
 import { ToolScreen } from '../../src/components/studio/ToolScreen';
 import { POINT_LEVELS } from '../../src/domain/metricSeries';
-import { useMetricCharts } from '../../src/hooks/metricCharts';
+import { useScreenQuery } from '../../src/hooks/data';
 import { useFormat } from '../../src/hooks/useFormat';
 import { usePeriod } from '../../src/hooks/period';
+import { loadMetricCharts } from '../../src/services/metrics';
 
 export default function MetricsRoute() {
   const { t } = useFormat();
   const [choice, setChoice] = useState({ level: 'month', date: null });
   const period = usePeriod(choice);
-  const query = useMetricCharts(period);
+  const query = useScreenQuery(loadMetricCharts, period);
   const pager = <PeriodPager period={period} onChange={setChoice} levels={Object.keys(POINT_LEVELS)} />;
   return (
     <ToolScreen title={t('studio.tools.metrics')} addLabel={t('block.add.metric')} onAdd={() => editMetric()}>

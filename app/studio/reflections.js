@@ -3,12 +3,13 @@ import { pickOption } from '../../src/components/common/OptionSheet';
 import { ReflectionCard } from '../../src/components/reflection/ReflectionCard';
 import { ToolList } from '../../src/components/studio/ToolList';
 import { ToolScreen } from '../../src/components/studio/ToolScreen';
-import { useReflectionPages, useTemplates } from '../../src/hooks/reflections';
+import { usePagedQuery, useScreenQuery } from '../../src/hooks/data';
 import { useFormat } from '../../src/hooks/useFormat';
+import { loadReflectionPage, loadTemplates } from '../../src/services/reflections';
 
 export default function ReflectionsRoute() {
   const { t, date } = useFormat();
-  const { data: templates = [] } = useTemplates();
+  const { data: templates = [] } = useScreenQuery(loadTemplates);
   async function add() {
     const options = templates.map(({ id, name }) => ({ value: id, title: name }));
     const templateId = await pickOption({ title: t('template.choose'), options });
@@ -17,7 +18,7 @@ export default function ReflectionsRoute() {
   return (
     <ToolScreen title={t('studio.tools.reflections')} addLabel={t('reflection.add')} onAdd={add}>
       <ToolList
-        query={useReflectionPages()}
+        query={usePagedQuery(loadReflectionPage)}
         draw={(reflection) => <ReflectionCard reflection={reflection} caption={date(reflection.date, 'long')} />}
         blank={{ icon: 'bulb-outline', message: t('reflection.empty') }}
       />

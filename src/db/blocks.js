@@ -1,20 +1,28 @@
-import { searchKey } from '../domain/text';
-import { PHOTO_OBJECT } from './photos';
-import { insertRecords } from './rows';
+import { BLOCK_FIELDS, OWNED_LISTS, PLAIN_FIELDS } from '../domain/blockFields';
+import { jsonObject, snakeCase } from './rows';
 import { WITH_SPANS, meetsSpan, secondsInSpan, spanPairs } from './spans';
 
-const ENTRY_OBJECT = `json_object('id', id, 'amountMinor', amount_minor, 'currency', currency, 'direction', direction,
-  'label', label, 'date', date, 'itemId', item_id)`;
+/** What a whole block has of its own row. */
+export const BLOCK_KEYS = [
+  'id',
+  'startSec',
+  'endSec',
+  'categoryId',
+  'zone',
+  'createdSec',
+  'updatedSec',
+  ...PLAIN_FIELDS,
+];
+
+function ownedList(list) {
+  const { table, keys } = BLOCK_FIELDS[list];
+  return `(SELECT json_group_array(${jsonObject(keys)} ORDER BY id) FROM ${table} WHERE block_id = b.id) AS ${snakeCase(list)}_json`;
+}
 
 /** The start of a query for whole blocks; continue it with conditions on `b`. */
 export const WHOLE_BLOCKS = `
-  SELECT b.id, b.start_sec, b.end_sec, b.category_id, b.zone, b.note, b.emotion, b.todo_id, b.created_sec, b.updated_sec,
-    (SELECT json_group_array(json_object('kind', kind, 'refId', ref_id))
-      FROM block_links WHERE start_sec = b.start_sec) AS links_json,
-    (SELECT json_group_array(${ENTRY_OBJECT} ORDER BY id) FROM money_entries WHERE block_id = b.id) AS entries_json,
-    (SELECT json_group_array(${PHOTO_OBJECT} ORDER BY id) FROM photos WHERE block_id = b.id) AS photos_json,
-    (SELECT json_group_array(json_object('id', id, 'metricId', metric_id, 'value', value) ORDER BY id)
-      FROM metric_values WHERE block_id = b.id) AS metrics_json
+  SELECT ${BLOCK_KEYS.map((key) => `b.${snakeCase(key)}`)}, ${OWNED_LISTS.map(ownedList)},
+    (SELECT json_group_array(${jsonObject(['kind', 'refId'])}) FROM block_links WHERE start_sec = b.start_sec) AS links_json
   FROM blocks b`;
 
 export const selectBlock = (sql, id) => sql.get(`${WHOLE_BLOCKS} WHERE b.id = :id`, { id });
@@ -35,6 +43,10 @@ export const selectBlocksInTheWay = (sql, { id, startSec, endSec }) =>
 
 export const selectLastBlock = (sql) => sql.get(`${WHOLE_BLOCKS} ORDER BY b.start_sec DESC LIMIT 1`);
 
+/** The last `limit` blocks, in time order. */
+export const selectLatestBlocks = async (sql, limit) =>
+  (await sql.all(`${WHOLE_BLOCKS} ORDER BY b.start_sec DESC LIMIT :limit`, { limit })).reverse();
+
 /** The last block to start before `sec`. */
 export const selectBlockBefore = (sql, sec) =>
   sql.get(`${WHOLE_BLOCKS} WHERE b.start_sec < :sec ORDER BY b.start_sec DESC LIMIT 1`, { sec });
@@ -49,22 +61,18 @@ export const selectBlocksAround = async (sql, sec) => ({
   next: await selectBlockAfter(sql, sec),
 });
 
+export const selectNeighbours = async (sql, { startSec }) => ({
+  previous: await selectBlockBefore(sql, startSec),
+  next: await selectBlockAfter(sql, startSec),
+});
+
 export const selectFirstStart = async (sql) => (await sql.get('SELECT min(start_sec) AS sec FROM blocks')).sec;
 
-/** Those of the money entries that are in no block. */
-export const selectLooseEntries = async (sql, ids) =>
-  (
-    await sql.get(
-      `SELECT json_group_array(${ENTRY_OBJECT} ORDER BY id) AS entries_json FROM money_entries
-       WHERE block_id IS NULL AND id IN (SELECT value FROM json_each(:ids))`,
-      { ids },
-    )
-  ).entries;
-
-/** Names by id of all that the blocks link to or keep up. A tag's name here is its path. */
+/** Names by id of all that the blocks link to or keep up, and of their todos. A tag's name here is its path. */
 export async function selectLinkedNames(sql, blocks) {
   const ids = new Set(
-    blocks.flatMap(({ links, entries }) => [
+    blocks.flatMap(({ links, entries, todoId = null }) => [
+      todoId,
       ...links.map((link) => link.refId),
       ...entries.map((entry) => entry.itemId),
     ]),
@@ -74,7 +82,8 @@ export async function selectLinkedNames(sql, blocks) {
   const { names } = await sql.get(
     `SELECT json_group_object(value, coalesce(
        (SELECT name FROM people WHERE id = value), (SELECT name FROM places WHERE id = value),
-       (SELECT name FROM items WHERE id = value), (SELECT path FROM tags WHERE id = value))) AS names_json
+       (SELECT name FROM items WHERE id = value), (SELECT path FROM tags WHERE id = value),
+       (SELECT title FROM todos WHERE id = value))) AS names_json
      FROM json_each(:ids)`,
     { ids: [...ids] },
   );
@@ -92,22 +101,3 @@ export const selectRecordedSeconds = async (sql, spans, nowSec) =>
       { spans: spanPairs(spans), nowSec },
     )
   ).map((row) => row.seconds);
-
-export async function insertBlocks(sql, blocks) {
-  const owned = (list) => blocks.flatMap((block) => block[list].map((row) => ({ ...row, blockId: block.id })));
-  await insertRecords(
-    sql,
-    'blocks',
-    blocks.map(({ links, entries, photos, metrics, ...row }) => ({ ...row, noteKey: row.note && searchKey(row.note) })),
-  );
-  await insertRecords(
-    sql,
-    'block_links',
-    blocks.flatMap(({ id, startSec, endSec, links }) =>
-      links.map((link) => ({ ...link, blockId: id, startSec, endSec })),
-    ),
-  );
-  await insertRecords(sql, 'money_entries', owned('entries'));
-  await insertRecords(sql, 'photos', owned('photos'));
-  await insertRecords(sql, 'metric_values', owned('metrics'));
-}

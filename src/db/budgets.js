@@ -1,13 +1,6 @@
 import { TABLE_OF } from './rows';
 import { meetsSpan, secondsInSpan } from './spans';
 
-/** Each with its `scopeName`: a category's name, a tag's path, or null. */
-export const selectBudgets = (sql) =>
-  sql.all(
-    `SELECT *, coalesce((SELECT name FROM categories WHERE id = scope_id), (SELECT path FROM tags WHERE id = scope_id))
-       AS scope_name FROM budgets ORDER BY id`,
-  );
-
 // The scope and its descendants. A budget for everything has no scope, and passes null.
 const family = (scopeType) =>
   `WITH RECURSIVE family (id) AS (SELECT :scopeId ${
@@ -25,13 +18,13 @@ const SPANS_IN_SCOPE = {
 };
 
 /** The scope's `endedSec` in the span, and `liveStartSec` if the live block is in it, so that a screen can count on. */
-export const selectScopeTime = (sql, { scopeType, scopeId }, span) =>
+export const selectScopeTime = (sql, { scopeType, scopeId }, span, nowSec) =>
   sql.get(
     `${family(scopeType)}
      SELECT total(${secondsInSpan('used')}) FILTER (WHERE end_sec IS NOT NULL) AS ended_sec,
        max(start_sec) FILTER (WHERE end_sec IS NULL) AS live_start_sec
      FROM (${SPANS_IN_SCOPE[scopeType]}) used`,
-    { scopeId, ...span, nowSec: null },
+    { scopeId, ...span, nowSec },
   );
 
 // Upkeep in no block has neither a category nor tags.

@@ -1,8 +1,18 @@
+import { titleUnder, withTitles } from '../domain/categories';
 import { DAY_SEC } from '../domain/dates';
+import { selectRecord, selectRecords } from './rows';
 
 // About a month of a full ledger, or two of a sparse one: enough to learn from, and the same cost at any age.
 const RECENT_BLOCKS = 900;
 const RECENT_SEC = 60 * DAY_SEC;
+
+/** All categories, archived ones too, in tree order and with their titles. */
+export const selectCategories = async (sql) => withTitles(await selectRecords(sql, 'categories'));
+
+export async function selectCategoryTitle(sql, id) {
+  const { name, parentId } = await selectRecord(sql, 'categories', id);
+  return parentId ? titleUnder(await selectCategoryTitle(sql, parentId), name) : name;
+}
 
 /** The latest blocks as [startSec, zone, categoryId], the last one first. One JSON value is far cheaper than rows. */
 export const selectRecentStarts = async (sql) =>

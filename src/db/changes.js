@@ -1,25 +1,85 @@
-import { dequal } from 'dequal/lite';
-import { idsOf } from '../domain/ids';
-import { insertBlocks, selectBlocks, selectLooseEntries } from './blocks';
-import { deleteRecords, insertRecords, selectRecord, updateRecord } from './rows';
+// The one way that blocks are written. A block that stays is updated in place, so whatever else is stored of it stays.
+import { BLOCK_FIELDS, OWNED_LISTS, mapFields } from '../domain/blockFields';
+import { idsOf, indexById } from '../domain/ids';
+import { searchKey } from '../domain/text';
+import { BLOCK_KEYS } from './blocks';
+import { deleteRecords, insertRecords, replaceRecords, updateChanged } from './rows';
 
-/** The one way that blocks are written: remove what was before, write what is after. */
-export async function applyChange(sql, { before, after }) {
-  await deleteRecords(sql, 'blocks', idsOf(before.blocks));
-  await deleteRecords(sql, 'money_entries', idsOf(before.entries));
-  await insertBlocks(sql, after.blocks);
-  await insertRecords(sql, 'money_entries', after.entries);
-  for (const { id, ...state } of after.todos) await updateRecord(sql, 'todos', id, state);
-}
+const rowOf = (block) => ({
+  ...mapFields(BLOCK_KEYS, (key) => block[key]),
+  noteKey: block.note && searchKey(block.note),
+});
 
-/** Whether the database still holds exactly this side of a change. */
-export async function isStillStored(sql, { blocks, entries, todos }) {
-  const inTimeOrder = [...blocks].sort((a, b) => a.startSec - b.startSec);
-  if (!dequal(await selectBlocks(sql, idsOf(blocks)), inTimeOrder)) return false;
-  if (entries.length && !dequal(await selectLooseEntries(sql, idsOf(entries)), entries)) return false;
-  for (const { id, status, doneSec } of todos) {
-    const stored = await selectRecord(sql, 'todos', id);
-    if (stored?.status !== status || stored.doneSec !== doneSec) return false;
+const ownedRows = (blocks, list) =>
+  blocks.flatMap((block) => block[list].map((row) => ({ ...row, blockId: block.id })));
+
+const linkRows = ({ id, startSec, endSec }, links) => links.map((link) => ({ ...link, blockId: id, startSec, endSec }));
+
+const linksNotIn = (block, other) =>
+  block.links.filter((link) => !other.links.some(({ refId }) => refId === link.refId));
+
+async function updateBlock(sql, before, after) {
+  await updateChanged(sql, 'blocks', rowOf(before), rowOf(after));
+  const refIds = linksNotIn(before, after).map((link) => link.refId);
+  if (refIds.length) {
+    await sql.run('DELETE FROM block_links WHERE block_id = :id AND ref_id IN (SELECT value FROM json_each(:refIds))', {
+      id: after.id,
+      refIds,
+    });
   }
-  return true;
+  await insertRecords(sql, 'block_links', linkRows(after, linksNotIn(after, before)));
 }
+
+/** Deletes, updates and inserts in that order, and shrinks before it grows, so that no two blocks ever overlap. */
+async function replaceBlockRows(sql, before, after) {
+  const [beforeById, afterById] = [indexById(before), indexById(after)];
+  const grows = ({ id, startSec, endSec }) =>
+    startSec < beforeById[id].startSec || (endSec ?? Infinity) > (beforeById[id].endSec ?? Infinity);
+  const kept = after.filter(({ id }) => beforeById[id]).sort((a, b) => grows(a) - grows(b));
+  const added = after.filter(({ id }) => !beforeById[id]);
+
+  await deleteRecords(sql, 'blocks', idsOf(before.filter(({ id }) => !afterById[id])));
+  for (const block of kept) await updateBlock(sql, beforeById[block.id], block);
+  await insertRecords(sql, 'blocks', added.map(rowOf));
+  await insertRecords(
+    sql,
+    'block_links',
+    added.flatMap((block) => linkRows(block, block.links)),
+  );
+}
+
+/** Upkeep is part of its item's cost, so when its block is deleted it stays, in no block. */
+function orphanedUpkeep(before, after) {
+  const [blockIds, entryIds] = [new Set(idsOf(after)), new Set(idsOf(ownedRows(after, 'entries')))];
+  return ownedRows(before, 'entries')
+    .filter((entry) => entry.itemId && !blockIds.has(entry.blockId) && !entryIds.has(entry.id))
+    .map((entry) => ({ ...entry, blockId: null }));
+}
+
+/** Turns the blocks `before` into the blocks `after`. */
+export async function applyChange(sql, { before, after }) {
+  const storedIds = new Set(idsOf(before));
+  const addedBlocks = after.filter(({ id }) => !storedIds.has(id));
+  const keptBlocks = after.filter(({ id }) => storedIds.has(id));
+
+  // Rows leave a block before it is deleted, and can join a new one only once it is there.
+  const waiting = [];
+  for (const list of OWNED_LISTS) {
+    const { table } = BLOCK_FIELDS[list];
+    const stored = ownedRows(before, list);
+    const joining = ownedRows(addedBlocks, list);
+    const joiningById = indexById(joining);
+    const staying = [...ownedRows(keptBlocks, list), ...(list === 'entries' ? orphanedUpkeep(before, after) : [])];
+    await replaceRecords(
+      sql,
+      table,
+      stored.filter(({ id }) => !joiningById[id]),
+      staying,
+    );
+    waiting.push({ table, stored: stored.filter(({ id }) => joiningById[id]), joining });
+  }
+  await replaceBlockRows(sql, before, after);
+  for (const { table, stored, joining } of waiting) await replaceRecords(sql, table, stored, joining);
+}
+
+export const insertBlocks = (sql, blocks) => applyChange(sql, { before: [], after: blocks });

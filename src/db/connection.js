@@ -1,6 +1,8 @@
 import { Refusal } from '../domain/refusal';
 
-const SETTINGS = 'PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY;';
+// Without secure_delete, deleted text stays readable in the file's free pages.
+const SETTINGS = `PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY;
+  PRAGMA secure_delete = ON;`;
 
 const REFUSALS = [
   [/\boverlap\b|one_live_block/, 'errors.overlap'],
@@ -11,7 +13,7 @@ const REFUSALS = [
 
 function explained(error) {
   const [, code] = (!(error instanceof Refusal) && REFUSALS.find(([pattern]) => pattern.test(error.message))) || [];
-  return code ? Object.assign(new Refusal(code), { cause: error }) : error;
+  return code ? new Refusal(code, {}, { cause: error }) : error;
 }
 
 const camelCase = (name) => name.replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
@@ -67,7 +69,11 @@ function createStatements(handle) {
       get: async (text, params) => (await all(text, params))[0] ?? null,
       /** Resolves to the number of rows changed. */
       run: (text, params = {}) => execute(text, params, (result) => result.changes),
-      exec: (script) => handle.execAsync(script),
+      exec(script) {
+        // A script may change the columns that `SELECT *` gives.
+        for (const entry of prepared.values()) entry.columns = null;
+        return handle.execAsync(script);
+      },
     },
     async finalize() {
       for (const { statement } of prepared.values()) await statement.finalizeAsync();
@@ -103,10 +109,22 @@ export async function connect(handle) {
     }
   }
 
+  /** Foreign keys can be turned off only outside a transaction. */
+  async function withoutForeignKeys(work) {
+    await sql.exec('PRAGMA foreign_keys = OFF');
+    try {
+      return await inTransaction(work);
+    } finally {
+      await sql.exec('PRAGMA foreign_keys = ON');
+    }
+  }
+
   await sql.exec(SETTINGS);
   return {
     read: (work) => enqueue(() => work(sql)),
     write: (work) => enqueue(() => inTransaction(work)),
+    /** A write in which dropping a table, to rebuild it, deletes nothing in the tables that refer to it. */
+    changeSchema: (work) => enqueue(() => withoutForeignKeys(work)),
     close: () => enqueue(() => finalize().then(() => handle.closeAsync())),
   };
 }

@@ -1,19 +1,26 @@
 import { meetsSpan, spanPairs } from './spans';
 
-export const selectDiaryPage = (sql, date) => sql.get('SELECT * FROM diary_pages WHERE date = :date', { date });
+/** A date's `addendum` and stored `generatedText`, each empty if there is none. */
+export const selectDiaryPage = (sql, date) =>
+  sql.get(
+    `SELECT coalesce((SELECT addendum FROM diary_pages WHERE date = :date), '') AS addendum,
+       coalesce((SELECT generated_text FROM generated_pages WHERE date = :date), '') AS generated_text`,
+    { date },
+  );
 
 export const upsertGeneratedText = (sql, page) =>
-  sql.run(
-    `INSERT INTO diary_pages (date, generated_text, generated_sec) VALUES (:date, :text, :nowSec)
-     ON CONFLICT DO UPDATE SET generated_text = :text, generated_sec = :nowSec`,
-    page,
-  );
+  sql.run('INSERT OR REPLACE INTO generated_pages VALUES (:date, :text, :nowSec)', page);
 
-export const upsertAddendum = (sql, page) =>
-  sql.run(
-    'INSERT INTO diary_pages (date, addendum) VALUES (:date, :addendum) ON CONFLICT DO UPDATE SET addendum = :addendum',
-    page,
-  );
+/** Any record may be told on any page. The condition keeps SQLite from writing to a table that is already empty. */
+export const deleteGeneratedPages = (sql) => sql.run("DELETE FROM generated_pages WHERE date <> ''");
+
+export const upsertAddendum = (sql, { date, addendum }) =>
+  addendum
+    ? sql.run('INSERT INTO diary_pages VALUES (:date, :addendum) ON CONFLICT DO UPDATE SET addendum = :addendum', {
+        date,
+        addendum,
+      })
+    : sql.run('DELETE FROM diary_pages WHERE date = :date', { date });
 
 /** The indexes of those spans that a block meets. */
 export const selectSpansWithBlocks = async (sql, spans) =>

@@ -1,24 +1,25 @@
 import { TABLE_OF } from './rows';
+import { ENDED_SECONDS } from './spans';
 import { linkedTime } from './usage';
 
 /** People or places from A to Z, after the one with `searchKey` and `id`, each with its `usage`. */
-export const selectNamesAfter = (sql, kind, { searchKey, id }, limit) =>
+export const selectNamesAfter = (sql, kind, { searchKey, id }, limit, nowSec) =>
   sql.all(
     `SELECT id, name, search_key, ${linkedTime('page.id')} AS usage_json FROM (
        SELECT id, name, search_key FROM ${TABLE_OF[kind]} WHERE (search_key, id) > (:searchKey, :id)
        ORDER BY search_key, id LIMIT :limit) page`,
-    { searchKey, id, limit },
+    { searchKey, id, limit, nowSec },
   );
 
 /** `endedSec`, `last` and the number of `blocks`, where a block with several of the tags counts once. */
-export async function selectTagUsage(sql, ids) {
+export async function selectTagUsage(sql, ids, nowSec) {
   const { lastSec, lastEndSec, ...usage } = await sql.get(
     // Beside max(), a bare column comes from the row that holds the maximum.
-    `SELECT coalesce(sum(end_sec - start_sec), 0) AS ended_sec, count(*) AS blocks,
+    `SELECT ${ENDED_SECONDS} AS ended_sec, count(*) AS blocks,
        max(start_sec) AS last_sec, end_sec AS last_end_sec
      FROM (SELECT start_sec, end_sec FROM block_links INDEXED BY links_by_ref
            WHERE ref_id IN (SELECT value FROM json_each(:ids)) GROUP BY start_sec)`,
-    { ids },
+    { ids, nowSec },
   );
   return { ...usage, last: usage.blocks ? { startSec: lastSec, endSec: lastEndSec } : null };
 }

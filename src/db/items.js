@@ -1,5 +1,5 @@
-import { PHOTO_OBJECT } from './photos';
-import { insertRecords } from './rows';
+import { PHOTO_KEYS } from '../domain/photos';
+import { jsonObject, replaceRecords } from './rows';
 import { linkedTime } from './usage';
 
 // Enough to know the habit, and the same cost at any age.
@@ -11,7 +11,7 @@ const UPKEEP_BY_CURRENCY = `(SELECT json_group_object(currency, total) FROM (
   FROM money_entries WHERE item_id = items.id GROUP BY currency))`;
 
 /** Every item, with what its card needs. One JSON value crosses from SQLite much faster than a thousand rows. */
-export const selectItemCards = async (sql) =>
+export const selectItemCards = async (sql, nowSec) =>
   (
     await sql.get(
       `SELECT json_group_array(json_object(
@@ -22,13 +22,14 @@ export const selectItemCards = async (sql) =>
          'photo', json((SELECT json_object('id', id, 'path', path) FROM photos
                         WHERE item_id = items.id AND NOT is_receipt ORDER BY id LIMIT 1))
        )) AS items_json FROM items`,
+      { nowSec },
     )
   ).items;
 
 /** An item with its `upkeep` totals, `photos` and `receipts`, or null. */
 export async function selectItem(sql, id) {
   const pictures = (isReceipt) => `(
-    SELECT json_group_array(${PHOTO_OBJECT} ORDER BY id) FROM photos WHERE item_id = items.id AND is_receipt = ${isReceipt})`;
+    SELECT json_group_array(${jsonObject(PHOTO_KEYS)} ORDER BY id) FROM photos WHERE item_id = items.id AND is_receipt = ${isReceipt})`;
   return sql.get(
     `SELECT *, ${UPKEEP_BY_CURRENCY} AS upkeep_json, ${pictures(0)} AS photos_json, ${pictures(1)} AS receipts_json
      FROM items WHERE id = :id`,
@@ -51,10 +52,9 @@ export const selectUsualCategory = async (sql, id) =>
   )?.categoryId ?? null;
 
 export async function replaceItemPhotos(sql, itemId, { photos, receipts }) {
-  const rows = (list, isReceipt) =>
-    list.map(({ id, path, width, height, takenSec }) => ({ id, itemId, isReceipt, path, width, height, takenSec }));
-  await sql.run('DELETE FROM photos WHERE item_id = :itemId', { itemId });
-  await insertRecords(sql, 'photos', [...rows(photos, false), ...rows(receipts, true)]);
+  const rowsOf = (list, isReceipt) => list.map((photo) => ({ ...photo, itemId, isReceipt }));
+  const stored = await sql.all('SELECT * FROM photos WHERE item_id = :itemId', { itemId });
+  await replaceRecords(sql, 'photos', stored, [...rowsOf(photos, false), ...rowsOf(receipts, true)]);
 }
 
 /** Upkeep in no block would belong to nothing, so it goes too. Upkeep in a block stays there as a plain expense. */

@@ -1,16 +1,37 @@
 import { Refusal } from '../domain/refusal';
+import { deleteAllSteps } from './journal';
 import ledger from './migrations/001-ledger';
+import journal from './migrations/002-journal';
 
-/** Append only: a released migration never changes. Its position, from 1, is the version that it produces. */
-export const MIGRATIONS = [ledger];
+/**
+ * Append only: a released migration never changes. Its position, from 1, is the version that it produces.
+ * Each is a script of SQL, or an async function of `sql`.
+ */
+export const MIGRATIONS = [ledger, journal];
+
+const FIRST_WITH_JOURNAL = MIGRATIONS.indexOf(journal) + 1;
+
+async function checkForeignKeys(sql) {
+  const orphan = await sql.get('SELECT * FROM pragma_foreign_key_check LIMIT 1');
+  if (orphan) throw new Error(`A migration left a row of ${orphan.table} without its row of ${orphan.parent}`);
+}
 
 /** Brings the database to the current version, all or nothing. One from a newer release is left alone. */
 export async function migrate(db, migrations = MIGRATIONS) {
   const { userVersion } = await db.read((sql) => sql.get('PRAGMA user_version'));
   if (userVersion > migrations.length) throw new Refusal('errors.databaseNewer');
   if (userVersion === migrations.length) return;
-  await db.write(async (sql) => {
-    for (const script of migrations.slice(userVersion)) await sql.exec(script);
+
+  // Version 1 left deleted text in free pages. This comes first so that a kill cannot skip it.
+  if (userVersion === 1) await db.read((sql) => sql.exec('VACUUM'));
+
+  await db.changeSchema(async (sql) => {
+    // Steps hold rows in the shape that the tables are about to lose.
+    if (userVersion >= FIRST_WITH_JOURNAL) await deleteAllSteps(sql);
+    for (const migration of migrations.slice(userVersion)) {
+      await (typeof migration === 'string' ? sql.exec(migration) : migration(sql));
+    }
+    await checkForeignKeys(sql);
     await sql.exec(`PRAGMA user_version = ${migrations.length}`);
   });
 }

@@ -44,8 +44,7 @@ export async function selectMeanEmotions(sql, spans, nowSec) {
 /** The blocks of the span that have an emotion, each with its start and its seconds inside the span. */
 export const selectEmotionBlocks = (sql, span) =>
   sql.all(
-    `SELECT max(start_sec, :startSec) AS from_sec, ${secondsInSpan('b')} AS seconds, emotion,
-       (SELECT name FROM categories WHERE id = category_id) AS category
+    `SELECT max(start_sec, :startSec) AS from_sec, ${secondsInSpan('b')} AS seconds, emotion, category_id
      FROM blocks b WHERE ${meetsSpan('b')} AND emotion IS NOT NULL ORDER BY start_sec`,
     span,
   );

@@ -1,18 +1,31 @@
 // Plain row access for any table. Table and column names come from the code, never from what users type.
+import { idsOf, indexById } from '../domain/ids';
 
 /** The table of each kind of record that a link or a budget's scope can name. */
 export const TABLE_OF = { category: 'categories', person: 'people', place: 'places', item: 'items', tag: 'tags' };
 
-const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+export const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-/** Inserts rows that share their keys with one statement, which on web is twenty times quicker than one each. */
+/** SQL for the row at hand as a JSON object with these keys. */
+export const jsonObject = (keys) => `json_object(${keys.map((key) => `'${key}', ${snakeCase(key)}`)})`;
+
+/**
+ * Neighbouring rows with the same keys share one statement, which on web is twenty times quicker than one each.
+ * A column that a row leaves out gets its default.
+ */
 export async function insertRecords(sql, table, records) {
-  if (!records.length) return;
-  const keys = Object.keys(records[0]);
-  await sql.run(
-    `INSERT INTO ${table} (${keys.map(snakeCase)}) SELECT ${keys.map((_, index) => `value ->> ${index}`)} FROM json_each(:rows)`,
-    { rows: records.map((record) => keys.map((key) => record[key])) },
-  );
+  const runs = [];
+  for (const record of records) {
+    const keys = Object.keys(record).filter((key) => record[key] !== undefined);
+    const run = runs.at(-1);
+    if (run?.keys.length !== keys.length || run.keys.some((key) => record[key] === undefined))
+      runs.push({ keys, rows: [] });
+    runs.at(-1).rows.push(runs.at(-1).keys.map((key) => record[key]));
+  }
+  for (const { keys, rows } of runs) {
+    const values = keys.map((_, index) => `value ->> ${index}`);
+    await sql.run(`INSERT INTO ${table} (${keys.map(snakeCase)}) SELECT ${values} FROM json_each(:rows)`, { rows });
+  }
 }
 
 export const updateRecord = (sql, table, id, fields) =>
@@ -23,6 +36,24 @@ export const updateRecord = (sql, table, id, fields) =>
 
 export async function deleteRecords(sql, table, ids) {
   if (ids.length) await sql.run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(:ids))`, { ids });
+}
+
+/** Updates the columns in which `after` differs from `before`, and no other. */
+export async function updateChanged(sql, table, before, after) {
+  const changes = Object.entries(after).filter(([key, value]) => value !== before[key]);
+  if (changes.length) await updateRecord(sql, table, after.id, Object.fromEntries(changes));
+}
+
+/** Turns the rows `before` into the rows `after`. A row that is in both stays in place. */
+export async function replaceRecords(sql, table, before, after) {
+  const [beforeById, afterById] = [indexById(before), indexById(after)];
+  await deleteRecords(sql, table, idsOf(before.filter(({ id }) => !afterById[id])));
+  for (const row of after) if (beforeById[row.id]) await updateChanged(sql, table, beforeById[row.id], row);
+  await insertRecords(
+    sql,
+    table,
+    after.filter(({ id }) => !beforeById[id]),
+  );
 }
 
 export const selectRecord = (sql, table, id) => sql.get(`SELECT * FROM ${table} WHERE id = :id`, { id });

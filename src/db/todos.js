@@ -11,3 +11,6 @@ export const selectDoneTodosBefore = (sql, cursor, limit) =>
      ORDER BY done_sec DESC, id DESC LIMIT :limit`,
     { doneSec: cursor?.doneSec ?? Number.MAX_SAFE_INTEGER, id: cursor?.id ?? '', limit },
   );
+
+export const hasTodoBlock = async (sql, id) =>
+  Boolean(await sql.get('SELECT id FROM blocks WHERE todo_id = :id LIMIT 1', { id }));

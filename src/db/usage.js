@@ -1,21 +1,21 @@
 // How much a person, place, item or tag has been used. Each query reads links_by_ref and no block.
-import { WITH_SPANS, meetsSpan, secondsInSpan, spanPairs } from './spans';
+import { ENDED_SECONDS, WITH_SPANS, meetsSpan, secondsInSpan, spanPairs } from './spans';
 
-/** The JSON object that `usageSoFar` takes, for the thing whose id is the SQL expression `ref`. */
+/** The JSON object that `usageSoFar` takes, for the thing whose id is the SQL expression `ref`. Bind `:nowSec`. */
 export const linkedTime = (ref) => `json_object(
-  'endedSec', (SELECT coalesce(sum(end_sec - start_sec), 0) FROM block_links WHERE ref_id = ${ref}),
+  'endedSec', (SELECT ${ENDED_SECONDS} FROM block_links WHERE ref_id = ${ref}),
   'last', json((SELECT json_object('startSec', start_sec, 'endSec', end_sec) FROM block_links
                 WHERE ref_id = ${ref} ORDER BY start_sec DESC LIMIT 1)))`;
 
 /** `endedSec` and `last`, with the number of `blocks`, of `runs` of touching blocks, and `firstSec`. */
-export async function selectUsage(sql, refId) {
+export async function selectUsage(sql, refId, nowSec) {
   // A run ends wherever no linked block starts at a linked block's end.
   const { time, ...counts } = await sql.get(
     `SELECT ${linkedTime(':refId')} AS time_json, count(*) AS blocks, min(start_sec) AS first_sec,
        count(*) FILTER (WHERE NOT EXISTS (
          SELECT 1 FROM block_links INDEXED BY links_by_ref WHERE ref_id = :refId AND start_sec = link.end_sec)) AS runs
      FROM block_links link WHERE ref_id = :refId`,
-    { refId },
+    { refId, nowSec },
   );
   return { ...time, ...counts };
 }

@@ -16,12 +16,15 @@ export const UNPACK_LIMITS = { textBytes: 16 * MEGABYTE, photoBytes: 1000 * MEGA
 /** Under 2 GiB and 65,535 entries, which every zip tool and file system takes. */
 export const PART_LIMITS = { bytes: 2000 * MEGABYTE, photos: 30_000 };
 
+/** A byte of records, which is packed and passes through SQLite, takes about this many times a photo's. */
+export const RECORD_WEIGHT = 10;
+
 export const UNSAVED_DAYS_LIMIT = 30;
 
 const PHOTO_PATH = new RegExp(`^${PHOTO_FOLDER}/\\w[\\w.-]*$`);
 const PAGE_NAME = new RegExp(`^${RECORDS_FOLDER}/(\\w+)-\\d+\\.json$`);
 
-export const damaged = () => new Refusal('backup.errors.damaged');
+export const damaged = (cause) => new Refusal('backup.errors.damaged', {}, { cause });
 
 export const pageName = (table, number) => `${RECORDS_FOLDER}/${table}-${String(number).padStart(5, '0')}.json`;
 
@@ -42,7 +45,7 @@ export function refusePast(limitBytes, size) {
 }
 
 /** Deals photos ({ size }) into parts. The first part also holds the records. */
-export function dealIntoParts(photos, recordBytes, limits) {
+export function splitIntoParts(photos, recordBytes, limits) {
   const parts = [[]];
   let bytes = recordBytes;
   for (const photo of photos) {

@@ -1,12 +1,13 @@
 /*
  * A block as the editor holds it:
- *   { startSec, endSec, unreadTimes, categoryId, note, emotion, photos,
+ *   { startSec, endSec, unreadTimes, categoryId, photos, ...its plain fields,
  *     links:   [{ kind, refId, name }]   refId is null for a name that Save will create
  *     entries: [{ id, amount, currency, direction, label, date, pickedDate, itemId, itemName }]
  *     metrics: [{ id, metricId, text }] }
  * `unreadTimes` lists the time fields whose last pick named no instant.
  */
-import { carriedEntryDate, defaultEntryDate } from './blockTimes';
+import { PLAIN_FIELDS, mapFields } from './blockFields';
+import { carriedEntryDate } from './blockTimes';
 import { entryToDraft } from './entries';
 import { metricToText } from './metrics';
 
@@ -15,8 +16,7 @@ export const blockToDraft = (block, names, decimalMark) => ({
   endSec: block.endSec,
   unreadTimes: [],
   categoryId: block.categoryId,
-  note: block.note,
-  emotion: block.emotion,
+  ...mapFields(PLAIN_FIELDS, (name) => block[name]),
   photos: block.photos,
   links: block.links.map((link) => ({ ...link, name: names[link.refId] })),
   entries: block.entries.map((entry) => ({
@@ -30,7 +30,8 @@ export const blockToDraft = (block, names, decimalMark) => ({
 // A row added to a draft gets its real id on Save.
 const freeRowId = (rows) => `new${Math.max(0, ...rows.map(({ id }) => Number(/^new(\d+)$/.exec(id)?.[1] ?? 0))) + 1}`;
 
-export const withNewEntry = (entries, { direction, currency }) => [
+/** `date` is the `defaultEntryDate` of the stored block, fixed now so that nothing done later shifts it unasked. */
+export const withNewEntry = (entries, { direction, currency, date }) => [
   ...entries,
   {
     id: freeRowId(entries),
@@ -38,7 +39,7 @@ export const withNewEntry = (entries, { direction, currency }) => [
     currency: entries.at(-1)?.currency ?? currency,
     direction,
     label: '',
-    date: null,
+    date,
     pickedDate: null,
     itemId: null,
     itemName: null,
@@ -54,10 +55,7 @@ export const withNewMetric = (metrics, { id, type }) => [
 
 /** The date that a draft's entry will be saved with, when its block goes from the span `from` to `to`. */
 export const entryDateOf = ({ date, pickedDate }, from, to, calendar) =>
-  pickedDate ?? (date ? carriedEntryDate(date, from, to, calendar) : defaultEntryDate(to, calendar));
+  pickedDate ?? carriedEntryDate(date, from, to, calendar);
 
 /** The name under which a form keeps the error of one row's field. */
 export const rowField = (list, id, field) => `${list}.${id}.${field}`;
-
-export const holdsDetails = ({ note, emotion, links, entries, photos, metrics }) =>
-  Boolean(note) || emotion !== null || [links, entries, photos, metrics].some((list) => list.length);

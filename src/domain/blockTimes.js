@@ -1,17 +1,14 @@
 // How the editor's two times answer a pick. A `span` is { startSec, endSec }, with a null end while live.
 import { DAY_SEC, HOUR_SEC, addDays, daysApart } from './dates';
-import { snapToEdge } from './picks';
 import { clampTo, isLive } from './spans';
 import { dateAt, instantsAt, timeAt } from './zones';
 
 const START_REACH_SEC = 6 * HOUR_SEC;
 
-/** Where a start picked by its time alone falls. It keeps its date unless midnight is within reach. */
-export function startRange({ startSec, endSec }, { nowSec, zone }) {
+/** Where a start picked by its time alone falls. It keeps its date, unless it lies just across midnight. */
+export function startRange({ startSec, endSec }, nowSec) {
   const maxSec = endSec ?? nowSec;
-  const minSec = Math.min(startSec, maxSec) - START_REACH_SEC;
-  const isOneDay = [minSec, maxSec].every((sec) => dateAt(sec, zone) === dateAt(startSec, zone));
-  return isOneDay ? undefined : { minSec, maxSec };
+  return { minSec: Math.min(startSec, maxSec) - START_REACH_SEC, maxSec, keepsDate: true };
 }
 
 /** An end picked by its time alone falls in the day after the start, unless it was put further off. */
@@ -22,26 +19,24 @@ export const endRange = ({ startSec, endSec }) =>
 export const suggestedEnd = ({ startSec }, nowSec) =>
   nowSec > startSec && nowSec - startSec < DAY_SEC ? nowSec : startSec + HOUR_SEC;
 
-function sameTimeDaysLater(sec, days, { zone, edges }) {
+function sameTimeDaysLater(sec, days, zone) {
   const [minuteSec] = instantsAt(addDays(dateAt(sec, zone), days), timeAt(sec, zone), zone);
-  return minuteSec === undefined ? sec + days * DAY_SEC : snapToEdge(minuteSec, edges);
+  return minuteSec ?? sec + days * DAY_SEC;
 }
 
 /**
  * The end that goes with a new start. Picking another date moves the whole block. An end that the editor has
  * already changed rolls on to the next day when the start passes it; the stored end stays as it is.
  */
-export function endAfterStartPick(span, startSec, { storedEndSec, ...place }) {
-  const { zone } = place;
+export function endAfterStartPick(span, startSec, { storedEndSec, zone }) {
   if (isLive(span) || span.endSec <= span.startSec || !endRange(span)) return span.endSec;
   const days = daysApart(dateAt(span.startSec, zone), dateAt(startSec, zone));
-  if (days && timeAt(startSec, zone) === timeAt(span.startSec, zone))
-    return sameTimeDaysLater(span.endSec, days, place);
+  if (days && timeAt(startSec, zone) === timeAt(span.startSec, zone)) return sameTimeDaysLater(span.endSec, days, zone);
   const isPassed = span.endSec < startSec && span.endSec !== storedEndSec;
-  return isPassed ? sameTimeDaysLater(span.endSec, 1, place) : span.endSec;
+  return isPassed ? sameTimeDaysLater(span.endSec, 1, zone) : span.endSec;
 }
 
-/** The date of a money entry that is added without one. */
+/** The date of a money entry that is added to a block. */
 export function defaultEntryDate(span, { zone, today }) {
   const startDate = dateAt(span.startSec, zone);
   return isLive(span) || startDate > today ? today : startDate;

@@ -1,10 +1,10 @@
 // A budget's `limitValue` is in minutes or in minor units of its currency. A draft holds it as the text typed.
 import { MINUTE_SEC } from './dates';
-import { amountToText, readAmount } from './money';
+import { amountToText, parseAmount } from './money';
 import { parseHours, parseQuantity } from './numbers';
-import { Refusal, readFields } from './refusal';
+import { Refusal, parseFields } from './refusal';
 import { secondsWithin } from './spans';
-import { readName } from './text';
+import { parseName } from './text';
 
 export const BUDGET_KINDS = ['money', 'time'];
 export const BUDGET_SCOPES = ['all', 'category', 'tag'];
@@ -33,7 +33,7 @@ export function budgetToDraft(budget, { usualCurrency, decimalMark }) {
   };
 }
 
-function readTimeLimit(draft, decimalMark) {
+function parseTimeLimit(draft, decimalMark) {
   const fromHours = Math.round(parseHours(draft.hours, decimalMark) * HOUR_MINUTES);
   if (Number.isNaN(fromHours)) throw new Refusal('budget.errors.hoursInvalid');
   const minutes = parseQuantity(draft.minutes.replace(/(m|mins?|minutes?|分钟?)\s*$/i, ''), decimalMark) ?? 0;
@@ -44,13 +44,15 @@ function readTimeLimit(draft, decimalMark) {
 }
 
 /** The columns that a draft describes. `hasScope` is whether its category or tag exists. */
-export function readBudget(draft, { decimalMark, hasScope }) {
+export function parseBudget(draft, { decimalMark, hasScope }) {
   const { kind, scopeType, period } = draft;
   const currency = kind === 'money' ? draft.currency : null;
-  const { limit, ...fields } = readFields({
-    name: () => readName(draft.name),
+  const { limit, ...fields } = parseFields({
+    name: () => parseName(draft.name),
     limit: () => {
-      const value = currency ? readAmount(draft.amount, { currency, decimalMark }) : readTimeLimit(draft, decimalMark);
+      const value = currency
+        ? parseAmount(draft.amount, { currency, decimalMark })
+        : parseTimeLimit(draft, decimalMark);
       if (!value) throw new Refusal('budget.errors.limitZero');
       return value;
     },

@@ -1,4 +1,5 @@
 import { DAY_SEC, HOUR_SEC } from './dates';
+import { inTreeOrder } from './trees';
 import { wallSecAt } from './zones';
 
 export const CATEGORY_COLORS = {
@@ -37,6 +38,18 @@ export const STARTER_CATEGORIES = [
 
 /** Places in the one-tap row. */
 export const QUICK_PLACES = 5;
+
+export const titleUnder = (parentTitle, name) => `${parentTitle} / ${name}`;
+
+/** The categories in tree order, each with a `title` that names its ancestors too, since names repeat between parents. */
+export function withTitles(categories) {
+  const titles = new Map();
+  return inTreeOrder(categories).map((category) => {
+    const { id, name, parentId } = category;
+    titles.set(id, parentId ? titleUnder(titles.get(parentId), name) : name);
+    return { ...category, title: titles.get(id) };
+  });
+}
 
 export function leastUsedColor(categories) {
   const uses = (color) => categories.filter((category) => category.color === color).length;

@@ -1,10 +1,11 @@
-import { readDate } from './dates';
-import { Refusal, readFields } from './refusal';
+import { parsePickedDate } from './dates';
+import { Refusal, parseFields } from './refusal';
 
 /** Picked dates as a range that includes both. */
-export function readDateRange(picked) {
-  const range = readFields({ first: () => readDate(picked.first), last: () => readDate(picked.last) });
-  if (range.last < range.first) throw new Refusal('export.errors.backwards', { calendarDate: range.first }, 'last');
+export function parseDateRange(picked) {
+  const range = parseFields({ first: () => parsePickedDate(picked.first), last: () => parsePickedDate(picked.last) });
+  if (range.last < range.first)
+    throw new Refusal('export.errors.backwards', { calendarDate: range.first }, { field: 'last' });
   return range;
 }
 

@@ -37,7 +37,7 @@ export function isCalendarDate(text) {
  * A picked date, or null for an empty optional one. Pass `today` where the future is not allowed, and the
  * `storedDate`, which stays acceptable: after a flight west it may lie ahead of today.
  */
-export function readDate(picked, { today, storedDate, optional = false } = {}) {
+export function parsePickedDate(picked, { today, storedDate, optional = false } = {}) {
   if (!picked && optional) return null;
   if (!isCalendarDate(picked)) throw new Refusal('errors.dateInvalid');
   if (today && picked > today && picked !== storedDate) throw new Refusal('errors.dateInFuture');

@@ -38,8 +38,10 @@ const isJustOpened = (gap, nowSec) => gap.endSec === nowSec && segmentLength(gap
 export function summariseDay(segments, nowSec) {
   const gaps = segments.filter((segment) => !segment.block);
   const unrecordedSec = sumOf(gaps, segmentLength);
+  // A clock that was ahead leaves blocks in time that has not come.
+  const soFar = ({ startSec, endSec }) => Math.max(0, Math.min(endSec, nowSec) - startSec);
   return {
-    recordedSec: sumOf(segments, segmentLength) - unrecordedSec,
+    recordedSec: sumOf(segments, soFar) - unrecordedSec,
     unrecordedSec,
     gaps: gaps.filter((gap) => !isJustOpened(gap, nowSec)),
   };

@@ -82,9 +82,8 @@ export function composeDiary(day, { categories, nowSec, format }) {
   function tellRun(run) {
     const [first, last] = [run[0], run.at(-1)];
     const blocks = run.map((segment) => segment.block);
-    const { name, color } = categories[first.block.categoryId];
-    const from = format.time(first.startSec);
-    const to = last.endSec === day.endSec ? '24:00' : format.time(last.endSec);
+    const { title: name, color } = categories[first.block.categoryId];
+    const { from, to } = format.ends({ startSec: first.startSec, endSec: last.isGrowing ? null : last.endSec });
     const sentences = [
       ...tellTimes(run, day, format),
       ...blocks.map((block) => block.note),

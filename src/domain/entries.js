@@ -1,8 +1,8 @@
 // A money entry as a form holds it: its `amount` is the text as typed.
-import { readDate } from './dates';
-import { amountToText, readAmount } from './money';
-import { readFields } from './refusal';
-import { TEXT_LIMITS, readText } from './text';
+import { parsePickedDate } from './dates';
+import { amountToText, parseAmount } from './money';
+import { parseFields } from './refusal';
+import { TEXT_LIMITS, parseText } from './text';
 
 export const entryToDraft = ({ amountMinor, ...entry }, decimalMark) => ({
   ...entry,
@@ -10,11 +10,11 @@ export const entryToDraft = ({ amountMinor, ...entry }, decimalMark) => ({
 });
 
 /** The entry that a draft describes. Refusals name the fields `amount`, `label` and `date`. */
-export function readEntry({ id, currency, direction, itemId = null, ...draft }, { decimalMark, today, storedDate }) {
-  const { amount, label, date } = readFields({
-    amount: () => readAmount(draft.amount, { currency, decimalMark }),
-    label: () => readText(draft.label, TEXT_LIMITS.name),
-    date: () => readDate(draft.date, { today, storedDate }),
+export function parseEntry({ id, currency, direction, itemId = null, ...draft }, { decimalMark, today, storedDate }) {
+  const { amount, label, date } = parseFields({
+    amount: () => parseAmount(draft.amount, { currency, decimalMark }),
+    label: () => parseText(draft.label, TEXT_LIMITS.name),
+    date: () => parsePickedDate(draft.date, { today, storedDate }),
   });
   return { id, amountMinor: amount, currency, direction, label, date, itemId };
 }

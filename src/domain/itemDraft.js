@@ -1,9 +1,9 @@
 // An item as a form holds it: amounts and quantities are the text as typed.
-import { HOUR_SEC, isCalendarDate, readDate } from './dates';
-import { amountToText, isCurrency, readAmount } from './money';
+import { HOUR_SEC, isCalendarDate, parsePickedDate } from './dates';
+import { amountToText, isCurrency, parseAmount } from './money';
 import { parseHours, parseQuantity } from './numbers';
-import { Refusal, readFields } from './refusal';
-import { nameColumns, readName, readText } from './text';
+import { Refusal, parseFields } from './refusal';
+import { nameColumns, parseName, parseText } from './text';
 
 export const RETIRE_REASONS = ['wornOut', 'sold', 'givenAway', 'lost', 'other'];
 export const NOT_RETIRED = { status: 'active', retiredOn: null, retireReason: null, resaleMinor: null };
@@ -64,7 +64,7 @@ export function itemToDraft(item, decimalMark) {
   };
 }
 
-function readLifespan({ lifespan, lifespanUnit }, decimalMark) {
+function parseLifespan({ lifespan, lifespanUnit }, decimalMark) {
   const quantity = parseQuantity(lifespan, decimalMark);
   if (quantity === null) return null;
   const months = Math.round(quantity * MONTHS_IN[lifespanUnit]);
@@ -72,7 +72,7 @@ function readLifespan({ lifespan, lifespanUnit }, decimalMark) {
   throw new Refusal('item.errors.lifespan', { years: MAX_LIFESPAN_YEARS });
 }
 
-function readEarlierUse(typed, stored, decimalMark) {
+function parseEarlierUse(typed, stored, decimalMark) {
   // The form shows a rounded figure, which must not replace the exact one.
   if (stored && typed === hoursToText(stored.earlierUseSec, decimalMark)) return stored.earlierUseSec;
   const hours = parseHours(typed, decimalMark) ?? 0;
@@ -81,17 +81,17 @@ function readEarlierUse(typed, stored, decimalMark) {
 }
 
 /** The columns of a retirement. `item` has the purchase date and currency that will stand beside it. */
-export function readRetirement(draft, item, { decimalMark, today }) {
-  const { retiredOn, resale } = readFields({
+export function parseRetirement(draft, item, { decimalMark, today }) {
+  const { retiredOn, resale } = parseFields({
     retiredOn: () => {
-      const date = readDate(draft.retiredOn, { today, storedDate: item.retiredOn });
+      const date = parsePickedDate(draft.retiredOn, { today, storedDate: item.retiredOn });
       if (!item.purchasedOn || date >= item.purchasedOn) return date;
       // The fault lies with the date that was changed.
       if (date === item.retiredOn)
-        throw new Refusal('item.errors.boughtAfterRetired', { calendarDate: date }, 'purchasedOn');
+        throw new Refusal('item.errors.boughtAfterRetired', { calendarDate: date }, { field: 'purchasedOn' });
       throw new Refusal('item.errors.retiredBeforeBought', { calendarDate: item.purchasedOn });
     },
-    resale: () => readAmount(draft.resale, { currency: item.currency, decimalMark, optional: true }),
+    resale: () => parseAmount(draft.resale, { currency: item.currency, decimalMark, optional: true }),
   });
   return { status: 'retired', retiredOn, retireReason: draft.retireReason, resaleMinor: resale };
 }
@@ -100,18 +100,18 @@ export function readRetirement(draft, item, { decimalMark, today }) {
  * The columns that a draft describes; `stored` is the item so far, if there is one. Price and resale are both read
  * from their text, so a change of currency keeps 150 as 150 whatever the two currencies' decimals.
  */
-export function readItem(draft, stored, { decimalMark, today }) {
+export function parseItem(draft, stored, { decimalMark, today }) {
   const { currency } = draft;
-  const fields = readFields({
-    name: () => readName(draft.name),
-    price: () => readAmount(draft.price, { currency, decimalMark, optional: true }),
-    purchasedOn: () => readDate(draft.purchasedOn, { today, storedDate: stored?.purchasedOn, optional: true }),
-    lifespan: () => readLifespan(draft, decimalMark),
-    earlierHours: () => readEarlierUse(draft.earlierHours, stored, decimalMark),
-    note: () => readText(draft.note),
+  const fields = parseFields({
+    name: () => parseName(draft.name),
+    price: () => parseAmount(draft.price, { currency, decimalMark, optional: true }),
+    purchasedOn: () => parsePickedDate(draft.purchasedOn, { today, storedDate: stored?.purchasedOn, optional: true }),
+    lifespan: () => parseLifespan(draft, decimalMark),
+    earlierHours: () => parseEarlierUse(draft.earlierHours, stored, decimalMark),
+    note: () => parseText(draft.note),
     retirement: () =>
       stored?.status === 'retired'
-        ? readRetirement(draft, { ...stored, currency, purchasedOn: draft.purchasedOn }, { decimalMark, today })
+        ? parseRetirement(draft, { ...stored, currency, purchasedOn: draft.purchasedOn }, { decimalMark, today })
         : NOT_RETIRED,
   });
   return {

@@ -1,6 +1,6 @@
 // Choosing what a block links to. A choice is { kind, refId, name }, with a null refId until the name is stored.
 import { Refusal } from './refusal';
-import { nameKey, readName, searchKey } from './text';
+import { nameKey, parseName, searchKey } from './text';
 import { inTreeOrder } from './trees';
 
 const MAX_TAG_DEPTH = 10;
@@ -12,11 +12,11 @@ const pathParts = (typed) =>
     .filter(nameKey);
 
 /** The names along a typed path such as `#work / clients/`. */
-export function readTagPath(typed) {
+export function parseTagPath(typed) {
   const parts = pathParts(typed);
   if (!parts.length) throw new Refusal('errors.nameRequired');
   if (parts.length > MAX_TAG_DEPTH) throw new Refusal('link.errors.tooDeep', { limit: MAX_TAG_DEPTH });
-  return parts.map((part) => readName(part));
+  return parts.map((part) => parseName(part));
 }
 
 const keyWith = (fold, kind, name) => (kind === 'tag' ? pathParts(name).map(fold).join('/') : fold(name));
@@ -56,10 +56,10 @@ export function optionNamed(kind, options, typed) {
 export const optionToChoice = (kind, { id, name }) => ({ kind, refId: id, name });
 
 /** What a typed name means: the option that has it, or else a new one. */
-export function readChoice(kind, options, typed) {
+export function parseChoice(kind, options, typed) {
   const option = optionNamed(kind, options, typed);
   if (option) return optionToChoice(kind, option);
-  return { kind, refId: null, name: kind === 'tag' ? readTagPath(typed).join('/') : readName(typed) };
+  return { kind, refId: null, name: kind === 'tag' ? parseTagPath(typed).join('/') : parseName(typed) };
 }
 
 /** The options that hold the typed text: the exact name, then usual ones, then those that begin with it. */

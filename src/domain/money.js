@@ -13,7 +13,7 @@ export const isCurrency = (code) => decimalsByCode.has(code);
 export const decimalsOf = (currency) => decimalsByCode.get(currency) ?? 2;
 
 /** A typed amount in minor units, or null for an empty optional one. */
-export function readAmount(typed, { currency, decimalMark, optional = false }) {
+export function parseAmount(typed, { currency, decimalMark, optional = false }) {
   const text = (typed ?? '').replace(/^\s*[$€£¥￥₹₩+]|[$€£¥￥₹₩元]\s*$/g, '').trim();
   if (!text && optional) return null;
   if (!text) throw new Refusal('errors.amountRequired');

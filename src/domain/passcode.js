@@ -2,7 +2,7 @@ import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { HOUR_SEC } from './dates';
 import { westernDigits } from './numbers';
-import { Refusal, readFields } from './refusal';
+import { Refusal, parseFields } from './refusal';
 
 export const PASSCODE_DIGITS = { min: 6, max: 20 };
 
@@ -15,17 +15,17 @@ const FIRST_DELAY_SEC = 30;
 const tidy = (typed) => westernDigits(typed.normalize('NFKC')).replace(/\s/g, '');
 
 /** The digits of a passcode, whichever keyboard typed them. */
-export function readPasscode(typed) {
+export function parsePasscode(typed) {
   const digits = tidy(typed);
   const { min, max } = PASSCODE_DIGITS;
   if (/\D/.test(digits) || digits.length < min || digits.length > max)
-    throw new Refusal('lock.errors.digits', PASSCODE_DIGITS, 'passcode');
+    throw new Refusal('lock.errors.digits', PASSCODE_DIGITS, { field: 'passcode' });
   return digits;
 }
 
-export const readNewPasscode = ({ passcode, repeated }) =>
-  readFields({
-    passcode: () => readPasscode(passcode),
+export const parseNewPasscode = ({ passcode, repeated }) =>
+  parseFields({
+    passcode: () => parsePasscode(passcode),
     repeated() {
       if (tidy(repeated) !== tidy(passcode)) throw new Refusal('lock.errors.mismatch');
     },

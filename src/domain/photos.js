@@ -2,6 +2,7 @@ import { HOUR_SEC, MINUTE_SEC, dateToWallSec, isCalendarDate } from './dates';
 import { instantsAt } from './zones';
 
 export const PHOTO_FOLDER = 'photos';
+export const PHOTO_KEYS = ['id', 'path', 'width', 'height', 'takenSec'];
 
 const EXIF_TIME = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T]([01]\d|2[0-3]):([0-5]\d):([0-5]\d)/;
 const EXIF_OFFSET = /^([+-])(\d\d):(\d\d)/;
@@ -15,7 +16,7 @@ export const photoPath = (profileId, photoId, extension) =>
 const toSeconds = (hours, minutes) => hours * HOUR_SEC + minutes * MINUTE_SEC;
 
 /** When a picture was taken, or null. EXIF gives the camera's clock; without its offset, that is read in `zone`. */
-export function readTakenSec(exif, zone) {
+export function parseTakenSec(exif, zone) {
   const [, year, month, day, hours, minutes, seconds] = EXIF_TIME.exec(exif?.DateTimeOriginal) ?? [];
   const date = `${year}-${month}-${day}`;
   if (!isCalendarDate(date)) return null;
@@ -25,9 +26,3 @@ export function readTakenSec(exif, zone) {
     : instantsAt(date, `${hours}:${minutes}`, zone);
   return minuteSec === undefined ? null : minuteSec + Number(seconds);
 }
-
-/** The paths of the photos that undoing or redoing these steps would bring back. */
-export const pathsInSteps = (steps) =>
-  steps
-    .flatMap(({ before, after }) => [...before.blocks, ...after.blocks])
-    .flatMap((block) => block.photos.map((photo) => photo.path));

@@ -1,5 +1,5 @@
 // From a date and time as picked on a clock face to an instant.
-import { MINUTE_SEC, addDays, isCalendarDate } from './dates';
+import { DAY_SEC, MINUTE_SEC, addDays, isCalendarDate } from './dates';
 import { westernDigits } from './numbers';
 import { Refusal } from './refusal';
 import { dayStartSec, instantsAt } from './zones';
@@ -23,11 +23,15 @@ export const floorToMinute = (sec) => Math.floor(sec / MINUTE_SEC) * MINUTE_SEC;
 export const snapToEdge = (minuteSec, edges) =>
   edges.find((edge) => edge !== null && edge >= minuteSec && edge < minuteSec + MINUTE_SEC) ?? minuteSec;
 
+/** Where an end picked by its time alone falls: the next time that the clock shows it after `startSec`. */
+export const dayAfter = (startSec) => ({ minSec: floorToMinute(startSec) + MINUTE_SEC, maxSec: startSec + DAY_SEC });
+
 const distanceTo = (sec, { minSec, maxSec }) => Math.max(minSec - (sec + MINUTE_SEC - 1), sec - maxSec, 0);
 
 /**
  * The date that a time picked alone most likely means: the one, of `date` and its neighbours, that puts it in or
  * nearest to `range`. This is how 00:50 picked as the end of a block begun at 21:21 lands on the next day.
+ * A range that `keepsDate` gives up `date` only for a neighbour that puts the time inside it.
  */
 export function likeliestDate({ date, time, zone, range }) {
   const distance = (candidate) => {
@@ -37,10 +41,11 @@ export function likeliestDate({ date, time, zone, range }) {
     if (!instants.length) instants.push(dayStartSec(candidate, zone) + (hours * 60 + minutes) * MINUTE_SEC);
     return Math.min(...instants.map((sec) => distanceTo(sec, range)));
   };
-  return [addDays(date, 1), addDays(date, -1)].reduce(
+  const nearest = [addDays(date, 1), addDays(date, -1)].reduce(
     (best, candidate) => (distance(candidate) < distance(best) ? candidate : best),
     date,
   );
+  return range.keepsDate && distance(nearest) > 0 ? date : nearest;
 }
 
 /** The instant picked. In a repeated hour it is the one nearer to `range`, or else the earlier. */

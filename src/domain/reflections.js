@@ -1,6 +1,6 @@
-import { readDate } from './dates';
-import { Refusal, readFields } from './refusal';
-import { TEXT_LIMITS, exceedsLimit, nameKey, readFreeName, readText } from './text';
+import { parsePickedDate } from './dates';
+import { Refusal, parseFields } from './refusal';
+import { TEXT_LIMITS, exceedsLimit, nameKey, parseFreeName, parseText } from './text';
 
 const MAX_PROMPTS = 30;
 
@@ -12,10 +12,10 @@ export const BUILT_IN_TEMPLATES = Object.entries({
 }).map(([name, keys]) => ({ name, isBuiltIn: true, promptsJson: JSON.stringify(keys) }));
 
 /** One prompt from each line that is not blank. */
-function readPrompts(typed) {
+function parsePrompts(typed) {
   const prompts = typed
     .split(/[\r\n\u2028\u2029]/)
-    .map((line) => readText(line, Infinity))
+    .map((line) => parseText(line, Infinity))
     .filter(nameKey);
   if (!prompts.length) throw new Refusal('template.errors.noPrompts');
   if (prompts.length > MAX_PROMPTS) throw new Refusal('template.errors.tooMany', { limit: MAX_PROMPTS });
@@ -25,10 +25,10 @@ function readPrompts(typed) {
 }
 
 /** The columns of a template from its `name` and its `lines`. `others` are the templates that stand beside it. */
-export function readTemplate(draft, others) {
-  const { name, lines } = readFields({
-    name: () => readFreeName(draft.name, others),
-    lines: () => readPrompts(draft.lines),
+export function parseTemplate(draft, others) {
+  const { name, lines } = parseFields({
+    name: () => parseFreeName(draft.name, others),
+    lines: () => parsePrompts(draft.lines),
   });
   return { name, promptsJson: JSON.stringify(lines) };
 }
@@ -37,10 +37,10 @@ export function readTemplate(draft, others) {
 export const answerField = (index) => `answers.${index}`;
 
 /** The date and answers of a reflection. */
-export function readReflection(draft, { today, storedDate }) {
-  const { date, ...byField } = readFields({
-    date: () => readDate(draft.date, { today, storedDate }),
-    ...Object.fromEntries(draft.answers.map((answer, index) => [answerField(index), () => readText(answer)])),
+export function parseReflection(draft, { today, storedDate }) {
+  const { date, ...byField } = parseFields({
+    date: () => parsePickedDate(draft.date, { today, storedDate }),
+    ...Object.fromEntries(draft.answers.map((answer, index) => [answerField(index), () => parseText(answer)])),
   });
   const answers = Object.values(byField);
   if (!answers.some(Boolean)) throw new Refusal('reflection.errors.noAnswers');

@@ -1,27 +1,31 @@
-/**
- * Something the app declines to do. `code` is the key of its message, `params` fill that message,
- * and `field` names the form field at fault, if one is.
- */
+/** Something the app declines to do. `code` is the key of its message, and `params` fill that message. */
 export class Refusal extends Error {
-  constructor(code, params = {}, field = null) {
+  constructor(code, params = {}, { field = null, byField = null, offer = null, cause = null } = {}) {
     super(code);
     this.name = 'Refusal';
     this.code = code;
     this.params = params;
+    /** The form field at fault, if one is. */
     this.field = field;
+    /** When several fields were checked together, each one's refusal by its name. */
+    this.byField = byField;
+    /** What a screen needs in order to offer a way out, such as the boundaries that would end an overlap. */
+    this.offer = offer;
+    /** The system's own error, if one led to this. */
+    this.cause = cause;
   }
 }
 
 /**
- * Runs each field's reader and returns the values by field name. If any refuse, the first refusal is thrown
+ * Runs each field's parser and returns the values by field name. If any refuse, the first refusal is thrown
  * with all of them in `byField`, so that a form shows every fault at once.
  */
-export function readFields(readers) {
+export function parseFields(parsers) {
   const values = {};
   const byField = {};
-  for (const [field, read] of Object.entries(readers)) {
+  for (const [field, parse] of Object.entries(parsers)) {
     try {
-      values[field] = read();
+      values[field] = parse();
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       error.field ??= field;
@@ -29,7 +33,7 @@ export function readFields(readers) {
     }
   }
   const [first] = Object.values(byField);
-  if (first) throw Object.assign(new Refusal(first.code, first.params, first.field), { byField });
+  if (first) throw new Refusal(first.code, first.params, { field: first.field, byField });
   return values;
 }
 
@@ -37,4 +41,15 @@ export function readFields(readers) {
 export function mustExist(record) {
   if (!record) throw new Refusal('errors.gone');
   return record;
+}
+
+/** The refusal that `check` throws, or null, for a screen that shows it before anything is saved. */
+export function refusalOf(check) {
+  try {
+    check();
+    return null;
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
 }

@@ -1,17 +1,17 @@
-import { readTagPath, tagsAsOptions } from './links';
-import { Refusal, readFields } from './refusal';
-import { nameColumns, readFreeName } from './text';
+import { parseTagPath, tagsAsOptions } from './links';
+import { Refusal, parseFields } from './refusal';
+import { nameColumns, parseFreeName } from './text';
 import { withDescendants } from './trees';
 
 /** The rows to update, as { id, fields }, so that a tag takes a name and a parent and its descendants follow. */
 export function planTagChange(tags, { id, name: typed, parentId }) {
   const family = withDescendants(tags, id);
   const siblings = tags.filter((tag) => tag.id !== id && tag.parentId === parentId);
-  const { name } = readFields({
+  const { name } = parseFields({
     name() {
-      const [leaf, ...deeper] = readTagPath(typed);
+      const [leaf, ...deeper] = parseTagPath(typed);
       if (deeper.length) throw new Refusal('directory.errors.slashInName');
-      return readFreeName(leaf, siblings);
+      return parseFreeName(leaf, siblings);
     },
     parentId() {
       if (family.includes(parentId)) throw new Refusal('errors.ownAncestor');
@@ -22,7 +22,7 @@ export function planTagChange(tags, { id, name: typed, parentId }) {
     family.includes(tag.id),
   );
   // A path that could not be typed, because it is too deep, cannot be made by a move either.
-  readFields({ parentId: () => moved.forEach((tag) => readTagPath(tag.name)) });
+  parseFields({ parentId: () => moved.forEach((tag) => parseTagPath(tag.name)) });
   return moved.map((tag) => ({ id: tag.id, fields: { ...(tag.id === id && own), path: tag.name } }));
 }
 

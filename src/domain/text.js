@@ -16,15 +16,15 @@ export function exceedsLimit(text, limit) {
 export const withoutNul = (text) => text.replaceAll('\0', '');
 
 /** Free text, kept as typed but for outer blanks. */
-export function readText(typed, limit = TEXT_LIMITS.note) {
+export function parseText(typed, limit = TEXT_LIMITS.note) {
   const text = withoutNul(typed ?? '').trim();
   if (exceedsLimit(text, limit)) throw new Refusal('errors.tooLong', { limit });
   return text;
 }
 
 /** A required name on one line. */
-export function readName(typed, limit = TEXT_LIMITS.name) {
-  const name = readText(typed, limit).replace(/\s+/g, ' ').normalize('NFC');
+export function parseName(typed, limit = TEXT_LIMITS.name) {
+  const name = parseText(typed, limit).replace(/\s+/g, ' ').normalize('NFC');
   if (!nameKey(name)) throw new Refusal('errors.nameRequired');
   return name;
 }
@@ -48,14 +48,14 @@ export function findNamed(records, name) {
 }
 
 /** Refuses a name if another record, its `twin`, was found to have it. A tag is told by its path. */
-export function refuseTwin(twin) {
+export function refuseTakenName(twin) {
   if (twin) throw new Refusal('errors.nameTaken', { name: twin.path ?? twin.name });
 }
 
 /** A required name that none of the `others` has. */
-export function readFreeName(typed, others) {
-  const name = readName(typed);
-  refuseTwin(findNamed(others, name));
+export function parseFreeName(typed, others) {
+  const name = parseName(typed);
+  refuseTakenName(findNamed(others, name));
   return name;
 }
 

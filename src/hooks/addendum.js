@@ -2,9 +2,12 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { Refusal } from '../domain/refusal';
 import { saveAddendum } from '../services/diary';
+import { loadNextSteps } from '../services/history';
 import { dropDraft, failDraft, setDraft, useAddendumDrafts } from '../store/addendumDrafts';
+import { hideNotice } from '../store/notice';
 import { showProblem } from '../store/problem';
-import { callService } from './data';
+import { callService, queryKeyOf } from './data';
+import { loadShownDiary } from './diary';
 import { queryClient } from './queryClient';
 import { currentFormat } from './useFormat';
 
@@ -12,10 +15,14 @@ const PAUSE_MS = 600;
 
 async function saveDraft(date, text) {
   try {
-    const addendum = await callService(saveAddendum, date, text);
+    const { addendum, stepId } = await callService(saveAddendum, date, text);
     // The page has to hold the text before the draft goes, or the field would fall back to the old one.
-    queryClient.setQueriesData({ queryKey: ['diary', date] }, (page) => page && { ...page, addendum });
+    queryClient.setQueriesData({ queryKey: queryKeyOf(loadShownDiary, date) }, (page) => page && { ...page, addendum });
     dropDraft(date, text);
+    if (!stepId) return;
+    // An earlier step's Undo would take these words back with it.
+    hideNotice();
+    queryClient.invalidateQueries({ queryKey: queryKeyOf(loadNextSteps) });
   } catch (error) {
     failDraft(date, error);
     throw new Refusal('diary.addendum.notSaved', { calendarDate: date, cause: currentFormat().error(error) });

@@ -4,14 +4,13 @@ import { createBackup } from '../services/backup/create';
 import { stageRestore } from '../services/backup/restore';
 import { isBackupDue, loadHoldings } from '../services/backup/status';
 import { beginSuccessor } from '../services/backup/switching';
+import { isLockSetUp } from '../services/lock';
 import { useSession } from '../store/session';
 import { saveAddenda } from './addendum';
-import { callService, liveRead } from './data';
-import { changeProfile, restartSession } from './session';
+import { callService, useLiveQuery } from './data';
+import { savePreferences, restartSession } from './session';
 
-const useDueRead = liveRead('backupDue', isBackupDue);
-
-export const useIsBackupDue = () => useDueRead().data === true;
+export const useIsBackupDue = () => useLiveQuery(isBackupDue).data === true;
 
 export async function makeBackup(options) {
   // One that cannot be saved stays in its field, and must not stand in the way of a backup.
@@ -21,16 +20,16 @@ export async function makeBackup(options) {
 
 export const sharePart = ({ path }) => devices.exporter.share(path, BACKUP_MIME_TYPE);
 
-export const noteBackupKept = ({ createdSec }) => changeProfile({ lastBackupSec: createdSec });
+export const noteBackupKept = ({ createdSec }) => savePreferences({ lastBackupSec: createdSec });
 
 export const pickBackup = (take) => devices.backupPicker.pick(take);
 
 /** Also works while no ledger is open. */
-export const prepareRestore = (sources, options) =>
-  stageRestore(devices, sources, { ...options, isLockEnabled: useSession.getState().profile?.isLockEnabled });
+export const prepareRestore = async (sources, options) =>
+  stageRestore(devices, sources, { ...options, isLockEnabled: await isLockSetUp(devices, useSession.getState()) });
 
 /** What a restore would replace: holdings, 'nothing' or 'unreadable'. */
-export async function loadPresent() {
+export async function loadReplacedHoldings() {
   const { status, profile } = useSession.getState();
   if (status !== 'open') return 'unreadable';
   return profile ? callService(loadHoldings).catch(() => 'unreadable') : 'nothing';

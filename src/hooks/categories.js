@@ -1,13 +1,11 @@
 import { useMemo } from 'react';
-import * as service from '../services/categories';
 import { indexById } from '../domain/ids';
-import { callService, liveRead, writeAction } from './data';
-
-const useCategoryList = liveRead('categories', service.listCategories);
+import { loadCategories } from '../services/categories';
+import { useLiveQuery } from './data';
 
 /** `all` in tree order, archived ones too; `active` for choosing from; and `byId`. Empty until loaded. */
 export function useCategories() {
-  const { data } = useCategoryList();
+  const { data } = useLiveQuery(loadCategories);
   return useMemo(() => {
     const all = data ?? [];
     return {
@@ -18,9 +16,3 @@ export function useCategories() {
     };
   }, [data]);
 }
-
-export const saveCategory = writeAction(service.saveCategory);
-export const archiveCategory = writeAction(service.archiveCategory);
-export const restoreCategory = writeAction(service.restoreCategory);
-export const deleteCategory = writeAction(service.deleteCategory);
-export const listCategoryUses = (id) => callService(service.listCategoryUses, id);

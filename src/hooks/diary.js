@@ -1,18 +1,19 @@
 import { useEffect } from 'react';
-import { loadDiary, storeDiaryText } from '../services/diary';
-import { callService, screenRead } from './data';
+import { loadDiary, saveDiaryText } from '../services/diary';
+import { callService, useScreenQuery } from './data';
 import { currentFormat, useFormat } from './useFormat';
 
-const usePage = screenRead('diary', (env, date) => loadDiary(env, date, currentFormat()));
+/** The query's key also holds the language and the zone, for which the format stands. */
+export const loadShownDiary = (env, date) => loadDiary(env, date, currentFormat());
 
 /** A day's page, whose stored copy is brought up to date once it is shown. */
 export function useDiary(date) {
   const { language, zone } = useFormat();
-  const query = usePage(date, language, zone);
+  const query = useScreenQuery(loadShownDiary, date, language, zone);
   const { data: page, isFetching } = query;
   useEffect(() => {
-    // No screen reads the stored text, so nothing is refreshed. After a failure the next reading tries again.
-    if (page && !page.isStored && !isFetching) callService(storeDiaryText, page).catch(() => {});
+    // No screen shows the stored text, so nothing is refreshed. After a failure the next reading tries again.
+    if (page && !page.isStored && !isFetching) callService(saveDiaryText, page.date, currentFormat()).catch(() => {});
   }, [page, isFetching]);
   return query;
 }

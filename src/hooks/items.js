@@ -1,14 +1,12 @@
 import { useMemo } from 'react';
 import { itemFigures } from '../domain/itemFigures';
-import * as service from '../services/items';
+import { loadItemCards } from '../services/items';
 import { useCoarseNow, useToday } from '../store/ticker';
-import { callService, onceRead, screenRead, writeAction } from './data';
-
-const useItemCards = screenRead('itemCards', service.loadItemCards);
+import { useScreenQuery } from './data';
 
 /** The query of all items, and their `rows` ({ item, figures }), which follow the clock. */
 export function useItemRows() {
-  const query = useItemCards();
+  const query = useScreenQuery(loadItemCards);
   const today = useToday();
   const nowSec = useCoarseNow();
   const rows = useMemo(
@@ -17,14 +15,3 @@ export function useItemRows() {
   );
   return { query, rows };
 }
-
-export const useItemLife = screenRead('itemLife', service.loadItemLife);
-export const useItemToEdit = onceRead('itemToEdit', service.loadItem);
-export const findUsualCategory = (id) => callService(service.loadUsualCategory, id);
-
-export const storeItem = writeAction(service.storeItem);
-export const retireItem = writeAction(service.retireItem);
-export const reinstateItem = writeAction(service.reinstateItem);
-export const eraseItem = writeAction(service.eraseItem);
-export const storeUpkeep = writeAction(service.storeUpkeep);
-export const eraseUpkeep = writeAction(service.eraseUpkeep);

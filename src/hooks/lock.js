@@ -7,7 +7,7 @@ import { useLock } from '../store/lock';
 import { showProblem } from '../store/problem';
 import { useSession } from '../store/session';
 import { callService } from './data';
-import { changeProfile } from './session';
+import { savePreferences } from './session';
 
 // Older Android asks for its passcode in an activity of its own, whose answer comes just before the app's return.
 const RETURN_MS = 2000;
@@ -26,7 +26,7 @@ export function useIsLocked() {
   return useIsLockOn() && !isUnlocked;
 }
 
-export const findLockMethod = () => callService(service.findLockMethod);
+export const loadLockMethod = () => callService(service.loadLockMethod);
 export const hasScreenLock = () => device().hasScreenLock();
 
 function unlock() {
@@ -55,19 +55,19 @@ export async function unlockByPasscode({ passcode }) {
 }
 
 /** The entry is stored first, so that the lock is never on without it. */
-async function turnOn(store, typed) {
+async function turnOn(saveMethod, typed) {
   unlock();
-  await callService(store, typed);
-  await changeProfile({ isLockEnabled: true });
+  await callService(saveMethod, typed);
+  await savePreferences({ isLockEnabled: true });
 }
 
-export const lockWithPasscode = (typed) => turnOn(service.storePasscode, typed);
-export const lockWithDevice = async () => (await unlockByDevice('lock.turnOn')) && turnOn(service.storeDeviceMethod);
+export const lockWithPasscode = (typed) => turnOn(service.savePasscode, typed);
+export const lockWithDevice = async () => (await unlockByDevice('lock.turnOn')) && turnOn(service.saveDeviceMethod);
 
 /** For once the owner has been checked, or nothing is left to check by. The ledger opens even if the write fails. */
 export async function turnLockOff() {
   unlock();
-  await changeProfile({ isLockEnabled: false });
+  await savePreferences({ isLockEnabled: false });
   await device().forget();
 }
 

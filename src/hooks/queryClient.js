@@ -24,7 +24,7 @@ const followsWrites = { predicate: (query) => !query.meta?.once };
  * Reads again all that is on screen. The results are held back until the last is in and then shown together with
  * whatever `alongside` changes, so the screen is drawn once and never mixes old records with new.
  */
-export async function refreshReads(alongside) {
+export async function refreshQueries(alongside) {
   refreshes += 1;
   // A read that began before the write would otherwise be kept as fresh.
   await queryClient.cancelQueries(followsWrites);

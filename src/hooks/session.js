@@ -6,17 +6,17 @@ import { stayOnDevice } from '../platform/offline';
 import { restartApp } from '../platform/restart';
 import { claimSoleAccess } from '../platform/soleAccess';
 import { openCurrentLedger } from '../services/backup/switching';
-import { createOwner, loadOwner, updateOwner } from '../services/profile';
-import { clearHistory } from '../store/history';
+import { createOwner, loadOwner, saveOwner } from '../services/profile';
 import { hideNotice, showNotice } from '../store/notice';
 import { closeOverlays } from '../store/overlays';
 import { showProblem } from '../store/problem';
 import { useReviewed } from '../store/reviewed';
-import { selectDay } from '../store/selectedDay';
+import { chooseDay } from '../store/selectedDay';
 import { useSession } from '../store/session';
-import { callService, writeAction } from './data';
+import { runAction } from './actions';
+import { callService } from './data';
 import { queryClient } from './queryClient';
-import { readClock } from './ticking';
+import { syncTicker } from './ticking';
 
 function adoptProfile(profile, state = {}) {
   speakLanguage(!profile || profile.language === 'system' ? deviceLocale().language : profile.language);
@@ -25,7 +25,7 @@ function adoptProfile(profile, state = {}) {
 
 export async function openSession() {
   adoptProfile(null, { status: 'opening', error: null });
-  readClock({ coarse: true });
+  syncTicker({ coarse: true });
   let env;
   try {
     await claimSoleAccess(() => useSession.setState({ status: 'otherTab' }));
@@ -50,8 +50,7 @@ export async function closeSession() {
   useSession.setState({ status: 'opening', env: null });
   closeOverlays();
   hideNotice();
-  clearHistory();
-  selectDay(null);
+  chooseDay(null);
   useReviewed.setState(useReviewed.getInitialState());
   queryClient.clear();
   await env?.db.close();
@@ -72,4 +71,4 @@ export async function beginLedger(displayName) {
   adoptProfile(await callService(createOwner, { displayName, categoryNames, ...deviceDefaults() }));
 }
 
-export const changeProfile = writeAction(async (env, fields) => adoptProfile(await updateOwner(env, fields)));
+export const savePreferences = (fields) => runAction(async (env) => adoptProfile(await saveOwner(env, fields)));

@@ -4,9 +4,9 @@ import { floorToMinute } from '../domain/picks';
 import { dateAt } from '../domain/zones';
 import { deviceClock, rereadZone } from '../platform/clock';
 import { useTicker } from '../store/ticker';
-import { refreshReads } from './queryClient';
+import { refreshQueries } from './queryClient';
 
-export function readClock({ coarse = false } = {}) {
+export function syncTicker({ coarse = false } = {}) {
   const before = useTicker.getState();
   const nowSec = deviceClock.nowSec();
   if (!coarse && nowSec >= before.coarseSec && floorToMinute(nowSec) === floorToMinute(before.coarseSec)) {
@@ -23,16 +23,16 @@ export function useTicking() {
     let timer;
     const tick = () => {
       const { today } = useTicker.getState();
-      readClock();
-      if (useTicker.getState().today !== today) refreshReads();
+      syncTicker();
+      if (useTicker.getState().today !== today) refreshQueries();
       timer = setTimeout(tick, 1000 - (Date.now() % 1000));
     };
     tick();
     const foreground = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
       rereadZone();
-      readClock({ coarse: true });
-      refreshReads();
+      syncTicker({ coarse: true });
+      refreshQueries();
     });
     return () => {
       clearTimeout(timer);

@@ -10,9 +10,9 @@ const listeners = new Set();
 /** For code outside components. */
 export function currentFormat() {
   const { language } = i18n;
-  const { zone } = useTicker.getState();
-  if (latest?.language !== language || latest.zone !== zone) {
-    latest = createFormat({ t: i18n.getFixedT(language), language, zone, locale: deviceLocale() });
+  const { zone, today } = useTicker.getState();
+  if (latest?.language !== language || latest.zone !== zone || latest.today !== today) {
+    latest = createFormat({ t: i18n.getFixedT(language), language, zone, today, locale: deviceLocale() });
   }
   return latest;
 }
@@ -20,7 +20,7 @@ export function currentFormat() {
 // Nearly every component reads the format, so they share two subscriptions and stay out of the ticking.
 const announce = () => listeners.forEach((listener) => listener());
 i18n.on('languageChanged', announce);
-useTicker.subscribe((ticker, before) => ticker.zone !== before.zone && announce());
+useTicker.subscribe((ticker, before) => (ticker.zone !== before.zone || ticker.today !== before.today) && announce());
 
 function subscribe(listener) {
   listeners.add(listener);

@@ -8,6 +8,7 @@ export function summariseBlock(block, names, format) {
   const named = (kind) => format.list(linkedIds(block, kind).map((id) => names[id]));
   const details = [
     block.emotion === null ? '' : EMOTION_FACES[block.emotion],
+    block.todoId && format.t('block.todo', { title: names[block.todoId] }),
     ...totalEntries(block.entries).map(format.entry),
     named('person'),
     named('place'),

@@ -1,8 +1,8 @@
 import 'dayjs/locale/zh-cn';
-import { HOUR_SEC, MINUTE_SEC, calendarDay } from '../domain/dates';
+import { calendarDay } from '../domain/dates';
 import { decimalsOf, toMajorUnits } from '../domain/money';
 import { Refusal } from '../domain/refusal';
-import { dateAt, timeAt } from '../domain/zones';
+import { createTimeFormat } from './timeFormat';
 
 const REMEMBERED_TEXTS = 2000;
 
@@ -18,11 +18,13 @@ function remembering(translate) {
 }
 
 /** How values are shown. Words follow the app's `language`; numbers follow the device's `locale`. */
-export function createFormat({ t: translate, language, zone, locale }) {
+export function createFormat({ t: translate, language, zone, today, locale }) {
   const t = remembering(translate);
   const numberFormats = new Map();
   function formatNumber(key, options, value) {
-    if (!numberFormats.has(key)) numberFormats.set(key, new Intl.NumberFormat(locale.tag, options));
+    // Times and dates have Western digits in both of the app's languages, so numbers do too.
+    if (!numberFormats.has(key))
+      numberFormats.set(key, new Intl.NumberFormat(locale.tag, { ...options, numberingSystem: 'latn' }));
     return numberFormats.get(key).format(value);
   }
 
@@ -32,7 +34,11 @@ export function createFormat({ t: translate, language, zone, locale }) {
       .locale(language.toLowerCase())
       .format(t(`dateStyles.${style}`));
 
-  const number = (value, decimals = 2) => formatNumber(decimals, { maximumFractionDigits: decimals }, value);
+  function number(value, decimals = 2) {
+    // What rounds to nothing has no sign.
+    const isNothing = Math.abs(value) < 0.5 / 10 ** decimals;
+    return formatNumber(decimals, { maximumFractionDigits: decimals }, isNothing ? 0 : value);
+  }
 
   function money(amountMinor, currency) {
     const digits = decimalsOf(currency);
@@ -40,10 +46,14 @@ export function createFormat({ t: translate, language, zone, locale }) {
     return formatNumber(currency, options, toMajorUnits(Math.round(amountMinor) || 0, currency));
   }
 
+  const times = createTimeFormat({ t, date, number, zone, today });
+
   return {
+    ...times,
     t,
     language,
     zone,
+    today,
     decimalMark: locale.decimalMark,
     date,
     number,
@@ -51,31 +61,18 @@ export function createFormat({ t: translate, language, zone, locale }) {
     /** A money entry or total, with the sign of its direction. */
     entry: ({ amountMinor, currency, direction }) =>
       (direction === 'income' ? '+' : '−') + money(amountMinor, currency),
-    time: (sec) => timeAt(sec, zone),
-    dateTime: (sec, style = 'short') => `${date(dateAt(sec, zone), style)} ${timeAt(sec, zone)}`,
-    /** `09:00–10:15`, or `10:15–now` while live. */
-    span: ({ startSec, endSec }) =>
-      `${timeAt(startSec, zone)}–${endSec === null ? t('common.now') : timeAt(endSec, zone)}`,
-    /** `1 h 15 min`, to the nearest minute. */
-    duration(seconds) {
-      if (seconds > 0 && seconds < MINUTE_SEC) return t('units.seconds', { seconds: Math.ceil(seconds) });
-      const total = Math.round(seconds / MINUTE_SEC);
-      const parts = { hours: number(Math.floor(total / 60), 0), minutes: total % 60 };
-      if (total < 60) return t('units.minutes', parts);
-      return t(parts.minutes ? 'units.hoursMinutes' : 'units.hours', parts);
-    },
-    /** `1:05:09`, for a running clock. */
-    stopwatch(seconds) {
-      const pad = (part) => String(Math.floor(part)).padStart(2, '0');
-      return `${Math.floor(seconds / HOUR_SEC)}:${pad((seconds / MINUTE_SEC) % 60)}:${pad(seconds % 60)}`;
-    },
     /** Names side by side, as in a list cell. */
     list: (names) => names.join(t('common.listSeparator')),
-    /** The message for anything thrown. A refusal's `calendarDate` is shown as a date. */
+    /** The message for anything thrown. A refusal's `calendarDate`, `sec` and `span` are put into words. */
     error(error) {
       if (!(error instanceof Refusal)) return t('errors.unexpected', { cause: error.message });
-      const { calendarDate } = error.params;
-      return t(error.code, { ...error.params, calendarDate: calendarDate && date(calendarDate) });
+      const { calendarDate, sec, span } = error.params;
+      return t(error.code, {
+        ...error.params,
+        calendarDate: calendarDate && date(calendarDate),
+        sec: sec && times.when(sec),
+        span: span && times.datedSpan(span),
+      });
     },
   };
 }

@@ -3,7 +3,7 @@ import { Refusal } from '../domain/refusal';
 const FOLDER = 'exports';
 
 // The systems word a full disk differently, and in the keeper's language.
-const refuseStorage = (cause) => Promise.reject(Object.assign(new Refusal('errors.storageFull'), { cause }));
+const refuseStorage = (cause) => Promise.reject(new Refusal('errors.storageFull', {}, { cause }));
 
 /** The Exporter, over the app's `files` and a way to `share(address, { name, mimeType })` one of them. */
 export const createExporter = (files, share) => ({

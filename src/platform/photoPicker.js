@@ -19,7 +19,7 @@ const SOURCES = {
   },
 };
 
-const denied = (source) => Object.assign(new Refusal(`photo.denied.${source}`), { isDenied: true });
+const denied = (source) => new Refusal(`photo.denied.${source}`, {}, { offer: { systemSettings: true } });
 
 function explained(error, source) {
   // Android 9 and older ask for storage as well when the camera opens.

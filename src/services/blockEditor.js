@@ -1,50 +1,58 @@
 import {
   selectBlock,
-  selectBlockAfter,
-  selectBlockBefore,
+  selectBlocksInSpan,
   selectBlocksInTheWay,
   selectLinkedNames,
+  selectNeighbours,
 } from '../db/blocks';
+import { selectCategories } from '../db/categories';
 import { selectMetricDefs } from '../db/metricDefs';
-import { selectRecords } from '../db/rows';
-import { amendBlock, planAmend } from '../domain/edits/amend';
+import { MINUTE_SEC } from '../domain/dates';
+import { amendBlock } from '../domain/edits/amend';
+import { planAmend, snapPickedEdge } from '../domain/edits/neighbours';
 import { indexById } from '../domain/ids';
 import { mustExist } from '../domain/refusal';
-import { commitEdit } from './ledgerEdits';
-import { storeChoices } from './linkChoices';
+import { writeStep } from './history';
+import { applyEdit } from './ledgerEdits';
+import { insertMissingNames } from './linkChoices';
 
-/** A block with its neighbours, the names that it refers to and the `edges` that its times snap to, or null if it is gone. */
+/** A block with its `previous` and `next`, and the `names` that it refers to, or null if it is gone. */
 export const loadBlockToEdit = (env, id) =>
   env.db.read(async (sql) => {
     const block = await selectBlock(sql, id);
     if (!block) return null;
-    const previous = await selectBlockBefore(sql, block.startSec);
-    const next = await selectBlockAfter(sql, block.startSec);
-    return {
-      block,
-      names: await selectLinkedNames(sql, [block]),
-      edges: {
-        startSec: [previous?.endSec ?? null, block.startSec],
-        endSec: [next?.startSec ?? null, block.endSec],
-      },
-      previous,
-      next,
-    };
+    return { block, names: await selectLinkedNames(sql, [block]), ...(await selectNeighbours(sql, block)) };
   });
 
-/**
- * Saves what `draft` changed since `base` (see `domain/blockDraft.js`), with any new names, as one step.
- * Resolves to null when that is nothing.
- */
-export async function saveBlockDraft(env, { blockId, base, draft, decimalMark, movesBoundaries = false }) {
-  const step = await commitEdit(env, 'edit', async (sql, moment) => {
-    const stored = mustExist(await selectBlock(sql, blockId));
-    const links = await storeChoices(sql, moment, draft.links);
-    const metricDefs = indexById(await selectMetricDefs(sql));
-    const amended = amendBlock(moment, { stored, base, draft: { ...draft, links } }, { decimalMark, metricDefs });
-    const others = await selectBlocksInTheWay(sql, amended);
-    const categories = others.length ? indexById(await selectRecords(sql, 'categories')) : {};
-    return planAmend(moment, stored, amended, { others, categories, movesBoundaries });
-  });
-  return step.after.blocks.length ? step : null;
+/** The times that the draft changed, snapped to the blocks that are there, on whichever day that is. */
+async function selectSnappedTimes(sql, { stored, base, draft }) {
+  const times = {};
+  for (const edge of ['startSec', 'endSec']) {
+    const sec = draft[edge];
+    if (sec === base[edge] || sec === null) continue;
+    const nearby = await selectBlocksInSpan(sql, { startSec: sec, endSec: sec + MINUTE_SEC });
+    times[edge] = snapPickedEdge(edge, sec, stored, nearby);
+  }
+  return times;
 }
+
+/** Saves what `draft` changed since `base` (see `domain/blockDraft.js`), with any new names, as one step. */
+export const saveBlockDraft = (env, { blockId, base, draft, decimalMark, movesBoundaries = false }) =>
+  writeStep(env, async (sql, moment) => {
+    const stored = mustExist(await selectBlock(sql, blockId));
+    const times = await selectSnappedTimes(sql, { stored, base, draft });
+    const links = await insertMissingNames(sql, moment, draft.links);
+    const metricDefs = indexById(await selectMetricDefs(sql));
+    const versions = { stored, base, draft: { ...draft, ...times, links } };
+    const amended = amendBlock(moment, versions, { decimalMark, metricDefs });
+
+    const hasMoved = Object.keys(times).length > 0 || amended.endSec !== stored.endSec;
+    const inTheWay = hasMoved ? await selectBlocksInTheWay(sql, amended) : [];
+    const change = planAmend(moment, stored, amended, {
+      inTheWay,
+      neighbours: hasMoved ? await selectNeighbours(sql, stored) : {},
+      categories: inTheWay.length ? indexById(await selectCategories(sql)) : {},
+      movesBoundaries,
+    });
+    return applyEdit(sql, 'edit', change, { block: amended });
+  });

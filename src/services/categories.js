@@ -1,23 +1,23 @@
-import { countCategoryUses } from '../db/categories';
-import { deleteRecords, selectRecord, selectRecords, updateRecord } from '../db/rows';
+import { countCategoryUses, selectCategories } from '../db/categories';
+import { deleteRecords, selectRecords, updateRecord } from '../db/rows';
 import { QUICK_PLACES, leastUsedColor } from '../domain/categories';
-import { Refusal, mustExist, readFields } from '../domain/refusal';
-import { TEXT_LIMITS, findNamed, nameColumns, readName, refuseTwin } from '../domain/text';
-import { inTreeOrder, withAncestors, withDescendants } from '../domain/trees';
-import { putRecord } from './records';
+import { Refusal, mustExist, parseFields } from '../domain/refusal';
+import { TEXT_LIMITS, findNamed, nameColumns, parseName, refuseTakenName } from '../domain/text';
+import { withAncestors, withDescendants } from '../domain/trees';
+import { writeStep } from './history';
+import { deletedStep, savedStep, selectExisting, upsertRecord } from './records';
 
-/** All categories, archived ones too, in tree order. */
-export const listCategories = (env) => env.db.read(async (sql) => inTreeOrder(await selectRecords(sql, 'categories')));
+export const loadCategories = (env) => env.db.read(selectCategories);
 
-function readSiblingName(typed, siblings) {
-  const name = readName(typed, TEXT_LIMITS.category);
+function parseSiblingName(typed, siblings) {
+  const name = parseName(typed, TEXT_LIMITS.category);
   const twin = findNamed(siblings, name);
   if (twin?.isArchived) throw new Refusal('category.errors.archivedTwin', { name: twin.name });
-  refuseTwin(twin);
+  refuseTakenName(twin);
   return name;
 }
 
-function readParent({ id, parentId, isArchived }, categories) {
+function parseParent({ id, parentId, isArchived }, categories) {
   if (parentId === null) return null;
   const parent = mustExist(categories.find((category) => category.id === parentId));
   if (withAncestors(categories, parentId).includes(id)) throw new Refusal('errors.ownAncestor');
@@ -33,9 +33,9 @@ function firstFreePlace(categories) {
   return place;
 }
 
-/** Creates a category, or with an `id` changes the fields given. Resolves to its id. */
+/** Creates a category, or with an `id` changes the fields given. */
 export const saveCategory = (env, { id, ...fields }) =>
-  env.db.write(async (sql) => {
+  writeStep(env, async (sql, moment) => {
     const categories = await selectRecords(sql, 'categories');
     const stored = id
       ? mustExist(categories.find((category) => category.id === id))
@@ -43,34 +43,46 @@ export const saveCategory = (env, { id, ...fields }) =>
     const given = Object.entries(fields).filter(([, value]) => value !== undefined);
     const draft = { isPinned: stored.pinPlace !== null, ...stored, ...Object.fromEntries(given) };
     const siblings = categories.filter((other) => other.id !== id && other.parentId === draft.parentId);
-    const { name, parentId, isPinned } = readFields({
-      name: () => readSiblingName(draft.name, siblings),
-      parentId: () => readParent(draft, categories),
+    const { name, parentId, isPinned } = parseFields({
+      name: () => parseSiblingName(draft.name, siblings),
+      parentId: () => parseParent(draft, categories),
       isPinned: () => (draft.isPinned && !draft.isArchived ? (stored.pinPlace ?? firstFreePlace(categories)) : null),
     });
     const row = { ...nameColumns(name), color: draft.color, parentId, pinPlace: isPinned };
-    return putRecord(env, sql, 'categories', id, row);
+    return savedStep('category', id, { id: await upsertRecord(sql, moment, 'categories', id, row), name });
   });
 
-const changeWith = (relatives, fields) => (env, id) =>
-  env.db.write(async (sql) => {
-    mustExist(await selectRecord(sql, 'categories', id));
-    for (const relative of relatives(await selectRecords(sql, 'categories'), id))
-      await updateRecord(sql, 'categories', relative, fields);
+/** Updates a category and its `relatives`, and resolves to its name. */
+async function updateFamily(sql, id, relatives, fields) {
+  const { name } = await selectExisting(sql, 'categories', id);
+  for (const relative of relatives(await selectRecords(sql, 'categories'), id)) {
+    await updateRecord(sql, 'categories', relative, fields);
+  }
+  return name;
+}
+
+// Between them, these two keep every active category's parent active.
+export const archiveCategory = (env, id) =>
+  writeStep(env, async (sql) => {
+    const name = await updateFamily(sql, id, withDescendants, { isArchived: true, pinPlace: null });
+    return { kind: 'archived', about: { name } };
   });
 
-// Between them, these keep every active category's parent active.
-export const archiveCategory = changeWith(withDescendants, { isArchived: true, pinPlace: null });
-export const restoreCategory = changeWith(withAncestors, { isArchived: false });
+export const restoreCategory = (env, id) =>
+  writeStep(env, async (sql) => {
+    const name = await updateFamily(sql, id, withAncestors, { isArchived: false });
+    return { kind: 'broughtBack', about: { name } };
+  });
 
 const selectUses = async (sql, id) => Object.entries(await countCategoryUses(sql, id)).filter(([, count]) => count);
 
 /** What keeps a category from being deleted, as [kind, count]: blocks, todos, budgets and children. */
-export const listCategoryUses = (env, id) => env.db.read((sql) => selectUses(sql, id));
+export const loadCategoryUses = (env, id) => env.db.read((sql) => selectUses(sql, id));
 
 export const deleteCategory = (env, id) =>
-  env.db.write(async (sql) => {
-    const { name } = mustExist(await selectRecord(sql, 'categories', id));
+  writeStep(env, async (sql) => {
+    const { name } = await selectExisting(sql, 'categories', id);
     if ((await selectUses(sql, id)).length) throw new Refusal('categoryManager.errors.inUse', { name });
     await deleteRecords(sql, 'categories', [id]);
+    return deletedStep('category', name);
   });

@@ -1,26 +1,28 @@
 import { selectFirstStart } from '../db/blocks';
+import { selectCategories } from '../db/categories';
 import { selectDiaryPage, selectSpansWithBlocks, upsertAddendum, upsertGeneratedText } from '../db/diary';
-import { selectRecords } from '../db/rows';
+import { MINUTE_SEC } from '../domain/dates';
 import { composeDiary, diaryText, earlierYears } from '../domain/diary';
 import { indexById } from '../domain/ids';
 import { withoutNul } from '../domain/text';
 import { dateAt, spanOfDay } from '../domain/zones';
-import { readDay } from './ledgerReads';
+import { writeStep } from './history';
+import { selectWholeDay } from './ledgerReads';
 
-/** What `readDiaryPage` needs and is the same for every day. */
-export async function readDiarySetting(sql, env, format) {
-  const categories = indexById(await selectRecords(sql, 'categories'));
+/** What `selectComposedPage` needs and is the same for every day. */
+export async function selectDiarySetting(sql, env, format) {
+  const categories = indexById(await selectCategories(sql));
   return { categories, nowSec: env.clock.nowSec(), zone: env.clock.zone(), format };
 }
 
 /** A page composed from the current records, with its `addendum`. `isStored` says that the stored text matches. */
-export async function readDiaryPage(sql, date, setting) {
-  const page = composeDiary(await readDay(sql, date, setting.zone), setting);
+export async function selectComposedPage(sql, date, setting) {
+  const page = composeDiary(await selectWholeDay(sql, date, setting.zone), setting);
   const stored = await selectDiaryPage(sql, date);
-  return { ...page, addendum: stored?.addendum ?? '', isStored: diaryText(page) === (stored?.generatedText ?? '') };
+  return { ...page, addendum: stored.addendum, isStored: diaryText(page) === stored.generatedText };
 }
 
-async function readOnThisDay(sql, date, { nowSec, zone }) {
+async function selectOnThisDay(sql, date, { nowSec, zone }) {
   const firstSec = await selectFirstStart(sql);
   if (firstSec === null) return [];
   // The live block has no end, but has not reached the days to come.
@@ -33,19 +35,33 @@ async function readOnThisDay(sql, date, { nowSec, zone }) {
 /** The page, and as `onThisDay` the same date in those earlier years that have blocks: { date, years }. */
 export const loadDiary = (env, date, format) =>
   env.db.read(async (sql) => {
-    const setting = await readDiarySetting(sql, env, format);
-    return { ...(await readDiaryPage(sql, date, setting)), onThisDay: await readOnThisDay(sql, date, setting) };
+    const setting = await selectDiarySetting(sql, env, format);
+    return { ...(await selectComposedPage(sql, date, setting)), onThisDay: await selectOnThisDay(sql, date, setting) };
   });
 
-/** Stores a composed page's text, and leaves its addendum alone. */
-export const storeDiaryText = (env, page) =>
-  env.db.write((sql) =>
-    upsertGeneratedText(sql, { date: page.date, text: diaryText(page), nowSec: env.clock.nowSec() }),
-  );
+/** Stores a day's page, composed afresh so that no edit can fall between. Every step deletes the stored pages. */
+export const saveDiaryText = (env, date, format) =>
+  env.db.write(async (sql) => {
+    const setting = await selectDiarySetting(sql, env, format);
+    const text = diaryText(await selectComposedPage(sql, date, setting));
+    await upsertGeneratedText(sql, { date, text, nowSec: setting.nowSec });
+  });
 
-/** Resolves to the text as stored: untrimmed and unlimited, since it is saved in the middle of typing. */
-export async function saveAddendum(env, date, typed) {
+const SITTING_SEC = 10 * MINUTE_SEC;
+// More than a corrected word or two.
+const LARGE_CUT = 20;
+
+/** Resolves to the step, with the `addendum` as stored: untrimmed and unlimited, since it is saved in mid-sentence. */
+export function saveAddendum(env, date, typed) {
   const addendum = withoutNul(typed);
-  await env.db.write((sql) => upsertAddendum(sql, { date, addendum }));
-  return addendum;
+  // A sitting's many saves are one step. A large cut begins another, so that Undo brings the words back.
+  async function replacesLast(sql, { kind, about, takenSec }) {
+    if (kind !== 'addendum' || about.date !== date || env.clock.nowSec() - takenSec > SITTING_SEC) return false;
+    return addendum.length > (await selectDiaryPage(sql, date)).addendum.length - LARGE_CUT;
+  }
+  async function write(sql) {
+    await upsertAddendum(sql, { date, addendum });
+    return { kind: 'addendum', about: { date }, addendum };
+  }
+  return writeStep(env, write, { replacesLast });
 }

@@ -4,16 +4,16 @@ import { selectByNameKey, selectLinkOptions } from '../db/linkChoices';
 import { TABLE_OF, deleteRecords, selectRecord, selectRecords, updateRecord } from '../db/rows';
 import { selectUsage } from '../db/usage';
 import { idsOf } from '../domain/ids';
-import { optionNamed, readTagPath, tagsAsOptions } from '../domain/links';
-import { mustExist, readFields } from '../domain/refusal';
+import { optionNamed, parseTagPath, tagsAsOptions } from '../domain/links';
+import { mustExist, parseFields } from '../domain/refusal';
 import { findMatches, searchWords } from '../domain/search';
 import { planTagChange } from '../domain/tagTree';
-import { nameColumns, nameKey, readName, readText, refuseTwin, withoutNul } from '../domain/text';
+import { nameColumns, nameKey, parseName, parseText, refuseTakenName, withoutNul } from '../domain/text';
 import { withDescendants } from '../domain/trees';
-import { momentOf } from './environment';
-import { storeChoices } from './linkChoices';
-import { pageOf } from './paging';
-import { putRecord } from './records';
+import { writeStep } from './history';
+import { insertMissingNames } from './linkChoices';
+import { loadPage } from './paging';
+import { deleteExisting, deletedStep, savedStep, upsertRecord } from './records';
 
 const PAGE_NAMES = 20;
 
@@ -21,11 +21,11 @@ const selectTagTree = async (sql) => tagsAsOptions(await selectLinkOptions(sql, 
 const selectTagFamily = async (sql, id) => withDescendants(await selectRecords(sql, 'tags'), id);
 
 /** A page of people or places, from A to Z. `cursor` is the previous page's `next`. */
-export const loadNamePage = (env, kind, cursor = null) =>
-  env.db.read(async (sql) => {
-    const names = await selectNamesAfter(sql, kind, cursor ?? { searchKey: '', id: '' }, PAGE_NAMES);
-    return pageOf(names, PAGE_NAMES);
-  });
+export function loadNamePage(env, kind, cursor) {
+  const select = (sql, lastRow, limit) =>
+    selectNamesAfter(sql, kind, lastRow ?? { searchKey: '', id: '' }, limit, env.clock.nowSec());
+  return loadPage(env, select, cursor, PAGE_NAMES);
+}
 
 export const loadTagTree = (env) => env.db.read(selectTagTree);
 
@@ -34,9 +34,11 @@ export const loadListing = (env, kind, id) =>
   env.db.read(async (sql) => {
     const record = await selectRecord(sql, TABLE_OF[kind], id);
     if (!record) return null;
-    if (kind !== 'tag') return { ...record, kind, refIds: [id], usage: await selectUsage(sql, id), budgets: [] };
+    const nowSec = env.clock.nowSec();
+    if (kind !== 'tag')
+      return { ...record, kind, refIds: [id], usage: await selectUsage(sql, id, nowSec), budgets: [] };
     const refIds = await selectTagFamily(sql, id);
-    const usage = await selectTagUsage(sql, refIds);
+    const usage = await selectTagUsage(sql, refIds, nowSec);
     return { ...record, kind, refIds, usage, budgets: await selectTagBudgets(sql, refIds) };
   });
 
@@ -49,50 +51,53 @@ export const loadMatches = (env, typed) =>
     }),
   );
 
-/** Creates a person or a place, or with an `id` changes one. Resolves to the id. */
-export const storeNamed = (env, kind, draft) =>
-  env.db.write(async (sql) => {
+/** Creates a person or a place, or with an `id` changes one. */
+export const saveNamed = (env, kind, draft) =>
+  writeStep(env, async (sql, moment) => {
     const table = TABLE_OF[kind];
     const twin = await selectByNameKey(sql, table, nameKey(withoutNul(draft.name)));
-    const { name, note } = readFields({
+    const { name, note } = parseFields({
       name() {
-        if (twin?.id !== draft.id) refuseTwin(twin);
-        return readName(draft.name);
+        if (twin?.id !== draft.id) refuseTakenName(twin);
+        return parseName(draft.name);
       },
-      note: () => readText(draft.note),
+      note: () => parseText(draft.note),
     });
-    return putRecord(env, sql, table, draft.id, { ...nameColumns(name), note });
+    const id = await upsertRecord(sql, moment, table, draft.id, { ...nameColumns(name), note });
+    return savedStep(kind, draft.id, { id, name });
   });
 
-/** Creates what is missing of a typed path. Resolves to the id of its last tag. */
-export const addTagPath = (env, typed) =>
-  env.db.write(async (sql) => {
+/** Creates what is missing of a typed path. The step's `id` is that of its last tag. */
+export const saveTagPath = (env, typed) =>
+  writeStep(env, async (sql, moment) => {
     const tags = await selectTagTree(sql);
-    const { name } = readFields({
+    const { name } = parseFields({
       name() {
-        const path = readTagPath(typed).join('/');
-        refuseTwin(optionNamed('tag', tags, path));
+        const path = parseTagPath(typed).join('/');
+        refuseTakenName(optionNamed('tag', tags, path));
         return path;
       },
     });
-    const [{ refId }] = await storeChoices(sql, momentOf(env), [{ kind: 'tag', refId: null, name }]);
-    return refId;
+    const [{ refId }] = await insertMissingNames(sql, moment, [{ kind: 'tag', refId: null, name }]);
+    return savedStep('tag', null, { id: refId, name });
   });
 
 /** Renames a tag, moves it, or both. The draft is { id, name, parentId }. */
-export const changeTag = (env, draft) =>
-  env.db.write(async (sql) => {
+export const saveTag = (env, draft) =>
+  writeStep(env, async (sql) => {
     const tags = await selectRecords(sql, 'tags');
-    mustExist(tags.find(({ id }) => id === draft.id));
+    const { path } = mustExist(tags.find(({ id }) => id === draft.id));
     for (const { id, fields } of planTagChange(tags, draft)) await updateRecord(sql, 'tags', id, fields);
+    return savedStep('tag', draft.id, { id: draft.id, name: path });
   });
 
 /** Blocks stay. A tag takes along its descendants and the budgets scoped to any of them. */
-export const eraseListing = (env, kind, id) =>
-  env.db.write(async (sql) => {
+export const deleteListing = (env, kind, id) =>
+  writeStep(env, async (sql) => {
     if (kind === 'tag') {
       const budgets = await selectTagBudgets(sql, await selectTagFamily(sql, id));
       await deleteRecords(sql, 'budgets', idsOf(budgets));
     }
-    await deleteRecords(sql, TABLE_OF[kind], [id]);
+    const { name, path } = await deleteExisting(sql, TABLE_OF[kind], id);
+    return deletedStep(kind, path ?? name);
   });

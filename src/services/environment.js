@@ -1,4 +1,5 @@
 import { connect } from '../db/connection';
+import { createJournalTriggers } from '../db/journalTriggers';
 import { migrate } from '../db/migrate';
 import { createIdSource } from '../domain/ids';
 import { dateAt } from '../domain/zones';
@@ -12,6 +13,7 @@ export async function openEnvironment(handle, { clock, ...devices }) {
   try {
     db = await connect(handle);
     await migrate(db);
+    await db.read(createJournalTriggers);
   } catch (error) {
     await (db ? db.close() : handle.closeAsync()).catch(() => {});
     throw error;

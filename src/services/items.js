@@ -6,18 +6,18 @@ import {
   selectUpkeep,
   selectUsualCategory,
 } from '../db/items';
-import { selectRecord, updateRecord } from '../db/rows';
+import { updateRecord } from '../db/rows';
 import { selectUsage } from '../db/usage';
-import { readEntry } from '../domain/entries';
-import { NOT_RETIRED, readItem, readRetirement } from '../domain/itemDraft';
-import { mustExist } from '../domain/refusal';
+import { parseEntry } from '../domain/entries';
+import { NOT_RETIRED, parseItem, parseRetirement } from '../domain/itemDraft';
 import { todayOf } from './environment';
-import { eraserOf, putRecord } from './records';
+import { writeStep } from './history';
+import { deleteExisting, deletedStep, savedStep, selectExisting, upsertRecord } from './records';
 
 /** What reading typed text depends on. */
 const typingContext = (env, decimalMark) => ({ decimalMark, today: todayOf(env) });
 
-export const loadItemCards = (env) => env.db.read(selectItemCards);
+export const loadItemCards = (env) => env.db.read((sql) => selectItemCards(sql, env.clock.nowSec()));
 
 export const loadItem = (env, id) => env.db.read((sql) => selectItem(sql, id));
 
@@ -26,41 +26,55 @@ export const loadItemLife = (env, id) =>
   env.db.read(async (sql) => {
     const item = await selectItem(sql, id);
     if (!item) return null;
-    return { ...item, usage: await selectUsage(sql, id), entries: await selectUpkeep(sql, id) };
+    return { ...item, usage: await selectUsage(sql, id, env.clock.nowSec()), entries: await selectUpkeep(sql, id) };
   });
 
 export const loadUsualCategory = (env, id) => env.db.read((sql) => selectUsualCategory(sql, id));
 
-/** Creates an item from a draft (`itemToDraft`), or changes the one with its `id`. Resolves to the id. */
-export const storeItem = (env, draft, decimalMark) =>
-  env.db.write(async (sql) => {
-    const stored = draft.id ? mustExist(await selectRecord(sql, 'items', draft.id)) : null;
-    const columns = readItem(draft, stored, typingContext(env, decimalMark));
-    const id = await putRecord(env, sql, 'items', draft.id, {
-      createdSec: stored?.createdSec ?? env.clock.nowSec(),
-      ...columns,
-    });
+/** Creates an item from a draft (`itemToDraft`), or changes the one with its `id`. */
+export const saveItem = (env, draft, decimalMark) =>
+  writeStep(env, async (sql, moment) => {
+    const stored = draft.id ? await selectExisting(sql, 'items', draft.id) : null;
+    const columns = parseItem(draft, stored, typingContext(env, decimalMark));
+    const createdSec = stored?.createdSec ?? moment.nowSec;
+    const id = await upsertRecord(sql, moment, 'items', draft.id, { createdSec, ...columns });
     await replaceItemPhotos(sql, id, draft);
-    return id;
+    return savedStep('item', draft.id, { id, name: columns.name });
   });
 
 /** Retires an item, or corrects its retirement. */
 export const retireItem = (env, id, draft, decimalMark) =>
-  env.db.write(async (sql) => {
-    const stored = mustExist(await selectRecord(sql, 'items', id));
-    await updateRecord(sql, 'items', id, readRetirement(draft, stored, typingContext(env, decimalMark)));
+  writeStep(env, async (sql) => {
+    const stored = await selectExisting(sql, 'items', id);
+    await updateRecord(sql, 'items', id, parseRetirement(draft, stored, typingContext(env, decimalMark)));
+    return { kind: 'retired', about: { name: stored.name } };
   });
 
-export const reinstateItem = (env, id) => env.db.write((sql) => updateRecord(sql, 'items', id, NOT_RETIRED));
+export const reinstateItem = (env, id) =>
+  writeStep(env, async (sql) => {
+    const { name } = await selectExisting(sql, 'items', id);
+    await updateRecord(sql, 'items', id, NOT_RETIRED);
+    return { kind: 'broughtBack', about: { name } };
+  });
 
-export const eraseItem = (env, id) => env.db.write((sql) => deleteItemRows(sql, id));
+export const deleteItem = (env, id) =>
+  writeStep(env, async (sql) => {
+    const { name } = await selectExisting(sql, 'items', id);
+    await deleteItemRows(sql, id);
+    return deletedStep('item', name);
+  });
 
 /** Adds upkeep outside any block, or with an `id` changes that entry wherever it is. */
-export const storeUpkeep = (env, draft, decimalMark) =>
-  env.db.write(async (sql) => {
-    const storedDate = draft.id && mustExist(await selectRecord(sql, 'money_entries', draft.id)).date;
-    const { id, ...entry } = readEntry(draft, { ...typingContext(env, decimalMark), storedDate });
-    await putRecord(env, sql, 'money_entries', id, entry);
+export const saveUpkeep = (env, draft, decimalMark) =>
+  writeStep(env, async (sql, moment) => {
+    const { name } = await selectExisting(sql, 'items', draft.itemId);
+    const storedDate = draft.id && (await selectExisting(sql, 'money_entries', draft.id)).date;
+    const { id, ...entry } = parseEntry(draft, { ...typingContext(env, decimalMark), storedDate });
+    return savedStep('upkeep', id, { id: await upsertRecord(sql, moment, 'money_entries', id, entry), name });
   });
 
-export const eraseUpkeep = eraserOf('money_entries');
+export const deleteUpkeep = (env, id) =>
+  writeStep(env, async (sql) => {
+    const { itemId } = await deleteExisting(sql, 'money_entries', id);
+    return deletedStep('upkeep', (await selectExisting(sql, 'items', itemId)).name);
+  });

@@ -1,80 +1,140 @@
-import { selectBlock, selectBlocks, selectBlocksAround, selectLastBlock } from '../db/blocks';
-import { applyChange, isStillStored } from '../db/changes';
-import { reverseChange } from '../domain/block';
+// Each edit is one step: select the blocks, let a pure plan decide, and apply its change.
+import {
+  selectBlock,
+  selectBlockAfter,
+  selectBlocks,
+  selectBlocksAround,
+  selectLastBlock,
+  selectLatestBlocks,
+} from '../db/blocks';
+import { selectCategoryTitle } from '../db/categories';
+import { applyChange } from '../db/changes';
+import { REPAIR_REACH_BLOCKS, planClockRepair } from '../domain/edits/clockRepair';
 import { planBackfill, planExtend, slotBetween } from '../domain/edits/fill';
-import { planStart, planStop } from '../domain/edits/live';
+import { START_REACH_BLOCKS, planDrop, planStart, planStop } from '../domain/edits/live';
 import { planBoundaryMove, planDelete, planInsert, planMerge, planSplit } from '../domain/edits/reshape';
 import { Refusal, mustExist } from '../domain/refusal';
-import { momentOf } from './environment';
+import { isLive } from '../domain/spans';
+import { writeStep } from './history';
 
 /**
- * Runs one ledger edit as one transaction: `plan(sql, moment)` loads what it needs and returns a change.
- * Resolves to the step, { kind, before, after }, that Undo keeps. `kind` is a key under `steps` in the wording.
+ * Applies a plan's change, and returns it as a step of that `kind`. The step is told by the category of `block`,
+ * and perhaps of `otherBlock`, and by the instant `sec` or else the block's span.
  */
-export function commitEdit(env, kind, plan) {
-  // The time of the tap counts, not the time at which the queue gets to it.
-  const moment = momentOf(env);
-  return env.db.write(async (sql) => {
-    const change = await plan(sql, moment);
-    await applyChange(sql, change);
-    return { kind, ...change };
-  });
+export async function applyEdit(sql, kind, change, { block, otherBlock, sec }) {
+  await applyChange(sql, change);
+  const { startSec, endSec } = block;
+  const about = {
+    name: await selectCategoryTitle(sql, block.categoryId),
+    otherName: otherBlock && (await selectCategoryTitle(sql, otherBlock.categoryId)),
+    ...(sec !== undefined || isLive(block) ? { sec: sec ?? startSec } : { span: { startSec, endSec } }),
+  };
+  return { kind, about, ...change };
 }
 
 /** The options with their instants in whole seconds. Null would count as 1970, and NaN pass every comparison. */
-function withWholeSeconds(options = {}) {
-  const instants = Object.entries(options).filter(([key, sec]) => key.endsWith('Sec') && sec !== undefined);
-  if (instants.some(([, sec]) => sec === null || Number.isNaN(sec))) throw new Refusal('errors.timeInvalid');
-  return { ...options, ...Object.fromEntries(instants.map(([key, sec]) => [key, Math.round(sec)])) };
+function inWholeSeconds(options = {}) {
+  const rounded = { ...options };
+  for (const [key, sec] of Object.entries(options)) {
+    if (!key.endsWith('Sec') || sec === undefined) continue;
+    if (sec === null || Number.isNaN(sec)) throw new Refusal('errors.timeInvalid');
+    rounded[key] = Math.round(sec);
+  }
+  return rounded;
 }
 
-/** Makes a service of a pure `plan`. `load(sql, options, moment)` resolves to the records that the plan takes. */
-const editOf = (load) => (kind, plan) => (env, given) =>
-  commitEdit(env, kind, async (sql, moment) => {
-    const options = withWholeSeconds(given);
-    return plan(moment, ...(await load(sql, options, moment)), options);
-  });
-
-const onLast = editOf(async (sql) => [await selectLastBlock(sql)]);
-const onBlock = editOf(async (sql, { blockId }) => [mustExist(await selectBlock(sql, blockId))]);
-
-const onPair = editOf(async (sql, { blockIds }) => {
-  const [first, second] = await selectBlocks(sql, blockIds);
-  return [first, mustExist(second)];
-});
-
-/** `slotSec` is any instant of the gap that is meant. */
-const onSlot = editOf(async (sql, { slotSec }, { nowSec }) => {
+/** The gap that holds the instant `slotSec`. */
+async function selectSlot(sql, slotSec, nowSec) {
   const { previous, next } = await selectBlocksAround(sql, slotSec);
   const slot = slotBetween(previous, next, nowSec);
   if (slot.startSec > slotSec) throw new Refusal('ledger.errors.slotTaken');
-  return [slot];
-});
-
-/** Options: `categoryId`, and optionally `atSec` (started earlier) and `links`. */
-export const startBlock = onLast('start', planStart);
-export const stopBlock = onLast('stop', planStop);
-export const backfillSlot = onSlot('backfill', planBackfill);
-export const extendOverSlot = onSlot('extend', planExtend);
-export const splitBlock = onBlock('split', planSplit);
-export const insertIntoBlock = onBlock('insert', planInsert);
-export const deleteBlock = onBlock('delete', (_, block) => planDelete(block));
-export const mergeBlocks = onPair('merge', planMerge);
-export const moveBoundary = onPair('boundary', planBoundaryMove);
-
-const STALE_CAUSES = { 'errors.gone': 'history.errors.deletedSince', 'errors.overlap': 'history.errors.changedSince' };
-
-/** Applies a step again, unless that would overwrite a later change. Such a refusal has `isStale` set. */
-export async function redoStep(env, step) {
-  const stale = (code) => Object.assign(new Refusal(code), { isStale: true });
-  try {
-    await env.db.write(async (sql) => {
-      if (!(await isStillStored(sql, step.before))) throw stale('history.errors.changedSince');
-      await applyChange(sql, step);
-    });
-  } catch (error) {
-    throw STALE_CAUSES[error.code] ? stale(STALE_CAUSES[error.code]) : error;
-  }
+  return slot;
 }
 
-export const undoStep = (env, step) => redoStep(env, reverseChange(step));
+async function selectPair(sql, blockIds) {
+  const [first, second] = await selectBlocks(sql, blockIds);
+  return [first, mustExist(second)];
+}
+
+export async function applyStart(sql, moment, options) {
+  // Only a start in the past can touch more than the last block.
+  const latest = await selectLatestBlocks(sql, options.atSec === undefined ? 1 : START_REACH_BLOCKS);
+  const change = planStart(moment, latest, inWholeSeconds(options));
+  return applyEdit(sql, 'start', change, { block: change.after.at(-1) });
+}
+
+/** Options: `categoryId`, and optionally `atSec` (started earlier), `replacesDetails` and `links`. */
+export const startBlock = (env, options) => writeStep(env, (sql, moment) => applyStart(sql, moment, options));
+
+export const stopBlock = (env, options) =>
+  writeStep(env, async (sql, moment) => {
+    const block = await selectLastBlock(sql);
+    const change = planStop(moment, block, inWholeSeconds(options));
+    return applyEdit(sql, 'stop', change, { block, sec: change.after[0]?.endSec });
+  });
+
+export const dropSlip = (env, { blockId }) =>
+  writeStep(env, async (sql, moment) => {
+    const block = mustExist(await selectBlock(sql, blockId));
+    const change = planDrop(moment, block, await selectBlockAfter(sql, block.startSec));
+    return applyEdit(sql, 'drop', change, { block });
+  });
+
+/** `shownSec` is when the repair was shown, so that it gives the times that were. */
+export const repairClock = (env, shownSec = Infinity) =>
+  writeStep(env, async (sql, moment) => {
+    const change = planClockRepair(
+      { ...moment, nowSec: Math.min(shownSec, moment.nowSec) },
+      await selectLatestBlocks(sql, REPAIR_REACH_BLOCKS),
+    );
+    return applyEdit(sql, 'repair', change, { block: change.after.at(-1) });
+  });
+
+export const backfillSlot = (env, given) =>
+  writeStep(env, async (sql, moment) => {
+    const options = inWholeSeconds(given);
+    const change = planBackfill(moment, await selectSlot(sql, options.slotSec, moment.nowSec), options);
+    return applyEdit(sql, 'backfill', change, { block: change.after[0] });
+  });
+
+export const extendOverSlot = (env, given) =>
+  writeStep(env, async (sql, moment) => {
+    const options = inWholeSeconds(given);
+    const change = planExtend(moment, await selectSlot(sql, options.slotSec, moment.nowSec), options);
+    return applyEdit(sql, 'extend', change, { block: change.after[0] });
+  });
+
+export const splitBlock = (env, options) =>
+  writeStep(env, async (sql, moment) => {
+    const block = mustExist(await selectBlock(sql, options.blockId));
+    const change = planSplit(moment, block, inWholeSeconds(options));
+    return applyEdit(sql, 'split', change, { block, sec: change.after[1].startSec });
+  });
+
+export const insertIntoBlock = (env, given) =>
+  writeStep(env, async (sql, moment) => {
+    const options = inWholeSeconds(given);
+    const change = planInsert(moment, mustExist(await selectBlock(sql, options.blockId)), options);
+    const inserted = change.after.find((block) => block.startSec === options.startSec);
+    return applyEdit(sql, 'insert', change, { block: inserted });
+  });
+
+export const deleteBlock = (env, { blockId }) =>
+  writeStep(env, async (sql) => {
+    const block = mustExist(await selectBlock(sql, blockId));
+    return applyEdit(sql, 'delete', planDelete(block), { block });
+  });
+
+export const mergeBlocks = (env, { blockIds, ...choices }) =>
+  writeStep(env, async (sql, moment) => {
+    const [first, second] = await selectPair(sql, blockIds);
+    const change = planMerge(moment, first, second, choices);
+    return applyEdit(sql, 'merge', change, { block: change.after[0] });
+  });
+
+export const moveBoundary = (env, options) =>
+  writeStep(env, async (sql, moment) => {
+    const [first, second] = await selectPair(sql, options.blockIds);
+    const change = planBoundaryMove(moment, first, second, inWholeSeconds(options));
+    return applyEdit(sql, 'boundary', change, { block: first, otherBlock: second, sec: change.after[0].endSec });
+  });

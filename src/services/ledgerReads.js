@@ -3,6 +3,7 @@ import {
   selectBlocksAround,
   selectBlocksInSpan,
   selectLastBlock,
+  selectLatestBlocks,
   selectLinkedNames,
   selectRecordedSeconds,
 } from '../db/blocks';
@@ -15,13 +16,13 @@ import { spanOfDay } from '../domain/zones';
 import { momentOf } from './environment';
 
 /** The whole blocks that meet a date, and the names that they refer to. */
-export async function readDay(sql, date, zone) {
+export async function selectWholeDay(sql, date, zone) {
   const span = spanOfDay(date, zone);
   const blocks = await selectBlocksInSpan(sql, span);
   return { date, zone, ...span, blocks, names: await selectLinkedNames(sql, blocks) };
 }
 
-export const loadDay = (env, date) => env.db.read((sql) => readDay(sql, date, env.clock.zone()));
+export const loadDay = (env, date) => env.db.read((sql) => selectWholeDay(sql, date, env.clock.zone()));
 
 /** The ledger's growing end: the last block, the one before it if that one is live, and what tends to come next. */
 export const loadPresent = (env) =>
@@ -35,6 +36,8 @@ export const loadPresent = (env) =>
       habits: learnHabits(await selectRecentStarts(sql), momentOf(env)),
     };
   });
+
+export const loadLatestBlocks = (env, limit) => env.db.read((sql) => selectLatestBlocks(sql, limit));
 
 export const loadSlot = (env, sec) => env.db.read((sql) => selectBlocksAround(sql, sec));
 

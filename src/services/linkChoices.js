@@ -10,8 +10,8 @@ import {
 import { selectProfile } from '../db/profile';
 import { TABLE_OF, insertRecords } from '../db/rows';
 import { indexById } from '../domain/ids';
-import { readTagPath, tagsAsOptions } from '../domain/links';
-import { nameColumns, nameKey, readName } from '../domain/text';
+import { parseTagPath, tagsAsOptions } from '../domain/links';
+import { nameColumns, nameKey, parseName } from '../domain/text';
 
 const MAX_USUAL = 6;
 
@@ -40,7 +40,7 @@ async function insertNamed(sql, moment, table, name, fields) {
 }
 
 const inTable = (table) => async (sql, moment, typed) =>
-  (await selectByNameKey(sql, table, nameKey(typed))) ?? insertNamed(sql, moment, table, readName(typed));
+  (await selectByNameKey(sql, table, nameKey(typed))) ?? insertNamed(sql, moment, table, parseName(typed));
 
 const FIND_OR_CREATE = {
   person: inTable(TABLE_OF.person),
@@ -49,12 +49,12 @@ const FIND_OR_CREATE = {
     const { currency } = await selectProfile(sql);
     return (
       (await selectActiveItemNamed(sql, nameKey(typed))) ??
-      insertNamed(sql, moment, 'items', readName(typed), { currency, createdSec: moment.nowSec })
+      insertNamed(sql, moment, 'items', parseName(typed), { currency, createdSec: moment.nowSec })
     );
   },
   async tag(sql, moment, typed) {
     let tag = null;
-    for (const name of readTagPath(typed)) {
+    for (const name of parseTagPath(typed)) {
       const place = { parentId: tag?.id ?? null, path: tag ? `${tag.path}/${name}` : name };
       tag =
         (await selectChildTag(sql, place.parentId, nameKey(name))) ??
@@ -65,7 +65,7 @@ const FIND_OR_CREATE = {
 };
 
 /** The links that choices stand for. Inside the caller's transaction, it creates the names that are missing. */
-export async function storeChoices(sql, moment, choices) {
+export async function insertMissingNames(sql, moment, choices) {
   const links = [];
   for (const { kind, refId, name } of choices) {
     links.push({ kind, refId: refId ?? (await FIND_OR_CREATE[kind](sql, moment, name)).id });

@@ -2,10 +2,12 @@ import { selectBlock } from '../db/blocks';
 import { selectUnusedPaths } from '../db/photos';
 import { insertRecords } from '../db/rows';
 import { replaceBlocks, reviseBlock } from '../domain/block';
-import { PHOTO_FOLDER, photoPath, photoPrefix, readTakenSec } from '../domain/photos';
+import { PHOTO_FOLDER, photoPath, photoPrefix, parseTakenSec } from '../domain/photos';
 import { Refusal, mustExist } from '../domain/refusal';
-import { commitEdit } from './ledgerEdits';
+import { writeStep } from './history';
+import { applyEdit } from './ledgerEdits';
 import { loadOwner } from './profile';
+import { savedStep, selectExisting } from './records';
 
 /** Resolves to the `photos` that were kept, and the `problems` (Refusals) of those that were not. */
 async function keepPictures(env, pictures, onNamed) {
@@ -17,7 +19,7 @@ async function keepPictures(env, pictures, onNamed) {
     const path = photoPath(profile.id, id, extension);
     onNamed(path);
     await env.files.adopt(source, path).then(
-      () => photos.push({ id, path, width, height, takenSec: readTakenSec(exif, env.clock.zone()) }),
+      () => photos.push({ id, path, width, height, takenSec: parseTakenSec(exif, env.clock.zone()) }),
       // Counted below. The next picture may be smaller, so it is still tried.
       () => {},
     );
@@ -38,15 +40,22 @@ export const resumePicking = (env, { onNamed }) =>
   env.photoPicker.resume(async (pictures, owner) => ({ owner, ...(await keepPictures(env, pictures, onNamed)) }));
 
 export const attachToBlock = (env, { id }, photos) =>
-  commitEdit(env, 'edit', async (sql, moment) => {
+  writeStep(env, async (sql, moment) => {
     const block = mustExist(await selectBlock(sql, id));
-    return replaceBlocks([block], [reviseBlock(moment, block, { photos: [...block.photos, ...photos] })]);
+    const revised = reviseBlock(moment, block, { photos: [...block.photos, ...photos] });
+    return applyEdit(sql, 'edit', replaceBlocks([block], [revised]), { block });
   });
 
-export function attachToItem(env, { kind, id }, photos) {
-  const rows = photos.map((photo) => ({ ...photo, itemId: id, isReceipt: kind === 'receipt' }));
-  return env.db.write((sql) => insertRecords(sql, 'photos', rows));
-}
+export const attachToItem = (env, { kind, id }, photos) =>
+  writeStep(env, async (sql) => {
+    const item = await selectExisting(sql, 'items', id);
+    await insertRecords(
+      sql,
+      'photos',
+      photos.map((photo) => ({ ...photo, itemId: id, isReceipt: kind === 'receipt' })),
+    );
+    return savedStep('item', id, item);
+  });
 
 /**
  * Deletes the files of this ledger that neither the database nor `listHeld()` names. Files from under another

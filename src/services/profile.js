@@ -2,17 +2,17 @@ import { selectProfile } from '../db/profile';
 import { insertRecords, updateRecord } from '../db/rows';
 import { CATEGORY_COLORS } from '../domain/categories';
 import { BUILT_IN_TEMPLATES } from '../domain/reflections';
-import { readFields } from '../domain/refusal';
-import { nameColumns, readText, TEXT_LIMITS } from '../domain/text';
+import { parseFields } from '../domain/refusal';
+import { nameColumns, parseText, TEXT_LIMITS } from '../domain/text';
 
-const readDisplayName = (typed) => readFields({ displayName: () => readText(typed, TEXT_LIMITS.name) });
+const parseDisplayName = (typed) => parseFields({ displayName: () => parseText(typed, TEXT_LIMITS.name) });
 
 export const loadOwner = (env) => env.db.read(selectProfile);
 
 export const createOwner = (env, { displayName, currency, weekStart, categoryNames }) =>
   env.db.write(async (sql) => {
     const profile = { id: env.newId(), createdSec: env.clock.nowSec(), currency, weekStart };
-    await insertRecords(sql, 'profile', [{ ...profile, ...readDisplayName(displayName) }]);
+    await insertRecords(sql, 'profile', [{ ...profile, ...parseDisplayName(displayName) }]);
     const colors = Object.values(CATEGORY_COLORS);
     await insertRecords(
       sql,
@@ -27,9 +27,9 @@ export const createOwner = (env, { displayName, currency, weekStart, categoryNam
     return selectProfile(sql);
   });
 
-export const updateOwner = (env, fields) =>
+export const saveOwner = (env, fields) =>
   env.db.write(async (sql) => {
-    const checked = 'displayName' in fields ? { ...fields, ...readDisplayName(fields.displayName) } : fields;
+    const checked = 'displayName' in fields ? { ...fields, ...parseDisplayName(fields.displayName) } : fields;
     await updateRecord(sql, 'profile', (await selectProfile(sql)).id, checked);
     return selectProfile(sql);
   });

@@ -1,12 +1,13 @@
 import { selectReflectionsBefore, selectReflectionsOn } from '../db/reflections';
-import { deleteRecords, selectRecord, selectRecords } from '../db/rows';
-import { readReflection, readTemplate } from '../domain/reflections';
-import { Refusal, mustExist } from '../domain/refusal';
+import { selectRecord, selectRecords } from '../db/rows';
+import { parseReflection, parseTemplate } from '../domain/reflections';
+import { Refusal } from '../domain/refusal';
 import { todayOf } from './environment';
-import { inPages } from './paging';
-import { eraserOf, putRecord } from './records';
+import { writeStep } from './history';
+import { loadPage } from './paging';
+import { deleteExisting, deletedStep, savedStep, selectExisting, upsertRecord } from './records';
 
-export const listTemplates = (env) =>
+export const loadTemplates = (env) =>
   env.db.read(async (sql) => (await selectRecords(sql, 'templates')).sort((a, b) => b.isBuiltIn - a.isBuiltIn));
 
 export const loadTemplate = (env, id) => env.db.read((sql) => selectRecord(sql, 'templates', id));
@@ -16,32 +17,42 @@ async function refuseBuiltIn(sql, id) {
 }
 
 /** Makes a template of a `name` and the `lines` of its prompts, or with an `id` changes one. */
-export const storeTemplate = (env, { id, ...draft }) =>
-  env.db.write(async (sql) => {
+export const saveTemplate = (env, { id, ...draft }) =>
+  writeStep(env, async (sql, moment) => {
     if (id) await refuseBuiltIn(sql, id);
     const others = (await selectRecords(sql, 'templates')).filter((other) => other.id !== id);
-    return putRecord(env, sql, 'templates', id, readTemplate(draft, others));
+    const columns = parseTemplate(draft, others);
+    return savedStep('template', id, {
+      id: await upsertRecord(sql, moment, 'templates', id, columns),
+      name: columns.name,
+    });
   });
 
-export const eraseTemplate = (env, id) =>
-  env.db.write(async (sql) => {
+export const deleteTemplate = (env, id) =>
+  writeStep(env, async (sql) => {
     await refuseBuiltIn(sql, id);
-    await deleteRecords(sql, 'templates', [id]);
+    return deletedStep('template', (await deleteExisting(sql, 'templates', id)).name);
   });
 
 export const loadReflection = (env, id) => env.db.read((sql) => selectRecord(sql, 'reflections', id));
 export const loadDayReflections = (env, date) => env.db.read((sql) => selectReflectionsOn(sql, date));
-export const loadReflectionPage = inPages(selectReflectionsBefore);
+export const loadReflectionPage = (env, cursor) => loadPage(env, selectReflectionsBefore, cursor);
 
 /** A new reflection keeps the `templateName` and `prompts` that were on the screen. Later only its answers and date change. */
-export const storeReflection = (env, { id, templateId, templateName, prompts, ...draft }) =>
-  env.db.write(async (sql) => {
-    const storedDate = id && mustExist(await selectRecord(sql, 'reflections', id)).date;
-    const columns = readReflection(draft, { today: todayOf(env), storedDate });
-    if (id) return putRecord(env, sql, 'reflections', id, columns);
-    const template = await selectRecord(sql, 'templates', templateId);
-    const origin = { templateId: template?.id ?? null, templateName, promptsJson: JSON.stringify(prompts) };
-    return putRecord(env, sql, 'reflections', null, { ...origin, ...columns });
+export const saveReflection = (env, { id, templateId, templateName, prompts, ...draft }) =>
+  writeStep(env, async (sql, moment) => {
+    const stored = id ? await selectExisting(sql, 'reflections', id) : null;
+    const columns = parseReflection(draft, { today: todayOf(env), storedDate: stored?.date });
+    if (!stored) {
+      const template = await selectRecord(sql, 'templates', templateId);
+      Object.assign(columns, { templateId: template?.id ?? null, templateName, promptsJson: JSON.stringify(prompts) });
+    }
+    const savedId = await upsertRecord(sql, moment, 'reflections', id, columns);
+    return savedStep('reflection', id, { id: savedId, name: stored?.templateName ?? templateName, date: columns.date });
   });
 
-export const eraseReflection = eraserOf('reflections');
+export const deleteReflection = (env, id) =>
+  writeStep(env, async (sql) => {
+    const { templateName, date } = await deleteExisting(sql, 'reflections', id);
+    return deletedStep('reflection', templateName, date);
+  });

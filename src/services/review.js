@@ -1,3 +1,4 @@
+import { selectCategories } from '../db/categories';
 import {
   selectCategoryGroups,
   selectEmotionBlocks,
@@ -8,6 +9,7 @@ import {
 } from '../db/review';
 import { selectRecords } from '../db/rows';
 import { addDays, listDates } from '../domain/dates';
+import { indexById } from '../domain/ids';
 import { peaksAndValleys, rankByTime, rankTree } from '../domain/review';
 import { sumOf } from '../domain/spans';
 import { dayStartSec, spanOfDates } from '../domain/zones';
@@ -16,13 +18,14 @@ import { momentOf } from './environment';
 // A point's `at` is its place in the period, from 0 to 1.
 async function blockPoints(sql, span) {
   const blocks = await selectEmotionBlocks(sql, span);
+  const categories = indexById(await selectCategories(sql));
   return blocks
     .filter(({ seconds }) => seconds > 0)
-    .map(({ fromSec, seconds, category, emotion }) => ({
+    .map(({ fromSec, seconds, categoryId, emotion }) => ({
       at: (fromSec + seconds / 2 - span.startSec) / (span.endSec - span.startSec),
       value: emotion,
       fromSec,
-      category,
+      category: categories[categoryId].title,
     }));
 }
 
@@ -34,12 +37,13 @@ async function dayPoints(sql, { first, last }, { nowSec, zone }) {
   return dates.map((date, index) => ({ at: (index + 0.5) / dates.length, value: means[index], date }));
 }
 
-async function loadRankings(sql, span) {
+async function selectRankings(sql, span) {
   const named = await selectNamedSeconds(sql, span);
   const ofKind = (kind) => named.filter((entry) => entry.kind === kind).map((entry) => ({ ...entry, ids: [entry.id] }));
+  const categories = (await selectCategories(sql)).map((category) => ({ ...category, name: category.title }));
   const tags = (await selectRecords(sql, 'tags')).map((tag) => ({ ...tag, name: tag.path }));
   return {
-    category: rankTree(await selectRecords(sql, 'categories'), await selectCategoryGroups(sql, span)),
+    category: rankTree(categories, await selectCategoryGroups(sql, span)),
     tag: rankTree(tags, await selectTagGroups(sql, span)),
     person: rankByTime(ofKind('person')),
     place: rankByTime(ofKind('place')),
@@ -52,7 +56,7 @@ export const loadReview = (env, period) =>
     const moment = momentOf(env);
     const span = spanOfDates(period.first, period.last, moment.zone);
     const soFar = { ...span, nowSec: moment.nowSec };
-    const rankings = await loadRankings(sql, soFar);
+    const rankings = await selectRankings(sql, soFar);
     const slices = rankings.category.filter(({ parentId }) => parentId === null);
     const recordedSec = sumOf(slices, ({ seconds }) => seconds);
     const points = await (period.level === 'day' ? blockPoints(sql, soFar) : dayPoints(sql, period, moment));

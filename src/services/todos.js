@@ -1,45 +1,56 @@
-import { selectLastBlock } from '../db/blocks';
-import { selectRecord } from '../db/rows';
-import { selectDoneTodosBefore, selectUnfinishedTodos } from '../db/todos';
-import { readDate } from '../domain/dates';
-import { planStart } from '../domain/edits/live';
-import { Refusal, mustExist, readFields } from '../domain/refusal';
-import { TEXT_LIMITS, nameKey, readName } from '../domain/text';
-import { commitEdit } from './ledgerEdits';
-import { inPages } from './paging';
-import { eraserOf, putRecord } from './records';
+import { selectRecord, updateRecord } from '../db/rows';
+import { hasTodoBlock, selectDoneTodosBefore, selectUnfinishedTodos } from '../db/todos';
+import { parsePickedDate } from '../domain/dates';
+import { Refusal, parseFields } from '../domain/refusal';
+import { TEXT_LIMITS, nameKey, parseName } from '../domain/text';
+import { writeStep } from './history';
+import { applyStart } from './ledgerEdits';
+import { loadPage } from './paging';
+import { deleteExisting, deletedStep, savedStep, selectExisting, upsertRecord } from './records';
 
-export const listUnfinishedTodos = (env) => env.db.read(selectUnfinishedTodos);
-export const loadDoneTodoPage = inPages(selectDoneTodosBefore);
+export const loadUnfinishedTodos = (env) => env.db.read(selectUnfinishedTodos);
 
-/** Makes a todo, or with an `id` changes one. Resolves to its id. */
-export const storeTodo = (env, { id, title, categoryId = null, due }) =>
-  env.db.write((sql) => {
-    const fields = readFields({
+export const loadDoneTodoPage = (env, cursor) => loadPage(env, selectDoneTodosBefore, cursor);
+
+/** Makes a todo, or with an `id` changes one. */
+export const saveTodo = (env, { id, title, categoryId = null, due }) =>
+  writeStep(env, async (sql, moment) => {
+    const fields = parseFields({
       title: () => {
         if (!nameKey(title)) throw new Refusal('todo.errors.titleRequired');
-        return readName(title, TEXT_LIMITS.title);
+        return parseName(title, TEXT_LIMITS.title);
       },
-      due: () => readDate(due, { optional: true }),
+      due: () => parsePickedDate(due, { optional: true }),
     });
-    return putRecord(env, sql, 'todos', id, { ...fields, categoryId });
+    const savedId = await upsertRecord(sql, moment, 'todos', id, { ...fields, categoryId });
+    return savedStep('todo', id, { id: savedId, name: fields.title });
   });
 
-const markTodo = (env, id, state) => env.db.write((sql) => putRecord(env, sql, 'todos', id, state));
+export const finishTodo = (env, id) =>
+  writeStep(env, async (sql, { nowSec }) => {
+    const { title } = await selectExisting(sql, 'todos', id);
+    await updateRecord(sql, 'todos', id, { status: 'done', doneSec: nowSec });
+    return { kind: 'finished', about: { name: title } };
+  });
 
-export const finishTodo = (env, id) => markTodo(env, id, { status: 'done', doneSec: env.clock.nowSec() });
-export const reopenTodo = (env, id) => markTodo(env, id, { status: 'open', doneSec: null });
-export const eraseTodo = eraserOf('todos');
+/** A todo that has been started goes back to being in progress. */
+export const reopenTodo = (env, id) =>
+  writeStep(env, async (sql) => {
+    const { title } = await selectExisting(sql, 'todos', id);
+    const status = (await hasTodoBlock(sql, id)) ? 'in_progress' : 'open';
+    await updateRecord(sql, 'todos', id, { status, doneSec: null });
+    return { kind: 'reopened', about: { name: title } };
+  });
 
-/** Makes the todo the live block, in its own category unless `categoryId` is given. Undo restores its status too. */
-export const startTodo = (env, id, categoryId) =>
-  commitEdit(env, 'start', async (sql, moment) => {
-    const { status, doneSec, ...todo } = mustExist(await selectRecord(sql, 'todos', id));
+export const deleteTodo = (env, id) =>
+  writeStep(env, async (sql) => deletedStep('todo', (await deleteExisting(sql, 'todos', id)).title));
+
+/** Makes the todo the live block, in its own category or in `categoryId`, which it then keeps. */
+export const startTodo = (env, { id, categoryId }) =>
+  writeStep(env, async (sql, moment) => {
+    const todo = await selectExisting(sql, 'todos', id);
     const category = await selectRecord(sql, 'categories', categoryId ?? todo.categoryId);
     if (!category || category.isArchived) throw new Refusal('todo.errors.needsCategory');
-    const { before, after } = planStart(moment, await selectLastBlock(sql), { categoryId: category.id, todoId: id });
-    return {
-      before: { ...before, todos: [{ id, status, doneSec }] },
-      after: { ...after, todos: [{ id, status: 'in_progress', doneSec: null }] },
-    };
+    await updateRecord(sql, 'todos', id, { status: 'in_progress', doneSec: null, categoryId: category.id });
+    return applyStart(sql, moment, { categoryId: category.id, todoId: id });
   });

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { useTicker, useToday } from './ticker';
 
 // Null stands for today, so that the selection rolls over at midnight.
-const useChosenDate = create(() => ({ date: null }));
+const useChosenDate = create(() => ({ date: null, spot: null }));
 
 /** The day that the Ledger and the Diary both show. */
 export function useSelectedDay() {
@@ -10,4 +10,9 @@ export function useSelectedDay() {
   return useChosenDate((chosen) => chosen.date) ?? today;
 }
 
-export const selectDay = (date) => useChosenDate.setState({ date: date === useTicker.getState().today ? null : date });
+/** With `sec`, the Ledger also scrolls to that instant. */
+export const chooseDay = (date, sec) =>
+  useChosenDate.setState({ date: date === useTicker.getState().today ? null : date, spot: sec ? { sec } : null });
+
+/** The { sec } of the last choice, or null. It is a new object at each choice. */
+export const useChosenSpot = () => useChosenDate((chosen) => chosen.spot);

@@ -1,5 +1,5 @@
-import { saveMetricDef } from '../../src/services/metricDefs';
-import { updateOwner } from '../../src/services/profile';
+import { saveMetricDef } from '../../src/services/metrics';
+import { saveOwner } from '../../src/services/profile';
 import { WCAG_AA, findViolations } from '../support/accessibility';
 import { expect, test } from '../support/browserApp';
 import { at } from '../support/ledger';
@@ -154,7 +154,7 @@ test('a reflection outlives its template, and can still be edited', async ({ app
 });
 
 test('built-in templates read in the app’s language', async ({ app }) => {
-  await app.launch({ url: '/studio/templates', seed: ({ env }) => updateOwner(env, { language: 'zh-CN' }) });
+  await app.launch({ url: '/studio/templates', seed: ({ env }) => saveOwner(env, { language: 'zh-CN' }) });
   await app.tap('填写GROW');
   await expect(app.field('目标：你想达成什么？')).toBeVisible();
 });

@@ -5,7 +5,7 @@ import { MIGRATIONS } from '../../src/db/migrate';
 import { addDays } from '../../src/domain/dates';
 import { createBackup } from '../../src/services/backup/create';
 import { isBackupDue } from '../../src/services/backup/status';
-import { updateOwner } from '../../src/services/profile';
+import { saveOwner } from '../../src/services/profile';
 import {
   backUp,
   filesIn,
@@ -99,7 +99,7 @@ describe('a backup', () => {
 
   test.each([true, false])('takes the lock setting %s from the device', async (isLockEnabled) => {
     const ledger = await startLedger([]);
-    await updateOwner(ledger.env, { isLockEnabled: !isLockEnabled });
+    await saveOwner(ledger.env, { isLockEnabled: !isLockEnabled });
     const { rows } = await restoreInto(newDirectory(), (await backUp(ledger)).files.map(sourceAt), { isLockEnabled });
     expect(JSON.parse(rows.profile[0]).is_lock_enabled).toBe(Number(isLockEnabled));
   });
@@ -138,7 +138,7 @@ test('a backup is due at 30 days of records that none holds, old days filled in 
   await record(1, '12');
   expect(await isBackupDue(ledger.env)).toBe(true);
 
-  await updateOwner(ledger.env, { lastBackupSec: at('18:00') });
+  await saveOwner(ledger.env, { lastBackupSec: at('18:00') });
   expect(await isBackupDue(ledger.env)).toBe(false);
   ledger.setNow('18:01');
   for (let days = 1; days <= 30; days++) await record(days, '09');

@@ -1,9 +1,10 @@
-import { matchOptions, readChoice } from '../../src/domain/links';
-import { readMetricValue } from '../../src/domain/metrics';
-import { readAmount } from '../../src/domain/money';
-import { redoStep, splitBlock, undoStep } from '../../src/services/ledgerEdits';
+import { matchOptions, parseChoice } from '../../src/domain/links';
+import { parseMetricValue } from '../../src/domain/metrics';
+import { parseAmount } from '../../src/domain/money';
+import { redoSteps, undoSteps } from '../../src/services/history';
+import { splitBlock } from '../../src/services/ledgerEdits';
 import { loadLinkOptions, loadPreviousChoices } from '../../src/services/linkChoices';
-import { saveMetricDef } from '../../src/services/metricDefs';
+import { saveMetricDef } from '../../src/services/metrics';
 import { openDraft, typedEntries, typedName } from '../support/blockDraft';
 import { TODAY, at, createLedger, dumpTables, refusal } from '../support/ledger';
 
@@ -40,7 +41,7 @@ describe('amounts', () => {
     ['1.250', 'KWD', '.', 1250],
     ['1.250', 'EUR', ',', 125000],
   ])('%s %s on a device with “%s” is %i', (typed, currency, decimalMark, minor) => {
-    expect(readAmount(typed, { currency, decimalMark })).toBe(minor);
+    expect(parseAmount(typed, { currency, decimalMark })).toBe(minor);
   });
 
   test('every fault is named at its own field, and nothing is saved, new names included', async () => {
@@ -86,9 +87,9 @@ describe('Save', () => {
     expect(saved).toMatchObject([
       { emotion: null, photos: [], entries: [], links: block.links, metrics: [{ value: 7.5 }] },
     ]);
-    await undoStep(ledger.env, step);
+    await undoSteps(ledger.env, step.stepId);
     expect(await ledger.blocks()).toEqual([block]);
-    await redoStep(ledger.env, step);
+    await redoSteps(ledger.env, step.stepId);
     expect(await ledger.blocks()).toEqual(saved);
   });
 
@@ -137,7 +138,7 @@ describe('names', () => {
 
   test('case, Unicode form and outer spaces do not make a second person', async () => {
     const sam = await ledger.addNamed('person', 'Sam');
-    expect(readChoice('person', (await offerOf('person')).options, 'sam ')).toEqual({ ...sam, name: 'Sam' });
+    expect(parseChoice('person', (await offerOf('person')).options, 'sam ')).toEqual({ ...sam, name: 'Sam' });
     const { save } = await plainDraft();
     await save({ links: ['ＳＡＭ', 'Zoé', 'zoe\u0301', "Bobby'); --"].map((name) => typedName('person', name)) });
     expect(column('SELECT name FROM people ORDER BY id')).toEqual(['Sam', 'Zoé', "Bobby'); --"]);
@@ -164,7 +165,7 @@ describe('names', () => {
     expect(column('SELECT path FROM tags ORDER BY id')).toEqual(namesOf(offer.options));
     expect((await ledger.blocks())[0].links).toHaveLength(2);
     expect(namesOf(matchOptions('tag', offer, 'clients / ac'))).toEqual(['Work/clients/acme']);
-    expect(() => readChoice('tag', offer.options, ' / ')).toThrow('errors.nameRequired');
+    expect(() => parseChoice('tag', offer.options, ' / ')).toThrow('errors.nameRequired');
   });
 
   test('usual items and “Same as last time” follow the category and leave retired items out', async () => {
@@ -185,7 +186,7 @@ describe('names', () => {
 });
 
 describe('metrics', () => {
-  const read = (typed, type = 'number') => readMetricValue(typed, { type, decimalMark: '.' });
+  const read = (typed, type = 'number') => parseMetricValue(typed, { type, decimalMark: '.' });
 
   test('values are read as people type them', () => {
     expect(['7,5', '−3', '-0', '１２', '10,000'].map((typed) => read(typed))).toEqual([7.5, -3, 0, 12, 10000]);

@@ -1,7 +1,7 @@
 import { endAfterStartPick, endRange, startRange, suggestedEnd } from '../../src/domain/blockTimes';
 import { likeliestDate, resolvePick } from '../../src/domain/picks';
 import { dateAt } from '../../src/domain/zones';
-import { undoStep } from '../../src/services/ledgerEdits';
+import { undoSteps } from '../../src/services/history';
 import { openDraft, typedEntries } from '../support/blockDraft';
 import { TODAY, ZONE, at, createLedger, dumpTables, refusal } from '../support/ledger';
 
@@ -104,7 +104,7 @@ describe('saving', () => {
 
       const step = await draft.save(wider, { movesBoundaries: true });
       expect(await ledger.outline()).toEqual(['Reading 08:00-08:30', 'Work 08:30-10:20', 'Lunch 10:20-live']);
-      await undoStep(ledger.env, step);
+      await undoSteps(ledger.env, step.stepId);
       expect(dumpTables(ledger.handle)).toEqual(before);
     });
 

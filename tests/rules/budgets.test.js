@@ -1,8 +1,8 @@
 import { budgetProgress, budgetToDraft } from '../../src/domain/budgets';
-import { eraseBudget, loadBudgets, storeBudget } from '../../src/services/budgets';
+import { deleteBudget, loadBudgets, saveBudgetDraft } from '../../src/services/budgets';
 import { saveCategory } from '../../src/services/categories';
-import { storeUpkeep } from '../../src/services/items';
-import { updateOwner } from '../../src/services/profile';
+import { saveUpkeep } from '../../src/services/items';
+import { saveOwner } from '../../src/services/profile';
 import { TODAY, at, createLedger, refusal } from '../support/ledger';
 
 const HOUR = 3600;
@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 const addBudget = (fields) =>
-  storeBudget(
+  saveBudgetDraft(
     ledger.env,
     { ...budgetToDraft(null, typing), name: 'Budget', period: 'week', amount: '100', ...fields },
     '.',
@@ -45,7 +45,7 @@ test('only expenses in the budget’s own currency count, whatever the profile�
     { amountMinor: 700, currency: 'USD' },
     { amountMinor: 900, currency: 'GBP', direction: 'income' },
   );
-  await updateOwner(ledger.env, { currency: 'USD' });
+  await saveOwner(ledger.env, { currency: 'USD' });
   expect(await progress()).toMatchObject([{ used: 1000, leftOut: [{ currency: 'USD', amountMinor: 700 }] }]);
 });
 
@@ -79,7 +79,7 @@ test('a parent category includes its children, and upkeep in no block counts onl
   await ledger.addBlock(calls, '09:00', '10:00', { entries: [{ amountMinor: 500 }] });
   await spend({ amountMinor: 20 });
   const { refId: itemId } = await ledger.addNamed('item', 'Bike');
-  await storeUpkeep(
+  await saveUpkeep(
     ledger.env,
     { itemId, amount: '70', currency: 'EUR', direction: 'expense', label: '', date: TODAY },
     '.',
@@ -96,7 +96,7 @@ test('each period is the current one, and weeks begin on the profile’s week st
   }
   for (const period of ['day', 'week', 'month', 'quarter', 'year']) await addTimeBudget({ period });
   expect(await used()).toEqual([1, 2, 3, 4, 5].map((hours) => hours * HOUR));
-  await updateOwner(ledger.env, { weekStart: 0 });
+  await saveOwner(ledger.env, { weekStart: 0 });
   expect((await used())[1]).toBe(3 * HOUR);
 });
 
@@ -147,6 +147,6 @@ test('a budget changes kind, and is deleted', async () => {
   expect(await loadBudgets(ledger.env)).toMatchObject([{ limitValue: 1000, currency: 'JPY' }]);
   await addTimeBudget({ id });
   expect(await loadBudgets(ledger.env)).toMatchObject([{ id, limitValue: 600, currency: null }]);
-  await eraseBudget(ledger.env, id);
+  await deleteBudget(ledger.env, id);
   await expect(addBudget({ id })).rejects.toMatchObject(refusal('errors.gone'));
 });

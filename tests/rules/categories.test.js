@@ -3,12 +3,13 @@ import { listDates } from '../../src/domain/dates';
 import {
   archiveCategory,
   deleteCategory,
-  listCategories,
-  listCategoryUses,
+  loadCategories,
+  loadCategoryUses,
   restoreCategory,
   saveCategory,
 } from '../../src/services/categories';
-import { deleteBlock, stopBlock, undoStep } from '../../src/services/ledgerEdits';
+import { undoSteps } from '../../src/services/history';
+import { deleteBlock, stopBlock } from '../../src/services/ledgerEdits';
 import { loadPresent } from '../../src/services/ledgerReads';
 import { ZONE, createLedger, refusal } from '../support/ledger';
 
@@ -20,7 +21,7 @@ beforeEach(async () => {
 });
 
 const save = (fields) => saveCategory(env, fields);
-const stored = async (id) => (await listCategories(env)).find((entry) => entry.id === id);
+const stored = async (id) => (await loadCategories(env)).find((entry) => entry.id === id);
 const archive = (id) => archiveCategory(env, id);
 
 describe('a category', () => {
@@ -57,7 +58,7 @@ describe('a category', () => {
 
   test('is unique among its siblings only, and is listed under its parent', async () => {
     const id = await save({ name: 'Reading', parentId: category.Work });
-    expect((await listCategories(env)).slice(0, 3).map(({ name, depth }) => `${depth} ${name}`)).toEqual([
+    expect((await loadCategories(env)).slice(0, 3).map(({ name, depth }) => `${depth} ${name}`)).toEqual([
       '0 Work',
       '1 Reading',
       '0 Reading',
@@ -78,7 +79,7 @@ describe('a category', () => {
 
 describe('archiving', () => {
   const archivedNames = async () =>
-    (await listCategories(env)).filter((entry) => entry.isArchived).map(({ name }) => name);
+    (await loadCategories(env)).filter((entry) => entry.isArchived).map(({ name }) => name);
 
   test('takes the descendants along and unpins them; restoring one brings back its ancestors', async () => {
     const clients = await save({ name: 'Clients', parentId: category.Work, isPinned: true });
@@ -116,7 +117,7 @@ describe('deleting', () => {
     ['children', async (id) => archive(await save({ name: 'Calls', parentId: id }))],
   ])('is refused while %s use the category', async (kind, putToUse) => {
     await putToUse(category.Work);
-    expect(await listCategoryUses(env, category.Work)).toEqual([[kind, 1]]);
+    expect(await loadCategoryUses(env, category.Work)).toEqual([[kind, 1]]);
     await expect(deleteCategory(env, category.Work)).rejects.toMatchObject(refusal('categoryManager.errors.inUse'));
     await deleteCategory(env, category.Rest);
     expect([await stored(category.Work), await stored(category.Rest)]).toEqual([expect.anything(), undefined]);
@@ -126,7 +127,9 @@ describe('deleting', () => {
     const block = await ledger.addBlock('Work', '09:00', '10:00');
     const step = await deleteBlock(env, { blockId: block.id });
     await deleteCategory(env, category.Work);
-    await expect(undoStep(env, step)).rejects.toMatchObject(refusal('history.errors.deletedSince', { isStale: true }));
+    await expect(undoSteps(env, step.stepId)).rejects.toMatchObject(
+      refusal('history.errors.deletedSince', { isStale: true }),
+    );
     expect(await ledger.outline()).toEqual([]);
   });
 });
@@ -136,7 +139,7 @@ describe('the one-tap row', () => {
 
   async function row() {
     const { habits, live } = await loadPresent(env);
-    return quickRow(await listCategories(env), habits, live?.categoryId).map((entry) => entry?.name);
+    return quickRow(await loadCategories(env), habits, live?.categoryId).map((entry) => entry?.name);
   }
 
   /** The same day, as [category, start, end], on each day of the last week. */

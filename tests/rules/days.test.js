@@ -7,7 +7,7 @@ import { loadCoverage, loadDay, loadPresent } from '../../src/services/ledgerRea
 import { TODAY, at, createLedger } from '../support/ledger';
 import { addReferences } from '../support/ledgerDetails';
 
-async function readDay({ env, time }, date = TODAY) {
+async function selectWholeDay({ env, time }, date = TODAY) {
   const segments = segmentDay(await loadDay(env, date), time.nowSec);
   const clock = (sec) => timeAt(sec, time.zone);
   const outline = segments.map(
@@ -24,20 +24,20 @@ test('ninety blocks of 40 seconds total an hour, and the rest of the day is unre
   }
   await stopBlock(ledger.env);
   ledger.setNow('18:00');
-  expect(await readDay(ledger, '2026-06-09')).toMatchObject({ recordedSec: 3600, unrecordedSec: 23 * 3600 });
+  expect(await selectWholeDay(ledger, '2026-06-09')).toMatchObject({ recordedSec: 3600, unrecordedSec: 23 * 3600 });
 });
 
 test('touching blocks leave no gap, and what is after now is not unrecorded', async () => {
   const ledger = await createLedger();
   await ledger.addBlock('Work', '09:00', '10:15');
   await ledger.addBlock('Reading', '10:15', '12:00');
-  expect((await readDay(ledger)).outline).toEqual([
+  expect((await selectWholeDay(ledger)).outline).toEqual([
     'gap 00:00-09:00',
     'block 09:00-10:15',
     'block 10:15-12:00',
     'gap 12:00-18:00',
   ]);
-  expect((await readDay(ledger, '2026-06-11')).segments).toEqual([]);
+  expect((await selectWholeDay(ledger, '2026-06-11')).segments).toEqual([]);
 });
 
 test.each([
@@ -48,7 +48,7 @@ test.each([
   const ledger = await createLedger();
   await ledger.addBlock('Sleep', `${eve} 23:00`, `${date} 07:00`);
   const late = await ledger.addBlock('Reading', `${date} 23:00`, `${date} 23:20`);
-  const [evening, day] = [await readDay(ledger, eve), await readDay(ledger, date)];
+  const [evening, day] = [await selectWholeDay(ledger, eve), await selectWholeDay(ledger, date)];
   expect(evening.recordedSec).toBe(3600);
   expect(evening.segments.at(-1)).toMatchObject({ fromEarlierDay: false, intoLaterDay: true });
   expect(day.segments[0]).toMatchObject({ fromEarlierDay: true, intoLaterDay: false });
@@ -67,18 +67,18 @@ test('a block that ends or starts at midnight is on one day only', async () => {
 test('a live block fills the days that it has crossed, grows on today alone, and is on no later day', async () => {
   const ledger = await createLedger();
   await ledger.addBlock('Work', '2026-06-08 09:00', null);
-  const [crossed, today] = [await readDay(ledger, '2026-06-09'), await readDay(ledger)];
+  const [crossed, today] = [await selectWholeDay(ledger, '2026-06-09'), await selectWholeDay(ledger)];
   expect(crossed).toMatchObject({ recordedSec: 86400, segments: [{ isGrowing: false, intoLaterDay: true }] });
   expect(today).toMatchObject({ recordedSec: 18 * 3600, segments: [{ isGrowing: true }], gaps: [] });
-  expect((await readDay(ledger, '2026-06-11')).segments).toEqual([]);
+  expect((await selectWholeDay(ledger, '2026-06-11')).segments).toEqual([]);
 });
 
 test('the first minute after Stop is unrecorded, but not yet counted as a gap', async () => {
   const ledger = await createLedger({ now: '18:00:59' });
   await ledger.addBlock('Work', '00:00', '18:00');
-  expect(await readDay(ledger)).toMatchObject({ unrecordedSec: 59, gaps: [] });
+  expect(await selectWholeDay(ledger)).toMatchObject({ unrecordedSec: 59, gaps: [] });
   ledger.setNow('18:01');
-  expect((await readDay(ledger)).gaps).toHaveLength(1);
+  expect((await selectWholeDay(ledger)).gaps).toHaveLength(1);
 });
 
 test('after a change of zone days are cut anew, and each block keeps the zone it was recorded in', async () => {
@@ -86,8 +86,8 @@ test('after a change of zone days are cut anew, and each block keeps the zone it
   await ledger.addBlock('Dinner', '2026-06-08 19:00', '2026-06-08 20:00');
   ledger.time.zone = 'Asia/Tokyo';
   await startBlock(ledger.env, { categoryId: ledger.category.Sleep });
-  expect((await readDay(ledger, '2026-06-08')).recordedSec).toBe(0);
-  expect((await readDay(ledger, '2026-06-09')).outline[1]).toBe('block 02:00-03:00');
+  expect((await selectWholeDay(ledger, '2026-06-08')).recordedSec).toBe(0);
+  expect((await selectWholeDay(ledger, '2026-06-09')).outline[1]).toBe('block 02:00-03:00');
   expect(await loadExtent(ledger.env)).toMatchObject({ first: '2026-06-09' });
   expect((await ledger.blocks()).map((block) => block.zone)).toEqual(['Europe/Berlin', 'Asia/Tokyo']);
 });
@@ -96,7 +96,10 @@ test('with the clock behind the live block’s start, its time is 0 and no span 
   const ledger = await createLedger({ now: '09:00' });
   await ledger.addBlock('Work', '10:00', null);
   expect(lengthSoFar((await loadPresent(ledger.env)).live, at('09:00'))).toBe(0);
-  expect(await readDay(ledger)).toMatchObject({ recordedSec: 0, outline: ['gap 00:00-09:00', 'block 10:00-10:00'] });
+  expect(await selectWholeDay(ledger)).toMatchObject({
+    recordedSec: 0,
+    outline: ['gap 00:00-09:00', 'block 10:00-10:00'],
+  });
 });
 
 test('the calendar measures past days against their length and today against the part that has passed', async () => {

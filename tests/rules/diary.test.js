@@ -1,6 +1,6 @@
 import { updateRecord } from '../../src/db/rows';
 import { diaryText } from '../../src/domain/diary';
-import { loadDiary, saveAddendum, storeDiaryText } from '../../src/services/diary';
+import { loadDiary, saveAddendum, saveDiaryText } from '../../src/services/diary';
 import { formatIn } from '../support/format';
 import { TODAY, createLedger } from '../support/ledger';
 
@@ -66,7 +66,7 @@ test('the stored page follows a rename and a change of zone, and the addendum is
   const { env, handle } = ledger;
   expect(await pageOf(ledger)).toMatchObject({ isStored: true, addendum: '' });
   await ledger.addBlock('Work', '09:00', '10:00');
-  await storeDiaryText(env, await pageOf(ledger));
+  await saveDiaryText(env, await pageOf(ledger));
   await saveAddendum(env, TODAY, 'Mine, so far ');
   expect(await pageOf(ledger)).toMatchObject({ isStored: true });
 
@@ -74,7 +74,7 @@ test('the stored page follows a rename and a change of zone, and the addendum is
   ledger.time.zone = 'Europe/London';
   const page = await pageOf(ledger);
   expect([page.isStored, diaryText(page)]).toEqual([false, 'From 08:00 to 09:00, Job.']);
-  await storeDiaryText(env, page);
+  await saveDiaryText(env, page);
   expect(handle.raw.prepare('SELECT generated_text, addendum FROM diary_pages').raw().all()).toEqual([
     ['From 08:00 to 09:00, Job.', 'Mine, so far '],
   ]);

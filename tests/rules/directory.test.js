@@ -11,7 +11,7 @@ beforeEach(async () => {
   env = ledger.env;
 });
 
-const tag = async (path) => ({ kind: 'tag', refId: await directory.addTagPath(env, path) });
+const tag = async (path) => ({ kind: 'tag', refId: await directory.saveTagPath(env, path) });
 const idOf = async (path) => (await directory.loadTagTree(env)).find(({ name }) => name === path).id;
 const paths = () => ledger.handle.raw.prepare('SELECT path FROM tags ORDER BY path').pluck().all();
 const refusedAt = (field, code) => refusal(code, { field });
@@ -22,7 +22,7 @@ async function search(typed) {
 }
 
 describe.each(['person', 'place'])('a %s', (kind) => {
-  const store = (name, more) => directory.storeNamed(env, kind, { name, note: '', ...more });
+  const store = (name, more) => directory.saveNamed(env, kind, { name, note: '', ...more });
 
   test('counts touching blocks once', async () => {
     const links = [{ kind, refId: await store('Sam') }];
@@ -45,7 +45,7 @@ describe.each(['person', 'place'])('a %s', (kind) => {
   test('leaves its blocks when deleted', async () => {
     const id = await store('Sam');
     const block = await ledger.addBlock('Work', '09:00', '10:00', { links: [{ kind, refId: id }] });
-    await directory.eraseListing(env, kind, id);
+    await directory.deleteListing(env, kind, id);
     expect(await ledger.blocks()).toEqual([{ ...block, links: [] }]);
     expect(await directory.loadListing(env, kind, id)).toBeNull();
     await expect(store('Sam', { id })).rejects.toMatchObject(refusal('errors.gone'));
@@ -73,8 +73,8 @@ describe('tags', () => {
 
   test('renaming and moving carry descendants', async () => {
     for (const path of ['work/clients/acme', 'workout', 'old']) await tag(path);
-    await directory.changeTag(env, { id: await idOf('work'), name: 'Job', parentId: null });
-    await directory.changeTag(env, { id: await idOf('Job/clients'), name: 'buyers', parentId: await idOf('old') });
+    await directory.saveTag(env, { id: await idOf('work'), name: 'Job', parentId: null });
+    await directory.saveTag(env, { id: await idOf('Job/clients'), name: 'buyers', parentId: await idOf('old') });
     expect(paths()).toEqual(['Job', 'old', 'old/buyers', 'old/buyers/acme', 'workout']);
     expect((await search('old')).names).toEqual(['old', 'old/buyers', 'old/buyers/acme']);
   });
@@ -89,7 +89,7 @@ describe('tags', () => {
     for (const path of ['a/b', 'x/y', '1/2/3/4/5/6/7/8/9']) await tag(path);
     const before = dumpTables(ledger.handle);
     const draft = { id: await idOf('a'), name, parentId: await idOf(parent) };
-    await expect(directory.changeTag(env, draft)).rejects.toMatchObject(refusedAt(field, code));
+    await expect(directory.saveTag(env, draft)).rejects.toMatchObject(refusedAt(field, code));
     expect(dumpTables(ledger.handle)).toEqual(before);
   });
 
@@ -104,7 +104,7 @@ describe('tags', () => {
       usage: { blocks: 1, endedSec: HOUR_SEC },
       budgets: [{ name: 'Clients' }],
     });
-    await directory.eraseListing(env, 'tag', id);
+    await directory.deleteListing(env, 'tag', id);
     expect(paths()).toEqual(['workout']);
     expect(ledger.handle.raw.prepare('SELECT name FROM budgets').pluck().all()).toEqual(['Gym']);
     expect(await ledger.blocks()).toMatchObject([{ links: [links[2]] }]);

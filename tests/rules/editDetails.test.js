@@ -1,4 +1,5 @@
 import { inspectMerge } from '../../src/domain/edits/reshape';
+import { redoSteps, undoSteps } from '../../src/services/history';
 import * as edits from '../../src/services/ledgerEdits';
 import { at, createLedger, dumpTables, refusal } from '../support/ledger';
 import { addReferences } from '../support/ledgerDetails';
@@ -123,17 +124,17 @@ describe('Undo and Redo', () => {
       steps.push(await (minutes < 30 ? split({ atSec: block.endSec - minutes * 60 }) : remove()));
       states.push(dumpTables(ledger.handle));
     }
-    for (const step of [...steps].reverse()) await edits.undoStep(env, step);
+    for (const step of [...steps].reverse()) await undoSteps(env, step.stepId);
     expect(dumpTables(ledger.handle)).toEqual(states[0]);
     for (const [index, step] of steps.entries()) {
-      await edits.redoStep(env, step);
+      await redoSteps(env, step.stepId);
       expect(dumpTables(ledger.handle)).toEqual(states[index + 1]);
     }
   });
 
   const undone = (edit) => async () => {
     const step = await edit();
-    await edits.undoStep(env, step);
+    await undoSteps(env, step.stepId);
     return step;
   };
   const CORRECT_REPAIR = 'UPDATE money_entries SET amount_minor = 9900 WHERE item_id IS NOT NULL';
@@ -167,7 +168,7 @@ describe('Undo and Redo', () => {
     const step = await remove();
     await execute("UPDATE people SET name = 'Samuel'; UPDATE items SET status = 'retired', retired_on = '2026-06-10'");
     const { people, items } = dumpTables(ledger.handle);
-    await edits.undoStep(env, step);
+    await undoSteps(env, step.stepId);
     expect(await ledger.blocks()).toEqual([block]);
     expect(dumpTables(ledger.handle)).toMatchObject({ people, items });
   });
@@ -177,10 +178,10 @@ describe('Undo and Redo', () => {
     ledger.handle.beforeStatement = (text) => {
       if (text === 'COMMIT') throw new Error('database or disk is full');
     };
-    const error = await edits.undoStep(env, step).catch((thrown) => thrown);
+    const error = await undoSteps(env, step.stepId).catch((thrown) => thrown);
     expect([error.code, error.isStale]).toEqual(['errors.storageFull', undefined]);
     ledger.handle.beforeStatement = null;
-    await edits.undoStep(env, step);
+    await undoSteps(env, step.stepId);
     expect(await ledger.blocks()).toEqual([block]);
   });
 });

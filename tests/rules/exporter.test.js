@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { unzipSync } from 'fflate';
 import { createExporter } from '../../src/platform/exporter';
 import { deviceFiles } from '../../src/platform/files';
-import { saveZip } from '../../src/services/export/zip';
+import { saveZip } from '../../src/services/transfer/zipWriter';
 import { refusal } from '../support/ledger';
 import { discardPhone, phone, resetPhone } from '../support/phoneDevice';
 

@@ -3,12 +3,12 @@ import * as budgets from '../../src/services/budgets';
 import * as categories from '../../src/services/categories';
 import * as diary from '../../src/services/diary';
 import * as directory from '../../src/services/directory';
+import { undoSteps } from '../../src/services/history';
 import * as items from '../../src/services/items';
 import * as edits from '../../src/services/ledgerEdits';
-import { eraseMetric } from '../../src/services/metricCharts';
-import { saveMetricDef } from '../../src/services/metricDefs';
+import { deleteMetric, saveMetricDef } from '../../src/services/metrics';
 import { attachToBlock, attachToItem } from '../../src/services/photos';
-import { createOwner, updateOwner } from '../../src/services/profile';
+import { createOwner, saveOwner } from '../../src/services/profile';
 import * as reflections from '../../src/services/reflections';
 import * as todos from '../../src/services/todos';
 import { openDraft, typedEntries, typedName } from '../support/blockDraft';
@@ -29,7 +29,7 @@ async function furnishedLedger() {
   const second = await ledger.addBlock('Work', '10:00', '11:00', references.everything());
   await ledger.addBlock('Reading', '12:00', null, references.everything());
   await categories.archiveCategory(env, category.Chores);
-  const retiredId = await items.storeItem(env, itemToDraft(blankItem({ name: 'Kettle' }, 'EUR'), '.'), '.');
+  const retiredId = await items.saveItem(env, itemToDraft(blankItem({ name: 'Kettle' }, 'EUR'), '.'), '.');
   await items.retireItem(env, retiredId, SOLD, '.');
   return {
     ...ledger,
@@ -41,9 +41,9 @@ async function furnishedLedger() {
     categoryId: category.Lunch,
     itemId: references.bike.refId,
     draft: await openDraft(ledger, first),
-    budgetId: await budgets.storeBudget(env, { ...BUDGET, scopeType: 'tag', scopeId: references.tag.refId }, '.'),
-    templateId: await reflections.storeTemplate(env, { name: 'Own', lines: 'Why?' }),
-    reflectionId: await reflections.storeReflection(env, REFLECTION),
+    budgetId: await budgets.saveBudgetDraft(env, { ...BUDGET, scopeType: 'tag', scopeId: references.tag.refId }, '.'),
+    templateId: await reflections.saveTemplate(env, { name: 'Own', lines: 'Why?' }),
+    reflectionId: await reflections.saveReflection(env, REFLECTION),
     step: await edits.startBlock(env, { categoryId: category.Rest }),
   };
 }
@@ -60,7 +60,7 @@ const WRITES = {
   merge: ({ env, blockIds }) => edits.mergeBlocks(env, { blockIds }),
   'move a boundary': ({ env, blockIds }) => edits.moveBoundary(env, { blockIds, atSec: at('09:45') }),
   'delete a block': ({ env, blockId }) => edits.deleteBlock(env, { blockId }),
-  undo: ({ env, step }) => edits.undoStep(env, step),
+  undo: ({ env, step }) => undoSteps(env, step.stepId),
   'save a block': ({ draft }) =>
     draft.save({
       note: 'New',
@@ -69,36 +69,36 @@ const WRITES = {
     }),
   'recover a block’s photo': ({ env, first }) => attachToBlock(env, first, [PHOTO]),
   'recover an item’s photo': ({ env, itemId }) => attachToItem(env, { kind: 'item', id: itemId }, [PHOTO]),
-  'change the profile': ({ env }) => updateOwner(env, { currency: 'JPY' }),
+  'change the profile': ({ env }) => saveOwner(env, { currency: 'JPY' }),
   'save a category': ({ env }) => categories.saveCategory(env, { name: 'Piano', isPinned: true }),
   'archive a category': ({ env, categoryId }) => categories.archiveCategory(env, categoryId),
   'restore a category': ({ env, category }) => categories.restoreCategory(env, category.Chores),
   'delete a category': ({ env, categoryId }) => categories.deleteCategory(env, categoryId),
   'save an item': ({ env }) =>
-    items.storeItem(env, itemToDraft({ ...blankItem({ name: 'Tent' }, 'EUR'), photos: [PHOTO] }, '.'), '.'),
+    items.saveItem(env, itemToDraft({ ...blankItem({ name: 'Tent' }, 'EUR'), photos: [PHOTO] }, '.'), '.'),
   'retire an item': ({ env, itemId }) => items.retireItem(env, itemId, SOLD, '.'),
   'bring an item back': ({ env, retiredId }) => items.reinstateItem(env, retiredId),
-  'delete an item': ({ env, itemId }) => items.eraseItem(env, itemId),
+  'delete an item': ({ env, itemId }) => items.deleteItem(env, itemId),
   'save upkeep': ({ env, itemId }) =>
-    items.storeUpkeep(env, { itemId, amount: '9', currency: 'EUR', direction: 'expense', date: TODAY }, '.'),
-  'delete upkeep': ({ env, first }) => items.eraseUpkeep(env, first.entries[1].id),
-  'save a person': ({ env }) => directory.storeNamed(env, 'person', { name: 'Mia', note: '' }),
-  'delete a person': ({ env, sam }) => directory.eraseListing(env, 'person', sam.refId),
-  'add a tag path': ({ env }) => directory.addTagPath(env, 'work/clients/acme'),
-  'rename a tag': ({ env, tag }) => directory.changeTag(env, { id: tag.refId, name: 'job', parentId: null }),
-  'delete a tag': ({ env, tag }) => directory.eraseListing(env, 'tag', tag.refId),
+    items.saveUpkeep(env, { itemId, amount: '9', currency: 'EUR', direction: 'expense', date: TODAY }, '.'),
+  'delete upkeep': ({ env, first }) => items.deleteUpkeep(env, first.entries[1].id),
+  'save a person': ({ env }) => directory.saveNamed(env, 'person', { name: 'Mia', note: '' }),
+  'delete a person': ({ env, sam }) => directory.deleteListing(env, 'person', sam.refId),
+  'add a tag path': ({ env }) => directory.saveTagPath(env, 'work/clients/acme'),
+  'rename a tag': ({ env, tag }) => directory.saveTag(env, { id: tag.refId, name: 'job', parentId: null }),
+  'delete a tag': ({ env, tag }) => directory.deleteListing(env, 'tag', tag.refId),
   'define a metric': ({ env }) => saveMetricDef(env, { name: 'Pages', unit: '', type: 'count', aggregate: 'sum' }),
-  'delete a metric': ({ env, metricId }) => eraseMetric(env, metricId),
-  'save a todo': ({ env }) => todos.storeTodo(env, { title: 'Call' }),
-  'start a todo': ({ env, todoId, categoryId }) => todos.startTodo(env, todoId, categoryId),
+  'delete a metric': ({ env, metricId }) => deleteMetric(env, metricId),
+  'save a todo': ({ env }) => todos.saveTodo(env, { title: 'Call' }),
+  'start a todo': ({ env, todoId, categoryId }) => todos.startTodo(env, { id: todoId, categoryId: categoryId }),
   'finish a todo': ({ env, todoId }) => todos.finishTodo(env, todoId),
-  'delete a todo': ({ env, todoId }) => todos.eraseTodo(env, todoId),
-  'save a budget': ({ env }) => budgets.storeBudget(env, BUDGET, '.'),
-  'delete a budget': ({ env, budgetId }) => budgets.eraseBudget(env, budgetId),
-  'save a template': ({ env }) => reflections.storeTemplate(env, { name: 'Other', lines: 'How?' }),
-  'delete a template': ({ env, templateId }) => reflections.eraseTemplate(env, templateId),
-  'save a reflection': ({ env }) => reflections.storeReflection(env, REFLECTION),
-  'delete a reflection': ({ env, reflectionId }) => reflections.eraseReflection(env, reflectionId),
+  'delete a todo': ({ env, todoId }) => todos.deleteTodo(env, todoId),
+  'save a budget': ({ env }) => budgets.saveBudgetDraft(env, BUDGET, '.'),
+  'delete a budget': ({ env, budgetId }) => budgets.deleteBudget(env, budgetId),
+  'save a template': ({ env }) => reflections.saveTemplate(env, { name: 'Other', lines: 'How?' }),
+  'delete a template': ({ env, templateId }) => reflections.deleteTemplate(env, templateId),
+  'save a reflection': ({ env }) => reflections.saveReflection(env, REFLECTION),
+  'delete a reflection': ({ env, reflectionId }) => reflections.deleteReflection(env, reflectionId),
   'save an addendum': ({ env }) => diary.saveAddendum(env, TODAY, 'Later'),
 };
 

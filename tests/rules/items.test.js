@@ -5,8 +5,9 @@ import { blankItem, itemToDraft } from '../../src/domain/itemDraft';
 import { foreignUpkeep, idleDays, itemFigures, lifeEvents, lifespanProgress } from '../../src/domain/itemFigures';
 import { arrangeItems, totalItems } from '../../src/domain/itemList';
 import { dateAt } from '../../src/domain/zones';
+import { undoSteps } from '../../src/services/history';
 import * as items from '../../src/services/items';
-import { deleteBlock, mergeBlocks, splitBlock, startBlock, undoStep } from '../../src/services/ledgerEdits';
+import { deleteBlock, mergeBlocks, splitBlock, startBlock } from '../../src/services/ledgerEdits';
 import { itemForms } from '../support/itemForms';
 import { TODAY, ZONE, createLedger, dumpTables, refusal } from '../support/ledger';
 
@@ -132,11 +133,11 @@ describe('ledger edits', () => {
         async (atSec, moves) => {
           const split = await splitBlock(env, { blockId: block.id, atSec, moved: moves ? [block.entries[0].id] : [] });
           expect(await figures(id)).toEqual(before);
-          const merge = await mergeBlocks(env, { blockIds: [split.after.blocks[1].id, unlinked.id] });
+          const merge = await mergeBlocks(env, { blockIds: [split.after[1].id, unlinked.id] });
           expect(await figures(id)).toMatchObject({ netMinor: 81900, usedSec: 5 * HOUR_SEC, uses: 2 });
-          await undoStep(env, merge);
+          await undoSteps(env, merge.stepId);
           expect(await figures(id)).toEqual(before);
-          await undoStep(env, split);
+          await undoSteps(env, split.stepId);
           expect(await figures(id)).toEqual(before);
         },
       ),
@@ -148,13 +149,13 @@ describe('ledger edits', () => {
     const id = await add({ price: '100' });
     const block = await use(id, '09:00', '10:00', { entries: [{ amountMinor: 2000, itemId: id }] });
     const correct = async (amount) =>
-      items.storeUpkeep(env, { ...entryToDraft((await life(id)).entries[0], '.'), amount }, '.');
+      items.saveUpkeep(env, { ...entryToDraft((await life(id)).entries[0], '.'), amount }, '.');
     await correct('25');
     expect((await ledger.blocks())[0].entries).toMatchObject([{ id: block.entries[0].id, amountMinor: 2500 }]);
     const deletion = await deleteBlock(env, { blockId: block.id });
     expect((await figures(id)).netMinor).toBe(12500);
     await correct('30');
-    await expect(undoStep(env, deletion)).rejects.toMatchObject(refusal('history.errors.changedSince'));
+    await expect(undoSteps(env, deletion.stepId)).rejects.toMatchObject(refusal('history.errors.changedSince'));
     expect((await figures(id)).netMinor).toBe(13000);
   });
 
@@ -173,7 +174,7 @@ describe('ledger edits', () => {
     const id = await add({ receipts: [{ id: 'r', path: 'r.jpg', width: 4, height: 3, takenSec: null }] });
     await use(id, '09:00', '10:00', { entries: [{ amountMinor: 2000, itemId: id }] });
     await upkeep(id, '7');
-    await items.eraseItem(env, id);
+    await items.deleteItem(env, id);
     expect(await ledger.blocks()).toMatchObject([{ links: [], entries: [{ amountMinor: 2000, itemId: null }] }]);
     expect(dumpTables(ledger.handle)).toMatchObject({ items: [], photos: [], money_entries: [expect.any(String)] });
     await expect(upkeep(id, '7')).rejects.toMatchObject(refusal('errors.gone'));

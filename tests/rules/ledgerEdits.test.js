@@ -1,3 +1,4 @@
+import { redoSteps, undoSteps } from '../../src/services/history';
 import * as edits from '../../src/services/ledgerEdits';
 import { at, createLedger, dumpTables, refusal } from '../support/ledger';
 
@@ -80,9 +81,9 @@ test.each([
   const step = await edit(ledger);
   const after = dumpTables(ledger.handle);
   expect((await ledger.outline()).join(', ')).toBe(expected);
-  await edits.undoStep(ledger.env, step);
+  await undoSteps(ledger.env, step.stepId);
   expect(dumpTables(ledger.handle)).toEqual(before);
-  await edits.redoStep(ledger.env, step);
+  await redoSteps(ledger.env, step.stepId);
   expect(dumpTables(ledger.handle)).toEqual(after);
 });
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { OWNED_LISTS } from '../../src/domain/block';
+import { OWNED_LISTS } from '../../src/domain/blockFields';
 import { listDates } from '../../src/domain/dates';
 import { segmentDay, summariseDay } from '../../src/domain/day';
 import { Refusal } from '../../src/domain/refusal';

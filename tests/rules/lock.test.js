@@ -1,6 +1,6 @@
 import { delayAfter } from '../../src/domain/passcode';
 import { deviceLock } from '../../src/platform/lock';
-import { checkPasscode, findLockMethod, storeDeviceMethod, storePasscode } from '../../src/services/lock';
+import { checkPasscode, loadLockMethod, saveDeviceMethod, savePasscode } from '../../src/services/lock';
 import { refusal } from '../support/ledger';
 import { discardPhone, phone, resetPhone } from '../support/phoneDevice';
 
@@ -9,7 +9,7 @@ jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 
 let nowSec;
 const env = { lock: deviceLock, clock: { nowSec: () => nowSec } };
-const choose = (passcode = '271828', repeated = passcode) => storePasscode(env, { passcode, repeated });
+const choose = (passcode = '271828', repeated = passcode) => savePasscode(env, { passcode, repeated });
 const check = (typed) => checkPasscode(env, typed).catch(({ code, params }) => params.seconds ?? code);
 
 async function miss(times) {
@@ -80,7 +80,7 @@ describe('an app passcode', () => {
 describe('the way to unlock', () => {
   const ENTRIES = {
     passcode: choose,
-    device: () => storeDeviceMethod(env),
+    device: () => saveDeviceMethod(env),
     missing() {},
     unreadable: () => phone.keychain.set('app-lock', new Error('Could not decrypt')),
   };
@@ -97,7 +97,7 @@ describe('the way to unlock', () => {
   ])('with a %s entry and a screen lock of level %i is %s', async (entry, level, expected) => {
     await ENTRIES[entry]();
     phone.screenLock.level = level;
-    expect(await findLockMethod(env).catch(({ code }) => code)).toBe(expected);
+    expect(await loadLockMethod(env).catch(({ code }) => code)).toBe(expected);
   });
 
   test.each([

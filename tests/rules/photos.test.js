@@ -1,9 +1,10 @@
 import { readFileSync, readdirSync, renameSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { pathsInSteps, photoPath, readTakenSec } from '../../src/domain/photos';
+import { pathsInSteps, photoPath, parseTakenSec } from '../../src/domain/photos';
 import { deviceFiles } from '../../src/platform/files';
 import { devicePhotoPicker } from '../../src/platform/photoPicker';
-import { deleteBlock, undoStep } from '../../src/services/ledgerEdits';
+import { undoSteps } from '../../src/services/history';
+import { deleteBlock } from '../../src/services/ledgerEdits';
 import { attachToItem, locatePhoto, pickPhotos, resumePicking, sweepPhotos } from '../../src/services/photos';
 import { ZONE, at, createLedger, refusal } from '../support/ledger';
 import { discardPhone, phone, resetPhone } from '../support/phoneDevice';
@@ -120,7 +121,7 @@ test.each([
   ['    :  :     :  :  ', undefined, null],
   [undefined, undefined, null],
 ])('EXIF time %p with offset %p is %p', (DateTimeOriginal, OffsetTimeOriginal, instant) => {
-  expect(readTakenSec({ DateTimeOriginal, OffsetTimeOriginal }, ZONE)).toBe(instant && Date.parse(instant) / 1000);
+  expect(parseTakenSec({ DateTimeOriginal, OffsetTimeOriginal }, ZONE)).toBe(instant && Date.parse(instant) / 1000);
 });
 
 describe('the sweep', () => {
@@ -137,7 +138,7 @@ describe('the sweep', () => {
     const block = await ledger.addBlock('Work', '09:00', '10:00', { photos: await pickNamed('cat') });
     const step = await deleteBlock(ledger.env, { blockId: block.id });
     await sweepPhotos(ledger.env, () => pathsInSteps([step]));
-    await Promise.all([sweepPhotos(ledger.env, nothingHeld), undoStep(ledger.env, step)]);
+    await Promise.all([sweepPhotos(ledger.env, nothingHeld), undoSteps(ledger.env, step.stepId)]);
     expect(onDisk()).toEqual(['cat']);
 
     await deleteBlock(ledger.env, { blockId: block.id });

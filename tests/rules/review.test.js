@@ -3,7 +3,7 @@ import { periodAround, stepPeriod } from '../../src/domain/periods';
 import { peaksAndValleys } from '../../src/domain/review';
 import { loadBlockPage } from '../../src/services/blockList';
 import { saveCategory } from '../../src/services/categories';
-import { addTagPath } from '../../src/services/directory';
+import { saveTagPath } from '../../src/services/directory';
 import { loadReview } from '../../src/services/review';
 import { TODAY, createLedger } from '../support/ledger';
 
@@ -32,7 +32,7 @@ test.each([
 });
 
 test('a parent includes its descendants and counts a block once, and slices never overlap', async () => {
-  const tag = async (path) => ({ kind: 'tag', refId: await addTagPath(ledger.env, path) });
+  const tag = async (path) => ({ kind: 'tag', refId: await saveTagPath(ledger.env, path) });
   const calls = await saveCategory(ledger.env, { name: 'Calls', parentId: ledger.category.Work });
   const both = await ledger.addBlock(calls, '09:00', '10:00', { links: [await tag('work/a'), await tag('work/b')] });
   await ledger.addBlock('Work', '10:00', '12:00');

@@ -4,7 +4,7 @@ import { PERIOD_LEVELS, periodAround } from '../../src/domain/periods';
 import { sumOf } from '../../src/domain/spans';
 import { usageSoFar } from '../../src/domain/usage';
 import { saveCategory } from '../../src/services/categories';
-import { addTagPath, loadListing } from '../../src/services/directory';
+import { saveTagPath, loadListing } from '../../src/services/directory';
 import { loadReview } from '../../src/services/review';
 import { createLedger } from '../support/ledger';
 
@@ -43,7 +43,7 @@ async function record(plan, zone, start) {
   ids.Sales = await saveCategory(env, { name: 'Sales', parentId: ids.Calls });
   for (const key of ALL_LINKS) {
     const [kind, name] = key.split(' ');
-    ids[key] = kind === 'tag' ? await addTagPath(env, name) : (await ledger.addNamed(kind, name)).refId;
+    ids[key] = kind === 'tag' ? await saveTagPath(env, name) : (await ledger.addNamed(kind, name)).refId;
   }
   const dateOf = calendarIn(zone);
   const quarters = [];

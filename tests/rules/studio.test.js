@@ -1,9 +1,8 @@
 import { updateRecord } from '../../src/db/rows';
 import { pointPeriods } from '../../src/domain/metricSeries';
 import { periodAround } from '../../src/domain/periods';
-import { redoStep, undoStep } from '../../src/services/ledgerEdits';
-import { eraseMetric, loadMetricBlockCount, loadMetricCharts } from '../../src/services/metricCharts';
-import { saveMetricDef } from '../../src/services/metricDefs';
+import { redoSteps, undoSteps } from '../../src/services/history';
+import { deleteMetric, loadMetricBlockCount, loadMetricCharts, saveMetricDef } from '../../src/services/metrics';
 import * as reflections from '../../src/services/reflections';
 import * as todos from '../../src/services/todos';
 import { TODAY, at, createLedger, dumpTables, refusal } from '../support/ledger';
@@ -25,23 +24,23 @@ async function readAllPages(service) {
 }
 
 describe('todos', () => {
-  const addTodo = (fields) => todos.storeTodo(env, { title: 'Report', categoryId: ledger.category.Work, ...fields });
+  const addTodo = (fields) => todos.saveTodo(env, { title: 'Report', categoryId: ledger.category.Work, ...fields });
 
   test('Start now ends the live block, and Undo and Redo take the status along', async () => {
     await ledger.addBlock('Rest', '17:00', null);
     const id = await addTodo();
     const before = dumpTables(ledger.handle);
-    const step = await todos.startTodo(env, id);
+    const step = await todos.startTodo(env, { id });
     expect(await ledger.outline()).toEqual(['Rest 17:00-18:00', 'Work 18:00-live']);
     expect((await ledger.blocks())[1].todoId).toBe(id);
-    await undoStep(env, step);
+    await undoSteps(env, step.stepId);
     expect(dumpTables(ledger.handle)).toEqual(before);
-    await redoStep(env, step);
-    expect(await todos.listUnfinishedTodos(env)).toMatchObject([{ status: 'in_progress' }]);
+    await redoSteps(env, step.stepId);
+    expect(await todos.loadUnfinishedTodos(env)).toMatchObject([{ status: 'in_progress' }]);
 
     await todos.finishTodo(env, id);
-    await expect(undoStep(env, step)).rejects.toMatchObject(refusal('history.errors.changedSince'));
-    await todos.eraseTodo(env, id);
+    await expect(undoSteps(env, step.stepId)).rejects.toMatchObject(refusal('history.errors.changedSince'));
+    await todos.deleteTodo(env, id);
     expect(await ledger.blocks()).toMatchObject([{}, { endSec: null, todoId: null }]);
   });
 
@@ -49,7 +48,7 @@ describe('todos', () => {
     const ids = [await addTodo({ categoryId: null }), await addTodo()];
     await env.db.write((sql) => updateRecord(sql, 'categories', ledger.category.Work, { isArchived: 1 }));
     for (const id of ids)
-      await expect(todos.startTodo(env, id)).rejects.toMatchObject(refusal('todo.errors.needsCategory'));
+      await expect(todos.startTodo(env, { id })).rejects.toMatchObject(refusal('todo.errors.needsCategory'));
     await todos.startTodo(env, ids[0], ledger.category.Chores);
     expect(await ledger.outline()).toEqual(['Chores 18:00-live']);
   });
@@ -59,7 +58,7 @@ describe('todos', () => {
     await addTodo({ title: 'Later', due: '2026-07-01' });
     await addTodo({ title: 'Overdue', due: '2026-01-01' });
     await todos.startTodo(env, await addTodo({ title: 'Begun' }));
-    const titles = (await todos.listUnfinishedTodos(env)).map((todo) => todo.title);
+    const titles = (await todos.loadUnfinishedTodos(env)).map((todo) => todo.title);
     expect(titles).toEqual(['Begun', 'Overdue', 'Later', 'Some day']);
   });
 
@@ -68,7 +67,7 @@ describe('todos', () => {
     for (let count = 0; count < 65; count++) ids.unshift(await todos.finishTodo(env, await addTodo()));
     expect(await readAllPages(todos.loadDoneTodoPage)).toMatchObject(ids.map((id) => ({ id, doneSec: at('18:00') })));
     await todos.reopenTodo(env, ids[0]);
-    expect(await todos.listUnfinishedTodos(env)).toMatchObject([{ id: ids[0], status: 'open', doneSec: null }]);
+    expect(await todos.loadUnfinishedTodos(env)).toMatchObject([{ id: ids[0], status: 'open', doneSec: null }]);
   });
 
   test('a title has 1 to 200 characters, and a due date is a date', async () => {
@@ -103,7 +102,7 @@ describe('metrics', () => {
     ]);
 
     expect(await loadMetricBlockCount(env, ids[0])).toBe(4);
-    await eraseMetric(env, ids[0]);
+    await deleteMetric(env, ids[0]);
     expect((await ledger.blocks()).map((block) => block.metrics.length)).toEqual([2, 4, 2, 2]);
   });
 
@@ -120,9 +119,9 @@ describe('metrics', () => {
 describe('templates and reflections', () => {
   const origin = { templateName: 'Evening', prompts: ['Best?', 'Worst?'] };
   const addTemplate = (fields) =>
-    reflections.storeTemplate(env, { name: 'Evening', lines: ' Best? \r\n\nWorst?\n', ...fields });
+    reflections.saveTemplate(env, { name: 'Evening', lines: ' Best? \r\n\nWorst?\n', ...fields });
   const reflect = (fields) =>
-    reflections.storeReflection(env, {
+    reflections.saveReflection(env, {
       ...origin,
       templateId: 'deleted',
       date: TODAY,
@@ -132,7 +131,7 @@ describe('templates and reflections', () => {
 
   test('GROW, PDCA and KISS are built in, and stay', async () => {
     await addTemplate();
-    const templates = await reflections.listTemplates(env);
+    const templates = await reflections.loadTemplates(env);
     expect(templates).toMatchObject([
       { name: 'GROW' },
       { name: 'PDCA' },
@@ -140,7 +139,7 @@ describe('templates and reflections', () => {
       { prompts: origin.prompts },
     ]);
     const builtIn = refusal('template.errors.builtIn');
-    await expect(reflections.eraseTemplate(env, templates[0].id)).rejects.toMatchObject(builtIn);
+    await expect(reflections.deleteTemplate(env, templates[0].id)).rejects.toMatchObject(builtIn);
     await expect(addTemplate({ id: templates[0].id })).rejects.toMatchObject(builtIn);
   });
 
@@ -148,11 +147,11 @@ describe('templates and reflections', () => {
     const templateId = await addTemplate();
     const id = await reflect({ templateId });
     await addTemplate({ id: templateId, name: 'Night', lines: 'Worst?\nNew?\nBest?' });
-    await reflections.storeReflection(env, {
+    await reflections.saveReflection(env, {
       ...(await reflections.loadReflection(env, id)),
       answers: ['Sun', 'Rain'],
     });
-    await reflections.eraseTemplate(env, templateId);
+    await reflections.deleteTemplate(env, templateId);
     expect(await reflections.loadDayReflections(env, TODAY)).toMatchObject([{ ...origin, answers: ['Sun', 'Rain'] }]);
   });
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { addDays, addMonths, firstOfWeek, isCalendarDate, listDates, readDate } from '../../src/domain/dates';
+import { addDays, addMonths, firstOfWeek, isCalendarDate, listDates, parsePickedDate } from '../../src/domain/dates';
 import { likeliestDate, parseClockTime, resolvePick } from '../../src/domain/picks';
 import { dateAt, dayStartSec, instantsAt, offsetLabelAt, spanOfDay, timeAt } from '../../src/domain/zones';
 import { TODAY, ZONE, at, refusal } from '../support/ledger';
@@ -110,7 +110,7 @@ describe('calendar dates', () => {
 
   test('are real, whole and not in the future', () => {
     expect(['2025-02-29', '2026-13-01', '2026-6-1', '0026-06-01', null].filter(isCalendarDate)).toEqual([]);
-    expect([readDate(TODAY, { today: TODAY }), readDate('', { optional: true })]).toEqual([TODAY, null]);
-    expect(() => readDate('2026-06-11', { today: TODAY })).toThrow('errors.dateInFuture');
+    expect([parsePickedDate(TODAY, { today: TODAY }), parsePickedDate('', { optional: true })]).toEqual([TODAY, null]);
+    expect(() => parsePickedDate('2026-06-11', { today: TODAY })).toThrow('errors.dateInFuture');
   });
 });

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as capture from 'expo-screen-capture';
 import { AccessibilityInfo, AppState, BackHandler, Keyboard } from 'react-native';
-import { updateOwner } from '../../src/services/profile';
+import { saveOwner } from '../../src/services/profile';
 import { showNotice } from '../../src/store/notice';
 import { showProblem } from '../../src/store/problem';
 import { answerPrompt, isIos, leaveAndReturn, moveTo, prompts } from '../support/appState';
@@ -33,7 +33,7 @@ beforeEach(() => {
 
 async function lockedLedger(ledger) {
   await ledger.addBlock('Work', '09:00', '10:00', { note: 'Secret plan' });
-  await updateOwner(ledger.env, { isLockEnabled: true });
+  await saveOwner(ledger.env, { isLockEnabled: true });
 }
 
 async function launchUnlocked(url) {

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createBackup } from '../../src/services/backup/create';
 import { stageRestore } from '../../src/services/backup/restore';
-import { updateOwner } from '../../src/services/profile';
+import { saveOwner } from '../../src/services/profile';
 import { hashPhotos, seedForBackup, unzipFile, writePhoto } from './backupLedger';
 import { createDiskDevices } from './diskDevices';
 import { createLedger, dumpTables } from './ledger';
@@ -27,7 +27,7 @@ export async function startLedger(words) {
 /** Resolves to the files, and the `contents` that restoring them must give. */
 export async function backUp({ env, handle, directory }, options) {
   const backup = await createBackup(env, options);
-  await updateOwner(env, { lastBackupSec: backup.createdSec });
+  await saveOwner(env, { lastBackupSec: backup.createdSec });
   const files = backup.parts.map(({ path }) => join(directory, path));
   return { ...backup, files, contents: { rows: dumpTables(handle), photos: hashPhotos(directory) } };
 }

@@ -28,7 +28,7 @@ export const test = base.extend({
       /** Taps a control, by its label or as a locator, late enough not to be the second half of a double tap. */
       async tap(name, role) {
         const control = name.tap ? name : app.control(name, role);
-        await control.tap({ trial: true });
+        await control.scrollIntoViewIfNeeded();
         const { x, y, width, height } = await control.boundingBox();
         const spot = { x: x + width / 2, y: y + height / 2 };
         if (Math.hypot(spot.x - lastTap.x, spot.y - lastTap.y) < DOUBLE_TAP.points) {

@@ -1,7 +1,13 @@
 import { i18n } from '../../src/i18n';
 import { createFormat } from '../../src/i18n/format';
-import { ZONE } from './ledger';
+import { TODAY, ZONE } from './ledger';
 
 /** The app's formats, as on a British phone. */
 export const formatIn = (language = 'en', zone = ZONE) =>
-  createFormat({ t: i18n.getFixedT(language), language, zone, locale: { tag: 'en-GB', decimalMark: '.' } });
+  createFormat({
+    t: i18n.getFixedT(language),
+    language,
+    zone,
+    today: TODAY,
+    locale: { tag: 'en-GB', decimalMark: '.' },
+  });

@@ -1,11 +1,13 @@
-import { insertBlocks, selectBlocksInSpan } from '../../src/db/blocks';
+import { selectBlocksInSpan } from '../../src/db/blocks';
+import { insertBlocks } from '../../src/db/changes';
 import { insertRecords } from '../../src/db/rows';
+import { WORKING_TABLES } from '../../src/db/schema';
 import { makeBlock } from '../../src/domain/block';
 import { STARTER_CATEGORIES } from '../../src/domain/categories';
 import { nameColumns } from '../../src/domain/text';
 import { instantsAt, timeAt } from '../../src/domain/zones';
 import en from '../../src/i18n/locales/en';
-import { listCategories } from '../../src/services/categories';
+import { loadCategories } from '../../src/services/categories';
 import { momentOf, openEnvironment } from '../../src/services/environment';
 import { createOwner } from '../../src/services/profile';
 import { openSqliteHandle } from './sqliteHandle';
@@ -29,7 +31,7 @@ export async function createLedger({ now = '18:00', zone = ZONE, file, currency 
   });
   const categoryNames = STARTER_CATEGORIES.map((key) => en.category.starters[key]);
   await createOwner(env, { displayName: '', currency, weekStart: 1, categoryNames });
-  const categories = await listCategories(env);
+  const categories = await loadCategories(env);
   const category = Object.fromEntries(categories.map(({ id, name }) => [name, id]));
   const blocks = () => env.db.read((sql) => selectBlocksInSpan(sql, { startSec: -1e12, endSec: 1e12 }));
 
@@ -79,9 +81,10 @@ export async function createLedger({ now = '18:00', zone = ZONE, file, currency 
   };
 }
 
-/** Every row of every table, for comparing a database with itself or another. */
-export function dumpTables({ raw }) {
-  const tables = raw.prepare("SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name").pluck().all();
+/** Every row of every table of records, or `withJournal` of every table, for comparing a database with itself or another. */
+export function dumpTables({ raw }, { withJournal = false } = {}) {
+  const all = raw.prepare("SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name").pluck().all();
+  const tables = all.filter((table) => withJournal || !WORKING_TABLES.includes(table));
   const rowsOf = (table) =>
     raw
       .prepare(`SELECT * FROM ${table}`)

@@ -13,15 +13,16 @@ export function DeleteAllSheet({ close }) {
   const { t } = useFormat();
   const form = useForm({ typed: '' });
   const word = t('backup.deleteWord');
-  const erase = () =>
+  const remove = () =>
     form.submit(async ({ typed }) => {
-      if (nameKey(typed.trim()) !== nameKey(word)) throw new Refusal('backup.errors.wrongWord', { word }, 'typed');
+      if (nameKey(typed.trim()) !== nameKey(word))
+        throw new Refusal('backup.errors.wrongWord', { word }, { field: 'typed' });
       await deleteAllData();
     });
   const footer = (
     <>
       <ErrorLine error={form.error} />
-      <Button kind="danger" icon="trash-outline" title={t('backup.deleteEverything')} onPress={erase} />
+      <Button kind="danger" icon="trash-outline" title={t('backup.deleteEverything')} onPress={remove} />
     </>
   );
   return (

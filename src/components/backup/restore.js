@@ -1,4 +1,4 @@
-import { loadPresent, pickBackup, prepareRestore, switchTo } from '../../hooks/backup';
+import { loadReplacedHoldings, pickBackup, prepareRestore, switchTo } from '../../hooks/backup';
 import { useFormat } from '../../hooks/useFormat';
 import { i18n } from '../../i18n';
 import { openOverlay } from '../../store/overlays';
@@ -53,7 +53,7 @@ export async function restore() {
     withProgress(i18n.t('backup.checking'), (options) => prepareRestore(sources, options)),
   );
   if (!staged) return;
-  const isWanted = await openOverlay(RestoreSheet, { staged, present: await loadPresent() });
+  const isWanted = await openOverlay(RestoreSheet, { staged, present: await loadReplacedHoldings() });
   await (isWanted ? switchTo(staged) : staged.discard());
 }
 

@@ -1,10 +1,12 @@
 import { useDeferredValue, useEffect, useState } from 'react';
-import { blockToDraft, holdsDetails } from '../../domain/blockDraft';
+import { blockToDraft } from '../../domain/blockDraft';
+import { holdsDetails } from '../../domain/blockFields';
 import { TEXT_LIMITS } from '../../domain/text';
-import { saveBlockDraft } from '../../hooks/blockEditor';
-import { deleteBlock } from '../../hooks/ledger';
+import { runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { saveBlockDraft } from '../../services/blockEditor';
+import { deleteBlock } from '../../services/ledgerEdits';
 import { hideNotice } from '../../store/notice';
 import { askToDelete } from '../common/Dialog';
 import { FormBody } from '../common/FormBody';
@@ -21,7 +23,7 @@ import { LinkedNames, SameAsLastTime } from './LinkedNames';
 import { MetricList } from './MetricList';
 import { TimesCard } from './TimesCard';
 
-export function BlockForm({ block, names, edges, previous, next }) {
+export function BlockForm({ block, names, previous, next }) {
   const { t, decimalMark } = useFormat();
   const [base] = useState(() => blockToDraft(block, names, decimalMark));
   const form = useForm(base);
@@ -32,20 +34,20 @@ export function BlockForm({ block, names, edges, previous, next }) {
   // What lies below the first screenful waits for the first drawing.
   const isDrawn = useDeferredValue(true, false);
 
-  const save = (draft, options) => saveBlockDraft({ blockId: block.id, base, draft, decimalMark, ...options });
+  const save = (draft, options) =>
+    runAction(saveBlockDraft, { blockId: block.id, base, draft, decimalMark, ...options });
 
-  // Undo brings a block back, but only until the app closes, so details are worth a question.
   async function remove() {
     const question = { title: t('block.deleteTitle'), message: t('block.deleteMessage') };
     if ([base, form.values].some(holdsDetails) && !(await askToDelete(question))) return false;
-    return deleteBlock({ blockId: block.id });
+    return runAction(deleteBlock, { blockId: block.id });
   }
 
   return (
     <FormBody form={form} onSave={save} onDelete={remove}>
-      <BlockSlab form={form} recordedZone={block.zone} />
-      <TimesCard form={form} block={block} edges={edges} isLast={!next} />
-      <DetailTiles form={form} onAddPhoto={() => setPhotoRequests(photoRequests + 1)} />
+      <BlockSlab form={form} block={block} names={names} />
+      <TimesCard form={form} block={block} previous={previous} next={next} />
+      <DetailTiles form={form} block={block} onAddPhoto={() => setPhotoRequests(photoRequests + 1)} />
       <SameAsLastTime form={form} block={block} />
       <LinkedNames form={form} />
       {(photoRequests > 0 || base.photos.length > 0) && (

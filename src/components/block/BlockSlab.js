@@ -4,7 +4,6 @@ import { timeAt } from '../../domain/zones';
 import { useCategories } from '../../hooks/categories';
 import { useFormat } from '../../hooks/useFormat';
 import { useCoarseNow } from '../../store/ticker';
-import { categoryTitle } from '../category/CategoryChips';
 import { pickCategory } from '../category/CategoryField';
 import { Slab } from '../common/Card';
 import { Dot } from '../common/Dot';
@@ -12,17 +11,30 @@ import { Icon } from '../common/Icon';
 import { Across, FILL } from '../common/Layout';
 import { Txt } from '../common/Txt';
 
+function Aside({ icon, children }) {
+  return (
+    <Across>
+      <Icon name={icon} color="muted" />
+      <Txt color="muted" style={FILL}>
+        {children}
+      </Txt>
+    </Across>
+  );
+}
+
 /** The draft's category and length. A tap changes the category. */
-export function BlockSlab({ form, recordedZone }) {
+export function BlockSlab({ form, block, names }) {
+  const recordedZone = block.zone;
   const format = useFormat();
   const { t } = format;
   const { byId } = useCategories();
   const nowSec = useCoarseNow();
   const draft = form.values;
   const category = byId[draft.categoryId];
-  const name = category ? categoryTitle(category, byId) : '';
-  const lengthSec = lengthSoFar(draft, nowSec);
-  const length = lengthSec >= 0 && !draft.unreadTimes.length ? format.duration(lengthSec) : '';
+  const name = category?.title ?? '';
+  const length = lengthSoFar(draft, nowSec) >= 0 && !draft.unreadTimes.length ? format.length(draft, nowSec) : '';
+  // Another category makes it another activity, and Save lets the todo go.
+  const todo = block.todoId && draft.categoryId === block.categoryId && t('block.todo', { title: names[block.todoId] });
   const elsewhere =
     recordedZone !== format.zone &&
     t('block.recordedIn', {
@@ -57,14 +69,8 @@ export function BlockSlab({ form, recordedZone }) {
           </Txt>
         </Across>
       </Slab>
-      {elsewhere && (
-        <Across>
-          <Icon name="globe-outline" color="muted" />
-          <Txt color="muted" style={FILL}>
-            {elsewhere}
-          </Txt>
-        </Across>
-      )}
+      {todo && <Aside icon="checkbox-outline">{todo}</Aside>}
+      {elsewhere && <Aside icon="globe-outline">{elsewhere}</Aside>}
     </>
   );
 }

@@ -1,8 +1,11 @@
 import { LINK_KINDS } from '../../domain/block';
 import { withNewEntry, withNewMetric } from '../../domain/blockDraft';
-import { useMetricDefs } from '../../hooks/metricDefs';
+import { defaultEntryDate } from '../../domain/blockTimes';
+import { useLiveQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadMetricDefs } from '../../services/metrics';
 import { useOwner } from '../../store/session';
+import { useToday } from '../../store/ticker';
 import { RADIUS, themedStyles } from '../../theme';
 import { Icon } from '../common/Icon';
 import { Across } from '../common/Layout';
@@ -26,11 +29,12 @@ function Tile({ kind, icon, color = 'plum', onPress }) {
 }
 
 /** Each kind of detail in a fixed place, one tap away. */
-export function DetailTiles({ form, onAddPhoto }) {
+export function DetailTiles({ form, block, onAddPhoto }) {
+  const date = defaultEntryDate(block, { zone: useFormat().zone, today: useToday() });
   const { currency } = useOwner();
-  const { data: definitions = [] } = useMetricDefs();
+  const { data: definitions = [] } = useLiveQuery(loadMetricDefs);
   const addEntry = (direction) =>
-    form.set(({ entries }) => ({ entries: withNewEntry(entries, { direction, currency }) }));
+    form.set(({ entries }) => ({ entries: withNewEntry(entries, { direction, currency, date }) }));
   async function addMetric() {
     const metric = await pickMetric(definitions);
     if (metric) form.set(({ metrics }) => ({ metrics: withNewMetric(metrics, metric) }));

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { readAmount } from '../../domain/money';
+import { parseAmount } from '../../domain/money';
 import { TEXT_LIMITS } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { MoneyField } from '../common/MoneyField';
@@ -28,7 +28,7 @@ function ItemChips({ entry, date, row }) {
   }
   function trackAsItem() {
     const { label, currency } = entry;
-    const priceMinor = readAmount(entry.amount, { currency, decimalMark });
+    const priceMinor = parseAmount(entry.amount, { currency, decimalMark });
     router.push({ pathname: '/item/form', params: { name: label.trim(), priceMinor, currency, purchasedOn: date } });
   }
   if (entry.itemId) {

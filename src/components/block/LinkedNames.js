@@ -1,7 +1,8 @@
 import { LINK_KINDS } from '../../domain/block';
 import { isAmong, withChoices, withoutChoice } from '../../domain/links';
-import { usePreviousChoices } from '../../hooks/linkChoices';
+import { useLiveQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadPreviousChoices } from '../../services/linkChoices';
 import { Card } from '../common/Card';
 import { Field } from '../common/Field';
 import { Across } from '../common/Layout';
@@ -25,7 +26,7 @@ export const editLinks = (form, kind) =>
 export function SameAsLastTime({ form, block }) {
   const { t, list } = useFormat();
   const { categoryId, links } = form.values;
-  const { data = [] } = usePreviousChoices(categoryId, block.startSec);
+  const { data = [] } = useLiveQuery(loadPreviousChoices, categoryId, block.startSec);
   const missing = data.filter((choice) => !isAmong(links, choice));
   if (!missing.length) return null;
   return (

@@ -1,5 +1,6 @@
+import { useLiveQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
-import { useMetricDefs } from '../../hooks/metricDefs';
+import { loadMetricDefs } from '../../services/metrics';
 import { Card } from '../common/Card';
 import { Field } from '../common/Field';
 import { MetricValueField } from '../metric/MetricValueField';
@@ -7,7 +8,7 @@ import { draftRow } from './draftRows';
 
 export function MetricList({ form, block }) {
   const { t } = useFormat();
-  const { data: definitions = [] } = useMetricDefs();
+  const { data: definitions = [] } = useLiveQuery(loadMetricDefs);
   const { metrics } = form.values;
   if (!metrics.length) return null;
 

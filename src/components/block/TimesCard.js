@@ -1,4 +1,5 @@
 import { endAfterStartPick, endRange, startRange, suggestedEnd } from '../../domain/blockTimes';
+import { boundariesOf, leftBehind } from '../../domain/edits/neighbours';
 import { isLive } from '../../domain/spans';
 import { useFormat } from '../../hooks/useFormat';
 import { useCoarseNow, useTicker } from '../../store/ticker';
@@ -10,14 +11,16 @@ import { InstantField } from '../common/InstantField';
 import { Across, FILL } from '../common/Layout';
 import { Txt } from '../common/Txt';
 
-/** The draft's start and end, and the way out of an overlap. Only the last block can be left running. */
-export function TimesCard({ form, block, edges, isLast }) {
+/** The draft's start and end, and the boundary move that an overlap or a new gap calls for. Only the last block can be left running. */
+export function TimesCard({ form, block, previous, next }) {
   const format = useFormat();
   const { t, zone } = format;
   const save = useFormSave();
   const nowSec = useCoarseNow();
   const { values: draft, errors } = form;
-  const boundaries = (errors.startSec ?? errors.endSec)?.boundaries ?? [];
+  const refusal = errors.startSec ?? errors.endSec;
+  const followers = draft.unreadTimes.length ? [] : leftBehind(block, draft, { previous, next });
+  const boundaries = refusal ? (refusal.offer?.boundaries ?? []) : boundariesOf(followers);
 
   function setTimes(times) {
     form.set({ ...times, unreadTimes: draft.unreadTimes.filter((field) => !(field in times)) });
@@ -25,14 +28,14 @@ export function TimesCard({ form, block, edges, isLast }) {
     form.clear('startSec', 'endSec');
   }
   function pickStart(startSec) {
-    const endSec = endAfterStartPick(draft, startSec, { zone, edges: edges.endSec, storedEndSec: block.endSec });
+    const endSec = endAfterStartPick(draft, startSec, { zone, storedEndSec: block.endSec });
     setTimes(endSec === draft.endSec ? { startSec } : { startSec, endSec });
   }
   const instant = (field, onPick) => ({
     withDate: true,
     value: draft.unreadTimes.includes(field) ? null : draft[field],
     onChange: (sec) => (sec === null ? form.set({ unreadTimes: [...draft.unreadTimes, field] }) : onPick(sec)),
-    edges: edges[field],
+    edges: [block[field]],
     error: errors[field],
   });
 
@@ -40,8 +43,8 @@ export function TimesCard({ form, block, edges, isLast }) {
     <Card>
       <InstantField
         label={t('block.start')}
-        range={startRange(draft, { nowSec, zone })}
-        hint={isLive(draft) && draft.startSec > nowSec ? t('ledger.errors.clockBehindLive') : null}
+        range={startRange(draft, nowSec)}
+        hint={isLive(draft) && draft.startSec > nowSec ? t('block.aheadOfClock') : null}
         {...instant('startSec', pickStart)}
       />
       {isLive(draft) ? (
@@ -73,7 +76,7 @@ export function TimesCard({ form, block, edges, isLast }) {
           onPress={() => save({ movesBoundaries: true })}
         />
       )}
-      {isLast && !isLive(draft) && (
+      {!next && !isLive(draft) && (
         <Button
           small
           kind="link"

@@ -1,5 +1,5 @@
 import { rowField } from '../../domain/blockDraft';
-import { readFields } from '../../domain/refusal';
+import { parseFields } from '../../domain/refusal';
 
 /** Changing and removing one row of a draft's `list`, whose errors are kept under the given `fields`. */
 export function draftRow(form, list, id, fields) {
@@ -12,7 +12,7 @@ export function draftRow(form, list, id, fields) {
       form.clear(...keys([mended]));
     },
     /** Runs `action`, and shows its refusal at `field`. */
-    attempt: (field, action) => form.submit(() => readFields({ [rowField(list, id, field)]: action })),
+    attempt: (field, action) => form.submit(() => parseFields({ [rowField(list, id, field)]: action })),
     remove() {
       form.set((draft) => ({ [list]: draft[list].filter((row) => row.id !== id) }));
       form.clear(...keys(fields));

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import { useBlockToEdit } from '../../hooks/blockEditor';
+import { preloadOnceQuery } from '../../hooks/data';
+import { loadBlockToEdit } from '../../services/blockEditor';
 
 /** For when a finger lands on a block, so that it has been read by the time the finger lifts. */
-export const expectBlock = (id) => useBlockToEdit.preload(id);
+export const expectBlock = (id) => preloadOnceQuery(loadBlockToEdit, id);
 
 export async function openBlock({ id }) {
   await expectBlock(id);

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useBlockPages } from '../../hooks/blockList';
 import { useCategories } from '../../hooks/categories';
-import { categoryTitle } from '../category/CategoryChips';
+import { usePagedQuery } from '../../hooks/data';
+import { loadBlockPage } from '../../services/blockList';
 import { Blank } from '../common/Blank';
 import { Loaded } from '../common/Loaded';
 import { CONTENT } from '../common/Screen';
@@ -10,7 +10,7 @@ import { ListedBlock } from './ListedBlock';
 
 /** The blocks of a `filter` (see `loadBlockPage`), newest first, scrolling as one with `header`. */
 export function BlockList({ filter, header, emptyMessage }) {
-  const query = useBlockPages(filter);
+  const query = usePagedQuery(loadBlockPage, filter);
   const { byId, isLoaded } = useCategories();
   const rows = useMemo(
     () => query.data?.pages.flatMap(({ blocks, names }) => blocks.map((block) => ({ block, names }))) ?? [],
@@ -18,7 +18,7 @@ export function BlockList({ filter, header, emptyMessage }) {
   );
   function renderRow({ item: row }) {
     const category = byId[row.block.categoryId];
-    return category && <ListedBlock {...row} title={categoryTitle(category, byId)} color={category.color} />;
+    return category && <ListedBlock {...row} title={category.title} color={category.color} />;
   }
   return (
     <FlatList

@@ -1,7 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { lengthSoFar } from '../../domain/spans';
-import { dateAt } from '../../domain/zones';
 import { useFormat } from '../../hooks/useFormat';
 import { summariseBlock } from '../../i18n/blockSummary';
 import { useTicker } from '../../store/ticker';
@@ -15,8 +13,8 @@ import { Txt } from '../common/Txt';
 /** A block away from its day, so with its date. `title` and `color` are its category's. */
 export const ListedBlock = memo(function ListedBlock({ block, names, title, color }) {
   const format = useFormat();
-  const length = format.duration(useTicker((ticker) => lengthSoFar(block, ticker.coarseSec)));
-  const when = `${format.date(dateAt(block.startSec, format.zone))}, ${format.span(block)}`;
+  const length = useTicker((ticker) => format.length(block, ticker.coarseSec));
+  const when = format.datedSpan(block, 'medium');
   const { note, details } = summariseBlock(block, names, format);
   return (
     <Card

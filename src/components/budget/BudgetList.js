@@ -1,5 +1,6 @@
-import { useBudgets } from '../../hooks/budgets';
+import { useScreenQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadBudgets } from '../../services/budgets';
 import { ToolList } from '../studio/ToolList';
 import { BudgetSlab } from './BudgetSlab';
 
@@ -8,7 +9,7 @@ export function BudgetList({ header, action }) {
   const { t } = useFormat();
   return (
     <ToolList
-      query={useBudgets()}
+      query={useScreenQuery(loadBudgets)}
       draw={(budget) => <BudgetSlab budget={budget} />}
       header={header}
       blank={{ icon: 'wallet-outline', message: t('budget.empty'), children: action }}

@@ -1,9 +1,10 @@
 import { BUDGET_KINDS, budgetToDraft } from '../../domain/budgets';
 import { PERIOD_LEVELS } from '../../domain/periods';
 import { TEXT_LIMITS } from '../../domain/text';
-import { eraseBudget, storeBudget } from '../../hooks/budgets';
+import { runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { deleteBudget, saveBudgetDraft } from '../../services/budgets';
 import { openOverlay } from '../../store/overlays';
 import { useOwner } from '../../store/session';
 import { Choices } from '../common/Choices';
@@ -13,7 +14,7 @@ import { Across, FILL } from '../common/Layout';
 import { MoneyField } from '../common/MoneyField';
 import { TextBox, TextField } from '../common/TextField';
 import { Txt } from '../common/Txt';
-import { confirmErase } from '../studio/confirmErase';
+import { confirmDelete } from '../studio/confirmDelete';
 import { ScopeFields } from './ScopeFields';
 
 /** The props of a control that has a say in the limit, and so clears its error. */
@@ -76,8 +77,10 @@ function BudgetSheet({ budget, close }) {
     <FormSheet
       title={t(budget ? 'budget.edit' : 'budget.new')}
       form={form}
-      onSave={(draft) => storeBudget(draft, decimalMark)}
-      onDelete={budget && (() => confirmErase(budget.name, t('budget.deleting'), () => eraseBudget(budget.id)))}
+      onSave={(draft) => runAction(saveBudgetDraft, draft, decimalMark)}
+      onDelete={
+        budget && (() => confirmDelete(budget.name, t('budget.deleting'), () => runAction(deleteBudget, budget.id)))
+      }
       close={close}
     >
       <TextField label={t('common.name')} limit={TEXT_LIMITS.name} autoFocus={!budget} {...form.field('name')} />

@@ -1,6 +1,7 @@
 import { BUDGET_SCOPES } from '../../domain/budgets';
-import { useLinkOptions } from '../../hooks/linkChoices';
+import { useOnceQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadLinkOptions } from '../../services/linkChoices';
 import { CategoryField } from '../category/CategoryField';
 import { Choices } from '../common/Choices';
 import { Field } from '../common/Field';
@@ -20,7 +21,7 @@ function TagField({ value, onChange, error }) {
     if (id) onChange(id);
   }
   return (
-    <Loaded query={useLinkOptions('tag', null)}>
+    <Loaded query={useOnceQuery(loadLinkOptions, 'tag', null)}>
       {({ options: tags }) => (
         <Field label={label} error={error} hint={tags.length ? null : t('budget.noTags')}>
           {tags.length > 0 && (

@@ -7,18 +7,14 @@ import { Across, Down, FILL } from '../common/Layout';
 import { Txt } from '../common/Txt';
 import { editCategory } from './CategorySheet';
 
-/** A child is named with its parent, since names repeat between parents. */
-export const categoryTitle = (category, byId) =>
-  category.parentId ? `${byId[category.parentId].name} / ${category.name}` : category.name;
-
 /** Every active category, one tap each. One can be made here, and changed by a long press or after Edit. */
 export function CategoryChips({ label, value, onPick }) {
   const { t } = useFormat();
-  const { active, byId } = useCategories();
+  const { active } = useCategories();
   const [isEditing, setEditing] = useState(false);
   async function create() {
-    const id = await editCategory();
-    if (id && !isEditing) await onPick(id);
+    const saved = await editCategory();
+    if (saved && !isEditing) await onPick(saved.id);
   }
   return (
     <Down gap={0}>
@@ -38,7 +34,7 @@ export function CategoryChips({ label, value, onPick }) {
         {active.map((category) => (
           <Chip
             key={category.id}
-            title={categoryTitle(category, byId)}
+            title={category.title}
             dot={category.color}
             trailingIcon={isEditing ? 'pencil' : category.pinPlace === null ? null : 'pin'}
             isChosen={value === undefined || isEditing ? undefined : category.id === value}

@@ -6,7 +6,7 @@ import { Dot } from '../common/Dot';
 import { Field } from '../common/Field';
 import { PickerBox } from '../common/PickerBox';
 import { Sheet } from '../common/Sheet';
-import { CategoryChips, categoryTitle } from './CategoryChips';
+import { CategoryChips } from './CategoryChips';
 
 function CategoryPickSheet({ title, value, optional, close }) {
   const { t } = useFormat();
@@ -34,7 +34,7 @@ export function CategoryField({ label, value, onChange, optional, error }) {
     <Field label={name} error={error}>
       <PickerBox
         label={name}
-        text={category ? categoryTitle(category, byId) : optional && t('common.none')}
+        text={category ? category.title : optional && t('common.none')}
         leading={category && <Dot color={category.color} size={12} />}
         isInvalid={Boolean(error)}
         onPress={pick}

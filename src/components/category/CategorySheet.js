@@ -1,9 +1,11 @@
 import { CATEGORY_COLORS, leastUsedColor } from '../../domain/categories';
 import { TEXT_LIMITS } from '../../domain/text';
 import { withDescendants } from '../../domain/trees';
-import { saveCategory, useCategories } from '../../hooks/categories';
+import { useCategories } from '../../hooks/categories';
+import { runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { saveCategory } from '../../services/categories';
 import { openOverlay } from '../../store/overlays';
 import { TARGET, themedStyles } from '../../theme';
 import { Dot } from '../common/Dot';
@@ -62,7 +64,12 @@ function ParentField({ category, value, onChange, error }) {
   }
   return (
     <Field label={label} error={error}>
-      <PickerBox label={label} text={byId[value]?.name ?? t('common.none')} isInvalid={Boolean(error)} onPress={pick} />
+      <PickerBox
+        label={label}
+        text={byId[value]?.title ?? t('common.none')}
+        isInvalid={Boolean(error)}
+        onPress={pick}
+      />
     </Field>
   );
 }
@@ -80,7 +87,7 @@ function CategorySheet({ category, onDelete, close }) {
     <FormSheet
       title={t(category ? 'category.edit' : 'category.new')}
       form={form}
-      onSave={(values) => saveCategory({ id: category?.id, ...values })}
+      onSave={(values) => runAction(saveCategory, { id: category?.id, ...values })}
       onDelete={onDelete}
       close={close}
     >
@@ -92,7 +99,7 @@ function CategorySheet({ category, onDelete, close }) {
   );
 }
 
-/** Edits a category, or makes one. Resolves to its id once saved. `onDelete` adds a bin. */
+/** Edits a category, or makes one. Resolves to the step, with its `id`, once saved. `onDelete` adds a bin. */
 export const editCategory = (category, onDelete) => openOverlay(CategorySheet, { category, onDelete });
 
 const useStyles = themedStyles((colors) => ({

@@ -1,7 +1,8 @@
 import { withDescendants } from '../../domain/trees';
-import { archiveCategory, deleteCategory, listCategoryUses, restoreCategory } from '../../hooks/categories';
+import { runAction } from '../../hooks/actions';
+import { callService } from '../../hooks/data';
 import { currentFormat } from '../../hooks/useFormat';
-import { showNotice } from '../../store/notice';
+import { archiveCategory, deleteCategory, loadCategoryUses, restoreCategory } from '../../services/categories';
 import { ask, askToDelete } from '../common/Dialog';
 
 const say = (key, words) => currentFormat().t(`categoryManager.${key}`, words);
@@ -13,23 +14,17 @@ const askToArchive = (title, message, canArchive = true) =>
 async function archive({ id, name }, active) {
   const count = withDescendants(active, id).length - 1;
   if (count && !(await askToArchive(say('archiveTitle', { name }), say('archiveMessage', { count })))) return false;
-  await archiveCategory(id);
-  showNotice(say('archiveDone', { name }));
+  await runAction(archiveCategory, id);
   return true;
 }
 
-async function restore({ id, name }) {
-  await restoreCategory(id);
-  showNotice(say('restoreDone', { name }));
-}
-
 export const toggleArchived = (category, active) =>
-  category.isArchived ? restore(category) : archive(category, active);
+  category.isArchived ? runAction(restoreCategory, category.id) : archive(category, active);
 
 /** Deletes an unused category after asking, and offers to archive one in use. Resolves to whether either was done. */
 export async function deleteOrArchive(category, active) {
   const { id, name, isArchived } = category;
-  const uses = (await listCategoryUses(id)).map(([kind, count]) => say(`uses.${kind}`, { count }));
+  const uses = (await callService(loadCategoryUses, id)).map(([kind, count]) => say(`uses.${kind}`, { count }));
   if (uses.length) {
     const why = say('inUse', { uses: currentFormat().list(uses) });
     const message = isArchived ? why : `${why}\n${say('archiveInstead')}`;
@@ -37,6 +32,6 @@ export async function deleteOrArchive(category, active) {
   }
   const title = currentFormat().t('common.deleteNamed', { name });
   if (!(await askToDelete({ title, message: say('deleteMessage') }))) return false;
-  await deleteCategory(id);
+  await runAction(deleteCategory, id);
   return true;
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { HOUR_SEC, addMonths, firstOfMonth } from '../../domain/dates';
 import { sumOf } from '../../domain/spans';
-import { useHoursByMonth } from '../../hooks/usage';
+import { useScreenQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadUseByMonth } from '../../services/usage';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Across, Down, FILL } from '../common/Layout';
@@ -22,7 +23,7 @@ export function HoursByMonth({ refId, firstDate, lastDate }) {
   const [yearsBack, setYearsBack] = useState(0);
   const lastMonth = addMonths(firstOfMonth(lastDate), -12 * yearsBack);
   const hasEarlier = firstDate < addMonths(lastMonth, -11);
-  const query = useHoursByMonth(refId, lastMonth);
+  const query = useScreenQuery(loadUseByMonth, refId, lastMonth);
   const pager = (icon, key, years, disabled) => (
     <IconButton
       repeats

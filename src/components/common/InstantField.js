@@ -18,13 +18,15 @@ const STEP_MINUTES = 5;
  * is explained here and reported as null.
  * - `edges`: instants that a pick of their minute snaps to.
  * - `range` ({ minSec, maxSec }): where a time picked alone most likely falls, which decides its date.
- * - `withDate` shows the date too; `withSteps` adds buttons that step within the range.
+ * - `withDate` shows the date too; `stepRange` adds buttons that step within it.
+ * - `isEnd` shows midnight as 24:00 where no date is shown.
  */
-export function InstantField({ label, value, onChange, edges = [], range, withDate, withSteps, error, hint, style }) {
+export function InstantField({ label, value, onChange, edges = [], range, withDate, stepRange, isEnd, ...field }) {
   const { t, zone } = useFormat();
   const [failed, setFailed] = useState(null);
-  const shown = value === null ? failed : { date: dateAt(value, zone), time: timeAt(value, zone) };
-  const problem = value === null ? failed.error : error;
+  const shown =
+    value === null ? (failed ?? { date: '', time: '' }) : { date: dateAt(value, zone), time: timeAt(value, zone) };
+  const problem = value === null ? failed?.error : field.error;
 
   function pick(date, time) {
     if (value !== null && date === shown.date && time === shown.time) return;
@@ -37,7 +39,7 @@ export function InstantField({ label, value, onChange, edges = [], range, withDa
   }
 
   function pickTime(time) {
-    const canMoveDate = range && shown.date && time !== shown.time && parseClockTime(time) === time;
+    const canMoveDate = range && shown.date && (time !== shown.time || value === null) && parseClockTime(time) === time;
     pick(canMoveDate ? likeliestDate({ date: shown.date, time, zone, range }) : shown.date, time);
   }
 
@@ -45,7 +47,7 @@ export function InstantField({ label, value, onChange, edges = [], range, withDa
     const stepSec = STEP_MINUTES * MINUTE_SEC;
     const round = direction > 0 ? Math.floor : Math.ceil;
     const stepped = (round(floorToMinute(value) / stepSec) + direction) * stepSec;
-    const target = clampTo(snapToEdge(stepped, edges), range.minSec, range.maxSec);
+    const target = clampTo(snapToEdge(stepped, edges), stepRange.minSec, stepRange.maxSec);
     return (
       <IconButton
         repeats
@@ -62,7 +64,7 @@ export function InstantField({ label, value, onChange, edges = [], range, withDa
   const readings = value === null ? [] : instantsAt(shown.date, shown.time, zone);
   const box = { isInvalid: Boolean(problem) };
   return (
-    <Field label={label} error={problem} hint={hint} style={style}>
+    <Field label={label} {...field} error={problem}>
       <Across gap={withDate ? 8 : 0}>
         {withDate && (
           <DateBox
@@ -73,9 +75,16 @@ export function InstantField({ label, value, onChange, edges = [], range, withDa
             style={styles.date}
           />
         )}
-        {withSteps && stepButton(-1, 'remove-circle-outline', 'fields.earlier')}
-        <TimeBox {...box} label={t('fields.timeOf', { label })} value={shown.time} onChange={pickTime} style={FILL} />
-        {withSteps && stepButton(1, 'add-circle-outline', 'fields.later')}
+        {stepRange && stepButton(-1, 'remove-circle-outline', 'fields.earlier')}
+        <TimeBox
+          {...box}
+          label={t('fields.timeOf', { label })}
+          value={shown.time}
+          text={isEnd && !withDate && shown.time === '00:00' ? '24:00' : shown.time}
+          onChange={pickTime}
+          style={FILL}
+        />
+        {stepRange && stepButton(1, 'add-circle-outline', 'fields.later')}
       </Across>
       {readings.length > 1 && (
         <Choices

@@ -22,7 +22,7 @@ export function pickCurrency(value, usual = []) {
   return pickOption({ title: i18n.t('fields.currency'), options, value });
 }
 
-/** `value` is the text as typed, for `readAmount`. Without `onCurrencyChange` the currency is fixed. */
+/** `value` is the text as typed, for `parseAmount`. Without `onCurrencyChange` the currency is fixed. */
 export function MoneyField({ label, error, hint, currency, onCurrencyChange, ...input }) {
   const styles = useStyles();
   const { t, decimalMark } = useFormat();

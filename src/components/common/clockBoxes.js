@@ -20,12 +20,12 @@ export function DateBox({ label, value, onChange, ...box }) {
   return <PickerBox label={label} icon="calendar-outline" text={value && format.date(value)} onPress={pick} {...box} />;
 }
 
-/** `value` is `HH:MM`. */
-export function TimeBox({ label, value, onChange, ...box }) {
+/** `value` is `HH:MM`, and `text` is how it is shown. */
+export function TimeBox({ label, value, text, onChange, ...box }) {
   const today = useToday();
   async function pick() {
     const picked = await pickInUtc({ title: label, mode: 'time' }, today, value);
     if (picked) onChange(picked.slice(11, 16));
   }
-  return <PickerBox label={label} icon="time-outline" text={value} onPress={pick} {...box} />;
+  return <PickerBox label={label} icon="time-outline" text={text} onPress={pick} {...box} />;
 }

@@ -25,18 +25,22 @@ export function DateBox({ label, value, onChange, isInvalid, style }) {
   });
 }
 
+// `1` may become `13`, and `130` may become `1300`.
+const isWhole = (typed) => parseClockTime(typed) !== null && !/^[0-2](\d\d)?$/.test(typed);
+
 /** A text box, because the browser's time input shows a 12-hour clock in some locales and cannot be told not to. */
-export function TimeBox({ value, onChange, ...box }) {
+export function TimeBox({ value, text, onChange, ...box }) {
   const [typed, setTyped] = useState(null);
-  function type(text) {
-    setTyped(text);
-    if (/^\d\d\D?\d\d$/.test(text) && parseClockTime(text)) onChange(parseClockTime(text));
+  // A time is taken as it is typed, so that what it leads to is on the screen before the next tap.
+  function type(latest) {
+    setTyped(latest);
+    if (isWhole(latest)) onChange(parseClockTime(latest));
   }
   function finish() {
-    if (typed !== null) onChange(parseClockTime(typed) ?? typed);
+    if (typed !== null && !isWhole(typed)) onChange(parseClockTime(typed) ?? typed);
     setTyped(null);
   }
   return (
-    <TextBox inputMode="numeric" selectTextOnFocus value={typed ?? value} onChange={type} onBlur={finish} {...box} />
+    <TextBox inputMode="numeric" selectTextOnFocus value={typed ?? text} onChange={type} onBlur={finish} {...box} />
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { EARLIEST_DATE, addDays } from '../../domain/dates';
 import { useFormat } from '../../hooks/useFormat';
 import { openOverlay } from '../../store/overlays';
-import { selectDay, useSelectedDay } from '../../store/selectedDay';
+import { chooseDay, useSelectedDay } from '../../store/selectedDay';
 import { useToday } from '../../store/ticker';
 import { TARGET } from '../../theme';
 import { Button } from '../common/Button';
@@ -25,7 +25,7 @@ export function DaySwitcher() {
   const nearby = { [today]: t('common.today'), [addDays(today, -1)]: t('common.yesterday') }[date];
   async function pick() {
     const picked = await openOverlay(CalendarSheet, { selected: date });
-    if (picked) selectDay(picked);
+    if (picked) chooseDay(picked);
   }
   return (
     <Across gap={0} style={FILL}>
@@ -35,7 +35,7 @@ export function DaySwitcher() {
         color="plum"
         label={t('calendar.previousDay')}
         disabled={date <= EARLIEST_DATE}
-        onPress={() => selectDay(addDays(date, -1))}
+        onPress={() => chooseDay(addDays(date, -1))}
       />
       <Touch
         label={t('calendar.open', { date: format.date(date, 'long') })}
@@ -54,10 +54,10 @@ export function DaySwitcher() {
         icon="chevron-forward"
         color="plum"
         label={t('calendar.nextDay')}
-        onPress={() => selectDay(addDays(date, 1))}
+        onPress={() => chooseDay(addDays(date, 1))}
       />
       {date !== today && (
-        <Button small kind="soft" title={t('common.today')} onPress={() => selectDay(today)} style={styles.today} />
+        <Button small kind="soft" title={t('common.today')} onPress={() => chooseDay(today)} style={styles.today} />
       )}
     </Across>
   );

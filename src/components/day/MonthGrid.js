@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { addDays, firstOfWeek, listDates } from '../../domain/dates';
-import { useCoverage } from '../../hooks/ledger';
+import { useScreenQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadCoverage } from '../../services/ledgerReads';
 import { useOwner } from '../../store/session';
 import { useToday } from '../../store/ticker';
 import { RADIUS, TARGET, themedStyles, useColors, wash } from '../../theme';
@@ -20,7 +21,7 @@ export function MonthGrid({ month, selected, onPick }) {
   const today = useToday();
   const first = firstOfWeek(month, useOwner().weekStart);
   const dates = listDates(first, addDays(first, DAYS_SHOWN - 1));
-  const { data: coverage } = useCoverage(first, dates.at(-1));
+  const { data: coverage } = useScreenQuery(loadCoverage, first, dates.at(-1));
 
   return (
     <View style={styles.grid}>

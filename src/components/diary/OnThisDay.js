@@ -1,5 +1,5 @@
 import { useFormat } from '../../hooks/useFormat';
-import { selectDay } from '../../store/selectedDay';
+import { chooseDay } from '../../store/selectedDay';
 import { Card } from '../common/Card';
 import { Down } from '../common/Layout';
 import { Row } from '../common/Row';
@@ -21,7 +21,7 @@ export function OnThisDay({ days }) {
               icon="time-outline"
               title={format.date(date, 'long')}
               detail={t('diary.onThisDay.years', { count: years })}
-              onPress={() => selectDay(date)}
+              onPress={() => chooseDay(date)}
             />
           ))}
         </Card>

@@ -1,6 +1,9 @@
+import { STEP_LIFE_DAYS } from '../../domain/steps';
 import { usageSoFar } from '../../domain/usage';
-import { eraseListing, useListing } from '../../hooks/directory';
+import { runAction } from '../../hooks/actions';
+import { useScreenQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { deleteListing, loadListing } from '../../services/directory';
 import { useCoarseNow } from '../../store/ticker';
 import { BlockList } from '../blockList/BlockList';
 import { Card } from '../common/Card';
@@ -21,7 +24,7 @@ function deletionQuestion({ name, path, refIds, usage, budgets }, format) {
     counted('descendants', refIds.length - 1),
     counted('blocks', usage.blocks),
     counted('budgets', budgets.length, { names: format.list(budgets.map((budget) => budget.name)) }),
-    format.t('item.deleting.final'),
+    format.t('history.undoable', { days: STEP_LIFE_DAYS }),
   ];
   return {
     title: format.t('item.deleting.title', { name: path ?? name }),
@@ -62,11 +65,11 @@ function Overview({ listing: { kind, name, path, note, refIds, usage } }) {
 export function ListingPage({ kind, id }) {
   const format = useFormat();
   const { t } = format;
-  const query = useListing(kind, id);
+  const query = useScreenQuery(loadListing, kind, id);
 
   async function remove() {
     if (!(await askToDelete(deletionQuestion(query.data, format)))) return false;
-    await eraseListing(kind, id);
+    await runAction(deleteListing, kind, id);
     goBack();
     return true;
   }

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { useMatches } from '../../hooks/directory';
+import { useScreenQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadMatches } from '../../services/directory';
 import { BlockList } from '../blockList/BlockList';
 import { Card } from '../common/Card';
 import { FirstFew } from '../common/FirstFew';
@@ -41,5 +42,5 @@ const Found = memo(function Found({ names, filter }) {
 
 /** What search finds: names, then blocks. */
 export function Matches({ typed }) {
-  return <Loaded query={useMatches(typed)}>{(matches) => <Found {...matches} />}</Loaded>;
+  return <Loaded query={useScreenQuery(loadMatches, typed)}>{(matches) => <Found {...matches} />}</Loaded>;
 }

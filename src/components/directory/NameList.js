@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { usageSoFar } from '../../domain/usage';
-import { useNamePages } from '../../hooks/directory';
+import { usePagedQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadNamePage } from '../../services/directory';
 import { useCoarseNow } from '../../store/ticker';
 import { Row } from '../common/Row';
 import { LINK_ICONS } from '../link/linkIcons';
@@ -12,7 +13,7 @@ import { editNamed } from './NamedSheet';
 export function NameList({ kind }) {
   const format = useFormat();
   const nowSec = useCoarseNow();
-  const query = useNamePages(kind);
+  const query = usePagedQuery(loadNamePage, kind);
   return (
     <ListingList
       kind={kind}

@@ -1,7 +1,8 @@
 import { TEXT_LIMITS } from '../../domain/text';
-import { storeNamed } from '../../hooks/directory';
+import { runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { saveNamed } from '../../services/directory';
 import { openOverlay } from '../../store/overlays';
 import { FormSheet } from '../common/FormSheet';
 import { TextField } from '../common/TextField';
@@ -13,7 +14,7 @@ function NamedSheet({ listing: { kind, id, name = '', note = '' }, onDelete, clo
     <FormSheet
       title={t(`directory.${kind}.${id ? 'edit' : 'add'}`)}
       form={form}
-      onSave={(values) => storeNamed(kind, { id, ...values })}
+      onSave={(values) => runAction(saveNamed, kind, { id, ...values })}
       onDelete={onDelete}
       close={close}
     >

@@ -1,6 +1,8 @@
-import { addTagPath, changeTag, readTagTree } from '../../hooks/directory';
+import { runAction } from '../../hooks/actions';
+import { callService } from '../../hooks/data';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { loadTagTree, saveTag, saveTagPath } from '../../services/directory';
 import { openOverlay } from '../../store/overlays';
 import { Field } from '../common/Field';
 import { FormSheet } from '../common/FormSheet';
@@ -12,7 +14,12 @@ function NewTagSheet({ close }) {
   const { t } = useFormat();
   const form = useForm({ name: '' });
   return (
-    <FormSheet title={t('directory.tag.add')} form={form} onSave={({ name }) => addTagPath(name)} close={close}>
+    <FormSheet
+      title={t('directory.tag.add')}
+      form={form}
+      onSave={({ name }) => runAction(saveTagPath, name)}
+      close={close}
+    >
       <TextField
         label={t('directory.tag.path')}
         hint={t('directory.tag.pathHint')}
@@ -43,7 +50,7 @@ function TagSheet({ tag, tags, onDelete, close }) {
     <FormSheet
       title={t('directory.tag.edit')}
       form={form}
-      onSave={(values) => changeTag({ id: tag.id, ...values })}
+      onSave={(values) => runAction(saveTag, { id: tag.id, ...values })}
       onDelete={onDelete}
       close={close}
     >
@@ -60,7 +67,8 @@ function TagSheet({ tag, tags, onDelete, close }) {
   );
 }
 
-/** Resolves to the new tag's id once saved. */
+/** Resolves to the step, with the new tag's `id`, once saved. */
 export const addTag = () => openOverlay(NewTagSheet);
 
-export const editTag = async (tag, onDelete) => openOverlay(TagSheet, { tag, tags: await readTagTree(), onDelete });
+export const editTag = async (tag, onDelete) =>
+  openOverlay(TagSheet, { tag, tags: await callService(loadTagTree), onDelete });

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { visibleTags } from '../../domain/tagTree';
-import { readTagTree, useTagTree } from '../../hooks/directory';
+import { callService, useScreenQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadTagTree } from '../../services/directory';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 import { LINK_ICONS } from '../link/linkIcons';
@@ -13,13 +14,13 @@ const MAX_INDENT = 5;
 
 export function TagTree() {
   const { t } = useFormat();
-  const query = useTagTree();
+  const query = useScreenQuery(loadTagTree);
   const [openIds, setOpenIds] = useState([]);
 
   async function add() {
-    const addedId = await addTag();
+    const addedId = (await addTag())?.id;
     if (!addedId) return;
-    const tags = await readTagTree();
+    const tags = await callService(loadTagTree);
     const path = tags.find(({ id }) => id === addedId).name;
     const ancestors = tags.filter(({ name }) => path.startsWith(`${name}/`));
     setOpenIds([...openIds, ...ancestors.map(({ id }) => id)]);

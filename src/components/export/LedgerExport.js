@@ -1,6 +1,6 @@
-import { prepareLedgerExport } from '../../hooks/exports';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { planLedgerExport } from '../../services/export/excel';
 import { Card } from '../common/Card';
 import { Footer, Scrolling } from '../common/Screen';
 import { Txt } from '../common/Txt';
@@ -20,7 +20,7 @@ export function LedgerExport({ extent }) {
         </Card>
       </Scrolling>
       <Footer>
-        <ExportButton title={t('export.excel.action')} form={form} prepare={prepareLedgerExport} />
+        <ExportButton title={t('export.excel.action')} form={form} plan={planLedgerExport} />
       </Footer>
     </>
   );

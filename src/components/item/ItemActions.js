@@ -1,14 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { isRetired } from '../../domain/itemFigures';
-import { eraseItem, findUsualCategory, reinstateItem } from '../../hooks/items';
-import { startBlock } from '../../hooks/ledger';
+import { STEP_LIFE_DAYS } from '../../domain/steps';
+import { runAction } from '../../hooks/actions';
+import { callService } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { deleteItem, loadUsualCategory, reinstateItem } from '../../services/items';
 import { pickCategory } from '../category/CategoryField';
 import { Button } from '../common/Button';
 import { ask, askToDelete } from '../common/Dialog';
 import { Across } from '../common/Layout';
 import { BinButton } from '../common/SaveBar';
 import { Footer, goBack } from '../common/Screen';
+import { switchActivity } from '../ledger/switchActivity';
 import { editRetirement } from './Retirement';
 
 function whatDeletingTouches(item, t) {
@@ -20,10 +23,13 @@ function whatDeletingTouches(item, t) {
     photos: item.photos.length + item.receipts.length,
   };
   const effects = Object.entries(counts).flatMap(([key, count]) => (count ? t(`item.deleting.${key}`, { count }) : []));
-  return [...effects, t(isRetired(item) ? 'item.deleting.final' : 'item.deleting.retireInstead')].join('\n\n');
+  return [
+    ...effects,
+    isRetired(item) ? t('history.undoable', { days: STEP_LIFE_DAYS }) : t('item.deleting.retireInstead'),
+  ].join('\n\n');
 }
 
-async function confirmDelete(item, t) {
+async function askAndDelete(item, t) {
   const answer = await askToDelete({
     title: t('item.deleting.title', { name: item.name }),
     message: whatDeletingTouches(item, t),
@@ -31,7 +37,7 @@ async function confirmDelete(item, t) {
   });
   if (answer === 'retire') await editRetirement(item);
   if (answer !== true) return;
-  await eraseItem(item.id);
+  await runAction(deleteItem, item.id);
   goBack();
 }
 
@@ -44,13 +50,14 @@ async function confirmReturn(item, format) {
     message: resale ? t('item.returning.withResale', { resale }) : t('item.returning.plain'),
     actions: [{ title: t('item.bringBack') }],
   });
-  if (isSure) await reinstateItem(item.id);
+  if (isSure) await runAction(reinstateItem, item.id);
 }
 
 async function startUsing(item, t) {
   const categoryId =
-    (await findUsualCategory(item.id)) ?? (await pickCategory({ title: t('item.useFor', { name: item.name }) }));
-  if (categoryId) await startBlock({ categoryId, links: [{ kind: 'item', refId: item.id }] });
+    (await callService(loadUsualCategory, item.id)) ??
+    (await pickCategory({ title: t('item.useFor', { name: item.name }) }));
+  if (categoryId) await switchActivity({ categoryId, links: [{ kind: 'item', refId: item.id }] });
 }
 
 export function ItemActions({ item, isInUse }) {
@@ -59,7 +66,7 @@ export function ItemActions({ item, isInUse }) {
   return (
     <Footer>
       <Across gap={10}>
-        <BinButton onPress={() => confirmDelete(item, t)} />
+        <BinButton onPress={() => askAndDelete(item, t)} />
         {isRetired(item) ? (
           <Button
             icon="arrow-undo-outline"

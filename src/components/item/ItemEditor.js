@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 import { LIFESPAN_UNITS, blankItem, itemToDraft } from '../../domain/itemDraft';
 import { isRetired } from '../../domain/itemFigures';
 import { TEXT_LIMITS } from '../../domain/text';
-import { storeItem, useItemToEdit } from '../../hooks/items';
+import { announceStep, runAction } from '../../hooks/actions';
+import { useOnceQuery } from '../../hooks/data';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
-import { hideNotice, showNotice } from '../../store/notice';
+import { loadItem, saveItem } from '../../services/items';
+import { hideNotice } from '../../store/notice';
 import { useOwner } from '../../store/session';
 import { useToday } from '../../store/ticker';
 import { MoneyField } from '../common/MoneyField';
@@ -68,13 +70,13 @@ function ItemFields({ item }) {
   const isRelabelled = currency !== item.currency && (item.id || item.priceMinor !== null);
 
   async function save(draft) {
-    const id = await storeItem(draft, decimalMark);
+    const step = await runAction(saveItem, draft, decimalMark);
     if (item.id) return;
-    showNotice(t('item.added', { name: draft.name.trim() }), {
+    announceStep(step, {
       label: t('item.open'),
       onPress() {
         hideNotice();
-        router.navigate(`/item/${id}`);
+        router.navigate(`/item/${step.id}`);
       },
     });
   }
@@ -127,7 +129,7 @@ export function NewItemForm({ prefill }) {
 }
 
 export function StoredItemForm({ id }) {
-  return <Loaded query={useItemToEdit(id)}>{(item) => <ItemFields item={item} />}</Loaded>;
+  return <Loaded query={useOnceQuery(loadItem, id)}>{(item) => <ItemFields item={item} />}</Loaded>;
 }
 
 const styles = StyleSheet.create({ dateLine: { alignItems: 'flex-end' }, today: { marginBottom: 4 } });

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { idleDays, itemFigures } from '../../domain/itemFigures';
 import { dateAt } from '../../domain/zones';
-import { useItemLife } from '../../hooks/items';
+import { useScreenQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadItemLife } from '../../services/items';
 import { useCoarseNow, useToday } from '../../store/ticker';
 import { BlockList } from '../blockList/BlockList';
 import { HoursByMonth } from '../chart/HoursByMonth';
@@ -110,7 +111,7 @@ function Life({ item }) {
 
 export function ItemPage({ id }) {
   const { t } = useFormat();
-  const query = useItemLife(id);
+  const query = useScreenQuery(loadItemLife, id);
   const edit = query.data && (
     <IconButton icon="create-outline" color="plum" label={t('item.edit')} onPress={() => openForm(id)} />
   );

@@ -1,8 +1,9 @@
 import { RETIRE_REASONS, retirementToDraft } from '../../domain/itemDraft';
 import { isRetired } from '../../domain/itemFigures';
-import { retireItem } from '../../hooks/items';
+import { runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { retireItem } from '../../services/items';
 import { openOverlay } from '../../store/overlays';
 import { useToday } from '../../store/ticker';
 import { MoneyField } from '../common/MoneyField';
@@ -38,7 +39,7 @@ function RetireSheet({ item, close }) {
       title={isNew ? t('item.retireNamed', { name: item.name }) : t('item.retirement')}
       form={form}
       saveTitle={t(isNew ? 'item.retire' : 'common.save')}
-      onSave={(draft) => retireItem(item.id, draft, decimalMark)}
+      onSave={(draft) => runAction(retireItem, item.id, draft, decimalMark)}
       close={close}
     >
       {isNew && <Txt color="muted">{t('item.retireHint')}</Txt>}

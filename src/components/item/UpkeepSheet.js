@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { entryToDraft } from '../../domain/entries';
 import { TEXT_LIMITS } from '../../domain/text';
-import { eraseUpkeep, storeUpkeep } from '../../hooks/items';
+import { runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { deleteUpkeep, saveUpkeep } from '../../services/items';
 import { openOverlay } from '../../store/overlays';
 import { useToday } from '../../store/ticker';
 import { MoneyField } from '../common/MoneyField';
@@ -30,7 +31,7 @@ function UpkeepSheet({ item, entry, close }) {
   async function remove() {
     const message = t(entry.blockId ? 'item.upkeep.deleteInBlock' : 'item.upkeep.deleteAlone');
     if (!(await askToDelete({ title: t('item.upkeep.deleteTitle'), message }))) return false;
-    await eraseUpkeep(entry.id);
+    await runAction(deleteUpkeep, entry.id);
     return true;
   }
 
@@ -38,7 +39,7 @@ function UpkeepSheet({ item, entry, close }) {
     <FormSheet
       title={t(entry ? 'item.upkeep.edit' : 'item.upkeep.add')}
       form={form}
-      onSave={(draft) => storeUpkeep(draft, decimalMark)}
+      onSave={(draft) => runAction(saveUpkeep, draft, decimalMark)}
       onDelete={entry && remove}
       close={close}
     >

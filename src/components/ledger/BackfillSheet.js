@@ -1,10 +1,14 @@
 import { useState } from 'react';
 import { DAY_SEC, HOUR_SEC } from '../../domain/dates';
 import { slotBetween } from '../../domain/edits/fill';
+import { freshSpan } from '../../domain/spanPicks';
 import { useCategories } from '../../hooks/categories';
-import { backfillSlot, extendOverSlot, readSlot } from '../../hooks/ledger';
+import { runAction } from '../../hooks/actions';
+import { callService } from '../../hooks/data';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { backfillSlot, extendOverSlot } from '../../services/ledgerEdits';
+import { loadSlot } from '../../services/ledgerReads';
 import { openOverlay } from '../../store/overlays';
 import { useTicker } from '../../store/ticker';
 import { CategoryChips } from '../category/CategoryChips';
@@ -13,12 +17,11 @@ import { ErrorLine } from '../common/Field';
 import { Across, Down } from '../common/Layout';
 import { Sheet } from '../common/Sheet';
 import { Tick } from '../common/Tick';
-import { refuseUnpicked } from './cuts';
-import { SpanFields } from './SpanFields';
+import { SpanFields, refuseFaultySpan, whatWasIt } from './SpanFields';
 
 /** The whole gap around `sec`, and as `part` what the day shows of it. */
 async function loadGap(sec, day) {
-  const { previous, next } = await readSlot(sec);
+  const { previous, next } = await callService(loadSlot, sec);
   const slot = slotBetween(previous, next, useTicker.getState().nowSec);
   const part = { startSec: Math.max(slot.startSec, day.startSec), endSec: Math.min(slot.endSec, day.endSec) };
   return { slot, part };
@@ -28,7 +31,7 @@ async function loadGap(sec, day) {
 const beyond = (midnightSec, edgeSec) =>
   Math.abs(edgeSec - midnightSec) < DAY_SEC ? edgeSec : midnightSec + Math.sign(edgeSec - midnightSec) * HOUR_SEC;
 
-const freshValues = ({ part }) => ({ ...part, reachesBack: false, reachesOn: false, keepRunning: false });
+const freshValues = ({ part }) => ({ ...freshSpan(part), keepRunning: false });
 
 function BackfillSheet({ first, day, close }) {
   const format = useFormat();
@@ -37,13 +40,21 @@ function BackfillSheet({ first, day, close }) {
   // `waiting` holds an instant of each piece that is left of the gap, besides the one shown.
   const [{ slot, part, waiting }, setGap] = useState({ ...first, waiting: null });
   const form = useForm(freshValues(first));
-  const { startSec, endSec, reachesBack, reachesOn, keepRunning } = form.values;
+  const { startSec, endSec, keepRunning } = form.values;
+  const reachesBack = startSec !== null && startSec < part.startSec;
+  const reachesOn = endSec > part.endSec;
   const endsNow = !slot.next && endSec === slot.endSec;
 
   const fill = (edit, options) =>
     form.submit(async () => {
-      refuseUnpicked(startSec, endSec);
-      await edit({ slotSec: part.startSec, startSec, endSec, keepRunning: endsNow && keepRunning, ...options });
+      refuseFaultySpan(form.values);
+      await runAction(edit, {
+        slotSec: part.startSec,
+        startSec,
+        endSec,
+        keepRunning: endsNow && keepRunning,
+        ...options,
+      });
       const [nextSec, ...later] = [
         ...(endSec < part.endSec ? [Math.max(endSec, part.startSec)] : []),
         ...(startSec > part.startSec ? [part.startSec] : []),
@@ -61,31 +72,26 @@ function BackfillSheet({ first, day, close }) {
       <Chip
         dot={category.color}
         trailingIcon={icon}
-        title={t('ledger.backfill.extend', { category: category.name })}
-        label={t(labelKey, { category: category.name })}
+        title={t('ledger.backfill.extend', { category: category.title })}
+        label={t(labelKey, { category: category.title })}
         onPress={() => fill(extendOverSlot, { side, ...options })}
       />
     );
   };
 
-  const seconds = Math.max(0, (endSec ?? 0) - (startSec ?? Infinity));
   return (
     <Sheet
       title={t(waiting ? 'ledger.backfill.rest' : 'ledger.backfill.title', { span: format.span(part) })}
       close={close}
     >
       <Down gap={4}>
-        <SpanFields
-          form={form}
-          range={{ minSec: (reachesBack ? slot : part).startSec, maxSec: (reachesOn ? slot : part).endSec }}
-          withDate={reachesBack || reachesOn}
-        />
+        <SpanFields form={form} limits={slot} likely={part} withDate={reachesBack || reachesOn} />
         {slot.startSec < part.startSec && (
           <Tick
             title={t('ledger.backfill.before')}
             value={reachesBack}
             onChange={(on) =>
-              form.set({ reachesBack: on, startSec: on ? beyond(part.startSec, slot.startSec) : part.startSec })
+              form.set({ movedEdge: null, startSec: on ? beyond(part.startSec, slot.startSec) : part.startSec })
             }
           />
         )}
@@ -93,7 +99,9 @@ function BackfillSheet({ first, day, close }) {
           <Tick
             title={t('ledger.backfill.after')}
             value={reachesOn}
-            onChange={(on) => form.set({ reachesOn: on, endSec: on ? beyond(part.endSec, slot.endSec) : part.endSec })}
+            onChange={(on) =>
+              form.set({ movedEdge: null, endSec: on ? beyond(part.endSec, slot.endSec) : part.endSec })
+            }
           />
         )}
         {endsNow && <Tick title={t('ledger.backfill.keepRunning')} {...form.field('keepRunning')} />}
@@ -106,7 +114,7 @@ function BackfillSheet({ first, day, close }) {
       </Across>
       <ErrorLine error={form.error} />
       <CategoryChips
-        label={t('ledger.backfill.what', { duration: format.duration(seconds) })}
+        label={whatWasIt(form.values, format)}
         onPick={(categoryId) => fill(backfillSlot, { categoryId })}
       />
     </Sheet>

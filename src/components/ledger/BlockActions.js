@@ -25,7 +25,7 @@ export function BlockActions({ block, previous, next, onDone }) {
       <Chip icon="cut-outline" title={t('ledger.split.action')} onPress={run(openSplit, block)} />
       <Chip icon="enter-outline" title={t('ledger.insert.action')} onPress={run(openInsert, block)} />
       {touching.map(({ other, pair }) => {
-        const words = { category: byId[other.categoryId]?.name, time: time(pair[1].startSec) };
+        const words = { category: byId[other.categoryId]?.title, time: time(pair[1].startSec) };
         return (
           <Chip
             key={other.id}

@@ -1,7 +1,9 @@
-import { clampTo } from '../../domain/spans';
-import { moveBoundary } from '../../hooks/ledger';
+import { checkBoundaryMove } from '../../domain/edits/reshape';
+import { refusalOf } from '../../domain/refusal';
+import { runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { moveBoundary } from '../../services/ledgerEdits';
 import { openOverlay } from '../../store/overlays';
 import { useCoarseNow } from '../../store/ticker';
 import { FormSheet } from '../common/FormSheet';
@@ -12,13 +14,15 @@ import { SpanPreview } from './SpanPreview';
 function BoundarySheet({ first, second, close }) {
   const { t } = useFormat();
   const form = useForm({ atSec: second.startSec });
-  const range = rangeInside({ startSec: first.startSec, endSec: second.endSec }, useCoarseNow());
-  const shownSec = form.isDirty
-    ? clampTo(form.values.atSec ?? second.startSec, range.minSec, range.maxSec)
-    : second.startSec;
-  async function save({ atSec }) {
-    refuseUnpicked(atSec);
-    if (atSec !== second.startSec) await moveBoundary({ blockIds: [first.id, second.id], atSec });
+  const nowSec = useCoarseNow();
+  const range = rangeInside({ startSec: first.startSec, endSec: second.endSec }, nowSec);
+  const { atSec } = form.values;
+  const isMoved = atSec !== null && atSec !== second.startSec;
+  const refusal = isMoved ? refusalOf(() => checkBoundaryMove(first, second, atSec, nowSec)) : null;
+  const shownSec = isMoved && !refusal ? atSec : second.startSec;
+  async function save() {
+    refuseUnpicked(refusal ? null : atSec);
+    if (isMoved) await runAction(moveBoundary, { blockIds: [first.id, second.id], atSec });
   }
   return (
     <FormSheet title={t('ledger.boundary.action')} form={form} isDirty={false} onSave={save} close={close}>
@@ -28,7 +32,13 @@ function BoundarySheet({ first, second, close }) {
           { ...second, startSec: shownSec },
         ]}
       />
-      <InstantField label={t('ledger.boundary.at')} {...pickingWithin(range)} {...form.field('atSec')} />
+      <InstantField
+        label={t('ledger.boundary.at')}
+        {...pickingWithin(range)}
+        {...form.field('atSec')}
+        edges={[second.startSec]}
+        error={refusal}
+      />
     </FormSheet>
   );
 }

@@ -1,20 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { redo, undo } from '../../hooks/history';
 import { useFormat } from '../../hooks/useFormat';
-import { useHistory } from '../../store/history';
 import { GUTTER, TARGET } from '../../theme';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
+import { UndoButtons } from '../history/UndoButtons';
 
 function DayTotals({ summary: { recordedSec, unrecordedSec, gaps }, onNextGap }) {
-  const { t, duration, list } = useFormat();
-  const recorded = t('ledger.recorded', { duration: duration(recordedSec) });
-  const left = gaps.length
-    ? t('ledger.gaps', { count: gaps.length, duration: duration(unrecordedSec) })
-    : t('ledger.noGaps');
+  const { t, shares, list } = useFormat();
+  // The seconds since Stop are not shown as a gap, so they are no share.
+  const [recordedLength, gapLength] = shares(recordedSec, gaps.length ? unrecordedSec : 0);
+  const recorded = t('ledger.recorded', { duration: recordedLength });
+  const left = gaps.length ? t('ledger.gaps', { count: gaps.length, duration: gapLength }) : t('ledger.noGaps');
   const color = gaps.length ? 'orange' : 'green';
   const content = (
     <>
@@ -41,13 +40,10 @@ function DayTotals({ summary: { recordedSec, unrecordedSec, gaps }, onNextGap })
 
 export function DayToolbar({ summary, onNextGap, isList, onToggleList, onSelect }) {
   const { t } = useFormat();
-  const canUndo = useHistory((history) => history.done.length > 0);
-  const canRedo = useHistory((history) => history.undone.length > 0);
   return (
     <Across gap={0} style={styles.bar}>
       <DayTotals summary={summary} onNextGap={onNextGap} />
-      <IconButton icon="arrow-undo-outline" label={t('history.undo')} disabled={!canUndo} onPress={() => undo()} />
-      <IconButton icon="arrow-redo-outline" label={t('history.redo')} disabled={!canRedo} onPress={() => redo()} />
+      <UndoButtons />
       <IconButton icon="git-merge-outline" label={t('ledger.merge.select')} onPress={onSelect} />
       <IconButton
         icon={isList ? 'time-outline' : 'list-outline'}

@@ -1,16 +1,19 @@
 import { MINUTE_SEC } from '../../domain/dates';
+import { freshSpan } from '../../domain/spanPicks';
 import { endSoFar } from '../../domain/spans';
+import { dateAt } from '../../domain/zones';
 import { useCategories } from '../../hooks/categories';
-import { insertIntoBlock } from '../../hooks/ledger';
+import { runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { insertIntoBlock } from '../../services/ledgerEdits';
 import { openOverlay } from '../../store/overlays';
 import { useCoarseNow } from '../../store/ticker';
 import { CategoryChips } from '../category/CategoryChips';
 import { ErrorLine } from '../common/Field';
 import { Sheet } from '../common/Sheet';
-import { middleOf, rangeInside, refuseUnpicked, spansDays } from './cuts';
-import { SpanFields } from './SpanFields';
+import { middleOf, rangeInside } from './cuts';
+import { SpanFields, refuseFaultySpan, whatWasIt } from './SpanFields';
 
 const SUGGESTED_SEC = 15 * MINUTE_SEC;
 
@@ -18,21 +21,25 @@ function InsertSheet({ block, atSec, close }) {
   const format = useFormat();
   const nowSec = useCoarseNow();
   const { byId } = useCategories();
-  const range = { minSec: block.startSec, maxSec: endSoFar(block, nowSec) };
-  const startSec = atSec ?? middleOf(rangeInside(block, nowSec));
-  const form = useForm({ startSec, endSec: Math.min(startSec + SUGGESTED_SEC, range.maxSec) });
+  const limits = { startSec: block.startSec, endSec: endSoFar(block, nowSec) };
+  const suggestedSec = atSec ?? middleOf(rangeInside(block, nowSec));
+  const form = useForm(
+    freshSpan({ startSec: suggestedSec, endSec: Math.min(suggestedSec + SUGGESTED_SEC, limits.endSec) }),
+  );
+
   const insert = (categoryId) =>
-    form.submit(async (span) => {
-      refuseUnpicked(span.startSec, span.endSec);
-      close(await insertIntoBlock({ blockId: block.id, categoryId, ...span }));
+    form.submit(async ({ startSec, endSec }) => {
+      refuseFaultySpan({ startSec, endSec });
+      close(await runAction(insertIntoBlock, { blockId: block.id, categoryId, startSec, endSec }));
     });
-  const category = `${byId[block.categoryId].name} ${format.span(block)}`;
-  const seconds = Math.max(0, (form.values.endSec ?? 0) - (form.values.startSec ?? Infinity));
+
+  const category = `${byId[block.categoryId].title} ${format.span(block)}`;
+  const withDate = dateAt(limits.startSec, format.zone) !== dateAt(limits.endSec - 1, format.zone);
   return (
     <Sheet title={format.t('ledger.insert.title', { category })} close={close}>
-      <SpanFields form={form} range={range} withDate={spansDays(range)} />
+      <SpanFields form={form} limits={limits} withDate={withDate} />
       <ErrorLine error={form.error} />
-      <CategoryChips label={format.t('ledger.backfill.what', { duration: format.duration(seconds) })} onPick={insert} />
+      <CategoryChips label={whatWasIt(form.values, format)} onPick={insert} />
     </Sheet>
   );
 }

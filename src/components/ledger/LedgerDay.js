@@ -1,14 +1,15 @@
 import { useFocusEffect } from 'expo-router';
-import { memo, useCallback, useEffect, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { segmentDay, summariseDay } from '../../domain/day';
 import { useCategories } from '../../hooks/categories';
-import { changeProfile } from '../../hooks/session';
+import { useLiveQuery } from '../../hooks/data';
+import { savePreferences } from '../../hooks/session';
 import { useFormat } from '../../hooks/useFormat';
 import { useStable } from '../../hooks/useStable';
-import { useHistory } from '../../store/history';
+import { loadNextSteps } from '../../services/history';
 import { useNotice } from '../../store/notice';
-import { selectDay } from '../../store/selectedDay';
+import { chooseDay } from '../../store/selectedDay';
 import { useOwner } from '../../store/session';
 import { useCoarseNow, useToday } from '../../store/ticker';
 import { GUTTER, themedStyles } from '../../theme';
@@ -52,7 +53,12 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
   const [selected, setSelected] = useState(null);
   useFocusEffect(useCallback(() => () => setSelected(null), []));
   // Undo and Redo can change or remove what is selected.
-  useEffect(() => useHistory.subscribe(() => setSelected((blocks) => blocks && [])), []);
+  const lastStepId = useLiveQuery(loadNextSteps).data?.toUndo?.stepId;
+  const [seenStepId, setSeenStepId] = useState(lastStepId);
+  if (seenStepId !== lastStepId) {
+    setSeenStepId(lastStepId);
+    setSelected(selected && []);
+  }
 
   const everySegment = segmentDay(day, nowSec);
   const summary = summariseDay(everySegment, nowSec);
@@ -74,7 +80,7 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
         isSelected(block) ? selected.filter(({ id }) => id !== block.id) : [...selected.slice(-1), block],
       );
     },
-    showNow: () => (day.date === today ? reset() : selectDay(today)),
+    showNow: () => (day.date === today ? reset() : chooseDay(today)),
     hold: (index) => !selected && openSplit(segments[index].block, middleOf(rangeInside(segments[index], nowSec))),
   });
 
@@ -90,7 +96,7 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
         summary={summary}
         onNextGap={goToNextGap}
         isList={isList}
-        onToggleList={() => changeProfile({ ledgerView: isList ? 'timeline' : 'list' }).then(reset)}
+        onToggleList={() => savePreferences({ ledgerView: isList ? 'timeline' : 'list' }).then(reset)}
         onSelect={() => setSelected(selected ? null : [])}
       />
       <Card flush style={styles.day}>

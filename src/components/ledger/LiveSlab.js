@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { lengthSoFar } from '../../domain/spans';
-import { stopBlock } from '../../hooks/ledger';
+import { runAction } from '../../hooks/actions';
 import { useFormat } from '../../hooks/useFormat';
+import { stopBlock } from '../../services/ledgerEdits';
 import { useTicker } from '../../store/ticker';
 import { expectBlock, openBlock } from '../block/openBlock';
 import { Button } from '../common/Button';
@@ -11,7 +12,6 @@ import { IconButton } from '../common/IconButton';
 import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
-import { useWhen } from './useWhen';
 
 /** The only part of the app that is drawn every second. */
 function Stopwatch({ live }) {
@@ -24,9 +24,8 @@ function Stopwatch({ live }) {
 }
 
 export function LiveSlab({ present: { live, last }, category, onStart }) {
-  const { t } = useFormat();
-  const when = useWhen();
-  const words = live && { category: category.name, time: when(live.startSec) };
+  const { t, when } = useFormat();
+  const words = live && { category: category.title, time: when(live.startSec) };
   return (
     <Slab style={styles.slab}>
       {live ? (
@@ -50,7 +49,7 @@ export function LiveSlab({ present: { live, last }, category, onStart }) {
             size={26}
             color="onSlabMuted"
             label={t('ledger.stop')}
-            onPress={() => stopBlock()}
+            onPress={() => runAction(stopBlock)}
           />
         </>
       ) : (

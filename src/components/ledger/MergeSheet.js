@@ -1,14 +1,17 @@
 import { EMOTION_FACES } from '../../domain/block';
 import { inspectMerge } from '../../domain/edits/reshape';
-import { mergeBlocks, readDetailNames } from '../../hooks/ledger';
+import { runAction } from '../../hooks/actions';
+import { callService } from '../../hooks/data';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { mergeBlocks } from '../../services/ledgerEdits';
+import { loadDetailNames } from '../../services/ledgerReads';
 import { openOverlay } from '../../store/overlays';
 import { Choices } from '../common/Choices';
 import { FormSheet } from '../common/FormSheet';
 import { Txt } from '../common/Txt';
 
-const merge = (pair, choices) => mergeBlocks({ blockIds: pair.map((block) => block.id), ...choices });
+const merge = (pair, choices) => runAction(mergeBlocks, { blockIds: pair.map((block) => block.id), ...choices });
 
 function MergeSheet({ pair, conflicts, linksDiffer, named, close }) {
   const { t, span } = useFormat();
@@ -44,5 +47,5 @@ function MergeSheet({ pair, conflicts, linksDiffer, named, close }) {
 export async function openMerge(...pair) {
   const { conflicts, linksDiffer } = inspectMerge(...pair);
   if (!conflicts.length && !linksDiffer) return merge(pair);
-  return openOverlay(MergeSheet, { pair, conflicts, linksDiffer, named: await readDetailNames(pair) });
+  return openOverlay(MergeSheet, { pair, conflicts, linksDiffer, named: await callService(loadDetailNames, pair) });
 }

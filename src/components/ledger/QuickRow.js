@@ -8,7 +8,7 @@ import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
 
-export function QuickRow({ places, onSwitch }) {
+export function QuickRow({ places, byId, onSwitch }) {
   const styles = useStyles();
   const { t } = useFormat();
   return (
@@ -17,7 +17,7 @@ export function QuickRow({ places, onSwitch }) {
         category ? (
           <Touch
             key={place}
-            label={t('ledger.switchTo', { category: category.name })}
+            label={t('ledger.switchTo', { category: category.title })}
             onPress={() => onSwitch(category.id)}
             onLongPress={() => editCategory(category)}
             style={[styles.place, styles.tile]}
@@ -26,9 +26,16 @@ export function QuickRow({ places, onSwitch }) {
               <Dot color={category.color} size={14} />
               {category.pinPlace !== null && <Icon name="pin" size={12} color="muted" />}
             </Across>
-            <Txt variant="meta" lines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
-              {category.name}
-            </Txt>
+            <View style={styles.names}>
+              {category.parentId && (
+                <Txt variant="meta" color="muted" lines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
+                  {byId[category.parentId].name}
+                </Txt>
+              )}
+              <Txt variant="meta" lines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
+                {category.name}
+              </Txt>
+            </View>
           </Touch>
         ) : (
           <View key={place} style={styles.place} />
@@ -52,5 +59,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.edge,
     backgroundColor: colors.card,
   },
-  name: { letterSpacing: 0, maxWidth: '100%' },
+  names: { maxWidth: '100%' },
+  name: { letterSpacing: 0, lineHeight: 14, textAlign: 'center' },
 }));

@@ -1,4 +1,5 @@
 import { inspectMerge } from '../../domain/edits/reshape';
+import { refusalOf } from '../../domain/refusal';
 import { useFormat } from '../../hooks/useFormat';
 import { useBackKey } from '../common/backKey';
 import { Button } from '../common/Button';
@@ -9,20 +10,11 @@ import { Txt } from '../common/Txt';
 import { openBoundary } from './BoundarySheet';
 import { openMerge } from './MergeSheet';
 
-function whyNot(first, second) {
-  try {
-    inspectMerge(first, second);
-    return null;
-  } catch (refusal) {
-    return refusal;
-  }
-}
-
 /** Takes the dock's place while blocks are being selected. `blocks` are in time order. */
 export function SelectionBar({ blocks: [first, second], onDone }) {
   const { t } = useFormat();
   useBackKey(onDone);
-  const refusal = second && whyNot(first, second);
+  const refusal = second && refusalOf(() => inspectMerge(first, second));
   const run = (open) => async () => (await open(first, second)) && onDone();
   return (
     <Card>

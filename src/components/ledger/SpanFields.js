@@ -1,36 +1,56 @@
 import { StyleSheet } from 'react-native';
-import { clampTo } from '../../domain/spans';
+import { dayAfter } from '../../domain/picks';
+import { Refusal, refusalOf } from '../../domain/refusal';
+import { checkSpan, pickEnd, pickStart } from '../../domain/spanPicks';
 import { useFormat } from '../../hooks/useFormat';
+import { Field } from '../common/Field';
 import { InstantField } from '../common/InstantField';
 import { Across } from '../common/Layout';
 
-/** The `startSec` and `endSec` of a form, each clamped to `range` as it is picked. A start that passes the end takes it along. */
-export function SpanFields({ form, range, withDate }) {
-  const { t } = useFormat();
-  const { startSec, endSec } = form.values;
-  function pick(name, sec) {
-    const picked = sec === null ? null : clampTo(sec, range.minSec, range.maxSec);
-    const passesEnd = name === 'startSec' && picked !== null && endSec > startSec && picked >= endSec;
-    const carried = passesEnd && { endSec: Math.min(picked + endSec - (startSec ?? -Infinity), range.maxSec) };
-    form.set({ [name]: picked, ...carried });
-  }
-  const field = (name, label, likelyRange) => (
+/** For before a form's span is stored. Its fields say what is wrong. */
+export function refuseFaultySpan({ startSec, endSec }) {
+  if (startSec === null || endSec === null || endSec <= startSec) throw new Refusal('common.notSaved');
+}
+
+/** The question over a form's categories, with the length of its span. */
+export function whatWasIt({ startSec, endSec }, format) {
+  const span = { startSec: startSec ?? endSec ?? 0, endSec: endSec ?? startSec ?? 0 };
+  return format.t('ledger.backfill.what', { duration: format.length(span) });
+}
+
+/**
+ * From and To of a form (see `domain/spanPicks.js`), kept within `limits`. `likely` is the part of those that a
+ * time picked alone most likely means, and that the steppers stay in.
+ */
+export function SpanFields({ form, limits, likely = limits, withDate }) {
+  const { t, zone, when } = useFormat();
+  const span = form.values;
+  const stepRange = { minSec: likely.startSec, maxSec: likely.endSec };
+  const field = (name, pick, props) => (
     <InstantField
-      label={label}
-      value={form.values[name]}
-      onChange={(sec) => pick(name, sec)}
-      range={likelyRange}
-      edges={[range.minSec, range.maxSec]}
+      value={span[name]}
+      onChange={(sec) => form.set(pick(span, sec, limits, zone))}
+      edges={[limits.startSec, limits.endSec]}
       withDate={withDate}
-      withSteps={!withDate}
+      stepRange={withDate ? null : stepRange}
       style={withDate ? styles.whole : styles.half}
+      {...props}
     />
   );
   return (
-    <Across wrap style={styles.fields}>
-      {field('startSec', t('ledger.from'), range)}
-      {field('endSec', t('ledger.to'), { ...range, minSec: startSec ?? range.minSec })}
-    </Across>
+    <Field
+      error={refusalOf(() => checkSpan(span, limits, zone))}
+      hint={span.movedEdge && t(`ledger.keptTo.${span.movedEdge}`, { time: when(limits[span.movedEdge]) })}
+    >
+      <Across wrap style={styles.fields}>
+        {field('startSec', pickStart, { label: t('ledger.from'), range: stepRange })}
+        {field('endSec', pickEnd, {
+          label: t('ledger.to'),
+          range: dayAfter(span.startSec ?? likely.startSec),
+          isEnd: true,
+        })}
+      </Across>
+    </Field>
   );
 }
 

@@ -30,9 +30,9 @@ export function SpanPreview({ parts }) {
         <Across key={index} accessible>
           <Dot color={part.color} />
           <Txt variant="strong" lines={1} style={FILL}>
-            {part.name}
+            {part.title}
           </Txt>
-          <Txt color="muted">{`${format.span(part)} · ${format.duration(part.seconds)}`}</Txt>
+          <Txt color="muted" style={styles.times}>{`${format.span(part)} · ${format.length(part, nowSec)}`}</Txt>
         </Across>
       ))}
     </Down>
@@ -41,5 +41,6 @@ export function SpanPreview({ parts }) {
 
 const useStyles = themedStyles((colors) => ({
   preview: { padding: 14, borderRadius: RADIUS.tile, backgroundColor: colors.page },
+  times: { maxWidth: '68%', textAlign: 'right' },
   part: { height: 20, minWidth: 6, borderRadius: 6 },
 }));

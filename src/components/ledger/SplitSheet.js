@@ -1,8 +1,13 @@
-import { clampTo } from '../../domain/spans';
+import { checkSplit } from '../../domain/edits/reshape';
+import { METRIC_DECIMALS } from '../../domain/metrics';
+import { refusalOf } from '../../domain/refusal';
 import { useCategories } from '../../hooks/categories';
-import { readDetailNames, splitBlock } from '../../hooks/ledger';
+import { runAction } from '../../hooks/actions';
+import { callService } from '../../hooks/data';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { splitBlock } from '../../services/ledgerEdits';
+import { loadDetailNames } from '../../services/ledgerReads';
 import { openOverlay } from '../../store/overlays';
 import { useCoarseNow } from '../../store/ticker';
 import { CategoryField } from '../category/CategoryField';
@@ -22,7 +27,7 @@ function movableDetails(block, named, format) {
   const { t } = format;
   const metricText = ({ metricId, value }) => {
     const { name, type, unit } = named[metricId];
-    return `${name}: ${type === 'boolean' ? t(value ? 'metric.yes' : 'metric.no') : format.number(value)} ${unit}`;
+    return `${name}: ${type === 'boolean' ? t(value ? 'metric.yes' : 'metric.no') : format.number(value, METRIC_DECIMALS)} ${unit}`;
   };
   return [
     ...(block.note ? [{ id: 'note', title: `${t('common.note')}: ${block.note}` }] : []),
@@ -40,31 +45,33 @@ function SplitSheet({ block, atSec, named, close }) {
   const format = useFormat();
   const { t } = format;
   const { byId } = useCategories();
-  const range = rangeInside(block, useCoarseNow());
+  const nowSec = useCoarseNow();
+  const range = rangeInside(block, nowSec);
   const form = useForm({ atSec: atSec ?? middleOf(range), categoryId: block.categoryId, moved: [] });
   const { moved, categoryId } = form.values;
-  const shownSec = clampTo(form.values.atSec ?? range.minSec, block.startSec, range.maxSec + 1);
+  const pickedSec = form.values.atSec;
+  const refusal = pickedSec && refusalOf(() => checkSplit(block, pickedSec, nowSec));
+  const splitSec = refusal ? null : pickedSec;
+  const halves = [
+    { ...block, endSec: splitSec },
+    { ...block, startSec: splitSec, categoryId },
+  ];
   const details = movableDetails(block, named, format);
   function split(values) {
-    refuseUnpicked(values.atSec);
-    return splitBlock({ blockId: block.id, ...values });
+    refuseUnpicked(splitSec);
+    return runAction(splitBlock, { blockId: block.id, ...values });
   }
   return (
     <FormSheet
-      title={t('ledger.split.title', { category: byId[block.categoryId].name })}
+      title={t('ledger.split.title', { category: byId[block.categoryId].title })}
       saveTitle={t('ledger.split.action')}
       form={form}
       isDirty={false}
       onSave={split}
       close={close}
     >
-      <SpanPreview
-        parts={[
-          { ...block, endSec: shownSec },
-          { ...block, startSec: shownSec, categoryId },
-        ]}
-      />
-      <InstantField label={t('ledger.split.at')} {...pickingWithin(range)} {...form.field('atSec')} />
+      <SpanPreview parts={splitSec ? halves : [block]} />
+      <InstantField label={t('ledger.split.at')} {...pickingWithin(range)} {...form.field('atSec')} error={refusal} />
       <CategoryField label={t('ledger.split.secondCategory')} {...form.field('categoryId')} />
       {details.length > 0 && (
         <Down gap={0}>
@@ -82,11 +89,11 @@ function SplitSheet({ block, atSec, named, close }) {
           ))}
         </Down>
       )}
-      <Button small kind="link" title={t('ledger.insert.instead')} onPress={() => close(openInsert(block, shownSec))} />
+      <Button small kind="link" title={t('ledger.insert.instead')} onPress={() => close(openInsert(block, splitSec))} />
     </FormSheet>
   );
 }
 
 /** Resolves to something true once the block has been split. Without `atSec` it suggests the middle. */
 export const openSplit = async (block, atSec) =>
-  openOverlay(SplitSheet, { block, atSec, named: await readDetailNames([block]) });
+  openOverlay(SplitSheet, { block, atSec, named: await callService(loadDetailNames, [block]) });

@@ -8,10 +8,11 @@ import { RADIUS, themedStyles } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { FILL } from '../common/Layout';
 import { Band, CANVAS_TOP, HOLD_MS } from './Band';
-import { BoundaryHandle, GUTTER_WIDTH } from './BoundaryHandle';
+import { BoundaryHandle } from './BoundaryHandle';
 import { DayScroll } from './DayScroll';
+import { GUTTER_WIDTH, MarginButton, marginPlace } from './MarginButton';
 import { HourRules, MarkerLine } from './TimelineRules';
-import { DEFAULT_ZOOM, ZOOM_LEVELS, handleIndexes, timelineScale } from './timelineScale';
+import { DEFAULT_ZOOM, ZOOM_LEVELS, marginIndexes, timelineScale } from './timelineScale';
 import { useBoundaryDrag } from './useBoundaryDrag';
 
 // Room for the end of the day to scroll clear of the zoom buttons and a notice.
@@ -71,7 +72,7 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
 
   const startOf = (index) => (dragged?.index === index ? dragged.sec : segments[index].startSec);
   const endOf = (index) => (dragged?.index === index + 1 ? dragged.sec : segments[index].endSec);
-  const handles = onSplit ? handleIndexes(segments, scale.yOf) : [];
+  const { gaps, boundaries } = marginIndexes(onSplit ? segments : [], scale.yOf);
 
   return (
     <View style={FILL}>
@@ -82,7 +83,10 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
         scrollEnabled={!dragged}
       >
         <View style={[styles.canvas, { height: scale.height }]}>
-          <HourRules marks={scale.marks()} takenYs={handles.map((index) => scale.yOf(startOf(index)))} />
+          <HourRules
+            marks={scale.marks()}
+            takenYs={[...gaps, ...boundaries].map((index) => scale.yOf(startOf(index)))}
+          />
           <GestureDetector gesture={gestures} touchAction="pan-y">
             <View collapsable={false} style={styles.bands}>
               {bands.map((band, index) => (
@@ -99,14 +103,25 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
             </View>
           </GestureDetector>
           {nowSec >= day.startSec && nowSec < day.endSec && <MarkerLine y={scale.yOf(nowSec)} color="coral" />}
-          {handles.map((index, position) => (
+          {gaps.map((index) => (
+            <View key={index} style={marginPlace(scale.yOf(startOf(index)))}>
+              <MarginButton
+                text={bands[index].duration}
+                label={t('ledger.backfill.title', { span: bands[index].times })}
+                look="gap"
+                onPress={() => onPress(index)}
+              />
+            </View>
+          ))}
+          {dragged && <MarkerLine y={scale.yOf(dragged.sec)} color="plum" />}
+          {boundaries.map((index, position) => (
             <BoundaryHandle
               key={position}
               index={index}
               top={scale.yOf(startOf(index))}
               time={time(startOf(index))}
               label={t('ledger.boundary.with', { category: bands[index].name, time: time(segments[index].startSec) })}
-              isActive={dragged?.index === index}
+              isHeld={dragged?.index === index}
               actions={actions}
             />
           ))}

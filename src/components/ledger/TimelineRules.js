@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, themedStyles, useColors } from '../../theme';
 import { Txt } from '../common/Txt';
-import { GUTTER_WIDTH } from './BoundaryHandle';
+import { GUTTER_WIDTH } from './MarginButton';
 
 const LABEL_CLEARANCE = 19;
 

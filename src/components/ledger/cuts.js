@@ -17,12 +17,16 @@ export function middleOf({ minSec, maxSec }) {
 }
 
 /** Whether a time alone could mean more than one instant of the range. */
-export const spansDays = ({ minSec, maxSec }) => maxSec - minSec > DAY_SEC;
+const spansDays = ({ minSec, maxSec }) => maxSec - minSec > DAY_SEC;
 
 /** The props of an InstantField that picks within `range`. */
-export const pickingWithin = (range) => ({ range, withDate: spansDays(range), withSteps: !spansDays(range) });
+export const pickingWithin = (range) => ({
+  range,
+  withDate: spansDays(range),
+  stepRange: spansDays(range) ? null : range,
+});
 
-/** An InstantField reports null while its pick names no instant, and says why itself. */
-export function refuseUnpicked(...instants) {
-  if (instants.includes(null)) throw new Refusal('common.notSaved');
+/** For an instant that is null because its field shows what is wrong with it. */
+export function refuseUnpicked(sec) {
+  if (sec === null) throw new Refusal('common.notSaved');
 }

@@ -1,6 +1,4 @@
 import { EMOTION_FACES } from '../../domain/block';
-import { MINUTE_SEC } from '../../domain/dates';
-import { segmentLength } from '../../domain/day';
 import { summariseBlock } from '../../i18n/blockSummary';
 
 /** The words for a segment of a day, as plain values, so that a band is drawn again only when they change. */
@@ -8,11 +6,10 @@ export function describeSegment(segment, day, categories, format) {
   const { t } = format;
   const { block, fromEarlierDay, intoLaterDay, isGrowing } = segment;
   const category = block && categories[block.categoryId];
-  const name = block ? category.name : t('ledger.unrecorded');
-  const from = format.time(segment.startSec);
-  const to = isGrowing ? t('common.now') : segment.endSec === day.endSec ? '24:00' : format.time(segment.endSec);
-  // Bands are drawn by the minute, so a growing one must not show seconds that stand still.
-  const duration = format.duration(isGrowing && segmentLength(segment) < MINUTE_SEC ? 0 : segmentLength(segment));
+  const name = block ? category.title : t('ledger.unrecorded');
+  const shown = { startSec: segment.startSec, endSec: isGrowing ? null : segment.endSec };
+  const { from, to } = format.ends(shown);
+  const duration = format.length(shown, segment.endSec);
   const { note, details } = block
     ? summariseBlock({ ...block, emotion: null }, day.names, format)
     : { note: '', details: '' };

@@ -8,6 +8,7 @@ export const ZOOM_LEVELS = [22, 44, 80, 140, 260, 520];
 export const DEFAULT_ZOOM = 2;
 
 const MIN_MARK_SPACING = 44;
+const MIN_TAPPED_HEIGHT = 12;
 // At this scale a finger can tell one minute from the next.
 const FINE_SCALE = 140;
 
@@ -40,14 +41,25 @@ export function timelineScale(day, pointsPerHour) {
   };
 }
 
-/** The indexes of segments that begin at a draggable boundary, thinned so that no two handles overlap. */
-export function handleIndexes(segments, yOf) {
-  const indexes = [];
-  // From the latest back, since the boundary most often wrong is the newest.
-  for (let index = segments.length - 1; index > 0; index--) {
-    const isBoundary = segments[index].block && segments[index - 1].block?.endSec === segments[index].startSec;
-    const below = segments[indexes[0]];
-    if (isBoundary && (!below || yOf(below.startSec) - yOf(segments[index].startSec) >= TARGET)) indexes.unshift(index);
+/**
+ * The indexes of the segments that get a button in the margin, thinned so that no two overlap: first the `gaps` too
+ * short to be tapped, then the `boundaries` that can be dragged. Each is at its segment's start.
+ */
+export function marginIndexes(segments, yOf) {
+  const takenYs = [];
+  // From the latest back, since what is most often wrong is the newest.
+  function pick(isWanted) {
+    const indexes = [];
+    for (let index = segments.length - 1; index >= 0; index--) {
+      const y = yOf(segments[index].startSec);
+      if (!isWanted(segments[index], segments[index - 1]) || takenYs.some((taken) => Math.abs(taken - y) < TARGET))
+        continue;
+      takenYs.push(y);
+      indexes.unshift(index);
+    }
+    return indexes;
   }
-  return indexes;
+  const gaps = pick(({ block, startSec, endSec }) => !block && yOf(endSec) - yOf(startSec) < MIN_TAPPED_HEIGHT);
+  const boundaries = pick(({ block, startSec }, before) => block && before?.block?.endSec === startSec);
+  return { gaps, boundaries };
 }

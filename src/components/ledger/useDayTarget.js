@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { HOUR_SEC } from '../../domain/dates';
+import { useChosenSpot } from '../../store/selectedDay';
 import { useTicker } from '../../store/ticker';
 
 // Now rests low in the view, since all that is recorded lies above it, but clear of the zoom buttons.
@@ -18,6 +19,14 @@ export function useDayTarget(day, isToday) {
   if (shownDate !== day.date) {
     setShownDate(day.date);
     if (isToday) setTarget(atNow());
+  }
+
+  const spot = useChosenSpot();
+  const [shownSpot, setShownSpot] = useState(null);
+  // The spot is chosen before its day has been loaded.
+  if (spot && spot !== shownSpot && spot.sec >= day.startSec && spot.sec < day.endSec) {
+    setShownSpot(spot);
+    setTarget({ sec: spot.sec, share: NOW.share });
   }
   useEffect(() => {
     if (!isToday) return undefined;

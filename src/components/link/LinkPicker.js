@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { isAmong, optionNamed, optionToChoice, readChoice, withChoices, withoutChoice } from '../../domain/links';
-import { useLinkOptions } from '../../hooks/linkChoices';
+import { isAmong, optionNamed, optionToChoice, parseChoice, withChoices, withoutChoice } from '../../domain/links';
+import { useOnceQuery } from '../../hooks/data';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { loadLinkOptions } from '../../services/linkChoices';
 import { openOverlay } from '../../store/overlays';
 import { GUTTER } from '../../theme';
 import { Button } from '../common/Button';
@@ -17,7 +18,7 @@ import { OptionList } from './OptionList';
 
 function LinkSheet({ kind, categoryId = null, value, onChange, close }) {
   const { t } = useFormat();
-  const query = useLinkOptions(kind, categoryId);
+  const query = useOnceQuery(loadLinkOptions, kind, categoryId);
   const [chosen, setChosen] = useState(value);
   const search = useForm({ typed: '' });
   const { typed } = search.values;
@@ -30,7 +31,7 @@ function LinkSheet({ kind, categoryId = null, value, onChange, close }) {
   }
   // Text still in the box when Done is tapped was meant to be added.
   const addTyped = () =>
-    search.submit(() => typed.trim() && choose(withChoices(chosen, [readChoice(kind, options, typed)])));
+    search.submit(() => typed.trim() && choose(withChoices(chosen, [parseChoice(kind, options, typed)])));
   function toggle(option) {
     const choice = optionToChoice(kind, option);
     choose(isAmong(chosen, choice) && !typed ? withoutChoice(chosen, choice) : withChoices(chosen, [choice]));
@@ -96,7 +97,7 @@ function ItemSheet({ title, close }) {
   return (
     <Sheet title={title} close={close} holdsList>
       <SearchBox label={t('common.search')} value={typed} onChange={setTyped} style={styles.search} />
-      <Loaded query={useLinkOptions('item', null)}>
+      <Loaded query={useOnceQuery(loadLinkOptions, 'item', null)}>
         {(offer) => (
           <OptionList
             kind="item"

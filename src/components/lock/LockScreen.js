@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { findLockMethod, turnLockOff, unlockByDevice, unlockByPasscode } from '../../hooks/lock';
+import { loadLockMethod, turnLockOff, unlockByDevice, unlockByPasscode } from '../../hooks/lock';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useLock } from '../../store/lock';
@@ -22,7 +22,7 @@ export function LockScreen() {
 
   // The phone's screen lock can come or go while the app is away, so it is looked up each time.
   async function begin(mayPrompt) {
-    const found = await findLockMethod();
+    const found = await loadLockMethod();
     setMethod(found);
     if (found === 'device' && mayPrompt) await unlockByDevice();
   }

@@ -45,7 +45,7 @@ function TurnOffSheet({ close }) {
 const turnOn = async () => ((await lock.hasScreenLock()) ? lock.lockWithDevice() : openOverlay(NewPasscodeSheet));
 
 async function turnOff() {
-  const method = await lock.findLockMethod();
+  const method = await lock.loadLockMethod();
   if (method === 'passcode') await openOverlay(TurnOffSheet);
   else if (method === 'nothing' || (await lock.unlockByDevice('lock.turnOff'))) await lock.turnLockOff();
 }

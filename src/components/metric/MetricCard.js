@@ -1,10 +1,12 @@
-import { eraseMetric, readMetricBlockCount } from '../../hooks/metricCharts';
+import { runAction } from '../../hooks/actions';
+import { callService } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { deleteMetric, loadMetricBlockCount } from '../../services/metrics';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Across, Down, FILL } from '../common/Layout';
 import { Txt } from '../common/Txt';
-import { confirmErase } from '../studio/confirmErase';
+import { confirmDelete } from '../studio/confirmDelete';
 import { MetricPlot } from './MetricPlot';
 import { editMetric } from './MetricSheet';
 
@@ -21,10 +23,10 @@ function figureWithUnit(metric, figure, format) {
   return metric.unit ? `${value} ${metric.unit}` : value;
 }
 
-async function confirmDelete({ id, name }, t) {
-  const count = await readMetricBlockCount(id);
+async function askAndDelete({ id, name }, t) {
+  const count = await callService(loadMetricBlockCount, id);
   const message = count ? t('metricChart.deleting', { count }) : t('metricChart.deletingUnused');
-  return confirmErase(name, message, () => eraseMetric(id));
+  return confirmDelete(name, message, () => runAction(deleteMetric, id));
 }
 
 /** A metric with its series, from `loadMetricCharts`. */
@@ -53,7 +55,7 @@ export function MetricCard({ metric }) {
           icon="create-outline"
           color="plum"
           label={t('studio.editOf', { name })}
-          onPress={() => editMetric(metric, { onDelete: () => confirmDelete(metric, t) })}
+          onPress={() => editMetric(metric, { onDelete: () => askAndDelete(metric, t) })}
         />
       </Across>
       {overall !== null && (

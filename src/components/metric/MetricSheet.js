@@ -1,8 +1,9 @@
 import { METRIC_AGGREGATES, METRIC_TYPES, UNIT_LIMIT } from '../../domain/metrics';
 import { TEXT_LIMITS } from '../../domain/text';
-import { saveMetricDef } from '../../hooks/metricDefs';
+import { runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { saveMetricDef } from '../../services/metrics';
 import { openOverlay } from '../../store/overlays';
 import { Choices } from '../common/Choices';
 import { FormSheet } from '../common/FormSheet';
@@ -17,7 +18,7 @@ function MetricSheet({ metric, onDelete, close }) {
     <FormSheet
       title={t(id ? 'metric.edit' : 'metric.new')}
       form={form}
-      onSave={(values) => saveMetricDef({ id, ...values })}
+      onSave={async (values) => (await runAction(saveMetricDef, { id, ...values })).metric}
       onDelete={onDelete}
       close={close}
     >

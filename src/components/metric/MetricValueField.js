@@ -71,7 +71,7 @@ function YesNoControl({ label, value, onChange }) {
 
 const CONTROLS = { number: NumberControl, count: CountControl, boolean: YesNoControl };
 
-/** One value of `metric`, with the control that fits its type. `value` is text, for `readMetricValue`. */
+/** One value of `metric`, with the control that fits its type. `value` is text, for `parseMetricValue`. */
 export function MetricValueField({ metric, error, onRemove, ...control }) {
   const { t } = useFormat();
   const Control = CONTROLS[metric.type];

@@ -57,7 +57,7 @@ export function PhotoField({ label, value, onChange, owner, error, startsOpen })
       append.current?.(picked.photos);
       if (picked.problems.length) explainProblems(picked.problems, format);
     } catch (failure) {
-      if (failure.isDenied) explainDenial(failure, format).catch(showProblem);
+      if (failure.offer?.systemSettings) explainDenial(failure, format).catch(showProblem);
       else explainProblems([failure], format);
     }
   }

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { usePhotoAddress } from '../../hooks/photos';
+import { useOnceQuery } from '../../hooks/data';
+import { locatePhoto } from '../../services/photos';
 import { FILL } from '../common/Layout';
 
 // Android crashes on drawing a bitmap of over 100 MB, at four bytes a pixel.
@@ -8,7 +9,7 @@ const MAX_WHOLE_PIXELS = 25_000_000;
 
 /** Fills its parent with a photo, or with `placeholder` when the file is missing or damaged. */
 export function Picture({ photo, fit, placeholder }) {
-  const { data: uri, error } = usePhotoAddress(photo.path);
+  const { data: uri, error } = useOnceQuery(locatePhoto, photo.path);
   const [brokenUri, setBrokenUri] = useState(null);
   if (uri === undefined && !error) return null;
   if (!uri || uri === brokenUri) return placeholder;

@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
 import { answerField } from '../../domain/reflections';
 import { TEXT_LIMITS } from '../../domain/text';
-import { eraseReflection, storeReflection, useReflectionToEdit, useTemplateToFill } from '../../hooks/reflections';
+import { announceStep, runAction } from '../../hooks/actions';
+import { useOnceQuery } from '../../hooks/data';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
-import { showNotice } from '../../store/notice';
+import { deleteReflection, loadReflection, loadTemplate, saveReflection } from '../../services/reflections';
 import { useToday } from '../../store/ticker';
 import { DateField } from '../common/DateField';
 import { FormBody } from '../common/FormBody';
 import { Loaded } from '../common/Loaded';
 import { TextField } from '../common/TextField';
 import { Txt } from '../common/Txt';
-import { confirmErase } from '../studio/confirmErase';
+import { confirmDelete } from '../studio/confirmDelete';
 import { promptsOf } from './templateWording';
 
 function ReflectionFields({ reflection }) {
@@ -24,17 +25,17 @@ function ReflectionFields({ reflection }) {
     form.clear(answerField(index));
   }
   async function save(draft) {
-    await storeReflection(draft);
+    const step = await runAction(saveReflection, draft);
     if (id) return;
-    showNotice(t('reflection.saved'), {
+    announceStep(step, {
       label: t('reflection.read'),
       onPress: () => router.navigate('/studio/reflections'),
     });
   }
-  const erase = () => confirmErase(templateName, t('reflection.deleting'), () => eraseReflection(id));
+  const remove = () => confirmDelete(templateName, t('reflection.deleting'), () => runAction(deleteReflection, id));
 
   return (
-    <FormBody form={form} onSave={save} onDelete={id && erase}>
+    <FormBody form={form} onSave={save} onDelete={id && remove}>
       <Txt variant="headline" role="heading" aria-level={2}>
         {templateName}
       </Txt>
@@ -65,7 +66,7 @@ export function NewReflectionForm({ templateId }) {
     answers: template.prompts.map(() => ''),
   });
   return (
-    <Loaded query={useTemplateToFill(templateId)}>
+    <Loaded query={useOnceQuery(loadTemplate, templateId)}>
       {(template) => <ReflectionFields reflection={blank(template)} />}
     </Loaded>
   );
@@ -73,6 +74,8 @@ export function NewReflectionForm({ templateId }) {
 
 export function StoredReflectionForm({ id }) {
   return (
-    <Loaded query={useReflectionToEdit(id)}>{(reflection) => <ReflectionFields reflection={reflection} />}</Loaded>
+    <Loaded query={useOnceQuery(loadReflection, id)}>
+      {(reflection) => <ReflectionFields reflection={reflection} />}
+    </Loaded>
   );
 }

@@ -1,11 +1,12 @@
 import { TEXT_LIMITS } from '../../domain/text';
-import { eraseTemplate, storeTemplate } from '../../hooks/reflections';
+import { runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { deleteTemplate, saveTemplate } from '../../services/reflections';
 import { openOverlay } from '../../store/overlays';
 import { FormSheet } from '../common/FormSheet';
 import { TextField } from '../common/TextField';
-import { confirmErase } from '../studio/confirmErase';
+import { confirmDelete } from '../studio/confirmDelete';
 
 function TemplateSheet({ template, close }) {
   const { t } = useFormat();
@@ -15,8 +16,8 @@ function TemplateSheet({ template, close }) {
     <FormSheet
       title={t(id ? 'template.edit' : 'template.new')}
       form={form}
-      onSave={storeTemplate}
-      onDelete={id && (() => confirmErase(name, t('template.answersStay'), () => eraseTemplate(id)))}
+      onSave={(draft) => runAction(saveTemplate, draft)}
+      onDelete={id && (() => confirmDelete(name, t('template.answersStay'), () => runAction(deleteTemplate, id)))}
       close={close}
     >
       <TextField label={t('common.name')} limit={TEXT_LIMITS.name} autoFocus={!id} {...form.field('name')} />

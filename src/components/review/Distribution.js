@@ -6,8 +6,7 @@ import { Across, Down, FILL } from '../common/Layout';
 import { Txt } from '../common/Txt';
 import { Panel } from './Panel';
 
-function Total({ label, seconds }) {
-  const length = useFormat().duration(seconds);
+function Total({ label, length }) {
   return (
     <Down gap={0} accessible role="group" aria-label={`${label}: ${length}`}>
       <Txt variant="small" color="muted">
@@ -21,6 +20,7 @@ function Total({ label, seconds }) {
 export function Distribution({ slices, recordedSec, unrecordedSec }) {
   const format = useFormat();
   const { t } = format;
+  const [recorded, unrecorded] = format.shares(recordedSec, unrecordedSec);
   const shareOf = ({ seconds }) => {
     const percent = (seconds / recordedSec) * 100;
     return percent < 1 ? '<1%' : `${Math.round(percent)}%`;
@@ -34,8 +34,8 @@ export function Distribution({ slices, recordedSec, unrecordedSec }) {
           summary={t('review.shares', { shares: spoken || t('common.none') })}
         />
         <Down style={FILL}>
-          <Total label={t('review.recorded')} seconds={recordedSec} />
-          <Total label={t('ledger.unrecorded')} seconds={unrecordedSec} />
+          <Total label={t('review.recorded')} length={recorded} />
+          <Total label={t('ledger.unrecorded')} length={unrecorded} />
         </Down>
       </Across>
       {slices.length ? (

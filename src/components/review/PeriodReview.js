@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScreenQuery } from '../../hooks/data';
 import { usePeriod } from '../../hooks/period';
-import { useReview } from '../../hooks/review';
+import { loadReview } from '../../services/review';
 import { useReviewed } from '../../store/reviewed';
 import { GUTTER } from '../../theme';
 import { Loaded } from '../common/Loaded';
@@ -26,7 +27,7 @@ const Panels = memo(function Panels({ review }) {
 
 export function PeriodReview() {
   const period = usePeriod(useReviewed());
-  const query = useReview(period);
+  const query = useScreenQuery(loadReview, period);
   return (
     <>
       <View style={styles.pager}>

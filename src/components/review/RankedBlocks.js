@@ -1,10 +1,11 @@
 import { isCalendarDate } from '../../domain/dates';
 import { PERIOD_LEVELS } from '../../domain/periods';
 import { RANKED_KINDS } from '../../domain/review';
+import { useScreenQuery } from '../../hooks/data';
 import { usePeriod } from '../../hooks/period';
-import { useReview } from '../../hooks/review';
 import { useFormat } from '../../hooks/useFormat';
 import { periodTitle } from '../../i18n/periodTitle';
+import { loadReview } from '../../services/review';
 import { BlockList } from '../blockList/BlockList';
 import { Blank } from '../common/Blank';
 import { Slab } from '../common/Card';
@@ -14,7 +15,7 @@ import { Txt } from '../common/Txt';
 
 function EntryBlocks({ kind, id, level, date }) {
   const format = useFormat();
-  const query = useReview(usePeriod({ level, date }));
+  const query = useScreenQuery(loadReview, usePeriod({ level, date }));
   const emptyMessage = format.t('review.empty.blocks');
 
   function list({ rankings, period, span }) {

@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { indexById } from '../../domain/ids';
 import { RANKED_KINDS } from '../../domain/review';
 import { useFormat } from '../../hooks/useFormat';
 import { TARGET } from '../../theme';
-import { categoryTitle } from '../category/CategoryChips';
 import { FirstFew } from '../common/FirstFew';
 import { Across, Down, FILL } from '../common/Layout';
 import { Meter } from '../common/Meter';
@@ -17,12 +15,11 @@ import { Panel } from './Panel';
 export function Ranking({ rankings, period }) {
   const format = useFormat();
   const { t } = format;
-  const byId = indexById(rankings.category);
   const [kind, setKind] = useState('category');
   const entries = rankings[kind];
 
   function line(entry) {
-    const title = kind === 'category' ? categoryTitle(entry, byId) : entry.name;
+    const title = entry.name;
     const length = format.duration(entry.seconds);
     const params = { kind, id: entry.id, level: period.level, date: period.first };
     return (

@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from '../../domain/text';
 import { dateAt } from '../../domain/zones';
-import { changeProfile } from '../../hooks/session';
+import { savePreferences } from '../../hooks/session';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { openOverlay } from '../../store/overlays';
@@ -15,7 +15,7 @@ function NameSheet({ displayName, close }) {
   const { t } = useFormat();
   const form = useForm({ displayName });
   return (
-    <FormSheet title={t('settings.displayName')} form={form} onSave={changeProfile} close={close}>
+    <FormSheet title={t('settings.displayName')} form={form} onSave={savePreferences} close={close}>
       <TextField label={t('welcome.name')} limit={TEXT_LIMITS.name} autoFocus {...form.field('displayName')} />
     </FormSheet>
   );

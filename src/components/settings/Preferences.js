@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { listDates } from '../../domain/dates';
 import { useCategories } from '../../hooks/categories';
-import { changeProfile } from '../../hooks/session';
+import { savePreferences } from '../../hooks/session';
 import { useFormat } from '../../hooks/useFormat';
 import { useOwner } from '../../store/session';
 import { pickCurrency } from '../common/MoneyField';
 import { pickOption } from '../common/OptionSheet';
 import { Row } from '../common/Row';
+import { openHistory } from '../history/stepActions';
 import { RowGroup } from './RowGroup';
 
 const SUNDAY_TO_SATURDAY = listDates('2023-01-01', '2023-01-07');
@@ -23,7 +24,7 @@ function PreferenceRow({ field, icon, options = [], pick }) {
   const value = useOwner()[field];
   async function change() {
     const picked = await (pick ? pick(value) : pickOption({ title, options, value }));
-    if (picked !== undefined) await changeProfile({ [field]: picked });
+    if (picked !== undefined) await savePreferences({ [field]: picked });
   }
   const shown = options.find((option) => option.value === value)?.title ?? value;
   return <Row icon={icon} title={title} value={shown} onPress={change} />;
@@ -41,6 +42,7 @@ export function Preferences() {
           value={number(active.length)}
           onPress={() => router.navigate('/settings/categories')}
         />
+        <Row icon="arrow-undo-outline" title={t('history.title')} onPress={openHistory} />
         <PreferenceRow
           field="weekStart"
           icon="calendar-outline"

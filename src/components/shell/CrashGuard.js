@@ -3,7 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { closeOverlays } from '../../store/overlays';
-import { selectDay } from '../../store/selectedDay';
+import { chooseDay } from '../../store/selectedDay';
 import { useColors } from '../../theme';
 import { Blank } from '../common/Blank';
 import { Button } from '../common/Button';
@@ -13,7 +13,7 @@ function Crashed({ error, resetErrorBoundary }) {
   const { t } = format;
   function leave() {
     closeOverlays();
-    selectDay(null);
+    chooseDay(null);
     if (router.canDismiss()) router.dismissAll();
     router.navigate('/');
     resetErrorBoundary();

@@ -25,28 +25,24 @@ export function NoticeBar() {
       {notice && (
         <View style={styles.bar}>
           <View style={styles.message}>
-            <Txt variant="strong" color="onSlab" lines={2}>
+            <Txt variant="strong" color="onSlab" lines={3}>
               {notice.message}
             </Txt>
           </View>
-          {notice.action && (
-            <Touch
-              label={`${notice.action.label}: ${notice.message}`}
-              onPress={notice.action.onPress}
-              style={styles.action}
-            >
+          {notice.actions.map(({ label, onPress }) => (
+            <Touch key={label} label={`${label}: ${notice.message}`} onPress={onPress} style={styles.action}>
               <Txt variant="strong" color="slabPlum">
-                {notice.action.label}
+                {label}
               </Txt>
             </Touch>
-          )}
+          ))}
         </View>
       )}
     </View>
   );
 }
 
-// Only the action takes touches, so a notice never stands in the way of the next tap.
+// Only the actions take touches, so a notice never stands in the way of the next tap.
 const useStyles = themedStyles((colors) => ({
   place: { position: 'absolute', left: GUTTER, right: GUTTER, alignItems: 'center', pointerEvents: 'box-none' },
   bar: {
@@ -54,7 +50,7 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: RADIUS.capsule,
+    borderRadius: RADIUS.panel,
     borderWidth: 1,
     borderColor: colors.slabLine,
     backgroundColor: colors.slab,

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { useToolCounts } from '../../hooks/studio';
+import { useScreenQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadToolCounts } from '../../services/records';
 import { RADIUS } from '../../theme';
 import { Card } from '../common/Card';
 import { IconDisc } from '../common/IconDisc';
@@ -20,7 +21,7 @@ const TOOL_ICONS = {
 
 export function ToolTiles() {
   const { t } = useFormat();
-  const { data: counts } = useToolCounts();
+  const { data: counts } = useScreenQuery(loadToolCounts);
   return (
     <Across wrap gap={10} style={styles.tiles}>
       {Object.entries(TOOL_ICONS).map(([tool, icon]) => {

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { dateAt } from '../../domain/zones';
-import { finishTodo, reopenTodo, startTodo } from '../../hooks/todos';
+import { runAction } from '../../hooks/actions';
 import { useFormat } from '../../hooks/useFormat';
+import { finishTodo, reopenTodo, startTodo } from '../../services/todos';
 import { showNotice } from '../../store/notice';
-import { selectDay } from '../../store/selectedDay';
+import { chooseDay } from '../../store/selectedDay';
 import { useToday } from '../../store/ticker';
 import { RADIUS, TARGET } from '../../theme';
 import { pickCategory } from '../category/CategoryField';
@@ -16,25 +17,24 @@ import { IconButton } from '../common/IconButton';
 import { Across, FILL } from '../common/Layout';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
+import { switchActivity } from '../ledger/switchActivity';
 import { editTodo } from './TodoSheet';
 
 async function startNow(todo, category, t) {
   const isUsable = category && !category.isArchived;
   const categoryId = isUsable ? category.id : await pickCategory({ title: t('todo.startIn', { title: todo.title }) });
   if (!categoryId) return;
-  await startTodo(todo.id, categoryId);
-  selectDay(null);
+  await switchActivity({ id: todo.id, categoryId }, startTodo);
+  chooseDay(null);
   router.dismissTo('/');
 }
 
 /** The todo leaves the list that is shown, so a slip of the thumb is offered its way back. */
 async function toggleDone({ id, title, status }, t) {
-  const [act, message] = status === 'done' ? [reopenTodo, 'todo.reopened'] : [finishTodo, 'todo.finished'];
-  await act(id);
-  showNotice(
-    t(message, { title }),
-    status !== 'done' && { label: t('todo.reopen'), onPress: () => toggleDone({ id, title, status: 'done' }, t) },
-  );
+  const reopen = () => runAction(reopenTodo, id);
+  if (status === 'done') return reopen();
+  await runAction(finishTodo, id);
+  return showNotice(t('todo.finished', { title }), { label: t('todo.reopen'), onPress: reopen });
 }
 
 function timing({ status, due, doneSec }, today, format) {
@@ -65,7 +65,7 @@ export function TodoCard({ todo, category, isLive }) {
         onPress={() => toggleDone(todo, t)}
       />
       <Touch
-        label={[title, category?.name, when?.words, progress].filter(Boolean).join(', ')}
+        label={[title, category?.title, when?.words, progress].filter(Boolean).join(', ')}
         onPress={() => editTodo(todo)}
         style={styles.words}
       >
@@ -76,7 +76,7 @@ export function TodoCard({ todo, category, isLive }) {
           <Across gap={6}>
             <Dot color={category.color} size={8} />
             <Txt variant="small" color="muted" lines={1} style={FILL}>
-              {category.name}
+              {category.title}
             </Txt>
           </Across>
         )}

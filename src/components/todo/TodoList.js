@@ -1,14 +1,15 @@
 import { useCategories } from '../../hooks/categories';
-import { usePresent } from '../../hooks/ledger';
-import { useDoneTodoPages, useUnfinishedTodos } from '../../hooks/todos';
+import { useLiveQuery, usePagedQuery, useScreenQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadPresent } from '../../services/ledgerReads';
+import { loadDoneTodoPage, loadUnfinishedTodos } from '../../services/todos';
 import { ToolList } from '../studio/ToolList';
 import { TodoCard } from './TodoCard';
 
 function TodoList({ query, view }) {
   const { t } = useFormat();
   const { byId } = useCategories();
-  const liveTodoId = usePresent().data?.live?.todoId;
+  const liveTodoId = useLiveQuery(loadPresent).data?.live?.todoId;
   return (
     <ToolList
       query={query}
@@ -19,9 +20,9 @@ function TodoList({ query, view }) {
 }
 
 export function UnfinishedTodos() {
-  return <TodoList query={useUnfinishedTodos()} view="unfinished" />;
+  return <TodoList query={useScreenQuery(loadUnfinishedTodos)} view="unfinished" />;
 }
 
 export function DoneTodos() {
-  return <TodoList query={useDoneTodoPages()} view="done" />;
+  return <TodoList query={usePagedQuery(loadDoneTodoPage)} view="done" />;
 }

@@ -1,13 +1,14 @@
 import { TEXT_LIMITS } from '../../domain/text';
-import { eraseTodo, storeTodo } from '../../hooks/todos';
+import { runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { deleteTodo, saveTodo } from '../../services/todos';
 import { openOverlay } from '../../store/overlays';
 import { CategoryField } from '../category/CategoryField';
 import { DateField } from '../common/DateField';
 import { FormSheet } from '../common/FormSheet';
 import { TextField } from '../common/TextField';
-import { confirmErase } from '../studio/confirmErase';
+import { confirmDelete } from '../studio/confirmDelete';
 
 function TodoSheet({ todo, close }) {
   const { t } = useFormat();
@@ -17,8 +18,8 @@ function TodoSheet({ todo, close }) {
     <FormSheet
       title={t(id ? 'todo.edit' : 'todo.new')}
       form={form}
-      onSave={storeTodo}
-      onDelete={id && (() => confirmErase(title, t('todo.deleting'), () => eraseTodo(id)))}
+      onSave={(draft) => runAction(saveTodo, draft)}
+      onDelete={id && (() => confirmDelete(title, t('todo.deleting'), () => runAction(deleteTodo, id)))}
       close={close}
     >
       <TextField label={t('todo.title')} limit={TEXT_LIMITS.title} autoFocus={!id} {...form.field('title')} />
@@ -28,5 +29,5 @@ function TodoSheet({ todo, close }) {
   );
 }
 
-/** Edits a todo, or makes one. Resolves to its id once saved. */
+/** Edits a todo, or makes one. Resolves to the step once saved. */
 export const editTodo = (todo) => openOverlay(TodoSheet, { todo });

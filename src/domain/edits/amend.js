@@ -1,133 +1,112 @@
-// The editor's Save. Only what the draft changed since `base` is laid over the stored block.
+// The block that the editor's Save would store. Three versions of it meet here:
+//   stored   the block as the database has it now
+//   base     the draft as it was when the editor opened
+//   draft    the draft as it is at Save
+// Only what the draft changed since its base is laid over the stored block, so Save reverts nothing done meanwhile.
 import { dequal } from 'dequal/lite';
-import { replaceBlocks, reviseBlock } from '../block';
+import { reviseBlock } from '../block';
 import { entryDateOf, rowField } from '../blockDraft';
-import { entryToDraft, readEntry } from '../entries';
-import { readMetricValue } from '../metrics';
-import { Refusal, mustExist, readFields } from '../refusal';
-import { isLive } from '../spans';
-import { readText } from '../text';
-import { dateAt, timeAt } from '../zones';
+import { PLAIN_FIELDS } from '../blockFields';
+import { entryToDraft, parseEntry } from '../entries';
+import { indexById } from '../ids';
+import { parseMetricValue } from '../metrics';
+import { Refusal, mustExist, parseFields } from '../refusal';
+import { parseText } from '../text';
+import { dateAt } from '../zones';
 
-const changedFields = (base, draft) =>
-  Object.fromEntries(Object.entries(draft).filter(([field, value]) => !dequal(value, base?.[field])));
-
-const findRow = (rows, id) => rows.find((row) => row.id === id);
-
-/**
- * The rows of one list as { id, stored, changes }. One that the draft edited and that has left the block meanwhile
- * comes back as a new row, so that nothing typed is lost.
- */
-function mergeRows(list, { stored, base, draft }) {
-  const kept = stored[list]
-    .map((row) => ({ row, was: findRow(base[list], row.id), is: findRow(draft[list], row.id) }))
-    .filter(({ was, is }) => is || !was)
-    .map(({ row, was, is }) => ({ id: row.id, stored: row, changes: is ? changedFields(was, is) : {} }));
-  const added = draft[list]
-    .filter((row) => !findRow(stored[list], row.id) && !dequal(row, findRow(base[list], row.id)))
-    .map((row) => ({ id: row.id, stored: null, changes: row }));
-  return [...kept, ...added];
+function changedFields(base, draft) {
+  const changed = Object.entries(draft).filter(([field, value]) => !dequal(value, base[field]));
+  return Object.fromEntries(changed);
 }
 
-/** Reads every row, and files each refusal under its row. */
-function readRows(list, rows, read) {
-  const reader = (row) => () => {
+/** The rows that one list will have, as { id, stored, changes }. `stored` is null for a new row. */
+function mergeRows(list, versions) {
+  const [stored, base, draft] = [versions.stored, versions.base, versions.draft].map((block) => indexById(block[list]));
+  const rows = [];
+  for (const row of versions.stored[list]) {
+    const { id } = row;
+    const wasRemovedInDraft = base[id] && !draft[id];
+    if (!wasRemovedInDraft) rows.push({ id, stored: row, changes: changedFields(base[id] ?? {}, draft[id] ?? {}) });
+  }
+  for (const row of versions.draft[list]) {
+    // Also a row that was edited here and has left the block meanwhile, so that nothing typed is lost.
+    const isNew = !stored[row.id] && !dequal(row, base[row.id]);
+    if (isNew) rows.push({ id: row.id, stored: null, changes: row });
+  }
+  return rows;
+}
+
+/** Parses every row, and refuses with each fault under its `rowField`. */
+function parseRows(list, rows, parseRow) {
+  const parsed = [];
+  const byField = {};
+  for (const row of rows) {
     try {
-      return read(row);
+      parsed.push(parseRow(row));
     } catch (error) {
       if (!error.byField) throw error;
-      const filed = Object.entries(error.byField).map(([field, cause]) => [rowField(list, row.id, field), cause]);
-      throw Object.assign(error, { byField: Object.fromEntries(filed) });
+      for (const [field, refusal] of Object.entries(error.byField)) byField[rowField(list, row.id, field)] = refusal;
     }
-  };
-  return Object.values(readFields(Object.fromEntries(rows.map((row) => [rowField(list, row.id, ''), reader(row)]))));
+  }
+  const [first] = Object.values(byField);
+  if (first) throw new Refusal(first.code, first.params, { byField });
+  return parsed;
 }
 
 /** A stored time is never questioned, so that a note still saves while the clock is behind. */
-function readTime(field, { stored, draft }, span, nowSec) {
+function checkTime(field, { stored, draft }, span, nowSec) {
   if (draft.unreadTimes.includes(field)) throw new Refusal('errors.timeInvalid');
   const sec = span[field];
-  if (sec !== null && sec !== stored[field] && sec > nowSec) throw new Refusal('ledger.errors.future');
-  if (field === 'endSec' && sec !== null && sec <= span.startSec) throw new Refusal('ledger.errors.endBeforeStart');
+  if (sec === null) return sec;
+  if (sec !== stored[field] && sec > nowSec) throw new Refusal('ledger.errors.future');
+  if (field === 'endSec' && sec <= span.startSec) throw new Refusal('ledger.errors.endBeforeStart');
   return sec;
 }
 
 function mergeLinks({ stored, base, draft }) {
-  const holds = (links, { refId }) => links.some((link) => link.refId === refId);
-  return [
-    ...stored.links.filter((link) => holds(draft.links, link) || !holds(base.links, link)),
-    ...draft.links.filter((link) => !holds(base.links, link)),
-  ];
+  const holds = (block, { refId }) => block.links.some((link) => link.refId === refId);
+  const kept = stored.links.filter((link) => holds(draft, link) || !holds(base, link));
+  const added = draft.links.filter((link) => !holds(base, link));
+  return [...kept, ...added];
 }
 
-/** The block that Save would store. `versions` is { stored, base, draft }, and the draft's links all have ids. */
+/** `versions` is { stored, base, draft }, and the draft's links all have ids. */
 export function amendBlock(moment, versions, { decimalMark, metricDefs }) {
   const { stored, base, draft } = versions;
   const changes = changedFields(base, draft);
   const wanted = { ...stored, ...changes };
   const calendar = { zone: moment.zone, today: dateAt(moment.nowSec, moment.zone) };
 
-  function entryOf(row) {
+  function parseEntryRow(row) {
     const entry = { ...(row.stored && entryToDraft(row.stored, decimalMark)), ...row.changes };
+    const id = row.stored?.id ?? moment.newId();
     const date = entryDateOf(entry, stored, wanted, calendar);
     // A date that follows the block is checked with the block's times.
-    const context = { decimalMark, today: entry.pickedDate ? calendar.today : undefined, storedDate: row.stored?.date };
-    return readEntry({ ...entry, id: row.stored?.id ?? moment.newId(), date }, context);
-  }
-  function metricOf({ stored: row, changes: { metricId = row.metricId, text } }) {
-    if (text === undefined) return row;
-    const value = () => readMetricValue(text, { type: mustExist(metricDefs[metricId]).type, decimalMark });
-    return { id: row?.id ?? moment.newId(), metricId, ...readFields({ value }) };
+    const today = entry.pickedDate ? calendar.today : undefined;
+    return parseEntry({ ...entry, id, date }, { decimalMark, today, storedDate: row.stored?.date });
   }
 
+  function parseMetricRow(row) {
+    const { metricId, text } = { ...row.stored, ...row.changes };
+    if (text === undefined) return row.stored;
+    const { value } = parseFields({
+      value: () => parseMetricValue(text, { type: mustExist(metricDefs[metricId]).type, decimalMark }),
+    });
+    return { id: row.stored?.id ?? moment.newId(), metricId, value };
+  }
+
+  const takenAsTheyAre = Object.entries(changes).filter(([field]) => PLAIN_FIELDS.includes(field));
   return reviseBlock(moment, stored, {
+    ...Object.fromEntries(takenAsTheyAre),
     categoryId: wanted.categoryId,
-    emotion: wanted.emotion,
     links: mergeLinks(versions),
     photos: mergeRows('photos', versions).map((row) => row.stored ?? row.changes),
-    ...readFields({
-      startSec: () => readTime('startSec', versions, wanted, moment.nowSec),
-      endSec: () => readTime('endSec', versions, wanted, moment.nowSec),
-      note: () => ('note' in changes ? readText(changes.note) : stored.note),
-      entries: () => readRows('entries', mergeRows('entries', versions), entryOf),
-      metrics: () => readRows('metrics', mergeRows('metrics', versions), metricOf),
+    ...parseFields({
+      startSec: () => checkTime('startSec', versions, wanted, moment.nowSec),
+      endSec: () => checkTime('endSec', versions, wanted, moment.nowSec),
+      note: () => ('note' in changes ? parseText(changes.note) : stored.note),
+      entries: () => parseRows('entries', mergeRows('entries', versions), parseEntryRow),
+      metrics: () => parseRows('metrics', mergeRows('metrics', versions), parseMetricRow),
     }),
   });
-}
-
-/** The edge that `other` gives up to make room for `block`, or null if it would vanish or be cut in two. */
-function yieldedEdge(block, other) {
-  const keepsHead = other.startSec < block.startSec;
-  const keepsTail = !isLive(block) && (other.endSec ?? Infinity) > block.endSec;
-  if (keepsHead === keepsTail) return null;
-  return keepsHead ? { endSec: block.startSec } : { startSec: block.endSec };
-}
-
-function overlapRefusal({ zone }, stored, collisions, categories) {
-  const { other } = collisions.find(({ edge }) => !edge) ?? collisions[0];
-  const refusal = new Refusal(
-    isLive(other) ? 'block.errors.overlapLive' : 'block.errors.overlap',
-    {
-      name: categories[other.categoryId].name,
-      from: timeAt(other.startSec, zone),
-      to: isLive(other) ? '' : timeAt(other.endSec, zone),
-    },
-    other.startSec < stored.startSec ? 'startSec' : 'endSec',
-  );
-  const canMove = collisions.every(({ edge }) => edge);
-  return Object.assign(refusal, { boundaries: canMove ? collisions.map(({ edge }) => Object.values(edge)[0]) : [] });
-}
-
-/**
- * Replaces `stored` with `amended`. `others` are the blocks in its way: they are refused, or with `movesBoundaries`
- * shortened. A refusal's `boundaries` are the instants that they would move to, if all of them would survive.
- */
-export function planAmend(moment, stored, amended, { others, categories, movesBoundaries }) {
-  if (dequal({ ...amended, updatedSec: stored.updatedSec }, stored)) return replaceBlocks([], []);
-  const collisions = others.map((other) => ({ other, edge: yieldedEdge(amended, other) }));
-  if (collisions.some(({ edge }) => !edge || !movesBoundaries)) {
-    throw overlapRefusal(moment, stored, collisions, categories);
-  }
-  const shortened = collisions.map(({ other, edge }) => reviseBlock(moment, other, edge));
-  return replaceBlocks([stored, ...others], [amended, ...shortened]);
 }

@@ -1,26 +1,40 @@
 // Edits that cut, join or remove recorded blocks.
-import { OWNED_LISTS, makeBlock, replaceBlocks, reviseBlock } from '../block';
+import { makeBlock, replaceBlocks, reviseBlock } from '../block';
+import { BLOCK_FIELDS, OWNED_LISTS, fieldsWhere, mapFields } from '../blockFields';
 import { Refusal } from '../refusal';
 import { endSoFar, isLive } from '../spans';
 import { TEXT_LIMITS, exceedsLimit } from '../text';
 
-const isStrictlyInside = (block, sec, nowSec) => sec > block.startSec && sec < endSoFar(block, nowSec);
+const SHARED_ON_SPLIT = fieldsWhere(({ split }) => split === 'both');
+const MOVABLE_ON_SPLIT = fieldsWhere(({ split }) => split === 'first');
+const CHOSEN_ON_MERGE = fieldsWhere(({ merge }) => merge === 'ask');
 
 /** The block's later part, from `startSec`, with what both parts share. */
-const remainderOf = (moment, { endSec, categoryId, zone, emotion, todoId, links }, fields) =>
-  makeBlock(moment, { endSec, categoryId, zone, emotion, todoId, links, ...fields });
-
-/** `moved` lists what goes to the second half: 'note', and the ids of money entries, photos and metric values. */
-export function planSplit(moment, block, { atSec, categoryId = block.categoryId, moved = [] }) {
-  if (!isStrictlyInside(block, atSec, moment.nowSec)) throw new Refusal('ledger.errors.splitOutside');
-  const detailsWhere = (isMoved) => ({
-    note: moved.includes('note') === isMoved ? block.note : '',
-    ...Object.fromEntries(
-      OWNED_LISTS.map((list) => [list, block[list].filter((row) => moved.includes(row.id) === isMoved)]),
-    ),
+function remainderOf(moment, block, startSec) {
+  const { endSec, categoryId, zone } = block;
+  return makeBlock(moment, {
+    startSec,
+    endSec,
+    categoryId,
+    zone,
+    ...mapFields(SHARED_ON_SPLIT, (name) => block[name]),
   });
+}
+
+export function checkSplit(block, atSec, nowSec) {
+  if (atSec <= block.startSec || atSec >= endSoFar(block, nowSec)) throw new Refusal('ledger.errors.splitOutside');
+}
+
+/** `moved` lists what goes to the second half: the names of plain fields, and the ids of rows of the owned lists. */
+export function planSplit(moment, block, { atSec, categoryId = block.categoryId, moved = [] }) {
+  checkSplit(block, atSec, moment.nowSec);
+  const detailsWhere = (isMoved) =>
+    mapFields(MOVABLE_ON_SPLIT, (name) => {
+      if (OWNED_LISTS.includes(name)) return block[name].filter((row) => moved.includes(row.id) === isMoved);
+      return moved.includes(name) === isMoved ? block[name] : BLOCK_FIELDS[name].empty;
+    });
   const first = reviseBlock(moment, block, { endSec: atSec, ...detailsWhere(false) });
-  const second = remainderOf(moment, block, { startSec: atSec, categoryId, ...detailsWhere(true) });
+  const second = reviseBlock(moment, remainderOf(moment, block, atSec), { categoryId, ...detailsWhere(true) });
   return replaceBlocks([block], [first, second]);
 }
 
@@ -37,30 +51,37 @@ export function planInsert(moment, block, { startSec, endSec, categoryId }) {
 
   const inserted = makeBlock(moment, { startSec, endSec, categoryId, zone: block.zone });
   if (!hasHead) return replaceBlocks([block], [inserted, reviseBlock(moment, block, { startSec: endSec })]);
-  const tail = hasTail ? [remainderOf(moment, block, { startSec: endSec })] : [];
+  const tail = hasTail ? [remainderOf(moment, block, endSec)] : [];
   return replaceBlocks([block], [reviseBlock(moment, block, { endSec: startSec }), inserted, ...tail]);
 }
 
-export function planBoundaryMove(moment, first, second, { atSec }) {
+export function checkBoundaryMove(first, second, atSec, nowSec) {
   if (first.endSec !== second.startSec) throw new Refusal('ledger.errors.notTouching');
-  if (isLive(second) && atSec > moment.nowSec) throw new Refusal('ledger.errors.future');
+  if (isLive(second) && atSec > nowSec) throw new Refusal('ledger.errors.future');
   if (atSec <= first.startSec || atSec >= (second.endSec ?? Infinity)) {
     throw new Refusal('ledger.errors.boundaryOutside');
   }
+}
+
+export function planBoundaryMove(moment, first, second, { atSec }) {
+  checkBoundaryMove(first, second, atSec, moment.nowSec);
   return replaceBlocks(
     [first, second],
     [reviseBlock(moment, first, { endSec: atSec }), reviseBlock(moment, second, { startSec: atSec })],
   );
 }
 
-const joinNotes = (first, second) => [first.note, second.note].filter(Boolean).join('\n');
-const CHOSEN_ON_MERGE = ['emotion', 'todoId'];
+const MERGE_RULES = {
+  join: (first, second) => [first, second].filter(Boolean).join('\n'),
+  unite: (first, second) => [...first, ...second],
+  ask: (first, second) => first ?? second,
+};
 
 /** Refuses two blocks that cannot merge; otherwise says which fields need a choice and whether links will widen. */
 export function inspectMerge(first, second) {
   if (first.endSec !== second.startSec) throw new Refusal('ledger.errors.notTouching');
   if (first.categoryId !== second.categoryId) throw new Refusal('ledger.errors.mergeCategories');
-  if (exceedsLimit(joinNotes(first, second), TEXT_LIMITS.note)) {
+  if (exceedsLimit(MERGE_RULES.join(first.note, second.note), TEXT_LIMITS.note)) {
     throw new Refusal('ledger.errors.mergeNoteTooLong', { limit: TEXT_LIMITS.note });
   }
   const refIds = (block) => block.links.map((link) => link.refId).join();
@@ -76,19 +97,10 @@ export function inspectMerge(first, second) {
 export function planMerge(moment, first, second, choices = {}) {
   const { conflicts } = inspectMerge(first, second);
   if (conflicts.some((key) => choices[key] === undefined)) throw new Refusal('ledger.errors.mergeChoice');
-  const kept = (key) => (conflicts.includes(key) ? choices[key] : (first[key] ?? second[key]));
-  const merged = reviseBlock(moment, first, {
-    endSec: second.endSec,
-    note: joinNotes(first, second),
-    ...Object.fromEntries(CHOSEN_ON_MERGE.map((key) => [key, kept(key)])),
-    ...Object.fromEntries(['links', ...OWNED_LISTS].map((list) => [list, [...first[list], ...second[list]]])),
-  });
-  return replaceBlocks([first, second], [merged]);
+  const fields = mapFields(Object.keys(BLOCK_FIELDS), (name) =>
+    conflicts.includes(name) ? choices[name] : MERGE_RULES[BLOCK_FIELDS[name].merge](first[name], second[name]),
+  );
+  return replaceBlocks([first, second], [reviseBlock(moment, first, { ...fields, endSec: second.endSec })]);
 }
 
-export function planDelete(block) {
-  const change = replaceBlocks([block], []);
-  // Upkeep is part of its item's cost, so it outlives the block.
-  change.after.entries = block.entries.filter((entry) => entry.itemId !== null);
-  return change;
-}
+export const planDelete = (block) => replaceBlocks([block], []);

@@ -1,22 +1,23 @@
-import { countRows, describeTables, measureDatabase, selectPage, selectPhotoPaths } from '../../db/backup';
+import { countRows, measureDatabase, selectPage, selectPhotoPaths } from '../../db/backup';
 import { MIGRATIONS } from '../../db/migrate';
+import { selectRecordTables } from '../../db/schema';
 import {
   BACKUP_FORMAT,
   MANIFEST_NAME,
   PART_LIMITS,
-  dealIntoParts,
+  RECORD_WEIGHT,
+  splitIntoParts,
   pageName,
   partName,
   sumSizes,
 } from '../../domain/backup';
 import { Refusal } from '../../domain/refusal';
 import { dateAt } from '../../domain/zones';
-import { createPace } from '../export/pace';
-import { saveZip } from '../export/zip';
-import { streamEntry } from './archive';
-import { inBatches } from './batches';
+import { createPace, inBatches } from '../transfer/pace';
+import { saveZip } from '../transfer/zipWriter';
+import { streamEntry } from '../transfer/zipReader';
 import { openBackup } from './open';
-import { RECORD_WEIGHT, trackProgress } from './progress';
+import { trackProgress } from '../transfer/progress';
 
 const WRITING_SHARE = 0.75;
 
@@ -28,7 +29,7 @@ async function measurePhotos({ files }, paths, pace) {
 }
 
 async function countTables(sql) {
-  const tables = await describeTables(sql);
+  const tables = await selectRecordTables(sql);
   for (const table of tables) table.rows = await countRows(sql, table.name);
   return tables;
 }
@@ -53,7 +54,7 @@ async function writeParts(env, sql, { signal, onProgress, limits = PART_LIMITS }
   const { photos, missingPhotos } = await measurePhotos(env, await selectPhotoPaths(sql), createPace(signal));
   // Packed, the records take far less than their database does.
   const recordBytes = await measureDatabase(sql);
-  const dealt = dealIntoParts(photos, recordBytes, limits);
+  const dealt = splitIntoParts(photos, recordBytes, limits);
   const workPerRow = (recordBytes * RECORD_WEIGHT) / tables.reduce((sum, { rows }) => sum + rows, 0);
   const advance = trackProgress(onProgress, recordBytes * RECORD_WEIGHT + sumSizes(photos), [0, WRITING_SHARE]);
   const shared = {
@@ -90,7 +91,7 @@ async function checkParts({ files }, parts, { signal, onProgress }) {
     const advance = trackProgress(onProgress, sumSizes(entries), [WRITING_SHARE, 1]);
     for (const entry of entries) await streamEntry(entry, pace, (chunk) => advance(chunk.length));
   } catch (cause) {
-    throw signal?.aborted ? cause : Object.assign(new Refusal('backup.errors.checkFailed'), { cause });
+    throw signal?.aborted ? cause : new Refusal('backup.errors.checkFailed', {}, { cause });
   }
 }
 

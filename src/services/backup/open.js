@@ -13,7 +13,7 @@ import {
   tableOfPage,
 } from '../../domain/backup';
 import { Refusal } from '../../domain/refusal';
-import { listEntries, readText } from './archive';
+import { listEntries, unpackText } from '../transfer/zipReader';
 
 const baseName = (name) => name.slice(name.lastIndexOf('/') + 1);
 
@@ -49,7 +49,7 @@ async function findParts(source, pace) {
   const byName = new Map(entries.map((entry) => [entry.name, entry]));
   const parts = [];
   for (const entry of entries.filter(({ name }) => baseName(name) === MANIFEST_NAME)) {
-    const manifest = parseManifest(await readText(entry, pace));
+    const manifest = parseManifest(await unpackText(entry, pace));
     if (!manifest) continue;
     checkManifest(manifest, MIGRATIONS.length);
     parts.push({ manifest, entries: findListed(manifest, entry.name.slice(0, -MANIFEST_NAME.length), byName) });

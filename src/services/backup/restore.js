@@ -1,32 +1,33 @@
 import { dequal } from 'dequal/lite';
-import { describeTables, insertPage, prepareToLoad, selectHoldings, selectPhotoPaths } from '../../db/backup';
+import { insertPage, prepareToInsert, selectHoldings, selectPhotoPaths } from '../../db/backup';
 import { connect } from '../../db/connection';
 import { MIGRATIONS, migrate } from '../../db/migrate';
 import { selectProfile } from '../../db/profile';
 import { updateRecord } from '../../db/rows';
-import { damaged, isPhotoPath, sumSizes, tableOfPage } from '../../domain/backup';
+import { selectRecordTables } from '../../db/schema';
+import { RECORD_WEIGHT, damaged, isPhotoPath, sumSizes, tableOfPage } from '../../domain/backup';
 import { Refusal } from '../../domain/refusal';
-import { createPace } from '../export/pace';
-import { readText, streamEntry } from './archive';
+import { createPace } from '../transfer/pace';
+import { unpackText, streamEntry } from '../transfer/zipReader';
 import { openBackup } from './open';
-import { RECORD_WEIGHT, trackProgress } from './progress';
+import { trackProgress } from '../transfer/progress';
 import { beginSuccessor, refuseNoRoom } from './switching';
 
 // Whatever else the database says of a row, such as that it overlaps another, is the backup's fault.
 function explained(error) {
   if (error.code === 'errors.storageFull') return refuseNoRoom(error);
   const isAboutTheFile = error instanceof Refusal && !error.cause;
-  return Promise.reject(isAboutTheFile ? error : Object.assign(damaged(), { cause: error }));
+  return Promise.reject(isAboutTheFile ? error : damaged(error));
 }
 
-async function loadTables(sql, { manifest, entries }, { pace, advance }) {
-  const tables = await describeTables(sql);
+async function insertTables(sql, { manifest, entries }, { pace, advance }) {
+  const tables = await selectRecordTables(sql);
   if (Object.keys(manifest.tables).length !== tables.length) throw damaged();
-  await prepareToLoad(sql, tables);
+  await prepareToInsert(sql, tables);
   for (const table of tables) {
     let rows = 0;
     for (const page of entries.filter(({ name }) => tableOfPage(name) === table.name)) {
-      rows += await insertPage(sql, table, await readText(page, pace));
+      rows += await insertPage(sql, table, await unpackText(page, pace));
       advance(page.size * RECORD_WEIGHT);
     }
     if (!dequal(manifest.tables[table.name], { columns: table.columns, rows })) throw damaged();
@@ -34,7 +35,7 @@ async function loadTables(sql, { manifest, entries }, { pace, advance }) {
 }
 
 /** The lock belongs to the device, which may have no way to undo one that came with a backup. */
-async function settleIn(sql, { createdSec }, isLockEnabled) {
+async function adoptRestoredProfile(sql, { createdSec }, isLockEnabled) {
   const profile = await selectProfile(sql);
   if (!profile) throw damaged();
   if (!(await selectPhotoPaths(sql)).every(isPhotoPath)) throw new Refusal('backup.errors.unsafePath');
@@ -48,9 +49,9 @@ async function stageRecords(handle, backup, { isLockEnabled = false, ...work }) 
   try {
     db = await connect(handle);
     await migrate(db, MIGRATIONS.slice(0, backup.manifest.databaseVersion));
-    await db.write((sql) => loadTables(sql, backup, work));
+    await db.write((sql) => insertTables(sql, backup, work));
     await migrate(db);
-    return await db.write((sql) => settleIn(sql, backup.manifest, isLockEnabled));
+    return await db.write((sql) => adoptRestoredProfile(sql, backup.manifest, isLockEnabled));
   } finally {
     await (db ? db.close() : handle.closeAsync());
   }

@@ -6,7 +6,7 @@ import { PHOTO_FOLDER } from '../../domain/photos';
 import { Refusal } from '../../domain/refusal';
 import { openEnvironment } from '../environment';
 import { loadOwner } from '../profile';
-import { inBatches } from './batches';
+import { inBatches } from '../transfer/pace';
 
 const DATABASES = ['ledger.db', 'ledger-b.db'];
 const INCOMING = 'incoming';
@@ -14,14 +14,14 @@ const MARKS = 'marks';
 const SECOND_IN_USE = `${MARKS}/second-in-use`;
 const switchMark = (database) => `${MARKS}/switching-to-${database}`;
 
-async function readMarks({ files }) {
+async function loadMarks({ files }) {
   const marks = await files.list(MARKS);
   const [current, spare] = marks.includes(SECOND_IN_USE) ? [...DATABASES].reverse() : DATABASES;
   const [hasSwitched, isAbandoned] = [current, spare].map((database) => marks.includes(switchMark(database)));
   return { current, spare, hasSwitched, isAbandoned };
 }
 
-export const refuseNoRoom = (cause) => Promise.reject(Object.assign(new Refusal('backup.errors.noRoom'), { cause }));
+export const refuseNoRoom = (cause) => Promise.reject(new Refusal('backup.errors.noRoom', {}, { cause }));
 
 const setMark = ({ files }, path) =>
   files
@@ -63,7 +63,7 @@ async function forgetPredecessor(env, current) {
  * `problem` that kept that switch from finishing. Leftovers never keep a sound ledger shut: the next launch tries again.
  */
 export async function openCurrentLedger(devices) {
-  const { current, spare, hasSwitched, isAbandoned } = await readMarks(devices);
+  const { current, spare, hasSwitched, isAbandoned } = await loadMarks(devices);
   let problem;
   const noteProblem = ({ message }) => (problem = new Refusal('backup.errors.unfinished', { cause: message }));
   if (hasSwitched) await moveIn(devices, spare).catch(noteProblem);
@@ -79,7 +79,7 @@ export async function openCurrentLedger(devices) {
  */
 export async function beginSuccessor(devices) {
   const { files } = devices;
-  const { current, spare, hasSwitched } = await readMarks(devices);
+  const { current, spare, hasSwitched } = await loadMarks(devices);
   await (hasSwitched ? moveIn : clearSpare)(devices, spare);
   await files.remove(switchMark(current));
   await setMark(devices, switchMark(spare));
@@ -89,7 +89,7 @@ export async function beginSuccessor(devices) {
     try {
       await (spare === DATABASES[1] ? setMark(devices, SECOND_IN_USE) : files.remove(SECOND_IN_USE));
     } catch (error) {
-      if ((await readMarks(devices)).hasSwitched) return;
+      if ((await loadMarks(devices)).hasSwitched) return;
       await discard();
       throw error;
     }

@@ -15,7 +15,7 @@ function remembering(build) {
 }
 
 /** Makes a function that hands out the rows of each start in turn, or null, from rows in order of their start. */
-function dealing(rows) {
+function groupByStart(rows) {
   let next = 0;
   return function take(startSec) {
     const first = next;
@@ -64,7 +64,7 @@ function createRowBuilder({ currencies, sharedText, categoryCells, linkables, me
   }
 
   return function buildRows(page) {
-    const [linksOf, entriesOf, metricsOf] = [page.links, page.entries, page.metrics].map(dealing);
+    const [linksOf, entriesOf, metricsOf] = [page.links, page.entries, page.metrics].map(groupByStart);
     return page.blocks.map(([startSec, endSec, categoryId, note, emotion]) => {
       const links = linksOf(startSec);
       const entries = entriesOf(startSec);

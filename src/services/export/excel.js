@@ -1,6 +1,7 @@
+import { selectCategories } from '../../db/categories';
 import { selectLinkables, selectRangeOutline } from '../../db/exports';
 import { selectRecords } from '../../db/rows';
-import { rangeStamp, readDateRange } from '../../domain/dateRange';
+import { rangeStamp, parseDateRange } from '../../domain/dateRange';
 import { indexById } from '../../domain/ids';
 import { Refusal } from '../../domain/refusal';
 import { spanOfDates } from '../../domain/zones';
@@ -10,17 +11,14 @@ import { blockSheet } from './blockSheet';
 import { moneySheet } from './moneySheet';
 import { createSharedText } from './sheetCells';
 import { MAX_ROWS, WORKBOOK_TYPE, addWorkbook } from './sheetXml';
-import { saveZip } from './zip';
+import { saveZip } from '../transfer/zipWriter';
 
 const PAGE_ROWS = 300;
 
-async function readNames(sql, sharedText) {
-  const categories = indexById(await selectRecords(sql, 'categories'));
-  const pathOf = ({ name, parentId }) => (parentId ? `${pathOf(categories[parentId])} / ${name}` : name);
+async function selectNames(sql, sharedText) {
+  const categories = await selectCategories(sql);
   return {
-    categoryCells: new Map(
-      Object.values(categories).map((category) => [category.id, sharedText.cell(pathOf(category))]),
-    ),
+    categoryCells: new Map(categories.map((category) => [category.id, sharedText.cell(category.title)])),
     linkables: indexById(await selectLinkables(sql)),
     metricDefs: indexById(await selectRecords(sql, 'metric_defs')),
   };
@@ -28,7 +26,7 @@ async function readNames(sql, sharedText) {
 
 /** Checks a picked range. Resolves to the export's `mimeType`, and `write({ signal, onProgress })` for its path. */
 export async function planLedgerExport(env, picked, format) {
-  const range = readDateRange(picked);
+  const range = parseDateRange(picked);
   const { zone, nowSec } = momentOf(env);
   const span = spanOfDates(range.first, range.last, zone);
   const outline = await env.db.read((sql) => selectRangeOutline(sql, { ...range, ...span, nowSec }));
@@ -43,7 +41,7 @@ export async function planLedgerExport(env, picked, format) {
       ...range,
       ...span,
       ...outline,
-      ...(await env.db.read((sql) => readNames(sql, sharedText))),
+      ...(await env.db.read((sql) => selectNames(sql, sharedText))),
       sharedText,
       currencies: [...new Set([(await loadOwner(env)).currency, ...outline.currencies.sort()])],
       zone,

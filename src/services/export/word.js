@@ -1,16 +1,16 @@
 import { selectSpansWithBlocks, selectWrittenDates } from '../../db/diary';
-import { rangeStamp, readDateRange } from '../../domain/dateRange';
+import { rangeStamp, parseDateRange } from '../../domain/dateRange';
 import { listDates } from '../../domain/dates';
 import { DIARY_LINK_KINDS } from '../../domain/diary';
 import { answeredPrompts } from '../../domain/reflections';
 import { Refusal } from '../../domain/refusal';
 import { spanOfDates } from '../../domain/zones';
-import { readDiaryPage, readDiarySetting } from '../diary';
+import { selectComposedPage, selectDiarySetting } from '../diary';
 import { loadDayReflections } from '../reflections';
-import { readBlockExtent } from './extent';
+import { selectBlockExtent } from './extent';
 import { createAlbum } from './wordPictures';
 import { DOCUMENT_TYPE, addBody, addDocumentParts, paragraph, textRun } from './wordXml';
-import { saveZip } from './zip';
+import { saveZip } from '../transfer/zipWriter';
 
 // The part of the progress bar that goes to the text. The photos take the rest.
 const TEXT_SHARE = 0.7;
@@ -19,11 +19,11 @@ const plain = (text, styleId) => paragraph(textRun(text), styleId);
 const led = (lead, rest) => paragraph(textRun(lead, { bold: true }) + textRun(rest));
 
 /** The dates of a range that may have something to tell. None if nothing in it does. */
-async function readDates(sql, env, range) {
+async function selectDatesToTell(sql, env, range) {
   const written = await selectWrittenDates(sql, range);
   const span = spanOfDates(range.first, range.last, env.clock.zone());
   if (!(await selectSpansWithBlocks(sql, [span])).length) return written.sort();
-  const extent = await readBlockExtent(sql, env);
+  const extent = await selectBlockExtent(sql, env);
   const recorded = listDates([range.first, extent.first].sort()[1], [range.last, extent.last].sort()[0]);
   return [...new Set([...recorded, ...written])].sort();
 }
@@ -67,17 +67,17 @@ function titleXml({ first, last }, { nowSec, format }) {
 
 /** As `planLedgerExport`, for the diary. Days with nothing to tell are left out. */
 export async function planDiaryExport(env, picked, format) {
-  const range = readDateRange(picked);
-  const dates = await env.db.read((sql) => readDates(sql, env, range));
+  const range = parseDateRange(picked);
+  const dates = await env.db.read((sql) => selectDatesToTell(sql, env, range));
   if (!dates.length) throw new Refusal('export.errors.empty');
 
   async function fill(zip, onProgress) {
-    const setting = await env.db.read((sql) => readDiarySetting(sql, env, format));
+    const setting = await env.db.read((sql) => selectDiarySetting(sql, env, format));
     const album = createAlbum(env, format);
     await addBody(zip, async (put) => {
       await put(titleXml(range, setting));
       for (const [index, date] of dates.entries()) {
-        const page = await env.db.read((sql) => readDiaryPage(sql, date, setting));
+        const page = await env.db.read((sql) => selectComposedPage(sql, date, setting));
         await put(await dayXml(page, await loadDayReflections(env, date), { album, format }));
         onProgress((TEXT_SHARE * (index + 1)) / dates.length);
         await zip.pace();

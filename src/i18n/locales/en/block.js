@@ -11,6 +11,8 @@ export default {
     recordedIn: 'Recorded in {{zone}}, from {{from}} there.',
     moveBoundary_one: 'Move the boundary to {{times}}',
     moveBoundary_other: 'Move both boundaries to {{times}}',
+    todo: 'Todo: {{title}}',
+    aheadOfClock: 'This lies ahead of the device’s clock, so no time is counting.',
     emotion: 'Emotion',
     notePrompt: 'What happened?',
     money: 'Money',
@@ -39,8 +41,8 @@ export default {
       upkeepOf: 'Upkeep of {{name}}',
     },
     errors: {
-      overlap: 'This would overlap {{name}}, {{from}}–{{to}}.',
-      overlapLive: 'This would overlap {{name}}, running since {{from}}.',
+      overlap: 'This would overlap {{name}}, {{span}}.',
+      overlapLive: 'This would overlap {{name}}, running since {{sec}}.',
     },
   },
   link: {

@@ -111,6 +111,8 @@ export default {
     gone: 'Something this refers to has been deleted.',
     nameRequired: 'Type a name.',
     nameTaken: '“{{name}}” already exists.',
+    noBrowserStorage:
+      'This browser cannot keep a ledger here. Open the app over HTTPS, in a current browser and outside a private window.',
     overlap: 'That would overlap another block.',
     ownAncestor: 'It cannot go inside itself.',
     storageFull: 'Storage is full or cannot be written, so nothing was saved. Free some space and try again.',

@@ -10,6 +10,8 @@ import directory from './directory';
 import studio from './studio';
 import settings from './settings';
 import backup from './backup';
+import draft from './draft';
+import recovery from './recovery';
 
 export default {
   ...common,
@@ -24,4 +26,6 @@ export default {
   ...studio,
   ...settings,
   ...backup,
+  ...draft,
+  ...recovery,
 };

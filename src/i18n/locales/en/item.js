@@ -11,7 +11,6 @@ export default {
     add: 'Add item',
     new: 'New item',
     edit: 'Edit item',
-    added: 'Added {{name}}',
     open: 'Open',
     emptyTitle: 'No items yet',
     empty: 'Tap + to add something you own. Link it to blocks, and see what it costs by the day and by the hour.',
@@ -145,8 +144,7 @@ export default {
       upkeepAlone_other: '{{count, number}} upkeep entries have no block, so they are deleted and leave your spending.',
       photos_one: 'Its photo or receipt is deleted.',
       photos_other: 'Its {{count, number}} photos and receipts are deleted.',
-      final: 'This cannot be undone.',
-      retireInstead: 'This cannot be undone. Retiring it instead keeps its history.',
+      retireInstead: 'Retiring it instead keeps its history.',
     },
     errors: {
       boughtAfterRetired: 'It was retired on {{calendarDate}}, so it cannot have been bought later.',

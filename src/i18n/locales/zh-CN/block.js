@@ -10,6 +10,8 @@ export default {
     keepRunning: '让它继续进行',
     recordedIn: '记录于 {{zone}} 时区，当地时间 {{from}} 开始。',
     moveBoundary: '把分界移到 {{times}}',
+    todo: '待办：{{title}}',
+    aheadOfClock: '这个时刻超前于设备时钟，所以暂不计时。',
     emotion: '心情',
     notePrompt: '发生了什么？',
     money: '收支',
@@ -38,8 +40,8 @@ export default {
       upkeepOf: '{{name}}的养护',
     },
     errors: {
-      overlap: '这会与“{{name}}”（{{from}}–{{to}}）重叠。',
-      overlapLive: '这会与从 {{from}} 起进行中的“{{name}}”重叠。',
+      overlap: '这会与“{{name}}”（{{span}}）重叠。',
+      overlapLive: '这会与从 {{sec}} 起进行中的“{{name}}”重叠。',
     },
   },
   link: {

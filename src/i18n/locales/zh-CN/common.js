@@ -111,6 +111,7 @@ export default {
     gone: '它引用的内容已被删除。',
     nameRequired: '请输入名称。',
     nameTaken: '“{{name}}”已存在。',
+    noBrowserStorage: '这个浏览器无法在此保存账本。请用较新的浏览器、通过 HTTPS 打开，且不要使用无痕窗口。',
     overlap: '这会与另一个时间块重叠。',
     ownAncestor: '不能把它放进它自己里面。',
     storageFull: '存储空间已满或无法写入，内容没有保存。请腾出空间后重试。',

@@ -11,7 +11,6 @@ export default {
     add: '添加物品',
     new: '新物品',
     edit: '编辑物品',
-    added: '已添加{{name}}',
     open: '查看',
     emptyTitle: '还没有物品',
     empty: '点 + 添加一件你的东西。把它关联到时间块，就能看到每天、每小时花了多少。',
@@ -127,8 +126,7 @@ export default {
       upkeepInBlocks: '{{count, number}} 笔维护费用会作为普通收支留在时间块中。',
       upkeepAlone: '{{count, number}} 笔维护费用不属于任何时间块，将被删除，不再计入支出。',
       photos: '它的 {{count, number}} 张照片和票据将被删除。',
-      final: '此操作无法撤销。',
-      retireInstead: '此操作无法撤销。改为退役可以保留它的记录。',
+      retireInstead: '改为退役可以保留它的记录。',
     },
     errors: {
       boughtAfterRetired: '它已于{{calendarDate}}退役，购买日期不能更晚。',

@@ -34,7 +34,6 @@ export default {
     liveOf: '正在记录：{{title}}',
     finished: '已完成：{{title}}',
     reopen: '重新打开',
-    reopened: '已重新打开：{{title}}',
     deleting: '由它开始的时间块仍会留在账本里。',
     errors: { titleRequired: '请输入标题。', needsCategory: '请选择一个未归档的类别。' },
   },
@@ -76,7 +75,7 @@ export default {
     yeses: '“是”：{{value}}',
     summary: '{{name}}：{{points}}',
     deletingUnused: '还没有时间块记录过它。',
-    deleting: '它的数值会从 {{count, number}} 个时间块中移除，时间块本身保留。此操作无法撤销。',
+    deleting: '它的数值会从 {{count, number}} 个时间块中移除，时间块本身保留。',
   },
   template: {
     add: '添加模板',
@@ -115,9 +114,8 @@ export default {
     editOf: '编辑复盘：{{name}}，{{date}}',
     date: '日期',
     empty: '点 + 选一个模板来填写。写下的内容会保存在这里和当天的日记里。',
-    saved: '复盘已保存',
     read: '查看',
-    deleting: '这篇复盘的回答会被删除，无法撤销。',
+    deleting: '这篇复盘的回答会被删除。',
     errors: { noAnswers: '请至少回答一个问题。' },
   },
 };

@@ -1,9 +1,9 @@
 import { i18n } from '../../i18n';
 import { askToDelete } from '../common/Dialog';
 
-/** Asks before it calls `erase`. Resolves to whether it did, as a form's `onDelete` must. */
-export async function confirmErase(name, message, erase) {
+/** Asks before it calls `remove`. Resolves to whether it did, as a form's `onDelete` must. */
+export async function confirmDelete(name, message, remove) {
   if (!(await askToDelete({ title: i18n.t('common.deleteNamed', { name }), message }))) return false;
-  await erase();
+  await remove();
   return true;
 }

@@ -6,6 +6,3 @@ export function trackProgress(onProgress, total, [from, to] = [0, 1]) {
     onProgress?.(from + (to - from) * Math.min(done / (total || 1), 1));
   };
 }
-
-// A byte of records, which is packed and passes through SQLite, takes about this many times a photo's.
-export const RECORD_WEIGHT = 10;

@@ -144,7 +144,7 @@ export async function streamEntry(entry, pace, take) {
   if (size !== entry.size || crc >>> 0 !== entry.crc32) throw damaged();
 }
 
-export async function readText(entry, pace) {
+export async function unpackText(entry, pace) {
   refusePast(UNPACK_LIMITS.textBytes, entry.size);
   const bytes = new Uint8Array(entry.size);
   let filled = 0;

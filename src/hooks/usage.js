@@ -1,4 +1,0 @@
-import { loadUseByMonth } from '../services/usage';
-import { screenRead } from './data';
-
-export const useHoursByMonth = screenRead('useByMonth', loadUseByMonth);

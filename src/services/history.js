@@ -1,0 +1,68 @@
+import { insertUnsavedSince } from '../db/deviceState';
+import { deleteGeneratedPages } from '../db/diary';
+import {
+  beginStep,
+  deleteAllSteps,
+  deleteStepsOutside,
+  endStep,
+  redoRowsUpTo,
+  selectNextSteps,
+  selectStep,
+  selectStepsBefore,
+  undoRowsFrom,
+} from '../db/journal';
+import { idsOf } from '../domain/ids';
+import { Refusal } from '../domain/refusal';
+import { keptSpan } from '../domain/steps';
+import { momentOf } from './environment';
+import { loadPage } from './paging';
+
+/** What follows from any change to the records, whether by a step, an Undo or a Redo. */
+async function noteChange(sql, nowSec) {
+  await deleteGeneratedPages(sql);
+  await insertUnsavedSince(sql, nowSec);
+}
+
+/**
+ * The one way to change records: a transaction that Undo can take back. `work(sql, moment)` writes, and returns the
+ * step's { kind, about } (see `domain/steps.js`) with whatever its caller needs. Resolves to that and the `stepId`,
+ * which is null if nothing changed.
+ * Where `replacesLast(sql, lastStep)` says so, this step takes the place of the last one, as a longer draft of it.
+ */
+export function writeStep(env, work, { replacesLast } = {}) {
+  // The time of the tap counts, not the time at which the queue gets to it.
+  const moment = momentOf(env);
+  return env.db.write(async (sql) => {
+    const last = replacesLast && (await selectNextSteps(sql)).toUndo;
+    if (last && (await replacesLast(sql, last))) await undoRowsFrom(sql, last.stepId);
+    await beginStep(sql);
+    const step = await work(sql, moment);
+    const stepId = await endStep(sql, step, moment.nowSec);
+    if (stepId) await noteChange(sql, moment.nowSec);
+    return { ...step, stepId };
+  });
+}
+
+const replaySteps = (env, stepId, replayRows) =>
+  env.db.write(async (sql) => {
+    const step = await selectStep(sql, stepId);
+    if (!step) throw new Refusal('history.errors.expired');
+    const stepIds = idsOf(await replayRows(sql, stepId));
+    await noteChange(sql, env.clock.nowSec());
+    return { step, stepIds };
+  });
+
+/** Takes back a step and all later ones. Resolves to the `step` and all their `stepIds`. */
+export const undoSteps = (env, stepId) => replaySteps(env, stepId, undoRowsFrom);
+
+/** The same for taking an undone step again, after all earlier ones. */
+export const redoSteps = (env, stepId) => replaySteps(env, stepId, redoRowsUpTo);
+
+export const loadNextSteps = (env) => env.db.read(selectNextSteps);
+
+export const loadStepPage = (env, cursor) => loadPage(env, selectStepsBefore, cursor);
+
+/** Resolves to how many steps had expired. */
+export const deleteExpiredSteps = (env) => env.db.write((sql) => deleteStepsOutside(sql, keptSpan(env.clock.nowSec())));
+
+export const deleteHistory = (env) => env.db.write(deleteAllSteps);

@@ -1,3 +1,0 @@
-import { selectToolCounts } from '../db/studio';
-
-export const loadToolCounts = (env) => env.db.read(selectToolCounts);
