@@ -125,6 +125,8 @@ export async function connect(handle) {
     write: (work) => enqueue(() => inTransaction(work)),
     /** A write in which dropping a table, to rebuild it, deletes nothing in the tables that refer to it. */
     changeSchema: (work) => enqueue(() => withoutForeignKeys(work)),
+    /** The whole database as bytes. */
+    serialize: () => enqueue(() => handle.serializeAsync()),
     close: () => enqueue(() => finalize().then(() => handle.closeAsync())),
   };
 }

@@ -1,10 +1,15 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 const unlessMissing = (error) => (/not found/i.test(error.message) ? null : Promise.reject(error));
 
+// The connection finalizes its own statements.
+const OPTIONS = { finalizeUnusedStatementsBeforeClosing: false };
+
 export const deviceDatabases = {
-  // The connection finalizes its own statements.
-  open: (name) => openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: false }),
+  open: (name) => openDatabaseAsync(name, OPTIONS),
+
+  /** A database in memory, made from a copy of the bytes. */
+  openBytes: (bytes) => deserializeDatabaseAsync(bytes, OPTIONS),
 
   /** Deletes a closed database, if it is there, and the journal that a killed write leaves with rows in it. */
   async remove(name) {

@@ -43,6 +43,7 @@ export function createDiskDevices(directory) {
   };
   const databases = {
     open: async (name) => openSqliteHandle(inNewFolder(name)),
+    openBytes: async (bytes) => openSqliteHandle(Buffer.from(bytes)),
     remove: (name) => remove(name).then(() => remove(`${name}-journal`)),
   };
   const forgetful = { forget() {} };

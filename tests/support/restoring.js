@@ -29,6 +29,7 @@ export function openDevice(directory, beforeStep = () => {}) {
       ...Object.fromEntries(['move', 'remove', 'removeFolder'].map((name) => [name, watched('tidy', files[name])])),
     },
     databases: {
+      ...databases,
       open: async (name) => Object.assign(await databases.open(name), { beforeStatement }),
       remove: watched('tidy', databases.remove),
     },

@@ -11,6 +11,8 @@ export async function openDatabaseAsync(name) {
   return phone.database;
 }
 
+export const deserializeDatabaseAsync = async (bytes) => openSqliteHandle(Buffer.from(bytes));
+
 export async function deleteDatabaseAsync(name) {
   const path = databasePath(name);
   if (handles.get(path)?.raw.open) throw new Error(`Unable to delete database '${path}' that is currently open.`);

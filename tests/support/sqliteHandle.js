@@ -10,10 +10,12 @@ const bindable = (params) =>
 
 /**
  * Real SQLite behind the part of expo-sqlite's interface that the app uses. `raw` is the better-sqlite3 database.
- * Setting `beforeStatement` to a function that throws injects a fault.
+ * `file` may be a Buffer, which opens in memory. Setting `beforeStatement` to a function that throws injects a fault.
  */
 export function openSqliteHandle(file = ':memory:') {
   const raw = new Database(file);
+  // expo-sqlite does not turn SQLite's defensive mode on.
+  raw.unsafeMode();
   // Off, as expo-sqlite opens it.
   raw.pragma('foreign_keys = OFF');
   const handle = {
@@ -37,6 +39,7 @@ export function openSqliteHandle(file = ':memory:') {
         finalizeAsync: async () => {},
       };
     },
+    serializeAsync: async () => new Uint8Array(raw.serialize()),
     closeAsync: async () => void raw.close(),
   };
   return handle;
