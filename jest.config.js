@@ -5,6 +5,7 @@ const moduleNameMapper = {
   '^expo-document-picker$': '<rootDir>/tests/support/documentPicker.js',
   '^expo-sqlite$': '<rootDir>/tests/support/sqlite.js',
   '^expo-file-system$': '<rootDir>/tests/support/fileSystem.js',
+  '^expo-image-manipulator$': '<rootDir>/tests/support/imageManipulator.js',
   '^expo-image-picker$': '<rootDir>/tests/support/imagePicker.js',
   '^expo-local-authentication$': '<rootDir>/tests/support/localAuthentication.js',
   '^expo-secure-store$': '<rootDir>/tests/support/secureStore.js',

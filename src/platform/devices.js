@@ -5,6 +5,7 @@ import { createExporter } from './exporter';
 import { deviceFiles } from './files';
 import { deviceLock } from './lock';
 import { devicePhotoPicker } from './photoPicker';
+import { devicePictures } from './pictures';
 import { shareFile } from './share';
 
 /** The parts of the device that services are handed in `env`. Tests hand them stand-ins. */
@@ -16,4 +17,5 @@ export const devices = {
   files: deviceFiles,
   lock: deviceLock,
   photoPicker: devicePhotoPicker,
+  pictures: devicePictures,
 };

@@ -34,7 +34,7 @@ test('a block is a row of real dates, numbers and text, under a frozen header', 
   const metric = (name, type, unit) =>
     ledger.addRow('metric_defs', { name, nameKey: name, type, unit, aggregate: 'sum' });
   await ledger.addBlock(
-    await saveCategory(ledger.env, { name: 'Calls', parentId: ledger.category.Work }),
+    (await saveCategory(ledger.env, { name: 'Calls', parentId: ledger.category.Work })).id,
     '09:00',
     '10:15:27',
     {
@@ -94,9 +94,13 @@ test('text comes back as typed, never as a formula, and what one cell cannot hol
   const read = rows('Blocks');
   expect(read.map((row) => row.Note + (row[15] ?? ''))).toEqual(notes);
   expect(read.at(-1).Note.length).toBeLessThanOrEqual(32767);
-  const xml = strFromU8(unzipSync(bytes)['xl/worksheets/sheet1.xml']);
-  expect(xml).not.toMatch(/<f>|[\0-\x08\r\uffff]/);
-  expect(xml).toContain('s="2" t="inlineStr"><is><t>@SUM');
+  const [sheet, text] = ['worksheets/sheet1', 'sharedStrings'].map((part) =>
+    strFromU8(unzipSync(bytes)[`xl/${part}.xml`]),
+  );
+  expect(sheet + text).not.toMatch(/<f>|inlineStr|[\0-\x08\r\uffff]/);
+  const place = text.split('<si>').findIndex((entry) => entry.startsWith('<t>@SUM')) - 1;
+  expect(sheet).toContain(`s="2" t="s"><v>${place}</v>`);
+  expect([...disk.contents.keys()]).toEqual(['exports/ledger-2026-06-10.xlsx']);
 });
 
 test('a block across the edge is whole in both ranges, and the money sheet counts each entry once', async () => {
@@ -152,6 +156,21 @@ test('a ledger of many pages loses no row, link or cent', async () => {
     ),
   );
   expect(shares.at(-1)).toBe(1);
+});
+
+test('a full disk or a cancel, at any point, leaves neither the file nor its text', async () => {
+  await ledger.addBlock('Work', '09:00', '10:00', { note: 'Secret' });
+  const { bytes } = await exportRange();
+  for (let room = 0; room < bytes.length; room += 100) {
+    disk.freeBytes = room;
+    await expect(exportRange()).rejects.toMatchObject(refusal('errors.storageFull'));
+    expect(disk.contents.size).toBe(0);
+  }
+  disk.freeBytes = Infinity;
+  const controller = new AbortController();
+  const cancelled = exportRange({ signal: controller.signal, onProgress: () => controller.abort() });
+  await expect(cancelled).rejects.toMatchObject(refusal('export.cancelled'));
+  expect(disk.contents.size).toBe(0);
 });
 
 test.each([

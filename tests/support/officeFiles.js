@@ -7,9 +7,7 @@ export const AWKWARD = '=1+1, "a" <b> & 图\u0014\n😀';
 /** The workbook, and `rows(name)`: a sheet's rows as objects by heading, without their empty cells. */
 export async function readWorkbook(bytes) {
   const workbook = await new ExcelJS.Workbook().xlsx.load(Buffer.from(bytes));
-  // ExcelJS leaves Excel's escapes in inline text as they are.
-  const decode = (text) => text.replace(/_x([0-9A-F]{4})_/gi, (_, code) => String.fromCharCode(parseInt(code, 16)));
-  const plain = (value) => (typeof value === 'string' ? decode(value) : (value.toISOString?.().slice(0, 19) ?? value));
+  const plain = (value) => value.toISOString?.().slice(0, 19) ?? value;
   function rows(name) {
     const [headings, ...body] = workbook.getWorksheet(name).getSheetValues().slice(1);
     const named = (value, column) => [[headings[column] ?? column, plain(value)]];

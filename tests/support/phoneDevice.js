@@ -17,6 +17,8 @@ export function resetPhone() {
     picker: { library: 'undetermined', camera: 'undetermined', chosen: null, pending: null, openedWith: null },
     /** The paths that the keeper chooses in the document picker, or null to cancel it. */
     documents: null,
+    /** What expo-image-manipulator holds in native memory until it is released. */
+    heldImages: new Set(),
     /** What went to the share sheet, as { path, mimeType }. */
     shared: [],
     /** The secure store's entries by key. An Error stands for one that cannot be decrypted. */

@@ -1,7 +1,7 @@
 import { selectBlockRows } from '../../db/exports';
 import { LINK_KINDS } from '../../domain/block';
 import { offsetAt, offsetLabelAt } from '../../domain/zones';
-import { amountCell, durationCell, numberCell, textCell, timeCell } from './sheetCells';
+import { amountCell, durationCell, numberCell, timeCell } from './sheetCells';
 
 const LEADING = { start: 17, end: 17, duration: 10, category: 20, note: 44 };
 const TRAILING = { person: 20, place: 20, item: 20, tag: 24, emotion: 9, metrics: 24, offset: 12 };
@@ -24,7 +24,7 @@ function groupByStart(rows) {
   };
 }
 
-function createRowBuilder({ currencies, sharedText, categoryCells, linkables, metricDefs, zone, nowSec, format }) {
+function createRowBuilder({ currencies, texts, categoryCells, linkables, metricDefs, zone, nowSec, format }) {
   const firstMoney = Object.keys(LEADING).length;
   const firstLink = firstMoney + currencies.length * DIRECTIONS.length;
   const linkColumns = new Map(
@@ -35,10 +35,10 @@ function createRowBuilder({ currencies, sharedText, categoryCells, linkables, me
 
   const namesCell = remembering((ids) => {
     const names = ids.split(' ').map((id) => linkables[id].name);
-    return sharedText.cell(format.list(names.sort((a, b) => a.localeCompare(b))));
+    return texts.repeatedCell(format.list(names.sort((a, b) => a.localeCompare(b))));
   });
   const offsetCell = remembering((_, ...instants) =>
-    sharedText.cell([...new Set(instants.map((sec) => offsetLabelAt(sec, zone)))].join(' / ')),
+    texts.repeatedCell([...new Set(instants.map((sec) => offsetLabelAt(sec, zone)))].join(' / ')),
   );
   function metricText([, id, value]) {
     const { name, unit, type } = metricDefs[id];
@@ -77,11 +77,11 @@ function createRowBuilder({ currencies, sharedText, categoryCells, linkables, me
       if (endSec !== null) cells[1] = timeCell(endSec + endOffset);
       cells[2] = durationCell(untilSec - startSec);
       cells[3] = categoryCells.get(categoryId);
-      cells[4] = textCell(note);
+      cells[4] = texts.cell(note);
       if (entries) fillMoney(cells, entries);
       if (links) fillLinks(cells, links);
       if (emotion !== null) cells[afterLinks] = numberCell(emotion);
-      if (metrics) cells[afterLinks + 1] = textCell(metrics.map(metricText).join('; '));
+      if (metrics) cells[afterLinks + 1] = texts.cell(metrics.map(metricText).join('; '));
       cells[afterLinks + 2] = offsetCell(startOffset === endOffset ? startOffset : `${startSec}`, startSec, untilSec);
       return cells;
     });

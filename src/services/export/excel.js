@@ -7,18 +7,19 @@ import { Refusal } from '../../domain/refusal';
 import { spanOfDates } from '../../domain/zones';
 import { momentOf } from '../environment';
 import { loadOwner } from '../profile';
+import { trackProgress } from '../transfer/progress';
+import { saveZip } from '../transfer/zipWriter';
 import { blockSheet } from './blockSheet';
 import { moneySheet } from './moneySheet';
-import { createSharedText } from './sheetCells';
+import { createTextTable } from './sheetCells';
 import { MAX_ROWS, WORKBOOK_TYPE, addWorkbook } from './sheetXml';
-import { saveZip } from '../transfer/zipWriter';
 
 const PAGE_ROWS = 300;
 
-async function selectNames(sql, sharedText) {
+async function selectNames(sql, texts) {
   const categories = await selectCategories(sql);
   return {
-    categoryCells: new Map(categories.map((category) => [category.id, sharedText.cell(category.title)])),
+    categoryCells: new Map(categories.map((category) => [category.id, texts.repeatedCell(category.title)])),
     linkables: indexById(await selectLinkables(sql)),
     metricDefs: indexById(await selectRecords(sql, 'metric_defs')),
   };
@@ -35,14 +36,13 @@ export async function planLedgerExport(env, picked, format) {
   if (Math.max(outline.blockCount, outline.entryCount) > MAX_ROWS) throw new Refusal('export.errors.tooManyRows');
 
   async function write({ signal, onProgress } = {}) {
-    const sharedText = createSharedText();
-    let rowsDone = 0;
+    const texts = createTextTable();
     const setting = {
       ...range,
       ...span,
       ...outline,
-      ...(await env.db.read((sql) => selectNames(sql, sharedText))),
-      sharedText,
+      ...(await env.db.read((sql) => selectNames(sql, texts))),
+      texts,
       currencies: [...new Set([(await loadOwner(env)).currency, ...outline.currencies.sort()])],
       zone,
       nowSec,
@@ -50,14 +50,11 @@ export async function planLedgerExport(env, picked, format) {
       limit: PAGE_ROWS,
       columnsOf: (widths) =>
         Object.entries(widths).map(([key, width]) => ({ title: format.t(`export.columns.${key}`), width })),
-      advance(rows) {
-        rowsDone += rows;
-        onProgress?.(rowsDone / rowCount);
-      },
+      advance: trackProgress(onProgress, rowCount),
     };
     const sheets = [blockSheet(env, setting), moneySheet(env, setting)];
     return saveZip(env, { name: `ledger-${rangeStamp(range)}.xlsx`, signal }, (zip) =>
-      addWorkbook(zip, sheets, sharedText),
+      addWorkbook(env, zip, sheets, texts),
     );
   }
   return { mimeType: WORKBOOK_TYPE, write };

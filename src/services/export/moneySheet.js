@@ -1,24 +1,24 @@
 import { selectEntryRows } from '../../db/exports';
 import { dateToWallSec } from '../../domain/dates';
 import { wallSecAt } from '../../domain/zones';
-import { amountCell, dateCell, textCell, timeCell } from './sheetCells';
+import { amountCell, dateCell, timeCell } from './sheetCells';
 
 const WIDTHS = { date: 12, direction: 11, amount: 14, currency: 10, label: 30, upkeep: 20, category: 20, block: 17 };
 
 /** One row per money entry dated in the range, upkeep outside any block included. */
 export function moneySheet(env, setting) {
-  const { first, last, limit, sharedText, categoryCells, linkables, zone, columnsOf, advance, format } = setting;
+  const { first, last, limit, texts, categoryCells, linkables, zone, columnsOf, advance, format } = setting;
   const directionCells = {
-    expense: sharedText.cell(format.t('export.columns.expense')),
-    income: sharedText.cell(format.t('export.columns.income')),
+    expense: texts.repeatedCell(format.t('export.columns.expense')),
+    income: texts.repeatedCell(format.t('export.columns.income')),
   };
   const buildRow = ([date, , direction, amountMinor, currency, label, itemId, categoryId, startSec]) => [
     dateCell(dateToWallSec(date)),
     directionCells[direction],
     amountCell(amountMinor, currency),
-    sharedText.cell(currency),
-    textCell(label),
-    sharedText.cell(linkables[itemId]?.name),
+    texts.repeatedCell(currency),
+    texts.cell(label),
+    texts.repeatedCell(linkables[itemId]?.name),
     categoryCells.get(categoryId),
     startSec !== null && timeCell(wallSecAt(startSec, zone)),
   ];

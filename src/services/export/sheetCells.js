@@ -8,7 +8,6 @@ export const MAIN = `${SCHEMAS}/spreadsheetml/2006/main`;
 const MAX_CELL_LENGTH = 32767;
 // Excel counts days from the end of 1899.
 const EPOCH_SEC = 25569 * DAY_SEC;
-const TEXTS_AT_ONCE = 500;
 
 const AMOUNT_FORMATS = ['#,##0', '#,##0.0', '#,##0.00', '#,##0.000', '#,##0.0000'];
 const NUMBER_FORMATS = ['yyyy\\-mm\\-dd\\ hh:mm', 'yyyy\\-mm\\-dd', '[h]:mm:ss', ...AMOUNT_FORMATS];
@@ -56,39 +55,39 @@ const textStyle = (text) => (NEEDS_STYLE.test(text) ? ` s="${STYLE.quoted}"` : '
 const textXml = (text) =>
   `<t${/^\s|\s$|\n/.test(text) ? ' xml:space="preserve"' : ''}>${escapeXml(text).replace(CODED, toCode)}</t>`;
 
-const inlineText = (text, style = textStyle(text)) => `${style} t="inlineStr"><is>${textXml(text)}</is></c>`;
+/**
+ * The workbook's table of text, which every text cell points into: Numbers and the iPhone's preview show text that
+ * is held in the cell itself as empty. `takeXml()` hands out the entries that are new since it was last called.
+ */
+export function createTextTable() {
+  const repeatedCells = new Map();
+  let count = 0;
+  let xml = '';
 
-export const headingCell = (text) => inlineText(text, ` s="${STYLE.heading}"`);
+  function enter(text, style = textStyle(text)) {
+    xml += `<si>${textXml(text)}</si>`;
+    return `${style} t="s"><v>${count++}</v></c>`;
+  }
 
-/** No cell for no text, and a list of cells for text that is more than Excel allows in one. */
-export function textCell(text) {
-  if (!text) return '';
-  if (text.length <= MAX_CELL_LENGTH) return inlineText(text);
-  const cut = MAX_CELL_LENGTH - Number(text.codePointAt(MAX_CELL_LENGTH - 1) > 0xffff);
-  return [inlineText(text.slice(0, cut)), textCell(text.slice(cut))].flat();
-}
-
-/** The workbook's table of text that repeats. `cell(text)` is as `textCell`, but far shorter in the sheet. */
-export function createSharedText() {
-  const cells = new Map();
+  /** No cell for no text, and a list of cells for text that is more than Excel allows in one. */
   function cell(text) {
-    if (!text || text.length > MAX_CELL_LENGTH) return textCell(text);
-    if (!cells.has(text)) cells.set(text, `${textStyle(text)} t="s"><v>${cells.size}</v></c>`);
-    return cells.get(text);
+    if (!text) return '';
+    if (text.length <= MAX_CELL_LENGTH) return enter(text);
+    const cut = MAX_CELL_LENGTH - Number(text.codePointAt(MAX_CELL_LENGTH - 1) > 0xffff);
+    return [enter(text.slice(0, cut)), cell(text.slice(cut))].flat();
   }
-  async function putXml(put) {
-    const texts = [...cells.keys()];
-    await put(`${XML_HEAD}<sst xmlns="${MAIN}">`);
-    while (texts.length)
-      await put(
-        texts
-          .splice(0, TEXTS_AT_ONCE)
-          .map((text) => `<si>${textXml(text)}</si>`)
-          .join(''),
-      );
-    await put('</sst>');
-  }
-  return { cell, putXml };
+
+  return {
+    cell,
+    /** For names and the like, which are entered once and remembered. */
+    repeatedCell: (text) => repeatedCells.get(text) ?? repeatedCells.set(text, cell(text)).get(text),
+    headingCell: (text) => enter(text, ` s="${STYLE.heading}"`),
+    takeXml() {
+      const taken = xml;
+      xml = '';
+      return taken;
+    },
+  };
 }
 
 const styledNumber = (value, style) => ` s="${style}"><v>${value}</v></c>`;

@@ -1,9 +1,13 @@
 // SpreadsheetML's rows, sheets and workbook.
+import { strToU8 } from 'fflate';
 import { OFFICE_TYPE, RELATIONSHIPS, XML_HEAD, addPackageLists, escapeXml } from './office';
-import { MAIN, STYLES, headingCell } from './sheetCells';
+import { MAIN, STYLES } from './sheetCells';
 
 export const WORKBOOK_TYPE = `${OFFICE_TYPE}.spreadsheetml.sheet`;
 export const MAX_ROWS = 1048575;
+
+const SPOOL_NAME = 'text.xml';
+const SPOOL_SLICE = 256 * 1024;
 
 const columnName = (index) =>
   (index < 26 ? '' : columnName(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
@@ -27,7 +31,7 @@ function rowXml(cells, number) {
   return `${xml}</row>`;
 }
 
-async function putSheet(put, { columns, fill: fillRows }) {
+async function putSheet(put, { columns, fill: fillRows }, texts) {
   const width = (column, index) =>
     `<col min="${index + 1}" max="${index + 1}" width="${column.width}" customWidth="1"/>`;
   await put(
@@ -38,17 +42,40 @@ async function putSheet(put, { columns, fill: fillRows }) {
   );
   let count = 0;
   const putRows = (rows) => put(rows.reduce((xml, cells) => xml + rowXml(cells, ++count), ''));
-  await putRows([columns.map(({ title }) => headingCell(title))]);
+  await putRows([columns.map(({ title }) => texts.headingCell(title))]);
   await fillRows(putRows);
   await put('</sheetData></worksheet>');
 }
 
+/** A zip takes one entry at a time, so the sheets' text waits in a file, where it costs no memory. */
+async function addSheetsAndText({ exporter, files }, zip, sheets, texts) {
+  const spool = await exporter.save(SPOOL_NAME, async (write) => {
+    for (const sheet of sheets) {
+      await zip.add(`xl/${sheet.path}`, (put) =>
+        putSheet((xml) => put(xml).then(() => write(strToU8(texts.takeXml()))), sheet, texts),
+      );
+    }
+  });
+  try {
+    const size = await files.size(spool);
+    await zip.add('xl/sharedStrings.xml', async (put) => {
+      await put(`${XML_HEAD}<sst xmlns="${MAIN}">`);
+      for (let at = 0; at < size; at += SPOOL_SLICE) await put(await files.read(spool, at, SPOOL_SLICE));
+      await put('</sst>');
+    });
+  } finally {
+    await files.remove(spool);
+  }
+}
+
 /** A sheet is { name, columns: [{ title, width }], fill(putRows) }, and a row a list of cells, with gaps for none. */
-export async function addWorkbook(zip, sheets, sharedText) {
+export async function addWorkbook(env, zip, sheets, texts) {
   const part = (id, role, path) => ({ id, role, path, type: `${OFFICE_TYPE}.spreadsheetml.${role}+xml` });
-  const sheetParts = sheets.map((_, index) => part(`rId${index + 1}`, 'worksheet', `worksheets/sheet${index + 1}.xml`));
-  const listed = ({ name }, index) =>
-    `<sheet name="${escapeXml(name)}" sheetId="${index + 1}" r:id="${sheetParts[index].id}"/>`;
+  const sheetParts = sheets.map((sheet, index) => ({
+    ...sheet,
+    ...part(`rId${index + 1}`, 'worksheet', `worksheets/sheet${index + 1}.xml`),
+  }));
+  const listed = ({ name, id }, index) => `<sheet name="${escapeXml(name)}" sheetId="${index + 1}" r:id="${id}"/>`;
   await addPackageLists(zip, {
     folder: 'xl',
     main: { path: 'workbook.xml', type: `${WORKBOOK_TYPE}.main+xml` },
@@ -57,10 +84,8 @@ export async function addWorkbook(zip, sheets, sharedText) {
   await zip.add(
     'xl/workbook.xml',
     `${XML_HEAD}<workbook xmlns="${MAIN}" xmlns:r="${RELATIONSHIPS}"><bookViews><workbookView/></bookViews>` +
-      `<sheets>${sheets.map(listed).join('')}</sheets></workbook>`,
+      `<sheets>${sheetParts.map(listed).join('')}</sheets></workbook>`,
   );
   await zip.add('xl/styles.xml', STYLES);
-  for (const [index, sheet] of sheets.entries())
-    await zip.add(`xl/${sheetParts[index].path}`, (put) => putSheet(put, sheet));
-  await zip.add('xl/sharedStrings.xml', sharedText.putXml);
+  await addSheetsAndText(env, zip, sheetParts, texts);
 }

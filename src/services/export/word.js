@@ -1,4 +1,5 @@
 import { selectSpansWithBlocks, selectWrittenDates } from '../../db/diary';
+import { selectPhotoPathsInSpan } from '../../db/exportedPhotos';
 import { rangeStamp, parseDateRange } from '../../domain/dateRange';
 import { listDates } from '../../domain/dates';
 import { DIARY_LINK_KINDS } from '../../domain/diary';
@@ -7,13 +8,14 @@ import { Refusal } from '../../domain/refusal';
 import { spanOfDates } from '../../domain/zones';
 import { selectComposedPage, selectDiarySetting } from '../diary';
 import { loadDayReflections } from '../reflections';
-import { selectBlockExtent } from './extent';
-import { createAlbum } from './wordPictures';
-import { DOCUMENT_TYPE, addBody, addDocumentParts, paragraph, textRun } from './wordXml';
+import { trackProgress } from '../transfer/progress';
 import { saveZip } from '../transfer/zipWriter';
+import { selectBlockExtent } from './extent';
+import { addAlbum } from './wordPictures';
+import { DOCUMENT_TYPE, addBody, addDocumentParts, paragraph, textRun } from './wordXml';
 
-// The part of the progress bar that goes to the text. The photos take the rest.
-const TEXT_SHARE = 0.7;
+// For the progress bar: a photo takes about as long as the text of this many days.
+const DAYS_PER_PHOTO = 40;
 
 const plain = (text, styleId) => paragraph(textRun(text), styleId);
 const led = (lead, rest) => paragraph(textRun(lead, { bold: true }) + textRun(rest));
@@ -40,14 +42,13 @@ function reflectionXml(reflection) {
   return plain(reflection.templateName, 'Heading2') + answers.join('');
 }
 
-async function dayXml({ date, paragraphs, links, photos, ...page }, reflections, { album, format }) {
+function dayXml({ date, paragraphs, links, photos, ...page }, reflections, { album, format }) {
   const { t } = format;
   const addendum = page.addendum.trim();
   if (!paragraphs.length && !addendum && !reflections.length) return '';
-  const pictures = [];
-  for (const [index, photo] of photos.entries()) {
-    pictures.push(await album.place(photo, t('photo.position', { number: index + 1, total: photos.length })));
-  }
+  const pictures = photos.map((photo, index) =>
+    album.place(photo, t('photo.position', { number: index + 1, total: photos.length })),
+  );
   return [
     plain(format.date(date, 'long'), 'Heading1'),
     paragraphs.length ? '' : plain(t('diary.empty')),
@@ -73,21 +74,22 @@ export async function planDiaryExport(env, picked, format) {
 
   async function fill(zip, onProgress) {
     const setting = await env.db.read((sql) => selectDiarySetting(sql, env, format));
-    const album = createAlbum(env, format);
+    const span = spanOfDates(range.first, range.last, env.clock.zone());
+    const paths = await env.db.read((sql) => selectPhotoPathsInSpan(sql, span));
+    const advance = trackProgress(onProgress, dates.length + paths.length * DAYS_PER_PHOTO);
+    const album = await addAlbum(env, zip, { paths, format, onPhoto: () => advance(DAYS_PER_PHOTO) });
     await addBody(zip, async (put) => {
       await put(titleXml(range, setting));
-      for (const [index, date] of dates.entries()) {
+      for (const date of dates) {
         const page = await env.db.read((sql) => selectComposedPage(sql, date, setting));
-        await put(await dayXml(page, await loadDayReflections(env, date), { album, format }));
-        onProgress((TEXT_SHARE * (index + 1)) / dates.length);
-        await zip.pace();
+        await put(dayXml(page, await loadDayReflections(env, date), { album, format }));
+        advance(1);
       }
     });
-    await addDocumentParts(zip, album.parts());
-    await album.addFiles(zip, (share) => onProgress(TEXT_SHARE + (1 - TEXT_SHARE) * share));
+    await addDocumentParts(zip, album.parts);
   }
 
-  const write = ({ signal, onProgress = () => {} } = {}) =>
+  const write = ({ signal, onProgress } = {}) =>
     saveZip(env, { name: `diary-${rangeStamp(range)}.docx`, signal }, (zip) => fill(zip, onProgress));
   return { mimeType: DOCUMENT_TYPE, write };
 }

@@ -1,44 +1,39 @@
-import { inspectPicture } from '../../domain/jpeg';
+import { formatToKeep } from '../../domain/pictures';
 import { pictureRun, textRun } from './wordXml';
 
-// Holds the EXIF, which is at most 64 KB and comes first or nearly so.
-const HEAD_BYTES = 128 * 1024;
+// 400 dots an inch at the size that the document shows, and still sharp when stretched across the page.
+const FOR_A_PAGE = { maxSide: 1200, quality: 0.8 };
 
-function partOf(photo, number) {
-  const extension = /\.([a-z\d]+)$/i.exec(photo.path)?.[1].toLowerCase() ?? 'jpg';
-  return {
-    id: `picture${number}`,
-    path: `media/picture${number}.${extension}`,
-    type: `image/${extension === 'jpg' ? 'jpeg' : extension}`,
-  };
+async function redrawPhoto({ files, pictures }, path) {
+  if (!(await files.size(path))) return null;
+  const format = formatToKeep(await files.read(path, 0, 2));
+  const picture = await pictures.redraw(await files.locate(path), { ...FOR_A_PAGE, format });
+  return picture && { ...picture, format };
 }
 
-/** A document's photos. The text places them first; their files follow it, each once however often it is shown. */
-export function createAlbum({ files }, { t }) {
-  const pictures = new Map();
-  let placed = 0;
-
-  async function find(photo) {
-    const size = await files.size(photo.path);
-    if (!size) return null;
-    const picture = inspectPicture(await files.read(photo.path, 0, HEAD_BYTES), size);
-    pictures.set(photo.id, { ...picture, source: photo.path, part: partOf(photo, pictures.size + 1) });
-    return pictures.get(photo.id);
+/**
+ * Adds the photos at `paths` to a document, each once however often it is shown. They go in ahead of the text, which
+ * must know their sizes. Resolves to their `parts`, and to `place(photo, description)` for the run that shows one.
+ */
+export async function addAlbum(env, zip, { paths, onPhoto, format: { t } }) {
+  const added = new Map();
+  for (const path of paths) {
+    const picture = await redrawPhoto(env, path);
+    if (picture) {
+      const { bytes, width, height, format } = picture;
+      const id = `picture${added.size + 1}`;
+      const part = { id, path: `media/${id}.${format}`, type: `image/${format}` };
+      await zip.add(`word/${part.path}`, bytes, { stored: true });
+      added.set(path, { part, width, height });
+    }
+    onPhoto();
+    await zip.pace();
   }
 
-  return {
-    /** The run that shows a photo, or says that its file is missing. */
-    async place(photo, description) {
-      const picture = pictures.get(photo.id) ?? (await find(photo));
-      if (!picture) return textRun(t('export.word.photoMissing'));
-      return pictureRun({ ...photo, ...picture, partId: picture.part.id, number: ++placed, description });
-    },
-    parts: () => [...pictures.values()].map((picture) => picture.part),
-    async addFiles(zip, onProgress) {
-      for (const [index, { part, source, kept }] of [...pictures.values()].entries()) {
-        await zip.addFile(`word/${part.path}`, source, kept);
-        onProgress((index + 1) / pictures.size);
-      }
-    },
-  };
+  let placed = 0;
+  function place({ path }, description) {
+    if (!added.has(path)) return textRun(t('export.word.photoMissing'));
+    return pictureRun({ ...added.get(path), number: ++placed, description });
+  }
+  return { parts: [...added.values()].map(({ part }) => part), place };
 }

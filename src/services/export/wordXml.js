@@ -11,7 +11,6 @@ const GREY = '5F6363';
 
 // Two pictures of this width fit side by side on A4. There are 360,000 of Word's units to a centimetre.
 const PICTURE_BOX = 7.6 * 360000;
-const ANGLE_UNITS = 60000;
 
 const style = (id, name, paragraph, run) =>
   `<w:style w:type="paragraph" w:styleId="${id}"><w:name w:val="${name}"/><w:basedOn w:val="Normal"/><w:qFormat/>` +
@@ -31,6 +30,11 @@ const STYLES = [
   style('Heading2', 'heading 2', headingAt(1, 240), `<w:b/>${ink(GREY, 24)}`),
   '</w:styles>',
 ].join('');
+
+// Without this, Word opens the file in the compatibility mode of 2007.
+const SETTINGS =
+  `${XML_HEAD}<w:settings xmlns:w="${MAIN}"><w:compat><w:compatSetting w:name="compatibilityMode" ` +
+  'w:uri="http://schemas.microsoft.com/office/word" w:val="15"/></w:compat></w:settings>';
 
 const OPENING =
   `${XML_HEAD}<w:document xmlns:w="${MAIN}" xmlns:r="${RELATIONSHIPS}" xmlns:wp="${DRAWING}/wordprocessingDrawing" ` +
@@ -53,17 +57,18 @@ export function textRun(text, { bold = false } = {}) {
 export const paragraph = (runs, styleId) =>
   `<w:p>${styleId ? `<w:pPr><w:pStyle w:val="${styleId}"/></w:pPr>` : ''}${runs}</w:p>`;
 
-/** A picture that is `width` by `height` once it is `mirrored` and then turned by `degrees`. `number` is unique. */
-export function pictureRun({ partId, number, description, width, height, degrees, mirrored }) {
+/** Shows the picture in a `part`, which is `width` by `height` pixels. `number` is unique. */
+export function pictureRun({ part, number, description, width, height }) {
   const scale = PICTURE_BOX / Math.max(width, height);
-  const [across, down] = (degrees % 180 ? [height, width] : [width, height]).map((side) => Math.ceil(side * scale));
+  const [across, down] = [width, height].map((side) => Math.ceil(side * scale));
   const size = `cx="${across}" cy="${down}"`;
   const identity = `id="${number}" name="Picture ${number}" descr="${escapeXml(description)}"`;
   return (
     `<w:r><w:drawing><wp:inline distT="0" distB="0" distL="0" distR="0"><wp:extent ${size}/>` +
+    '<wp:effectExtent l="0" t="0" r="0" b="0"/>' +
     `<wp:docPr ${identity}/><a:graphic><a:graphicData uri="${DRAWING}/picture"><pic:pic><pic:nvPicPr><pic:cNvPr ${identity}/><pic:cNvPicPr/></pic:nvPicPr>` +
-    `<pic:blipFill><a:blip r:embed="${partId}"/><a:stretch><a:fillRect/></a:stretch></pic:blipFill><pic:spPr>` +
-    `<a:xfrm rot="${degrees * ANGLE_UNITS}" flipH="${Number(mirrored)}"><a:off x="0" y="0"/><a:ext ${size}/></a:xfrm>` +
+    `<pic:blipFill><a:blip r:embed="${part.id}"/><a:stretch><a:fillRect/></a:stretch></pic:blipFill><pic:spPr>` +
+    `<a:xfrm><a:off x="0" y="0"/><a:ext ${size}/></a:xfrm>` +
     '<a:prstGeom prst="rect"><a:avLst/></a:prstGeom></pic:spPr></pic:pic></a:graphicData></a:graphic></wp:inline></w:drawing></w:r>'
   );
 }
@@ -78,13 +83,12 @@ export const addBody = (zip, fill) =>
 
 /** Adds all else but the files of the `pictures` ({ id, path, type }), whose paths are inside `word/`. */
 export async function addDocumentParts(zip, pictures) {
+  const part = (role) => ({ id: role, role, path: `${role}.xml`, type: `${OFFICE_TYPE}.wordprocessingml.${role}+xml` });
   await zip.add('word/styles.xml', STYLES);
+  await zip.add('word/settings.xml', SETTINGS);
   await addPackageLists(zip, {
     folder: 'word',
     main: { path: 'document.xml', type: `${DOCUMENT_TYPE}.main+xml` },
-    parts: [
-      { id: 'styles', role: 'styles', path: 'styles.xml', type: `${OFFICE_TYPE}.wordprocessingml.styles+xml` },
-      ...pictures.map((picture) => ({ ...picture, role: 'image' })),
-    ],
+    parts: [part('styles'), part('settings'), ...pictures.map((picture) => ({ ...picture, role: 'image' }))],
   });
 }

@@ -1,73 +1,86 @@
 import { buf as crc32 } from 'crc-32';
-import { Zip, ZipDeflate, strToU8 } from 'fflate';
+import { Deflate, strToU8 } from 'fflate';
 import { createPace } from './pace';
+import { DEFLATED, STORED, descriptorOf, endOf, headerOf, listingOf } from './zipRecords';
 
 // What a phone, which has no JIT, gets through in a frame or two.
 const DEFLATED_SLICE = 16 * 1024;
 const STORED_SLICE = 256 * 1024;
+// A stored entry's checksum comes before its data, so a file too large to hold is read twice.
+const HELD_BYTES = 8 * 1024 * 1024;
 
-/** In place of fflate's ZipPassThrough, whose checksum takes nearly three times as long without a JIT. */
-const createStoredEntry = (filename) => ({
-  filename,
-  compression: 0,
-  size: 0,
-  crc: 0,
-  push(bytes, isLast = false) {
-    this.size += bytes.length;
-    this.crc = crc32(bytes, this.crc);
-    this.ondata(null, bytes, isLast);
-  },
-});
+const toBytes = (chunk) => (typeof chunk === 'string' ? strToU8(chunk) : chunk);
+const sourceOf = (bytes) => ({ size: bytes.length, read: (at, length) => bytes.subarray(at, at + length) });
 
 function createZipWriter(files, write, pace) {
-  const ready = [];
-  const zip = new Zip((error, bytes) => {
-    if (error) throw error;
-    ready.push(bytes);
-  });
+  const entries = [];
   let writtenBytes = 0;
 
-  async function flush() {
-    for (const bytes of ready.splice(0)) {
-      if (bytes.length) await write(bytes);
-      writtenBytes += bytes.length;
-    }
-    await pace();
+  async function emit(bytes) {
+    if (bytes.length) await write(bytes);
+    writtenBytes += bytes.length;
   }
 
-  async function add(name, content, { stored = false } = {}) {
-    const entry = stored ? createStoredEntry(name) : new ZipDeflate(name, { level: 1 });
-    const slice = stored ? STORED_SLICE : DEFLATED_SLICE;
-    async function put(chunk) {
-      const bytes = typeof chunk === 'string' ? strToU8(chunk) : chunk;
+  async function forEachSlice({ size, read }, length, take) {
+    await pace();
+    for (let at = 0; at < size; at += length) {
+      await take(await read(at, Math.min(length, size - at)));
       await pace();
-      for (let offset = 0; offset < bytes.length; offset += slice) {
-        entry.push(bytes.subarray(offset, offset + slice));
-        await flush();
+    }
+  }
+
+  function list(entry) {
+    entries.push(entry);
+    return { name: entry.name, size: entry.size, crc32: entry.crc32 >>> 0 };
+  }
+
+  async function addStored(name, source) {
+    const { size } = source;
+    const entry = { name, method: STORED, crc32: 0, packedSize: size, size, offset: writtenBytes };
+    await forEachSlice(source, STORED_SLICE, (bytes) => (entry.crc32 = crc32(bytes, entry.crc32)));
+    await emit(headerOf(entry));
+    await forEachSlice(source, STORED_SLICE, emit);
+    return list(entry);
+  }
+
+  async function addDeflated(name, content) {
+    const entry = { name, method: DEFLATED, crc32: 0, packedSize: 0, size: 0, offset: writtenBytes };
+    const packed = [];
+    const deflate = new Deflate({ level: 1 }, (bytes) => packed.push(bytes));
+    async function pack(bytes, isLast = false) {
+      entry.size += bytes.length;
+      entry.crc32 = crc32(bytes, entry.crc32);
+      deflate.push(bytes, isLast);
+      for (const chunk of packed.splice(0)) {
+        entry.packedSize += chunk.length;
+        await emit(chunk);
       }
     }
-    zip.add(entry);
+    const put = (chunk) => forEachSlice(sourceOf(toBytes(chunk)), DEFLATED_SLICE, pack);
+    await emit(headerOf(entry));
     await (typeof content === 'function' ? content(put) : put(content));
-    entry.push(new Uint8Array(0), true);
-    await flush();
-    return { name, size: entry.size, crc32: entry.crc >>> 0 };
+    await pack(new Uint8Array(0), true);
+    await emit(descriptorOf(entry));
+    return list(entry);
   }
 
-  async function addFile(name, path, ranges) {
+  const add = (name, content, { stored = false } = {}) =>
+    stored ? addStored(name, sourceOf(toBytes(content))) : addDeflated(name, content);
+
+  async function addFile(name, path) {
     const size = await files.size(path);
     if (size === null) return null;
-    const copy = async (put) => {
-      for (const [from, to] of ranges ?? [[0, size]]) {
-        for (let at = from; at < to; at += STORED_SLICE)
-          await put(await files.read(path, at, Math.min(STORED_SLICE, to - at)));
-      }
-    };
-    return add(name, copy, { stored: true });
+    const read = (at, length) => files.read(path, at, length);
+    return addStored(name, size <= HELD_BYTES ? sourceOf(await read(0, size)) : { size, read });
   }
 
-  function end() {
-    zip.end();
-    return flush();
+  async function end() {
+    const offset = writtenBytes;
+    for (const entry of entries) {
+      await emit(listingOf(entry));
+      await pace();
+    }
+    await emit(endOf({ count: entries.length, length: writtenBytes - offset, offset }));
   }
 
   return { add, addFile, pace, size: () => writtenBytes, end };
@@ -75,12 +88,12 @@ function createZipWriter(files, write, pace) {
 
 /**
  * Streams an archive through the Exporter and resolves to its path. `fill(zip)` adds the entries, one at a time:
- *   await zip.add(name, content, { stored })   text, bytes, or `async (put) => …` that awaits `put(text or bytes)`
- *   await zip.addFile(name, path, ranges)      a file of `env.files` or its [from, to) ranges, stored; null if missing
+ *   await zip.add(name, content)               text, bytes, or `async (put) => …` that awaits `put(text or bytes)`
+ *   await zip.add(name, bytes, { stored })     what would not get any smaller
+ *   await zip.addFile(name, path)              a file of `env.files`, stored; null if missing
  *   await zip.pace()                           between steps that put nothing
  *   zip.size()                                 the bytes written so far
- * Adding resolves to the entry's { name, size, crc32 }. Its sizes follow its data, so read the archive by its
- * central directory.
+ * Adding resolves to the entry's { name, size, crc32 }.
  */
 export const saveZip = ({ exporter, files }, { name, signal }, fill) =>
   exporter.save(name, async (write) => {
