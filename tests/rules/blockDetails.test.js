@@ -72,10 +72,10 @@ describe('amounts', () => {
 describe('Save', () => {
   test.each(['.', ','])('writes nothing for an unchanged block, on a device with “%s”', async (decimalMark) => {
     const { save } = await openDraft(ledger, await fullBlock(), decimalMark);
-    const changes = column('SELECT total_changes()');
+    const before = dumpTables(ledger.handle, { withJournal: true });
     ledger.setNow('19:00');
-    expect(await save({ note: 'Stored ' })).toBeNull();
-    expect(column('SELECT total_changes()')).toEqual(changes);
+    expect(await save({ note: 'Stored ' })).toMatchObject({ stepId: null });
+    expect(dumpTables(ledger.handle, { withJournal: true })).toEqual(before);
   });
 
   test('keeps a retired item’s link, and is undone and redone exactly', async () => {
@@ -201,6 +201,6 @@ describe('metrics', () => {
     const save = (fields) => saveMetricDef(ledger.env, { ...DISTANCE, ...fields });
     await expect(save({ name: 'distance ' })).rejects.toMatchObject(refusal('errors.nameTaken'));
     await expect(save({ id, type: 'count' })).rejects.toMatchObject(refusal('metric.errors.typeMisfit'));
-    expect(await save({ id, unit: ' mi ' })).toMatchObject({ id, unit: 'mi' });
+    expect((await save({ id, unit: ' mi ' })).metric).toMatchObject({ id, unit: 'mi' });
   });
 });

@@ -1,4 +1,4 @@
-import { endAfterStartPick, endRange, startRange, suggestedEnd } from '../../src/domain/blockTimes';
+import { defaultEntryDate, endAfterStartPick, endRange, startRange, suggestedEnd } from '../../src/domain/blockTimes';
 import { likeliestDate, resolvePick } from '../../src/domain/picks';
 import { dateAt } from '../../src/domain/zones';
 import { undoSteps } from '../../src/services/history';
@@ -8,10 +8,10 @@ import { TODAY, ZONE, at, createLedger, dumpTables, refusal } from '../support/l
 const spanOf = (start, end) => ({ startSec: at(start), endSec: end && at(end) });
 
 /** The instant that a time picked alone means, in a field that shows `shownSec`. */
-function pickAlone(time, shownSec, range, edges) {
+function pickAlone(time, shownSec, range) {
   const shown = dateAt(shownSec, ZONE);
   const date = range ? likeliestDate({ date: shown, time, zone: ZONE, range }) : shown;
-  return resolvePick({ date, time, zone: ZONE, range, edges });
+  return resolvePick({ date, time, zone: ZONE, range });
 }
 
 describe('picking', () => {
@@ -25,23 +25,26 @@ describe('picking', () => {
     ['2026-06-09 23:00', '07:00', '00:30', '00:30'],
     ['09:00', '10:00', '17:00', '17:00'],
     ['2026-06-09 22:00', '2026-06-09 23:00', '04:00', '2026-06-09 04:00'],
+    ['01:00', '07:00', '15:00', '15:00'],
+    ['09:00', null, '23:00', '23:00'],
     ['00:10', null, '23:50', '2026-06-09 23:50'],
     ['2026-06-11 09:00', null, '17:00', '17:00'],
   ])('in a block from %s to %s, the start %s is %s', (start, end, time, expected) => {
     const span = spanOf(start, end);
-    const range = startRange(span, { nowSec: at('18:00'), zone: ZONE });
+    const range = startRange(span, at('18:00'));
     expect(pickAlone(time, span.startSec, range)).toBe(at(expected));
   });
 
   test('another start date moves the end along, and a later start time leaves a stored end alone', () => {
     const span = spanOf('00:30', '07:00:27');
-    const place = { zone: ZONE, edges: [span.endSec], storedEndSec: span.endSec };
+    const place = { zone: ZONE, storedEndSec: span.endSec };
     expect(endAfterStartPick(span, at('08:00'), place)).toBe(span.endSec);
 
     const startSec = at('2026-06-09 00:30');
     const moved = { startSec, endSec: endAfterStartPick(span, startSec, place) };
     expect(moved.endSec).toBe(at('2026-06-09 07:00'));
-    expect(endAfterStartPick(moved, at('2026-06-09 23:00'), place)).toBe(span.endSec);
+    // Save turns this minute back into the stored end.
+    expect(endAfterStartPick(moved, at('2026-06-09 23:00'), place)).toBe(at('07:00'));
   });
 
   test('a live block is offered now as its end, unless it was forgotten', () => {
@@ -56,8 +59,8 @@ describe('saving', () => {
 
   test('a picked minute that holds the neighbour’s edge saves on that edge', async () => {
     await ledger.addBlock('Work', '12:00', '13:00:27');
-    const { base, edges, save } = await openDraft(ledger, await ledger.addBlock('Lunch', '13:10', '14:00:41'));
-    await save({ startSec: pickAlone('13:00', base.startSec, undefined, edges.startSec) });
+    const { base, save } = await openDraft(ledger, await ledger.addBlock('Lunch', '13:10', '14:00:41'));
+    await save({ startSec: pickAlone('13:00', base.startSec) });
     expect((await ledger.blocks())[1]).toMatchObject(spanOf('13:00:27', '14:00:41'));
   });
 
@@ -97,8 +100,8 @@ describe('saving', () => {
       const wider = spanOf('08:30', '10:20');
       await expect(draft.save(wider)).rejects.toMatchObject({
         field: 'startSec',
-        params: { name: 'Reading', from: '08:00', to: '09:00' },
-        boundaries: [wider.startSec, wider.endSec],
+        params: { name: 'Reading', span: spanOf('08:00', '09:00') },
+        offer: { boundaries: [wider.startSec, wider.endSec] },
       });
       expect(dumpTables(ledger.handle)).toEqual(before);
 
@@ -114,7 +117,9 @@ describe('saving', () => {
       ['cut the live block', '11:00', '12:00'],
       ['run over the live block', '09:00', null],
     ])('that would %s offers no boundary move', async (_, start, end) => {
-      await expect(draft.save(spanOf(start, end), { movesBoundaries: true })).rejects.toMatchObject({ boundaries: [] });
+      await expect(draft.save(spanOf(start, end), { movesBoundaries: true })).rejects.toMatchObject({
+        offer: { boundaries: [] },
+      });
     });
   });
 
@@ -132,7 +137,8 @@ describe('saving', () => {
   test('a new entry is dated today on the live block, and otherwise on the day the block starts', async () => {
     const closed = await ledger.addBlock('Rest', '2026-06-08 23:00', '2026-06-09 01:00');
     for (const block of [closed, await ledger.addBlock('Sleep', '2026-06-09 23:00', null)]) {
-      await (await openDraft(ledger, block)).save({ entries: typedEntries({ amount: '30' }) });
+      const date = defaultEntryDate(block, { zone: ZONE, today: TODAY });
+      await (await openDraft(ledger, block)).save({ entries: typedEntries({ amount: '30', date }) });
     }
     expect((await ledger.blocks()).map(({ entries }) => entries[0].date)).toEqual(['2026-06-08', TODAY]);
   });

@@ -56,7 +56,8 @@ test('a block across midnight gives each day its minutes, and its expense to the
   await ledger.addBlock('Friends', '2026-06-09 23:00', '01:30', { entries });
   expect(await used()).toEqual([0, 1.5 * HOUR]);
   ledger.setNow('2026-06-09 23:59');
-  expect(await used()).toEqual([3000, HOUR]);
+  // The last minute has not come.
+  expect(await used()).toEqual([3000, HOUR - 60]);
 });
 
 test('a parent tag counts a block and its expense once, and not a tag that merely begins alike', async () => {
@@ -75,7 +76,7 @@ test('a parent tag counts a block and its expense once, and not a tag that merel
 
 test('a parent category includes its children, and upkeep in no block counts only under everything', async () => {
   const scope = { scopeType: 'category', scopeId: ledger.category.Work };
-  const calls = await saveCategory(ledger.env, { name: 'Calls', parentId: scope.scopeId });
+  const { id: calls } = await saveCategory(ledger.env, { name: 'Calls', parentId: scope.scopeId });
   await ledger.addBlock(calls, '09:00', '10:00', { entries: [{ amountMinor: 500 }] });
   await spend({ amountMinor: 20 });
   const { refId: itemId } = await ledger.addNamed('item', 'Bike');
@@ -143,7 +144,7 @@ test.each([
 });
 
 test('a budget changes kind, and is deleted', async () => {
-  const id = await addBudget({ currency: 'JPY', amount: '1000' });
+  const { id } = await addBudget({ currency: 'JPY', amount: '1000' });
   expect(await loadBudgets(ledger.env)).toMatchObject([{ limitValue: 1000, currency: 'JPY' }]);
   await addTimeBudget({ id });
   expect(await loadBudgets(ledger.env)).toMatchObject([{ id, limitValue: 600, currency: null }]);

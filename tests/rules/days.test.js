@@ -115,5 +115,5 @@ test('a day’s blocks come back whole, with the names that they refer to', asyn
   const block = await ledger.addBlock('Work', '09:00', '10:00', everything());
   const { blocks, names } = await loadDay(ledger.env, TODAY);
   expect(blocks).toEqual([block]);
-  expect(Object.values(names).sort()).toEqual(['Bike', 'Office', 'Sam', 'work']);
+  expect(Object.values(names).sort()).toEqual(['Bike', 'Office', 'Sam', 'Write the report', 'work']);
 });

@@ -66,18 +66,21 @@ test('the stored page follows a rename and a change of zone, and the addendum is
   const { env, handle } = ledger;
   expect(await pageOf(ledger)).toMatchObject({ isStored: true, addendum: '' });
   await ledger.addBlock('Work', '09:00', '10:00');
-  await saveDiaryText(env, await pageOf(ledger));
   await saveAddendum(env, TODAY, 'Mine, so far ');
+  await saveDiaryText(env, TODAY, formatIn());
   expect(await pageOf(ledger)).toMatchObject({ isStored: true });
 
   await env.db.write((sql) => updateRecord(sql, 'categories', ledger.category.Work, { name: 'Job' }));
   ledger.time.zone = 'Europe/London';
   const page = await pageOf(ledger);
   expect([page.isStored, diaryText(page)]).toEqual([false, 'From 08:00 to 09:00, Job.']);
-  await saveDiaryText(env, page);
-  expect(handle.raw.prepare('SELECT generated_text, addendum FROM diary_pages').raw().all()).toEqual([
-    ['From 08:00 to 09:00, Job.', 'Mine, so far '],
-  ]);
+  await saveDiaryText(env, TODAY, formatIn('en', ledger.time.zone));
+  expect(
+    handle.raw
+      .prepare('SELECT generated_text, addendum FROM generated_pages JOIN diary_pages USING (date)')
+      .raw()
+      .all(),
+  ).toEqual([['From 08:00 to 09:00, Job.', 'Mine, so far ']]);
 });
 
 test('on this day lists earlier years with blocks, and 29 February falls back to the 28th', async () => {

@@ -11,7 +11,7 @@ beforeEach(async () => {
   env = ledger.env;
 });
 
-const tag = async (path) => ({ kind: 'tag', refId: await directory.saveTagPath(env, path) });
+const tag = async (path) => ({ kind: 'tag', refId: (await directory.saveTagPath(env, path)).id });
 const idOf = async (path) => (await directory.loadTagTree(env)).find(({ name }) => name === path).id;
 const paths = () => ledger.handle.raw.prepare('SELECT path FROM tags ORDER BY path').pluck().all();
 const refusedAt = (field, code) => refusal(code, { field });
@@ -22,7 +22,7 @@ async function search(typed) {
 }
 
 describe.each(['person', 'place'])('a %s', (kind) => {
-  const store = (name, more) => directory.saveNamed(env, kind, { name, note: '', ...more });
+  const store = async (name, more) => (await directory.saveNamed(env, kind, { name, note: '', ...more })).id;
 
   test('counts touching blocks once', async () => {
     const links = [{ kind, refId: await store('Sam') }];
@@ -137,7 +137,7 @@ describe('search', () => {
 
   test('a parent tag or category brings its descendants, and a block is listed once', async () => {
     const tagged = await ledger.addBlock('Rest', '09:00', '10:00', { links: [await tag('work/clients')] });
-    const calls = await saveCategory(env, { name: 'Calls', parentId: ledger.category.Work });
+    const { id: calls } = await saveCategory(env, { name: 'Calls', parentId: ledger.category.Work });
     const call = await ledger.addBlock(calls, '10:00', '11:00');
     const all = await ledger.addBlock('Work', '11:00', '12:00', { note: 'Work', links: tagged.links });
     await ledger.addBlock('Rest', '12:00', '13:00');

@@ -3,11 +3,10 @@ import * as budgets from '../../src/services/budgets';
 import * as categories from '../../src/services/categories';
 import * as diary from '../../src/services/diary';
 import * as directory from '../../src/services/directory';
-import { undoSteps } from '../../src/services/history';
+import { redoSteps, undoSteps } from '../../src/services/history';
 import * as items from '../../src/services/items';
 import * as edits from '../../src/services/ledgerEdits';
 import { deleteMetric, saveMetricDef } from '../../src/services/metrics';
-import { attachToBlock, attachToItem } from '../../src/services/photos';
 import { createOwner, saveOwner } from '../../src/services/profile';
 import * as reflections from '../../src/services/reflections';
 import * as todos from '../../src/services/todos';
@@ -29,7 +28,7 @@ async function furnishedLedger() {
   const second = await ledger.addBlock('Work', '10:00', '11:00', references.everything());
   await ledger.addBlock('Reading', '12:00', null, references.everything());
   await categories.archiveCategory(env, category.Chores);
-  const retiredId = await items.saveItem(env, itemToDraft(blankItem({ name: 'Kettle' }, 'EUR'), '.'), '.');
+  const { id: retiredId } = await items.saveItem(env, itemToDraft(blankItem({ name: 'Kettle' }, 'EUR'), '.'), '.');
   await items.retireItem(env, retiredId, SOLD, '.');
   return {
     ...ledger,
@@ -41,10 +40,14 @@ async function furnishedLedger() {
     categoryId: category.Lunch,
     itemId: references.bike.refId,
     draft: await openDraft(ledger, first),
-    budgetId: await budgets.saveBudgetDraft(env, { ...BUDGET, scopeType: 'tag', scopeId: references.tag.refId }, '.'),
-    templateId: await reflections.saveTemplate(env, { name: 'Own', lines: 'Why?' }),
-    reflectionId: await reflections.saveReflection(env, REFLECTION),
+    budgetId: (await budgets.saveBudgetDraft(env, { ...BUDGET, scopeType: 'tag', scopeId: references.tag.refId }, '.'))
+      .id,
+    templateId: (await reflections.saveTemplate(env, { name: 'Own', lines: 'Why?' })).id,
+    reflectionId: (await reflections.saveReflection(env, REFLECTION)).id,
     step: await edits.startBlock(env, { categoryId: category.Rest }),
+    sitting: await diary.saveAddendum(env, TODAY, 'La'),
+    // Every new step also ends this one, which could be redone.
+    undone: (await undoSteps(env, (await edits.deleteBlock(env, { blockId: second.id })).stepId)).step,
   };
 }
 
@@ -61,14 +64,20 @@ const WRITES = {
   'move a boundary': ({ env, blockIds }) => edits.moveBoundary(env, { blockIds, atSec: at('09:45') }),
   'delete a block': ({ env, blockId }) => edits.deleteBlock(env, { blockId }),
   undo: ({ env, step }) => undoSteps(env, step.stepId),
+  redo: ({ env, undone }) => redoSteps(env, undone.stepId),
+  'start earlier': ({ env, categoryId }) =>
+    edits.startBlock(env, { categoryId, atSec: at('10:30'), replacesDetails: true }),
+  'repair the clock'({ env, setNow }) {
+    setNow('17:00');
+    return edits.repairClock(env);
+  },
   'save a block': ({ draft }) =>
     draft.save({
       note: 'New',
+      photos: [PHOTO],
       links: [typedName('person', 'Mia'), typedName('tag', 'a/b')],
       entries: typedEntries({ amount: '5' }),
     }),
-  'recover a block’s photo': ({ env, first }) => attachToBlock(env, first, [PHOTO]),
-  'recover an item’s photo': ({ env, itemId }) => attachToItem(env, { kind: 'item', id: itemId }, [PHOTO]),
   'change the profile': ({ env }) => saveOwner(env, { currency: 'JPY' }),
   'save a category': ({ env }) => categories.saveCategory(env, { name: 'Piano', isPinned: true }),
   'archive a category': ({ env, categoryId }) => categories.archiveCategory(env, categoryId),
@@ -90,7 +99,7 @@ const WRITES = {
   'define a metric': ({ env }) => saveMetricDef(env, { name: 'Pages', unit: '', type: 'count', aggregate: 'sum' }),
   'delete a metric': ({ env, metricId }) => deleteMetric(env, metricId),
   'save a todo': ({ env }) => todos.saveTodo(env, { title: 'Call' }),
-  'start a todo': ({ env, todoId, categoryId }) => todos.startTodo(env, { id: todoId, categoryId: categoryId }),
+  'start a todo': ({ env, todoId, categoryId }) => todos.startTodo(env, { id: todoId, categoryId }),
   'finish a todo': ({ env, todoId }) => todos.finishTodo(env, todoId),
   'delete a todo': ({ env, todoId }) => todos.deleteTodo(env, todoId),
   'save a budget': ({ env }) => budgets.saveBudgetDraft(env, BUDGET, '.'),
@@ -99,7 +108,8 @@ const WRITES = {
   'delete a template': ({ env, templateId }) => reflections.deleteTemplate(env, templateId),
   'save a reflection': ({ env }) => reflections.saveReflection(env, REFLECTION),
   'delete a reflection': ({ env, reflectionId }) => reflections.deleteReflection(env, reflectionId),
-  'save an addendum': ({ env }) => diary.saveAddendum(env, TODAY, 'Later'),
+  'go on with an addendum': ({ env }) => diary.saveAddendum(env, TODAY, 'Later'),
+  'save an addendum': ({ env }) => diary.saveAddendum(env, '2026-06-09', 'Later'),
 };
 
 const FAULTS = [
@@ -121,7 +131,7 @@ const FAULTS = [
 
 /** Fails each statement of the write in turn, in each way, until the write has no statement left to fail. */
 async function expectAllOrNothing(handle, write) {
-  const before = dumpTables(handle);
+  const before = dumpTables(handle, { withJournal: true });
   for (let attempt = 0; ; attempt++) {
     const { strike, reported } = FAULTS[attempt % FAULTS.length];
     let remaining = Math.floor(attempt / FAULTS.length);
@@ -134,12 +144,12 @@ async function expectAllOrNothing(handle, write) {
     if (remaining >= 0) {
       expect(error).toBeNull();
       expect(attempt).toBeGreaterThanOrEqual(3 * FAULTS.length);
-      expect(dumpTables(handle)).not.toEqual(before);
+      expect(dumpTables(handle, { withJournal: true })).not.toEqual(before);
       return;
     }
     expect(error).toMatchObject(reported);
     expect(handle.raw.inTransaction).toBe(false);
-    expect(dumpTables(handle)).toEqual(before);
+    expect(dumpTables(handle, { withJournal: true })).toEqual(before);
     expect(handle.raw.pragma('integrity_check', { simple: true })).toBe('ok');
   }
 }

@@ -155,8 +155,9 @@ describe('ledger edits', () => {
     const deletion = await deleteBlock(env, { blockId: block.id });
     expect((await figures(id)).netMinor).toBe(12500);
     await correct('30');
-    await expect(undoSteps(env, deletion.stepId)).rejects.toMatchObject(refusal('history.errors.changedSince'));
     expect((await figures(id)).netMinor).toBe(13000);
+    await undoSteps(env, deletion.stepId);
+    expect((await ledger.blocks())[0].entries).toMatchObject([{ id: block.entries[0].id, amountMinor: 2500 }]);
   });
 
   test('the usual category has most of its time and is not archived', async () => {

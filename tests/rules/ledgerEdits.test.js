@@ -26,6 +26,7 @@ const insert = (from, to) => (it) =>
 const move = (time) => (it) => edits.moveBoundary(it.env, { blockIds: it.ids, atSec: instant(time) });
 const merge = (it) => edits.mergeBlocks(it.env, { blockIds: [...it.ids].reverse() });
 const remove = (it) => edits.deleteBlock(it.env, { blockId: it.ids[0] ?? 'gone' });
+const drop = (index) => (it) => edits.dropSlip(it.env, { blockId: it.ids[index] });
 const fill = (slot, from, to, keepRunning) => (it) =>
   edits.backfillSlot(it.env, { slotSec: at(slot), categoryId: it.Rest, keepRunning, ...span(from, to) });
 const extend = (side, from, to, keepRunning) => (it) =>
@@ -45,9 +46,12 @@ test.each([
   ['start in the live block’s first second changes its category', 'Work 18:00-live', start(), 'Rest 18:00-live'],
   ['start with no live block leaves the gap', WORK, start(), `${WORK}, Rest 18:00-live`],
   ['started earlier', LIVE, start('17:45'), 'Work 09:00-17:45, Rest 17:45-live'],
-  ['started earlier stops at the live block’s start', LIVE_PAIR, start('08:00'), 'Work 09:00-10:15, Rest 10:15-live'],
-  ['started earlier stops at the last block’s end', WORK, start('11:00'), `${WORK}, Rest 12:00-live`],
-  ['a start is never in the future', WORK, start('19:00'), `${WORK}, Rest 18:00-live`],
+  ['started before the live block', LIVE_PAIR, start('10:00'), 'Work 09:00-10:00, Rest 10:00-live'],
+  ['started before every block', LIVE_PAIR, start('08:00'), 'Rest 08:00-live'],
+  ['started earlier, after a tap on the same category', 'Work 09:00-10:20, Rest 10:20-live', start('10:00'), 'Work 09:00-10:00, Rest 10:00-live'],
+  ['started in the minute of the last end', 'Work 09:00-12:00:27', start('12:00'), `${WORK}, Rest 12:00-live`],
+  ['started inside the last block', WORK, start('11:00'), 'Work 09:00-11:00, Rest 11:00-live'],
+  ['a slip gives its time to the next block', 'Work 09:00-10:00, Lunch 10:00-10:00:59, Rest 10:00:59-live', drop(1), 'Work 09:00-10:00, Rest 10:00-live'],
   ['a start is pulled back', `${WORK}, Rest 18:00-live`, extend('next', '12:00', '18:00'), `${WORK}, Rest 12:00-live`],
   ['stop', LIVE, stop(), 'Work 09:00-18:00'],
   ['stop at an earlier time', LIVE, stop('12:00'), WORK],
@@ -88,9 +92,13 @@ test.each([
 });
 
 test.each([
-  ['a start with the clock behind the live block', 'Work 19:00-live', start(), 'clockBehindLive'],
-  ['a start with the clock behind the last block', 'Work 17:00-19:00', start(), 'clockBehindLast'],
-  ['a stop with the clock behind', 'Work 19:00-live', stop(), 'clockBehindLive'],
+  ['a start with the clock behind the live block', 'Work 19:00-live', start(), 'clockBehind'],
+  ['a start with the clock behind the last block', 'Work 17:00-19:00', start(), 'clockBehind'],
+  ['a stop with the clock behind', 'Work 19:00-live', stop(), 'clockBehind'],
+  ['a start in the future', WORK, start('18:01'), 'future'],
+  ['a drop of a whole minute', 'Work 09:00-09:01, Rest 09:01-live', drop(0), 'notTouching'],
+  ['a drop with a gap after it', 'Work 09:00-09:00:30, Rest 09:01-live', drop(0), 'notTouching'],
+  ['a drop of the live block', 'Work 17:59:50-live', drop(0), 'notTouching'],
   ['a stop with nothing live', WORK, stop(), 'nothingLive'],
   ['a stop in the future', LIVE, stop('18:00:01'), 'future'],
   ['a stop at the start', LIVE, stop('09:00'), 'endBeforeStart'],

@@ -2,11 +2,15 @@ import fc from 'fast-check';
 import { OWNED_LISTS } from '../../src/domain/blockFields';
 import { listDates } from '../../src/domain/dates';
 import { segmentDay, summariseDay } from '../../src/domain/day';
+import { isSlip } from '../../src/domain/edits/live';
 import { Refusal } from '../../src/domain/refusal';
 import { endSoFar, secondsWithin, sumOf } from '../../src/domain/spans';
 import { dateAt } from '../../src/domain/zones';
+import { loadBlockToEdit } from '../../src/services/blockEditor';
+import { redoSteps, undoSteps } from '../../src/services/history';
 import * as edits from '../../src/services/ledgerEdits';
 import { loadDay } from '../../src/services/ledgerReads';
+import { openDraft } from '../support/blockDraft';
 import { createLedger, dumpTables } from '../support/ledger';
 import { addReferences } from '../support/ledgerDetails';
 
@@ -25,6 +29,12 @@ const ZONES = Object.keys(EVES);
 const EDITS = {
   start: ({ env, categoryId, links }) => edits.startBlock(env, { categoryId, links }),
   startEarlier: ({ env, categoryId, atSec }) => edits.startBlock(env, { categoryId, atSec }),
+  drop: ({ env, slipId }) => edits.dropSlip(env, { blockId: slipId }),
+  repair: ({ env }) => edits.repairClock(env),
+  async retime({ env, blockId, span }) {
+    if (!(await loadBlockToEdit(env, blockId))) return null;
+    return (await openDraft({ env }, { id: blockId })).save(span, { movesBoundaries: true });
+  },
   stop: ({ env }) => edits.stopBlock(env),
   split: ({ env, blockId, atSec, moved }) => edits.splitBlock(env, { blockId, atSec, moved }),
   insert: ({ env, blockId, categoryId, span }) => edits.insertIntoBlock(env, { blockId, categoryId, ...span }),
@@ -34,8 +44,10 @@ const EDITS = {
   extend: ({ env, slot, side }) => edits.extendOverSlot(env, { side, ...slot }),
   delete: ({ env, blockId }) => edits.deleteBlock(env, { blockId }),
 };
-const KEEPS_TIME = ['split', 'insert', 'merge', 'boundary'];
-const KINDS = [...Object.keys(EDITS), 'undo', 'undo', 'redo', 'redo', 'fly'];
+const KEEPS_TIME = ['split', 'insert', 'merge', 'boundary', 'drop'];
+// These can take a block to another date, and its money with it.
+const MOVES_DATES = ['repair', 'retime'];
+const KINDS = [...Object.keys(EDITS), 'merge', 'undo', 'undo', 'redo', 'redo', 'fly'];
 
 const move = fc.record({
   kind: fc.constantFrom(...KINDS),
@@ -59,6 +71,7 @@ function argumentsFor({ env, category, time }, known, blocks, [which, first, sec
     env,
     blockId: block.id,
     blockIds: [block.id, next.id],
+    slipId: (blocks.find(isSlip) ?? block).id,
     categoryId: flag(1) ? category.Work : category.Rest,
     links: flag(2) ? [known.sam, known.bike] : [],
     side: flag(0) ? 'previous' : 'next',
@@ -72,10 +85,10 @@ function argumentsFor({ env, category, time }, known, blocks, [which, first, sec
 }
 
 /** What no edit but a delete may change: each entry, photo and metric value, and each line of the notes. */
-const holdings = (blocks) =>
+const holdings = (blocks, kind) =>
   blocks
     .flatMap((block) => [...OWNED_LISTS.flatMap((list) => block[list]), ...block.note.split('\n').filter(Boolean)])
-    .map((held) => JSON.stringify(held))
+    .map((held) => JSON.stringify(MOVES_DATES.includes(kind) && held.date ? { ...held, date: null } : held))
     .sort();
 
 const linked = (blocks) => [...new Set(blocks.flatMap((block) => block.links.map((link) => link.refId)))].sort();
@@ -87,10 +100,10 @@ const coverage = (blocks) =>
     .filter((sec, _, all) => all.indexOf(sec) === all.lastIndexOf(sec));
 
 function checkEdit(kind, before, after, nowSec) {
-  if (kind !== 'delete') expect(holdings(after)).toEqual(holdings(before));
+  if (kind !== 'delete') expect(holdings(after, kind)).toEqual(holdings(before, kind));
   if (KEEPS_TIME.includes(kind)) expect([coverage(after), linked(after)]).toEqual([coverage(before), linked(before)]);
   const future = (blocks) => sumOf(blocks, (block) => secondsWithin(block, { startSec: nowSec, endSec: 1e12 }, nowSec));
-  expect(future(after)).toBeLessThanOrEqual(future(before));
+  expect(future(after)).toBeLessThanOrEqual(kind === 'repair' ? 0 : future(before));
 }
 
 async function checkDays({ env, time }, blocks, firstDate) {
@@ -116,10 +129,11 @@ async function play(zone, moves, tally) {
     });
     await ledger.addBlock('Work', `${eve} ${hour}:00`, hour < 18 ? `${eve} ${hour + 2}:00` : null, details);
   }
+  await ledger.addBlock('Rest', `${eve} 09:59:30`, `${eve} 10:00`);
   const history = { undo: [], redo: [] };
   async function travel(from, to) {
     const { step, dumps } = history[from].at(-1);
-    await (from === 'undo' ? edits.undoStep : edits.redoStep)(ledger.env, step);
+    await (from === 'undo' ? undoSteps : redoSteps)(ledger.env, step.stepId);
     history[to].push(history[from].pop());
     expect(dumpTables(ledger.handle)).toEqual(dumps[from]);
   }
@@ -129,7 +143,7 @@ async function play(zone, moves, tally) {
       // The rules must foresee every overlap, and not leave it to the database.
       if (!(error instanceof Refusal) || error.cause) throw error;
     });
-    if (!step) return expect(dumpTables(ledger.handle)).toEqual(dump);
+    if (!step?.stepId) return expect(dumpTables(ledger.handle)).toEqual(dump);
     checkEdit(kind, blocks, await ledger.blocks(), ledger.time.nowSec);
     history.undo.push({ step, dumps: { undo: dump, redo: dumpTables(ledger.handle) } });
     history.redo = [];
@@ -137,7 +151,7 @@ async function play(zone, moves, tally) {
   }
 
   for (const { kind, waitSec, dice } of moves) {
-    ledger.time.nowSec += waitSec;
+    ledger.time.nowSec += kind === 'repair' ? -2 * waitSec : waitSec;
     if (kind === 'fly') ledger.time.zone = ZONES[dice[0] % ZONES.length];
     else if (EDITS[kind]) await edit(kind, dice);
     else if (history[kind].length) await travel(kind, kind === 'undo' ? 'redo' : 'undo');
@@ -158,7 +172,7 @@ test.each(ZONES)(
     const property = fc.asyncProperty(fc.array(move, { minLength: 5, maxLength: 70, size: 'max' }), (moves) =>
       play(zone, moves, tally),
     );
-    await fc.assert(property, { seed: ZONES.indexOf(zone), numRuns: 10 });
+    await fc.assert(property, { seed: ZONES.indexOf(zone), numRuns: 12 });
     expect([...tally].sort()).toEqual(Object.keys(EDITS).sort());
   },
 );

@@ -39,11 +39,11 @@ async function record(plan, zone, start) {
   const ledger = await createLedger({ zone });
   const { env } = ledger;
   const ids = { ...ledger.category };
-  ids.Calls = await saveCategory(env, { name: 'Calls', parentId: ids.Work });
-  ids.Sales = await saveCategory(env, { name: 'Sales', parentId: ids.Calls });
+  ids.Calls = (await saveCategory(env, { name: 'Calls', parentId: ids.Work })).id;
+  ids.Sales = (await saveCategory(env, { name: 'Sales', parentId: ids.Calls })).id;
   for (const key of ALL_LINKS) {
     const [kind, name] = key.split(' ');
-    ids[key] = kind === 'tag' ? await saveTagPath(env, name) : (await ledger.addNamed(kind, name)).refId;
+    ids[key] = kind === 'tag' ? (await saveTagPath(env, name)).id : (await ledger.addNamed(kind, name)).refId;
   }
   const dateOf = calendarIn(zone);
   const quarters = [];
@@ -73,7 +73,9 @@ function countSlowly(quarters) {
 
 const secondsByKey = ({ rankings }) =>
   Object.fromEntries(
-    Object.entries(rankings).flatMap(([kind, list]) => list.map(({ name, seconds }) => [`${kind} ${name}`, seconds])),
+    Object.entries(rankings).flatMap(([kind, list]) =>
+      list.map(({ name, seconds }) => [`${kind} ${name.split(' / ').at(-1)}`, seconds]),
+    ),
   );
 
 async function checkPeriod({ env, quarters }, period) {
