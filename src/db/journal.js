@@ -1,5 +1,6 @@
 // Steps are a line, in the order of their ids: those that are done, then those that are undone.
 // Each has the rows that it changed, in order.
+import { upsertRemnantsDue } from './remnants';
 
 const STEP_COLUMNS = 'id AS step_id, taken_sec, is_undone, kind, about_json';
 
@@ -74,4 +75,7 @@ export const deleteStepsOutside = (sql, span) =>
     span,
   );
 
-export const deleteAllSteps = (sql) => sql.run('DELETE FROM steps');
+export async function deleteAllSteps(sql) {
+  await sql.run('DELETE FROM steps');
+  await upsertRemnantsDue(sql);
+}

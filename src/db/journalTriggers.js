@@ -1,10 +1,13 @@
 // The journal's triggers. They are temporary and made from the schema at each opening, so they cover every table and
 // column, and they see what cascades do.
+import { NOTE_REMNANTS_TRIGGER } from './remnants';
 import { rowAsJson, selectRecordTables, valuesInJson } from './schema';
 
 // `recording` holds the id of the step that is being taken, and is empty between steps.
 // Inserting into `replay` turns one row of one table from one state into another. Null is a row that is not there.
+// Without recursive_triggers, a row that INSERT OR REPLACE deletes would be in no step.
 const SHARED = `
+  PRAGMA recursive_triggers = ON;
   CREATE TEMP TABLE recording (step_id INTEGER NOT NULL);
   CREATE TEMP VIEW replay (table_name, from_json, to_json) AS SELECT NULL, NULL, NULL;`;
 
@@ -39,5 +42,5 @@ function triggersOf(table) {
 
 export async function createJournalTriggers(sql) {
   const tables = await selectRecordTables(sql);
-  await sql.exec(SHARED + tables.flatMap(triggersOf).join(''));
+  await sql.exec(SHARED + NOTE_REMNANTS_TRIGGER + tables.flatMap(triggersOf).join(''));
 }

@@ -11,6 +11,7 @@ import {
   selectStepsBefore,
   undoRowsFrom,
 } from '../db/journal';
+import { deleteRemnantsOutside } from '../db/remnants';
 import { idsOf } from '../domain/ids';
 import { Refusal } from '../domain/refusal';
 import { keptSpan } from '../domain/steps';
@@ -34,11 +35,12 @@ export function writeStep(env, work, { replacesLast } = {}) {
   const moment = momentOf(env);
   return env.db.write(async (sql) => {
     const last = replacesLast && (await selectNextSteps(sql)).toUndo;
-    if (last && (await replacesLast(sql, last))) await undoRowsFrom(sql, last.stepId);
+    const isReplacing = last && (await replacesLast(sql, last));
+    if (isReplacing) await undoRowsFrom(sql, last.stepId);
     await beginStep(sql);
     const step = await work(sql, moment);
     const stepId = await endStep(sql, step, moment.nowSec);
-    if (stepId) await noteChange(sql, moment.nowSec);
+    if (stepId || isReplacing) await noteChange(sql, moment.nowSec);
     return { ...step, stepId };
   });
 }
@@ -65,4 +67,10 @@ export const loadStepPage = (env, cursor) => loadPage(env, selectStepsBefore, cu
 /** Resolves to how many steps had expired. */
 export const deleteExpiredSteps = (env) => env.db.write((sql) => deleteStepsOutside(sql, keptSpan(env.clock.nowSec())));
 
-export const deleteHistory = (env) => env.db.write(deleteAllSteps);
+/** Wipes from the file what is left of the text that expired steps held. Where there is any, it is slow. */
+export const deleteRemnants = (env) => env.db.read((sql) => deleteRemnantsOutside(sql, keptSpan(env.clock.nowSec())));
+
+export async function deleteHistory(env) {
+  await env.db.write(deleteAllSteps);
+  await deleteRemnants(env);
+}

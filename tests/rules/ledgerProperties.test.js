@@ -6,7 +6,6 @@ import { isSlip } from '../../src/domain/edits/live';
 import { Refusal } from '../../src/domain/refusal';
 import { endSoFar, secondsWithin, sumOf } from '../../src/domain/spans';
 import { dateAt } from '../../src/domain/zones';
-import { loadBlockToEdit } from '../../src/services/blockEditor';
 import { redoSteps, undoSteps } from '../../src/services/history';
 import * as edits from '../../src/services/ledgerEdits';
 import { loadDay } from '../../src/services/ledgerReads';
@@ -32,7 +31,6 @@ const EDITS = {
   drop: ({ env, slipId }) => edits.dropSlip(env, { blockId: slipId }),
   repair: ({ env }) => edits.repairClock(env),
   async retime({ env, blockId, span }) {
-    if (!(await loadBlockToEdit(env, blockId))) return null;
     return (await openDraft({ env }, { id: blockId })).save(span, { movesBoundaries: true });
   },
   stop: ({ env }) => edits.stopBlock(env),

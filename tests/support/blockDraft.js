@@ -1,10 +1,11 @@
 import { blockToDraft, withNewEntry } from '../../src/domain/blockDraft';
+import { mustExist } from '../../src/domain/refusal';
 import { loadBlockToEdit, saveBlockDraft } from '../../src/services/blockEditor';
 import { TODAY } from './ledger';
 
 /** Opens a block as the editor does. `save(changes)` saves its draft with those fields replaced. */
 export async function openDraft({ env }, { id }, decimalMark = '.') {
-  const { block, names } = await loadBlockToEdit(env, id);
+  const { block, names } = mustExist(await loadBlockToEdit(env, id));
   const base = blockToDraft(block, names, decimalMark);
   const save = (changes, options) =>
     saveBlockDraft(env, { blockId: id, base, draft: { ...base, ...changes }, decimalMark, ...options });

@@ -3,6 +3,7 @@ import { writeSync } from 'node:fs';
 import { selectLastBlock } from '../../src/db/blocks';
 import { loadCategories } from '../../src/services/categories';
 import { openEnvironment } from '../../src/services/environment';
+import { redoSteps, undoSteps } from '../../src/services/history';
 import { splitBlock, startBlock } from '../../src/services/ledgerEdits';
 import { openSqliteHandle } from './sqliteHandle';
 
@@ -15,7 +16,10 @@ async function writeForever(file) {
   for (nowSec = startSec + 600; ; nowSec += 600) {
     const step = await startBlock(env, { categoryId: categories[(nowSec / 600) % categories.length].id, links });
     acknowledge(step);
-    acknowledge(await splitBlock(env, { blockId: step.after[0].id, atSec: nowSec - 300 }));
+    const split = await splitBlock(env, { blockId: step.after[0].id, atSec: nowSec - 300 });
+    await undoSteps(env, split.stepId);
+    await redoSteps(env, split.stepId);
+    acknowledge(split);
   }
 }
 

@@ -1,7 +1,11 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { createLedger } from './ledger';
+import { dequal } from 'dequal/lite';
+import { openEnvironment } from '../../src/services/environment';
+import { loadNextSteps, redoSteps, undoSteps } from '../../src/services/history';
+import { createLedger, dumpTables } from './ledger';
 import { openSqliteHandle } from './sqliteHandle';
 
 const LONGEST_RUN_MS = 30;
@@ -29,6 +33,20 @@ async function writeUntilKilled(writer, file, runMs) {
   return reported.split('\n').slice(0, -1);
 }
 
+/** Undoing every step, in a copy, must give the `first` database, and redoing them what the kill left. */
+async function faultsInJournal(file, first) {
+  const handle = openSqliteHandle(readFileSync(file));
+  const env = await openEnvironment(handle, { clock: { nowSec: () => 0, zone: () => 'UTC' } });
+  const left = dumpTables(handle);
+  const { toUndo } = await loadNextSteps(env);
+  await undoSteps(env, 1);
+  const faults = dequal(dumpTables(handle), first) ? [] : ['undoing all does not give the first database'];
+  await redoSteps(env, toUndo.stepId);
+  if (!dequal(dumpTables(handle), left)) faults.push('redoing all does not give the last database');
+  await env.db.close();
+  return faults;
+}
+
 function faultsIn(file, acknowledged) {
   const { raw } = openSqliteHandle(file);
   const column = (text) => raw.prepare(text).pluck().all();
@@ -39,6 +57,12 @@ function faultsIn(file, acknowledged) {
   const faults = [
     ...column('PRAGMA integrity_check').filter((line) => line !== 'ok'),
     ...broken.map((id) => `block ${id} is part of half an edit`),
+    ...column('SELECT id FROM steps WHERE id NOT IN (SELECT step_id FROM step_rows)').map(
+      (id) => `step ${id} is empty`,
+    ),
+    ...column('SELECT id FROM step_rows WHERE step_id NOT IN (SELECT id FROM steps)').map(
+      (id) => `row ${id} has no step`,
+    ),
     ...acknowledged.filter((id) => !stored.has(id)).map((id) => `acknowledged block ${id} is lost`),
   ];
   raw.close();
@@ -50,6 +74,7 @@ export async function killWhileWriting({ directory, times, random }) {
   const file = join(directory, 'killed.db');
   const ledger = await createLedger({ file });
   await ledger.addBlock('Work', '09:00', null, { links: [await ledger.addNamed('person', 'Sam')] });
+  const first = dumpTables(ledger.handle);
   await ledger.env.db.close();
   const writer = bundleWriter(directory);
 
@@ -57,7 +82,7 @@ export async function killWhileWriting({ directory, times, random }) {
   for (let round = 0; round < times; round++) {
     const acknowledged = await writeUntilKilled(writer, file, random() * LONGEST_RUN_MS);
     outcome.acknowledged += acknowledged.length;
-    outcome.faults.push(...faultsIn(file, acknowledged));
+    outcome.faults.push(...faultsIn(file, acknowledged), ...(await faultsInJournal(file, first)));
   }
   return outcome;
 }

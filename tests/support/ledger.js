@@ -81,6 +81,16 @@ export async function createLedger({ now = '18:00', zone = ZONE, file, currency 
   };
 }
 
+/** Closes a ledger and opens what it had stored, as the next launch would. It keeps its `env`, and gets a new `handle`. */
+export async function restartLedger(ledger) {
+  const { raw } = ledger.handle;
+  const stored = raw.memory ? raw.serialize() : raw.name;
+  const { db, newId, ...devices } = ledger.env;
+  await db.close();
+  ledger.handle = openSqliteHandle(stored);
+  Object.assign(ledger.env, await openEnvironment(ledger.handle, devices), { newId });
+}
+
 /** Every row of every table of records, or `withJournal` of every table, for comparing a database with itself or another. */
 export function dumpTables({ raw }, { withJournal = false } = {}) {
   const all = raw.prepare("SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name").pluck().all();

@@ -1,0 +1,177 @@
+// Every kind of change to a record, with arguments picked by chance from what the ledger holds. Many are refused.
+import { addDays } from '../../src/domain/dates';
+import { blankItem, itemToDraft } from '../../src/domain/itemDraft';
+import { endSoFar } from '../../src/domain/spans';
+import * as budgets from '../../src/services/budgets';
+import * as categories from '../../src/services/categories';
+import { saveAddendum } from '../../src/services/diary';
+import * as directory from '../../src/services/directory';
+import * as items from '../../src/services/items';
+import * as edits from '../../src/services/ledgerEdits';
+import { deleteMetric, saveMetricDef } from '../../src/services/metrics';
+import * as reflections from '../../src/services/reflections';
+import * as todos from '../../src/services/todos';
+import { AWKWARD_NOTE } from './backupLedger';
+import { openDraft, typedEntries, typedName } from './blockDraft';
+import { TODAY } from './ledger';
+
+const WORDS = ['Sam', 'José', '火锅', 'null', '[1]', '007', '1e3', "O'Neil", '"x"', 'Bike', 'Zoë', '👩‍👩‍👧'];
+
+/** What the actions take. `ledger` has { env, handle, time, blocks }. */
+export async function pickArguments({ env, handle, time, blocks: loadBlocks }, chance) {
+  const blocks = await loadBlocks();
+  const index = chance.between(0, blocks.length - 1);
+  const gone = { id: 'gone', startSec: time.nowSec - 600, endSec: time.nowSec };
+  const [block = gone, next = gone] = blocks.slice(index);
+  const endSec = endSoFar(block, time.nowSec);
+  const [fromSec, toSec] = [0, 1].map(() => chance.between(block.startSec, endSec)).sort((a, b) => a - b);
+  const anyId = (table, condition = 'TRUE') =>
+    chance.pick(handle.raw.prepare(`SELECT id FROM ${table} WHERE ${condition} ORDER BY id`).pluck().all()) ?? 'gone';
+  /** No id, for a new record, or that of one to change. */
+  const perhapsId = (table) => [anyId(table)].find((id) => id !== 'gone' && chance.happens(0.4));
+  const word = () => chance.pick(WORDS);
+  return {
+    env,
+    time,
+    chance,
+    anyId,
+    perhapsId,
+    word,
+    block,
+    blockId: block.id,
+    blockIds: [block.id, next.id],
+    categoryId: anyId('categories', 'NOT is_archived'),
+    span: { startSec: fromSec, endSec: toSec },
+    slot: { slotSec: endSec, startSec: endSec, endSec: endSec + chance.between(1, 900) },
+    note: () => chance.pick(['', word(), AWKWARD_NOTE]),
+    photo: () => ({ id: env.newId(), path: `photos/${env.newId()}.jpg`, width: 4, height: 3, takenSec: null }),
+  };
+}
+
+async function saveDetails({ env, chance, anyId, perhapsId, word, note, photo, block, categoryId }) {
+  const { base, save } = await openDraft({ env }, block);
+  const some = (rows) => rows.filter(() => chance.happens(0.7));
+  const names = ['person', 'place', 'item'].map((kind) => typedName(kind, word()));
+  const metricId = anyId('metric_defs', "type = 'number'");
+  return save({
+    categoryId: chance.pick([categoryId, base.categoryId]),
+    note: note(),
+    emotion: chance.pick([null, 0, -2]),
+    links: some([...base.links, ...names, typedName('tag', `${word()}/${word()}/${word()}`)]),
+    entries: some([
+      ...base.entries.map((entry) => ({ ...entry, label: word() })),
+      ...typedEntries({ amount: '12.50' }, { amount: '9', itemId: perhapsId('items') ?? null }),
+    ]),
+    photos: some([...base.photos, photo()]),
+    metrics: some([...base.metrics, ...(metricId === 'gone' ? [] : [{ id: 'new1', metricId, text: '0.1' }])]),
+  });
+}
+
+export const LEDGER_ACTIONS = {
+  start: ({ env, categoryId }) => edits.startBlock(env, { categoryId }),
+  startEarlier: ({ env, time, chance, categoryId }) =>
+    edits.startBlock(env, { categoryId, atSec: time.nowSec - chance.between(1, 3600), replacesDetails: true }),
+  stop: ({ env }) => edits.stopBlock(env),
+  drop: ({ env, anyId }) => edits.dropSlip(env, { blockId: anyId('blocks', 'end_sec - start_sec < 60') }),
+  repair({ env, time }) {
+    time.nowSec -= 1800;
+    return edits.repairClock(env);
+  },
+  backfill: ({ env, slot, categoryId }) => edits.backfillSlot(env, { ...slot, categoryId }),
+  extend: ({ env, slot, chance }) => edits.extendOverSlot(env, { ...slot, side: chance.pick(['previous', 'next']) }),
+  split({ env, block, span, chance }) {
+    const rowIds = [block.entries, block.photos, block.metrics].flatMap((rows = []) => rows.map(({ id }) => id));
+    const moved = ['note', ...rowIds].filter(() => chance.happens(0.5));
+    return edits.splitBlock(env, { blockId: block.id, atSec: span.endSec, moved });
+  },
+  insert: ({ env, blockId, span, categoryId }) => edits.insertIntoBlock(env, { blockId, categoryId, ...span }),
+  merge: ({ env, blockIds }) => edits.mergeBlocks(env, { blockIds, emotion: 1, todoId: null }),
+  boundary: ({ env, blockIds, span }) => edits.moveBoundary(env, { blockIds, atSec: span.endSec }),
+  deleteBlock: ({ env, blockId }) => edits.deleteBlock(env, { blockId }),
+  saveDetails,
+  async saveTimes({ env, block, span, chance }) {
+    const times = { ...span, startSec: span.startSec - chance.pick([0, 900]) };
+    return (await openDraft({ env }, block)).save(times, { movesBoundaries: true });
+  },
+  startTodo: ({ env, anyId, categoryId }) => todos.startTodo(env, { id: anyId('todos'), categoryId }),
+};
+
+async function saveItem({ env, perhapsId, word, note, photo }) {
+  const id = perhapsId('items');
+  const draft = itemToDraft(id ? await items.loadItem(env, id) : blankItem({}, 'EUR'), '.');
+  const changes = {
+    name: word(),
+    note: note(),
+    price: '699',
+    photos: [photo()],
+    receipts: [...draft.receipts, photo()],
+  };
+  return items.saveItem(env, { ...draft, ...changes }, '.');
+}
+
+function saveBudget({ env, chance, anyId, perhapsId, word }) {
+  const [scopeType, table] = chance.pick(Object.entries({ category: 'categories', tag: 'tags' }));
+  const limit = { kind: 'money', period: 'week', amount: '100', currency: 'EUR' };
+  const draft = { id: perhapsId('budgets'), name: word(), scopeType, scopeId: anyId(table), ...limit };
+  return budgets.saveBudgetDraft(env, draft, '.');
+}
+
+const saveNamed = ({ env, perhapsId, word, note }, kind, table) =>
+  directory.saveNamed(env, kind, { id: perhapsId(table), name: word(), note: note() });
+
+const UPKEEP = { amount: '120', currency: 'EUR', direction: 'expense', label: '', date: TODAY };
+const SOLD = { retiredOn: TODAY, retireReason: 'sold', resale: '150' };
+const METRIC = { unit: 'km', type: 'number', aggregate: 'sum' };
+
+export const ACTIONS = {
+  ...LEDGER_ACTIONS,
+  saveItem,
+  retireItem: ({ env, anyId }) => items.retireItem(env, anyId('items'), SOLD, '.'),
+  reinstateItem: ({ env, anyId }) => items.reinstateItem(env, anyId('items', "status = 'retired'")),
+  deleteItem: ({ env, anyId }) => items.deleteItem(env, anyId('items')),
+  saveUpkeep: ({ env, anyId, perhapsId }) =>
+    items.saveUpkeep(env, { ...UPKEEP, id: perhapsId('money_entries'), itemId: anyId('items') }, '.'),
+  deleteUpkeep: ({ env, anyId }) => items.deleteUpkeep(env, anyId('money_entries', 'item_id IS NOT NULL')),
+  savePerson: (picked) => saveNamed(picked, 'person', 'people'),
+  savePlace: (picked) => saveNamed(picked, 'place', 'places'),
+  deletePerson: ({ env, anyId }) => directory.deleteListing(env, 'person', anyId('people')),
+  deletePlace: ({ env, anyId }) => directory.deleteListing(env, 'place', anyId('places')),
+  saveTagPath: ({ env, word }) => directory.saveTagPath(env, `${word()}/${word()}`),
+  saveTag: ({ env, anyId, perhapsId, word }) =>
+    directory.saveTag(env, { id: anyId('tags'), name: word(), parentId: perhapsId('tags') ?? null }),
+  deleteTag: ({ env, anyId }) => directory.deleteListing(env, 'tag', anyId('tags')),
+  saveCategory: ({ env, chance, perhapsId, word }) =>
+    categories.saveCategory(env, {
+      id: perhapsId('categories'),
+      name: word(),
+      parentId: perhapsId('categories') ?? null,
+      isPinned: chance.happens(0.5),
+    }),
+  archiveCategory: ({ env, categoryId }) => categories.archiveCategory(env, categoryId),
+  restoreCategory: ({ env, anyId }) => categories.restoreCategory(env, anyId('categories', 'is_archived')),
+  deleteCategory: ({ env, categoryId }) => categories.deleteCategory(env, categoryId),
+  saveMetric: ({ env, perhapsId, word }) =>
+    saveMetricDef(env, { ...METRIC, id: perhapsId('metric_defs'), name: word() }),
+  deleteMetric: ({ env, anyId }) => deleteMetric(env, anyId('metric_defs')),
+  saveTodo: ({ env, perhapsId, word, categoryId }) =>
+    todos.saveTodo(env, { id: perhapsId('todos'), title: word(), categoryId, due: TODAY }),
+  finishTodo: ({ env, anyId }) => todos.finishTodo(env, anyId('todos')),
+  reopenTodo: ({ env, anyId }) => todos.reopenTodo(env, anyId('todos', "status = 'done'")),
+  deleteTodo: ({ env, anyId }) => todos.deleteTodo(env, anyId('todos')),
+  saveBudget,
+  deleteBudget: ({ env, anyId }) => budgets.deleteBudget(env, anyId('budgets')),
+  saveTemplate: ({ env, perhapsId, word }) =>
+    reflections.saveTemplate(env, { id: perhapsId('templates'), name: word(), lines: `${word()}\nWhy?` }),
+  deleteTemplate: ({ env, anyId }) => reflections.deleteTemplate(env, anyId('templates', 'NOT is_built_in')),
+  saveReflection: ({ env, anyId, perhapsId, word, note }) =>
+    reflections.saveReflection(env, {
+      id: perhapsId('reflections'),
+      templateId: anyId('templates'),
+      templateName: word(),
+      prompts: ['What?', 'Why?'],
+      answers: [word(), note()],
+      date: TODAY,
+    }),
+  deleteReflection: ({ env, anyId }) => reflections.deleteReflection(env, anyId('reflections')),
+  saveAddendum: ({ env, chance, note }) => saveAddendum(env, addDays(TODAY, -chance.between(0, 1)), note()),
+};
