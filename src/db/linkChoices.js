@@ -13,6 +13,11 @@ const OPTIONS = {
 /** All of one kind that can be linked, by name. */
 export const selectLinkOptions = (sql, kind) => sql.all(`${OPTIONS[kind]} ORDER BY search_key, id`);
 
+export const selectRetiredItems = (sql) =>
+  sql.all(
+    `SELECT ${NAME_COLUMNS}, retired_on, resale_minor, currency FROM items WHERE status = 'retired' ORDER BY search_key, id`,
+  );
+
 /** The ids of one kind that the category's latest blocks link to, the most frequent first. */
 export const selectUsualIds = async (sql, { kind, categoryId }) =>
   (

@@ -1,5 +1,5 @@
 import { MINUS, splitTypedNumber } from './numbers';
-import { Refusal } from './refusal';
+import { Refusal, refusalOf } from './refusal';
 
 export const METRIC_TYPES = ['number', 'count', 'boolean'];
 export const METRIC_AGGREGATES = ['sum', 'avg', 'last'];
@@ -21,6 +21,16 @@ export function parseMetricValue(typed, { type, decimalMark }) {
     throw new Refusal('metric.errors.valueDecimals', { limit: METRIC_DECIMALS });
   const size = Number(`${digits.whole || 0}.${digits.fraction || 0}`);
   const value = size && MINUS.test(typed) ? -size : size;
-  if (type !== 'number' && (value < 0 || !Number.isInteger(value))) throw new Refusal('metric.errors.valueWhole');
+  // Three zeros after the decimal mark were more likely meant as thousands.
+  const isCount = value >= 0 && /^0{0,2}$/.test(digits.fraction);
+  if (type !== 'number' && !isCount) throw new Refusal('metric.errors.valueWhole');
   return value;
+}
+
+/** The text of a count after a step `by` one either way, or null if that gives no count. An empty field is 0. */
+export function steppedCount(typed, by, decimalMark) {
+  const parse = (text) => parseMetricValue(text.trim() || '0', { type: 'count', decimalMark });
+  if (refusalOf(() => parse(typed))) return null;
+  const stepped = String(parse(typed) + by);
+  return refusalOf(() => parse(stepped)) ? null : stepped;
 }

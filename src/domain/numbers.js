@@ -4,8 +4,28 @@ const MAX_TYPED_LENGTH = 40;
 
 export const MINUS = /^\s*[-−–－]/;
 
-export const westernDigits = (text) =>
-  text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) & 0xf));
+const DIGIT = /\p{Nd}/u;
+
+// Unicode keeps each script's digits in a row from zero to nine, and some of those rows adjoin.
+function valueOfDigit(digit) {
+  let value = 0;
+  while (DIGIT.test(String.fromCodePoint(digit.codePointAt(0) - value - 1))) value += 1;
+  return value % 10;
+}
+
+export const westernDigits = (text) => text.replace(/\p{Nd}/gu, valueOfDigit);
+
+/** Typed text in plain digits and marks. Raised digits and fractions stay as they are, since 12⁵⁰ is not 1250. */
+export const plainNumerals = (typed, decimalMark) =>
+  westernDigits(typed.replace(/\P{No}+/gu, (part) => part.normalize('NFKC')))
+    .replace(/\p{Cf}/gu, '')
+    .replaceAll('\u066b', decimalMark)
+    .replaceAll('。', '.')
+    .replace(/[\u066c'’]/g, ' ')
+    .trim();
+
+/** Whether plain numerals are a lone mark before exactly three digits, which some read as thousands and some not. */
+export const hasLoneMark = (numerals) => /^[1-9]\d{0,2}[.,]\d{3}$/.test(numerals);
 
 // Groups of three, or India's twos before the last three.
 const isGrouped = (whole) => /^\d*$|^[1-9]\d{0,2}([., ])(?:(?:\d{3}\1)*|(?:\d\d\1)+)\d{3}$/.test(whole);
@@ -16,12 +36,9 @@ const isGrouped = (whole) => /^\d*$|^[1-9]\d{0,2}([., ])(?:(?:\d{3}\1)*|(?:\d\d\
  */
 export function splitTypedNumber(typed, decimalMark) {
   if (typed.length > MAX_TYPED_LENGTH) return null;
-  const text = westernDigits(typed.normalize('NFKC'))
-    .replace(/[\u066b。]/g, '.')
-    .replace(/[\u066c'’]/g, ' ')
-    .trim();
+  const text = plainNumerals(typed, decimalMark);
   const [, head, mark, tail] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
-  const isLoneGroupMark = mark !== decimalMark && tail?.length === 3 && /^[1-9]\d{0,2}$/.test(head);
+  const isLoneGroupMark = mark !== decimalMark && hasLoneMark(text);
   const hasFraction = mark && !head.includes(mark) && !isLoneGroupMark;
   const [whole, fraction] = hasFraction ? [head, tail] : [text, ''];
   if (!isGrouped(whole) || !(whole + fraction)) return null;
@@ -37,7 +54,7 @@ export function parseQuantity(typed, decimalMark) {
 
 /** The same for hours: `8`, `7.5 h`, `7:30` or `7h30`. */
 export function parseHours(typed, decimalMark) {
-  const [, hours, minutes] = /^\s*(\d+) ?[:h] ?([0-5]\d)\s*$/i.exec(typed.normalize('NFKC')) ?? [];
+  const [, hours, minutes] = /^\s*(\d+) ?[:h] ?([0-5]\d)\s*$/i.exec(plainNumerals(typed, decimalMark)) ?? [];
   if (hours) return Number(hours) + minutes / 60;
   return parseQuantity(typed.replace(/(h|hrs?|hours?|小时)\s*$/i, ''), decimalMark);
 }

@@ -1,4 +1,5 @@
 import { EMOTION_FACES, linkedIds } from '../domain/block';
+import { shortTagPath } from '../domain/links';
 import { totalEntries } from '../domain/money';
 
 const NOTE_START = 160;
@@ -14,7 +15,7 @@ export function summariseBlock(block, names, format) {
     named('place'),
     named('item'),
     linkedIds(block, 'tag')
-      .map((id) => `#${names[id]}`)
+      .map((id) => `#${shortTagPath(names[id])}`)
       .join(' '),
   ];
   return {

@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { isCurrency } from '../domain/money';
+import { OFFERED_CURRENCIES } from '../domain/currencies';
 import { regionalHabits } from './region';
 
 /** The device's language and way of writing numbers. */
@@ -11,5 +11,5 @@ export function deviceLocale() {
 /** What a new profile starts with. `weekStart` counts from Sunday, 0. */
 export function deviceDefaults() {
   const { currency, weekStart } = regionalHabits();
-  return { currency: isCurrency(currency) ? currency : 'USD', weekStart: weekStart ?? 1 };
+  return { currency: OFFERED_CURRENCIES.includes(currency) ? currency : 'USD', weekStart: weekStart ?? 1 };
 }

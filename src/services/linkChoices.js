@@ -5,6 +5,7 @@ import {
   selectChildTag,
   selectLinkOptions,
   selectPreviousLinks,
+  selectRetiredItems,
   selectUsualIds,
 } from '../db/linkChoices';
 import { selectProfile } from '../db/profile';
@@ -15,14 +16,15 @@ import { nameColumns, nameKey, parseName } from '../domain/text';
 
 const MAX_USUAL = 6;
 
-/** What the picker offers of one kind: all `options`, and those `usual` for the category. */
+/** What the picker offers of one kind: all `options`, those `usual` for the category, and `retired` items apart. */
 export const loadLinkOptions = (env, kind, categoryId) =>
   env.db.read(async (sql) => {
     const rows = await selectLinkOptions(sql, kind);
     const options = kind === 'tag' ? tagsAsOptions(rows) : rows;
     const byId = indexById(options);
     const usualIds = await selectUsualIds(sql, { kind, categoryId });
-    return { options, usual: usualIds.flatMap((id) => byId[id] ?? []).slice(0, MAX_USUAL) };
+    const usual = usualIds.flatMap((id) => byId[id] ?? []).slice(0, MAX_USUAL);
+    return { options, usual, retired: kind === 'item' ? await selectRetiredItems(sql) : [] };
   });
 
 /** What "Same as last time" would fill in. */

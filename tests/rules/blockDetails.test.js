@@ -138,7 +138,7 @@ describe('names', () => {
 
   test('case, Unicode form and outer spaces do not make a second person', async () => {
     const sam = await ledger.addNamed('person', 'Sam');
-    expect(parseChoice('person', (await offerOf('person')).options, 'sam ')).toEqual({ ...sam, name: 'Sam' });
+    expect(parseChoice('person', await offerOf('person'), 'sam ')).toEqual({ ...sam, name: 'Sam' });
     const { save } = await plainDraft();
     await save({ links: ['ＳＡＭ', 'Zoé', 'zoe\u0301', "Bobby'); --"].map((name) => typedName('person', name)) });
     expect(column('SELECT name FROM people ORDER BY id')).toEqual(['Sam', 'Zoé', "Bobby'); --"]);
@@ -165,7 +165,7 @@ describe('names', () => {
     expect(column('SELECT path FROM tags ORDER BY id')).toEqual(namesOf(offer.options));
     expect((await ledger.blocks())[0].links).toHaveLength(2);
     expect(namesOf(matchOptions('tag', offer, 'clients / ac'))).toEqual(['Work/clients/acme']);
-    expect(() => parseChoice('tag', offer.options, ' / ')).toThrow('errors.nameRequired');
+    expect(() => parseChoice('tag', offer, ' / ')).toThrow('errors.nameRequired');
   });
 
   test('usual items and “Same as last time” follow the category and leave retired items out', async () => {

@@ -55,10 +55,10 @@ test('an untouched form saves the same item, even where its date has not come ye
 test('a new currency keeps the typed price and resale, and leaves upkeep in its own', async () => {
   const id = await add({ price: '699' });
   await upkeep(id, '20');
-  await retire(id, { resale: '150' });
-  await expect(edit(id, { currency: 'JPY' })).rejects.toMatchObject(refusal('errors.amountWhole', { field: 'price' }));
+  await retire(id, { resale: '150.50' });
+  await expect(edit(id, { currency: 'JPY' })).rejects.toMatchObject(refusal('errors.amountWhole', { field: 'resale' }));
   await edit(id, { currency: 'KWD' });
-  expect(await life(id)).toMatchObject({ priceMinor: 699000, resaleMinor: 150000, upkeep: { EUR: 2000 } });
+  expect(await life(id)).toMatchObject({ priceMinor: 699000, resaleMinor: 150500, upkeep: { EUR: 2000 } });
 });
 
 test('nonsense in a link leaves the fields empty', () => {

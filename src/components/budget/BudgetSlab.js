@@ -33,7 +33,7 @@ export const BudgetSlab = memo(function BudgetSlab({ budget }) {
       <Txt variant="heading" color="onSlab" lines={2}>
         {name}
       </Txt>
-      <Txt variant="small" color="onSlabMuted" lines={2}>
+      <Txt variant="small" color="onSlabMuted">
         {scope}
       </Txt>
       <Across>

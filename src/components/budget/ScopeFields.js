@@ -15,7 +15,7 @@ function TagField({ value, onChange, error }) {
   async function pick(tags) {
     const id = await pickOption({
       title: label,
-      options: tags.map((tag) => ({ value: tag.id, title: tag.name })),
+      options: tags.map((tag) => ({ value: tag.id, title: tag.name, isUncut: true })),
       value,
     });
     if (id) onChange(id);
@@ -28,6 +28,7 @@ function TagField({ value, onChange, error }) {
             <PickerBox
               label={label}
               text={tags.find((tag) => tag.id === value)?.name}
+              isUncut
               isInvalid={Boolean(error)}
               onPress={() => pick(tags)}
             />

@@ -4,8 +4,11 @@ import { Icon } from './Icon';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
 
-/** A small capsule. With `isChosen` it is a radio button, or a checkbox if `role` says so; without, a button. */
-export function Chip({ title, label = title, icon, trailingIcon, dot, isChosen, role, style, ...props }) {
+/**
+ * A small capsule. With `isChosen` it is a radio button, or a checkbox if `role` says so; without, a button.
+ * Its title is cut after two lines, unless it `isUncut`.
+ */
+export function Chip({ title, label = title, icon, trailingIcon, dot, isChosen, isUncut, role, style, ...props }) {
   const styles = useStyles();
   const ink = isChosen ? 'onStrong' : 'text';
   return (
@@ -18,7 +21,7 @@ export function Chip({ title, label = title, icon, trailingIcon, dot, isChosen, 
     >
       {dot && <Dot color={dot} />}
       {icon && <Icon name={icon} size={16} color={isChosen ? ink : 'plum'} />}
-      <Txt variant="strong" color={ink} lines={2} style={styles.title}>
+      <Txt variant="strong" color={ink} lines={isUncut ? undefined : 2} style={styles.title}>
         {title}
       </Txt>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={isChosen ? ink : 'muted'} />}
@@ -32,6 +35,7 @@ const useStyles = themedStyles((colors) => ({
     minWidth: TARGET,
     maxWidth: '100%',
     paddingHorizontal: 14,
+    paddingVertical: 2,
     borderRadius: RADIUS.capsule,
     borderWidth: 1,
     borderColor: colors.edge,

@@ -5,8 +5,8 @@ import { FILL } from './Layout';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
 
-/** Looks like a text field, shows `text`, and opens a picker. */
-export function PickerBox({ label, text, icon, leading, isInvalid, onPress, style }) {
+/** Looks like a text field, shows `text` (on one line, unless it `isUncut`), and opens a picker. */
+export function PickerBox({ label, text, icon, leading, isInvalid, isUncut, onPress, style }) {
   const styles = useBoxStyles();
   const { t } = useFormat();
   const shown = text || t('fields.pick');
@@ -18,7 +18,7 @@ export function PickerBox({ label, text, icon, leading, isInvalid, onPress, styl
     >
       {leading}
       {icon && <Icon name={icon} color={text ? 'plum' : 'muted'} />}
-      <Txt variant="field" color={text ? 'text' : 'muted'} lines={1} style={FILL}>
+      <Txt variant="field" color={text ? 'text' : 'muted'} lines={isUncut ? undefined : 1} style={FILL}>
         {shown}
       </Txt>
       {!icon && <Icon name="chevron-down" size={14} color="muted" />}

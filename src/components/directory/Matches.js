@@ -21,6 +21,7 @@ const Found = memo(function Found({ names, filter }) {
       <Row
         key={id}
         icon={LINK_ICONS[kind]}
+        isUncut
         title={name}
         label={`${name}, ${value}`}
         detail={note}

@@ -41,6 +41,7 @@ export function TagTree() {
       {(tag) => (
         <Row
           icon={LINK_ICONS.tag}
+          isUncut
           title={tag.leaf}
           label={tag.name}
           indent={Math.min(tag.depth, MAX_INDENT)}

@@ -4,14 +4,15 @@ import { STEP_LIFE_DAYS } from '../../domain/steps';
 import { runAction } from '../../hooks/actions';
 import { callService } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
-import { deleteItem, loadUsualCategory, reinstateItem } from '../../services/items';
+import { deleteItem, loadUsualCategory } from '../../services/items';
 import { pickCategory } from '../category/CategoryField';
 import { Button } from '../common/Button';
-import { ask, askToDelete } from '../common/Dialog';
+import { askToDelete } from '../common/Dialog';
 import { Across } from '../common/Layout';
 import { BinButton } from '../common/SaveBar';
 import { Footer, goBack } from '../common/Screen';
 import { switchActivity } from '../ledger/switchActivity';
+import { bringBack } from './bringBack';
 import { editRetirement } from './Retirement';
 
 function whatDeletingTouches(item, t) {
@@ -41,18 +42,6 @@ async function askAndDelete(item, t) {
   goBack();
 }
 
-async function confirmReturn(item, format) {
-  const { t } = format;
-  const resale = item.resaleMinor !== null && format.money(item.resaleMinor, item.currency);
-  const isSure = await ask({
-    icon: 'arrow-undo-outline',
-    title: t('item.returning.title', { name: item.name }),
-    message: resale ? t('item.returning.withResale', { resale }) : t('item.returning.plain'),
-    actions: [{ title: t('item.bringBack') }],
-  });
-  if (isSure) await runAction(reinstateItem, item.id);
-}
-
 async function startUsing(item, t) {
   const categoryId =
     (await callService(loadUsualCategory, item.id)) ??
@@ -71,7 +60,7 @@ export function ItemActions({ item, isInUse }) {
           <Button
             icon="arrow-undo-outline"
             title={t('item.bringBack')}
-            onPress={() => confirmReturn(item, format)}
+            onPress={() => bringBack(item, format)}
             style={styles.wide}
           />
         ) : (

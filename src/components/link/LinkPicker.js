@@ -1,13 +1,22 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { isAmong, optionNamed, optionToChoice, parseChoice, withChoices, withoutChoice } from '../../domain/links';
-import { useOnceQuery } from '../../hooks/data';
-import { useForm } from '../../hooks/useForm';
+import {
+  isAmong,
+  optionNamed,
+  parseChoice,
+  parseNewChoice,
+  withChoices,
+  withUnsaved,
+  withoutChoice,
+} from '../../domain/links';
+import { refusalOf } from '../../domain/refusal';
+import { useLiveQuery, useOnceQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
 import { loadLinkOptions } from '../../services/linkChoices';
 import { openOverlay } from '../../store/overlays';
 import { GUTTER } from '../../theme';
 import { Button } from '../common/Button';
+import { ask } from '../common/Dialog';
 import { Field } from '../common/Field';
 import { Loaded } from '../common/Loaded';
 import { Row } from '../common/Row';
@@ -18,62 +27,85 @@ import { OptionList } from './OptionList';
 
 function LinkSheet({ kind, categoryId = null, value, onChange, close }) {
   const { t } = useFormat();
-  const query = useOnceQuery(loadLinkOptions, kind, categoryId);
+  // Live, because an item can be brought back from here.
+  const query = useLiveQuery(loadLinkOptions, kind, categoryId);
   const [chosen, setChosen] = useState(value);
-  const search = useForm({ typed: '' });
-  const { typed } = search.values;
-  const options = query.data?.options ?? [];
+  const [{ typed, error }, setSearch] = useState({ typed: '' });
+  const offer = useMemo(() => query.data && withUnsaved(kind, query.data, chosen), [kind, query.data, chosen]);
+  const name = typed.trim();
 
   function choose(choices) {
     setChosen(choices);
     onChange(choices);
-    search.set({ typed: '' });
+    setSearch({ typed: '' });
   }
-  // Text still in the box when Done is tapped was meant to be added.
-  const addTyped = () =>
-    search.submit(() => typed.trim() && choose(withChoices(chosen, [parseChoice(kind, options, typed)])));
-  function toggle(option) {
-    const choice = optionToChoice(kind, option);
-    choose(isAmong(chosen, choice) && !typed ? withoutChoice(chosen, choice) : withChoices(chosen, [choice]));
+  const toggle = (choice) =>
+    choose(isAmong(chosen, choice) ? withoutChoice(chosen, choice) : withChoices(chosen, [choice]));
+  /** Adds the choice that `parse` returns, and tells whether there was one. */
+  function add(parse) {
+    const refusal = refusalOf(() => choose(withChoices(chosen, [parse()])));
+    if (refusal) setSearch({ typed, error: refusal });
+    return !refusal;
+  }
+  const parseTyped = () => parseChoice(kind, offer, typed, chosen);
+  const addTyped = () => !name || add(parseTyped);
+
+  // Text still in the box is neither dropped nor added without a word.
+  async function dismiss() {
+    if (!name) return close();
+    const adding = refusalOf(parseTyped)
+      ? []
+      : [{ title: t('link.create', { name: parseTyped().name }), value: 'add' }];
+    const answer = await ask({
+      title: t('picker.notAdded', { name }),
+      actions: [...adding, { title: t('picker.leaveOut'), kind: 'soft', value: 'leave' }],
+      cancel: t('discard.keep'),
+    });
+    if (answer === 'add') addTyped();
+    if (answer) close();
   }
 
-  const isNew = typed.trim() && !optionNamed(kind, options, typed);
   const footer = (
     <>
       {chosen.length > 0 && (
         <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chosen}>
-          <ChoiceChips choices={[...chosen].reverse()} onRemove={(choice) => choose(withoutChoice(chosen, choice))} />
+          <ChoiceChips choices={[...chosen].reverse()} onRemove={toggle} style={styles.chip} />
         </ScrollView>
       )}
-      <Button title={t('common.done')} onPress={async () => (await addTyped()) && close()} />
+      <Button title={t('common.done')} onPress={() => addTyped() && close()} />
     </>
   );
   return (
-    <Sheet title={t(`kinds.${kind}`)} close={close} holdsList footer={footer}>
+    <Sheet title={t(`kinds.${kind}`)} close={dismiss} holdsList footer={footer}>
       <Loaded query={query}>
-        {(offer) => (
+        {() => (
           <>
-            <Field error={search.error} style={styles.search}>
+            <Field error={error} style={styles.search}>
               <SearchBox
                 label={t(kind === 'tag' ? 'link.searchTags' : 'link.search')}
-                autoFocus={!options.length}
+                autoFocus={!query.data.options.length}
                 autoCapitalize={kind === 'tag' ? 'none' : 'words'}
                 enterKeyHint="done"
                 submitBehavior="submit"
                 blurOnSubmit={false}
                 onSubmitEditing={addTyped}
-                {...search.field('typed')}
+                value={typed}
+                onChange={(text) => setSearch({ typed: text })}
               />
             </Field>
             <OptionList
               kind={kind}
-              offer={offer}
+              offer={name ? offer : query.data}
               typed={typed}
-              chosenIds={chosen.map((choice) => choice.refId)}
+              chosen={chosen}
               onPick={toggle}
               header={
-                isNew ? (
-                  <Row icon="add-circle-outline" title={t('link.create', { name: typed.trim() })} onPress={addTyped} />
+                name && !optionNamed(kind, offer.options, typed) ? (
+                  <Row
+                    icon="add-circle-outline"
+                    title={t('link.create', { name })}
+                    onPress={() => add(() => parseNewChoice(kind, offer.options, typed))}
+                  />
                 ) : null
               }
               emptyMessage={t(`link.empty.${kind}`)}
@@ -103,7 +135,7 @@ function ItemSheet({ title, close }) {
             kind="item"
             offer={offer}
             typed={typed}
-            onPick={(option) => close(optionToChoice('item', option))}
+            onPick={close}
             emptyMessage={t(offer.options.length ? 'fields.noMatch' : 'link.noItems')}
           />
         )}
@@ -117,5 +149,6 @@ export const pickOneItem = (props) => openOverlay(ItemSheet, props);
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: GUTTER, marginBottom: 4 },
-  chosen: { gap: 8 },
+  chosen: { gap: 8, alignItems: 'center' },
+  chip: { maxWidth: 280 },
 });

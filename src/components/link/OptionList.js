@@ -1,17 +1,20 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { matchOptions } from '../../domain/links';
+import { choiceKey, isAmong, matchOptions, optionToChoice } from '../../domain/links';
 import { useFormat } from '../../hooks/useFormat';
 import { GUTTER } from '../../theme';
 import { Blank } from '../common/Blank';
+import { Button } from '../common/Button';
 import { Row } from '../common/Row';
 import { Txt } from '../common/Txt';
+import { bringBack } from '../item/bringBack';
 
 const MAX_INDENT = 5;
 
 /** Matches while something is typed. Otherwise the usual ones, then the rest; tags keep their whole tree. */
 function linesOf(kind, offer, typed) {
-  const lines = (section, options) => options.map((option) => ({ key: section + option.id, section, option }));
+  const lines = (section, options) =>
+    options.map((option) => ({ key: section + choiceKey(optionToChoice(kind, option)), section, option }));
   if (typed.trim()) return lines('match', matchOptions(kind, offer, typed));
   const { usual, options } = offer;
   if (!usual.length) return lines('all', options);
@@ -20,8 +23,26 @@ function linesOf(kind, offer, typed) {
   return [...headed('usual', usual), ...headed('all', rest)];
 }
 
-/** The picker's list. With `chosenIds` its rows are checkboxes; without, buttons. */
-export function OptionList({ kind, offer, typed, chosenIds, onPick, header, emptyMessage }) {
+/** A retired item cannot be linked, and is listed so that nobody makes its twin unawares. */
+function RetiredRow({ item, onBack }) {
+  const format = useFormat();
+  const { t } = format;
+  const action = (
+    <Button
+      small
+      kind="soft"
+      title={t('item.bringBack')}
+      label={t('picker.bringBack', { name: item.name })}
+      onPress={async () => (await bringBack(item, format)) && onBack()}
+    />
+  );
+  return (
+    <Row title={item.name} detail={`${t('item.status.retired')} · ${format.date(item.retiredOn)}`} action={action} />
+  );
+}
+
+/** The picker's list. With the `chosen` its rows are checkboxes; without, buttons. `onPick` gets a choice. */
+export function OptionList({ kind, offer, typed, chosen, onPick, header, emptyMessage }) {
   const format = useFormat();
   const { t } = format;
   const lines = useMemo(() => linesOf(kind, offer, typed), [kind, offer, typed]);
@@ -34,17 +55,21 @@ export function OptionList({ kind, offer, typed, chosenIds, onPick, header, empt
         </Txt>
       );
     }
+    const choice = optionToChoice(kind, option);
+    const isChosen = chosen && isAmong(chosen, choice);
+    if (option.retiredOn && !isChosen) return <RetiredRow item={option} onBack={() => onPick(choice)} />;
     const isInTree = kind === 'tag' && section === 'all';
     const detail = option.purchasedOn && t('item.boughtOn', { date: format.date(option.purchasedOn) });
     return (
       <Row
+        isUncut
         title={isInTree ? option.leaf : option.name}
         label={detail ? `${option.name}, ${detail}` : option.name}
         detail={detail}
         indent={isInTree ? Math.min(option.depth, MAX_INDENT) : 0}
-        role={chosenIds ? 'checkbox' : 'button'}
-        isChosen={chosenIds?.includes(option.id)}
-        onPress={() => onPick(option)}
+        role={chosen ? 'checkbox' : 'button'}
+        isChosen={isChosen}
+        onPress={() => onPick(choice)}
       />
     );
   }

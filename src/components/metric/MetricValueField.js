@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { MINUS } from '../../domain/numbers';
+import { steppedCount } from '../../domain/metrics';
+import { MINUS, hasLoneMark, parseQuantity, plainNumerals } from '../../domain/numbers';
 import { useFormat } from '../../hooks/useFormat';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
@@ -26,19 +27,21 @@ function NumberControl({ label, value, onChange, ...box }) {
 }
 
 function CountControl({ label, value, onChange, isInvalid }) {
-  const { t } = useFormat();
-  const count = Number(value.normalize('NFKC'));
-  const step = (by, icon, key) => (
-    <IconButton
-      repeats
-      icon={icon}
-      color="plum"
-      size={28}
-      label={t(key, { label })}
-      disabled={!Number.isInteger(count) || count + by < 0}
-      onPress={() => onChange(String(count + by))}
-    />
-  );
+  const { t, decimalMark } = useFormat();
+  function step(by, icon, key) {
+    const stepped = steppedCount(value, by, decimalMark);
+    return (
+      <IconButton
+        repeats
+        icon={icon}
+        color="plum"
+        size={28}
+        label={t(key, { label })}
+        disabled={stepped === null}
+        onPress={() => onChange(stepped)}
+      />
+    );
+  }
   return (
     <>
       {step(-1, 'remove-circle-outline', 'metric.fewer')}
@@ -71,13 +74,21 @@ function YesNoControl({ label, value, onChange }) {
 
 const CONTROLS = { number: NumberControl, count: CountControl, boolean: YesNoControl };
 
+/** Says so when a lone mark was read as thousands. */
+function readingOf(typed, { t, decimalMark }) {
+  const size = plainNumerals(typed.replace(MINUS, ''), decimalMark);
+  if (!hasLoneMark(size) || size.includes(decimalMark)) return null;
+  return t('fields.readAs', { value: (MINUS.test(typed) ? '−' : '') + parseQuantity(size, decimalMark) });
+}
+
 /** One value of `metric`, with the control that fits its type. `value` is text, for `parseMetricValue`. */
 export function MetricValueField({ metric, error, onRemove, ...control }) {
-  const { t } = useFormat();
+  const format = useFormat();
+  const { t } = format;
   const Control = CONTROLS[metric.type];
   const label = metric.unit ? t('metric.withUnit', { name: metric.name, unit: metric.unit }) : metric.name;
   return (
-    <Field label={label} error={error}>
+    <Field label={label} error={error} hint={readingOf(control.value, format)}>
       <Across>
         <Control label={label} isInvalid={Boolean(error)} {...control} />
         <IconButton icon="close" color="muted" label={t('block.remove', { name: metric.name })} onPress={onRemove} />

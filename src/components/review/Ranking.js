@@ -30,7 +30,7 @@ export function Ranking({ rankings, period }) {
         style={styles.line}
       >
         <Across>
-          <Txt variant="strong" lines={2} style={FILL}>
+          <Txt variant="strong" style={FILL}>
             {title}
           </Txt>
           <Txt color="muted">{length}</Txt>
