@@ -1,5 +1,6 @@
 // How the editor's two times answer a pick. A `span` is { startSec, endSec }, with a null end while live.
 import { DAY_SEC, HOUR_SEC, addDays, daysApart } from './dates';
+import { nextFrom } from './picks';
 import { clampTo, isLive } from './spans';
 import { dateAt, instantsAt, timeAt } from './zones';
 
@@ -12,8 +13,7 @@ export function startRange({ startSec, endSec }, nowSec) {
 }
 
 /** An end picked by its time alone falls in the day after the start, unless it was put further off. */
-export const endRange = ({ startSec, endSec }) =>
-  endSec - startSec < DAY_SEC ? { minSec: startSec + 1, maxSec: startSec + DAY_SEC - 1 } : undefined;
+export const endRange = ({ startSec, endSec }) => (endSec - startSec < DAY_SEC ? nextFrom(startSec + 1) : undefined);
 
 /** The end first offered for a live block. One that has run for over a day was forgotten, so now is no guide. */
 export const suggestedEnd = ({ startSec }, nowSec) =>

@@ -1,5 +1,5 @@
 // From a date and time as picked on a clock face to an instant.
-import { DAY_SEC, MINUTE_SEC, addDays, isCalendarDate } from './dates';
+import { MINUTE_SEC, addDays, isCalendarDate } from './dates';
 import { westernDigits } from './numbers';
 import { Refusal } from './refusal';
 import { dayStartSec, instantsAt } from './zones';
@@ -23,10 +23,16 @@ export const floorToMinute = (sec) => Math.floor(sec / MINUTE_SEC) * MINUTE_SEC;
 export const snapToEdge = (minuteSec, edges) =>
   edges.find((edge) => edge !== null && edge >= minuteSec && edge < minuteSec + MINUTE_SEC) ?? minuteSec;
 
-/** Where an end picked by its time alone falls: the next time that the clock shows it after `startSec`. */
-export const dayAfter = (startSec) => ({ minSec: floorToMinute(startSec) + MINUTE_SEC, maxSec: startSec + DAY_SEC });
+/** A range that means the next time that the clock shows a time, from `sec` on. Days are not all of one length. */
+export const nextFrom = (sec) => ({ minSec: sec, maxSec: sec, isNeverEarlier: true });
 
-const distanceTo = (sec, { minSec, maxSec }) => Math.max(minSec - (sec + MINUTE_SEC - 1), sec - maxSec, 0);
+/** Where an end picked by its time alone falls: the next time that the clock shows it after `startSec`. */
+export const dayAfter = (startSec) => nextFrom(floorToMinute(startSec) + MINUTE_SEC);
+
+function distanceTo(sec, { minSec, maxSec, isNeverEarlier }) {
+  const earlySec = minSec - (sec + MINUTE_SEC - 1);
+  return earlySec > 0 && isNeverEarlier ? Infinity : Math.max(earlySec, sec - maxSec, 0);
+}
 
 /**
  * The date that a time picked alone most likely means: the one, of `date` and its neighbours, that puts it in or

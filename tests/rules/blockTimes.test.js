@@ -21,6 +21,14 @@ describe('picking', () => {
   });
 
   test.each([
+    ['2026-03-28 23:00', '2026-03-29 07:00', '23:30', '2026-03-28 23:30'],
+    ['2025-10-25 23:00', '2025-10-26 07:00', '22:45', '2025-10-26 22:45'],
+  ])('over a clock change, in a block from %s to %s, the end %s is %s', (start, end, time, expected) => {
+    const span = spanOf(start, end);
+    expect(pickAlone(time, span.endSec, endRange(span))).toBe(at(expected));
+  });
+
+  test.each([
     ['00:30', '07:00', '23:00', '2026-06-09 23:00'],
     ['2026-06-09 23:00', '07:00', '00:30', '00:30'],
     ['09:00', '10:00', '17:00', '17:00'],
@@ -62,6 +70,35 @@ describe('saving', () => {
     const { base, save } = await openDraft(ledger, await ledger.addBlock('Lunch', '13:10', '14:00:41'));
     await save({ startSec: pickAlone('13:00', base.startSec) });
     expect((await ledger.blocks())[1]).toMatchObject(spanOf('13:00:27', '14:00:41'));
+  });
+
+  test('a block moved into a gap of another day snaps to the neighbours there', async () => {
+    await ledger.addBlock('Work', '2026-06-08 09:00', '2026-06-08 12:00:35');
+    await ledger.addBlock('Work', '2026-06-08 13:00:25', '2026-06-08 17:00');
+    const { save } = await openDraft(ledger, await ledger.addBlock('Lunch', '12:00:10', '13:00:50'));
+    await save(spanOf('2026-06-08 12:00', '2026-06-08 13:00'));
+    expect((await ledger.blocks())[1]).toMatchObject(spanOf('2026-06-08 12:00:35', '2026-06-08 13:00:25'));
+  });
+
+  test('a time that is picked again keeps its seconds', async () => {
+    const { save } = await openDraft(ledger, await ledger.addBlock('Sleep', '00:30', '07:00:27'));
+    await save(spanOf('2026-06-09 23:00', '07:00'));
+    expect(await ledger.blocks()).toMatchObject([spanOf('2026-06-09 23:00', '07:00:27')]);
+  });
+
+  test.each([
+    ['09:20', '10:00', false, 'Reading 08:00-09:00, Work 09:20-10:00, Lunch 10:00-live'],
+    ['09:20', '10:00', true, 'Reading 08:00-09:20, Work 09:20-10:00, Lunch 10:00-live'],
+    ['09:20', '09:40', true, 'Reading 08:00-09:20, Work 09:20-09:40, Lunch 09:40-live'],
+    ['09:20', '10:20', true, 'Reading 08:00-09:20, Work 09:20-10:20, Lunch 10:20-live'],
+    ['08:30', '09:30', true, 'Reading 08:00-08:30, Work 08:30-09:30, Lunch 09:30-live'],
+    ['06:00', '07:00', true, 'Work 06:00-07:00, Reading 08:00-09:00, Lunch 10:00-live'],
+  ])('09:00-10:00 becomes %s-%s, with its boundaries: %s', async (start, end, movesBoundaries, expected) => {
+    await ledger.addBlock('Reading', '08:00', '09:00');
+    const { save } = await openDraft(ledger, await ledger.addBlock('Work', '09:00', '10:00'));
+    await ledger.addBlock('Lunch', '10:00', null);
+    await save(spanOf(start, end), { movesBoundaries });
+    expect((await ledger.outline()).join(', ')).toBe(expected);
   });
 
   test('a note in the repeated hour changes neither time', async () => {
@@ -142,6 +179,17 @@ describe('saving', () => {
     }
     expect((await ledger.blocks()).map(({ entries }) => entries[0].date)).toEqual(['2026-06-08', TODAY]);
   });
+
+  test.each(['00:20', '2026-06-09 23:30'])(
+    'an entry added after midnight keeps its date when the end is set to %s',
+    async (end) => {
+      ledger.setNow('00:30');
+      const block = await ledger.addBlock('Friends', '2026-06-09 22:00', null);
+      const date = defaultEntryDate(block, { zone: ZONE, today: TODAY });
+      await (await openDraft(ledger, block)).save({ entries: typedEntries({ amount: '30', date }), endSec: at(end) });
+      expect((await ledger.blocks())[0].entries).toMatchObject([{ date: TODAY }]);
+    },
+  );
 
   test('a date that a change of zone put ahead of today still saves, but one cannot be picked', async () => {
     const block = await ledger.addBlock('Work', '01:00', '02:00', { entries: [{ amountMinor: 100 }] });

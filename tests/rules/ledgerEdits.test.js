@@ -1,3 +1,4 @@
+import { canPullBack, isSlip } from '../../src/domain/edits/live';
 import { redoSteps, undoSteps } from '../../src/services/history';
 import * as edits from '../../src/services/ledgerEdits';
 import { at, createLedger, dumpTables, refusal } from '../support/ledger';
@@ -134,6 +135,37 @@ test.each([
   const before = dumpTables(ledger.handle);
   await expect(edit(ledger)).rejects.toMatchObject(refusal(expect.stringMatching(`errors.${cause}$`)));
   expect(dumpTables(ledger.handle)).toEqual(before);
+});
+
+test('a start that would replace a block with details asks first, and the live block of its category keeps its own', async () => {
+  const ledger = await ledgerOf('Work 09:00-10:10');
+  await ledger.addBlock('Lunch', '10:10', '10:20', { note: 'Soup' });
+  const live = await ledger.addBlock('Rest', '10:20', null, { note: 'Sofa' });
+  await expect(start('10:00')(ledger)).rejects.toMatchObject(refusal('ledger.errors.replacesDetails'));
+  await edits.startBlock(ledger.env, { categoryId: ledger.Rest, atSec: at('10:00'), replacesDetails: true });
+  expect(await ledger.blocks()).toMatchObject([
+    span('09:00', '10:00'),
+    { id: live.id, startSec: at('10:00'), note: 'Sofa' },
+  ]);
+});
+
+test.each([
+  ['2026-06-10 17:40', true],
+  ['2026-06-10 06:00', true],
+  ['2026-06-10 05:59', false],
+  ['2025-10-17 05:00', false],
+  ['2026-06-10 18:00', false],
+])('whether a start at 18:00 is offered to reach back to an end at %s: %s', (end, expected) => {
+  expect(canPullBack({ endSec: at(end) }, at('18:00'))).toBe(expected);
+});
+
+test.each([
+  ['10:00:59', {}, true],
+  ['10:01', {}, false],
+  ['10:00:10', { emotion: 0 }, false],
+  ['10:00:10', { note: 'Pill' }, false],
+])('whether a block from 10:00 to %s with %j is a slip: %s', async (end, details, expected) => {
+  expect(isSlip(await (await createLedger()).addBlock('Work', '10:00', end, details))).toBe(expected);
 });
 
 test('an instant between two seconds is stored whole', async () => {

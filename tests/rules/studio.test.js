@@ -2,9 +2,11 @@ import { updateRecord } from '../../src/db/rows';
 import { pointPeriods } from '../../src/domain/metricSeries';
 import { periodAround } from '../../src/domain/periods';
 import { redoSteps, undoSteps } from '../../src/services/history';
+import { splitBlock } from '../../src/services/ledgerEdits';
 import { deleteMetric, loadMetricBlockCount, loadMetricCharts, saveMetricDef } from '../../src/services/metrics';
 import * as reflections from '../../src/services/reflections';
 import * as todos from '../../src/services/todos';
+import { openDraft } from '../support/blockDraft';
 import { TODAY, at, createLedger, dumpTables, refusal } from '../support/ledger';
 
 let ledger, env;
@@ -50,6 +52,32 @@ describe('todos', () => {
       await expect(todos.startTodo(env, { id })).rejects.toMatchObject(refusal('todo.errors.needsCategory'));
     await todos.startTodo(env, { id: ids[0], categoryId: ledger.category.Chores });
     expect(await ledger.outline()).toEqual(['Chores 18:00-live']);
+    expect((await todos.loadUnfinishedTodos(env))[0]).toMatchObject({ id: ids[0], categoryId: ledger.category.Chores });
+  });
+
+  const split = (name) => (block) =>
+    splitBlock(env, { blockId: block.id, atSec: at('18:30'), categoryId: ledger.category[name] });
+  const save = async (block, changes) => (await openDraft(ledger, block)).save(changes);
+
+  test.each([
+    ['split into Sleep', split('Sleep'), [true, false]],
+    ['split', split('Work'), [true, true]],
+    ['changed into Sleep', (block) => save(block, { categoryId: ledger.category.Sleep }), [false]],
+    ['given a note', (block) => save(block, { note: 'Half done' }), [true]],
+  ])('of its live block, once %s, the parts that are the todo are known', async (_, edit, expected) => {
+    const id = await addTodo();
+    const { after } = await todos.startTodo(env, { id });
+    ledger.setNow('19:00');
+    await edit(after[0]);
+    expect((await ledger.blocks()).map((block) => block.todoId === id)).toEqual(expected);
+  });
+
+  test('one that was started is in progress again when reopened', async () => {
+    const id = await addTodo();
+    await todos.startTodo(env, { id });
+    await todos.finishTodo(env, id);
+    await todos.reopenTodo(env, id);
+    expect(await todos.loadUnfinishedTodos(env)).toMatchObject([{ status: 'in_progress', doneSec: null }]);
   });
 
   test('those in progress come first, then by due date', async () => {
