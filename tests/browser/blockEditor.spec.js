@@ -24,7 +24,7 @@ test('check 3: an overlap is refused, and the boundary can be moved instead', as
   await app.tap('Move the boundary to 08:30');
   await expect(app.control(/^Reading, 08:00 to 08:30/)).toBeVisible();
   await expect(app.control(/^Work, 08:30 to 10:00/)).toBeVisible();
-  await app.tap('Undo: Block saved');
+  await app.tap('Undo: Saved Work, 08:30–10:00');
   await expect(app.control(/^Reading, 08:00 to 09:00/)).toBeVisible();
   await expect(app.control(/^Work, 09:00 to 10:00/)).toBeVisible();
 });

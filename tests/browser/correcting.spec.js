@@ -116,9 +116,9 @@ test('merging says why two blocks cannot, and asks which emotion stays', async (
   await expect(app.control('Work, 09:00 to 11:00, 2 h')).toContainText('🙁');
 });
 
-test('a boundary is moved by dragging its time, or from its sheet', async ({ app, page }) => {
+test('a boundary is moved by holding and dragging its time, or from its sheet', async ({ app, page }) => {
   await app.launch({ now: '11:00', seed: blocks(['Work', '09:00', '10:15'], ['Reading', '10:15', null]) });
-  await touchAndHold(page, await pointOn(app.control('Move the boundary with Reading at 10:15')), { byY: -20 });
+  await touchAndHold(page, await pointOn(app.control('Move the boundary with Reading at 10:15')), { holdMs: 900, byY: -20 });
   await expect(app.control('Work, 09:00 to 10:00, 1 h')).toBeVisible();
   await expect(app.control(/^Reading, 10:00 to now/)).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -113,7 +113,7 @@ test('upkeep survives a bad amount and a full disk, and outlives its block', asy
 
 test('a live block ahead of a clock set back explains itself, and its start can be corrected', async () => {
   const ledger = await openEditor((seeded) => seeded.addBlock('Work', '2026-06-11 09:00', null));
-  expect(screen.getByText(/^The clock is behind the start/)).toBeOnTheScreen();
+  expect(screen.getByText(/^This lies ahead of the device’s clock/)).toBeOnTheScreen();
   await pick('Start time', '17:00');
   await tap('Save');
   expect(await ledger.blocks()).toMatchObject([{ startSec: at('17:00'), endSec: null }]);

@@ -20,7 +20,7 @@ test('a day is recorded by single taps, and Undo takes one back', async () => {
   await setNow('10:20:02');
   expect(band('Reading, 10:15 to now, 5 min')).toBeOnTheScreen();
   expect(await ledger.outline()).toEqual(['Work 09:00-10:15', 'Reading 10:15-live']);
-  await tap('Undo: Block started');
+  await tap('Undo: Started Reading at 10:15');
   expect(await ledger.outline()).toEqual(['Work 09:00-live']);
 });
 

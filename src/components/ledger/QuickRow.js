@@ -1,8 +1,10 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { RADIUS, themedStyles } from '../../theme';
 import { editCategory } from '../category/CategorySheet';
 import { Dot } from '../common/Dot';
+import { isAtASpot } from '../common/doubleTap';
 import { Icon } from '../common/Icon';
 import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
@@ -11,14 +13,21 @@ import { Txt } from '../common/Txt';
 export function QuickRow({ places, byId, onSwitch }) {
   const styles = useStyles();
   const { t } = useFormat();
+  // The last switch may reshuffle the row under a finger, which means what it saw as it landed.
+  const seen = useRef(places);
+  function land() {
+    seen.current = places;
+    return false;
+  }
+  const meantAt = (place, event) => (isAtASpot(event) ? seen.current : places)[place];
   return (
-    <View role="toolbar" aria-label={t('ledger.quickRow')} style={styles.row}>
+    <View role="toolbar" aria-label={t('ledger.quickRow')} onStartShouldSetResponderCapture={land} style={styles.row}>
       {places.map((category, place) =>
         category ? (
           <Touch
             key={place}
             label={t('ledger.switchTo', { category: category.title })}
-            onPress={() => onSwitch(category.id)}
+            onPress={(event) => onSwitch(meantAt(place, event).id)}
             onLongPress={() => editCategory(category)}
             style={[styles.place, styles.tile]}
           >

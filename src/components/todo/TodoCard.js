@@ -4,7 +4,6 @@ import { dateAt } from '../../domain/zones';
 import { runAction } from '../../hooks/actions';
 import { useFormat } from '../../hooks/useFormat';
 import { finishTodo, reopenTodo, startTodo } from '../../services/todos';
-import { showNotice } from '../../store/notice';
 import { chooseDay } from '../../store/selectedDay';
 import { useToday } from '../../store/ticker';
 import { RADIUS, TARGET } from '../../theme';
@@ -27,14 +26,6 @@ async function startNow(todo, category, t) {
   await switchActivity({ id: todo.id, categoryId }, startTodo);
   chooseDay(null);
   router.dismissTo('/');
-}
-
-/** The todo leaves the list that is shown, so a slip of the thumb is offered its way back. */
-async function toggleDone({ id, title, status }, t) {
-  const reopen = () => runAction(reopenTodo, id);
-  if (status === 'done') return reopen();
-  await runAction(finishTodo, id);
-  return showNotice(t('todo.finished', { title }), { label: t('todo.reopen'), onPress: reopen });
 }
 
 function timing({ status, due, doneSec }, today, format) {
@@ -62,7 +53,7 @@ export function TodoCard({ todo, category, isLive }) {
         icon={isDone ? 'checkmark-circle' : 'ellipse-outline'}
         color={isDone ? 'green' : 'outline'}
         size={26}
-        onPress={() => toggleDone(todo, t)}
+        onPress={() => runAction(isDone ? reopenTodo : finishTodo, todo.id)}
       />
       <Touch
         label={[title, category?.title, when?.words, progress].filter(Boolean).join(', ')}

@@ -40,7 +40,6 @@ export default {
     live: 'Live now',
     liveOf: 'Live now: {{title}}',
     finished: 'Done: {{title}}',
-    reopen: 'Reopen',
     deleting: 'Blocks that were started from it stay in the ledger.',
     errors: { titleRequired: 'Type a title.', needsCategory: 'Choose a category that is not archived.' },
   },

@@ -33,7 +33,6 @@ export default {
     live: '正在记录',
     liveOf: '正在记录：{{title}}',
     finished: '已完成：{{title}}',
-    reopen: '重新打开',
     deleting: '由它开始的时间块仍会留在账本里。',
     errors: { titleRequired: '请输入标题。', needsCategory: '请选择一个未归档的类别。' },
   },
