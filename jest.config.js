@@ -15,6 +15,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
+  testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],
   setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
   transformIgnorePatterns,
   moduleNameMapper,

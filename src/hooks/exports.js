@@ -1,5 +1,6 @@
 import { saveAddenda } from './addendum';
 import { callService } from './data';
+import { whenUnlocked } from './lock';
 import { currentFormat } from './useFormat';
 
 /** Has the service `plan` check a range, and resolves to the export as `write(progress)` and `share(path)`. */
@@ -9,6 +10,7 @@ export const prepareExport = (plan, range) =>
     const { mimeType, write } = await plan(env, range, currentFormat());
     return {
       write: (progress) => env.exporter.clear().then(() => write(progress)),
-      share: (path) => env.exporter.share(path, mimeType),
+      // A long export can end after the app has locked, and the share sheet would open above the lock.
+      share: (path) => whenUnlocked().then(() => env.exporter.share(path, mimeType)),
     };
   });

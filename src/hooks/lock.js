@@ -18,12 +18,20 @@ let departures = 0;
 const device = () => useSession.getState().env.lock;
 
 export const useIsLockAvailable = () => useSession(({ env }) => Boolean(env?.lock.isAvailable));
-export const useIsLockOn = () =>
-  useSession(({ env, profile }) => Boolean(env?.lock.isAvailable && profile?.isLockEnabled));
+const isLockOn = ({ env, profile }) => Boolean(env?.lock.isAvailable && profile?.isLockEnabled);
+export const useIsLockOn = () => useSession(isLockOn);
 
 export function useIsLocked() {
   const isUnlocked = useLock((lock) => lock.isUnlocked);
   return useIsLockOn() && !isUnlocked;
+}
+
+/** Resolves once the app is not locked. */
+export async function whenUnlocked() {
+  if (!isLockOn(useSession.getState()) || useLock.getState().isUnlocked) return;
+  await new Promise((resolve) => {
+    const stop = useLock.subscribe(({ isUnlocked }) => isUnlocked && resolve(stop()));
+  });
 }
 
 export const loadLockMethod = () => callService(service.loadLockMethod);

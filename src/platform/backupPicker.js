@@ -1,12 +1,32 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
+import { Refusal } from '../domain/refusal';
 import { discard, readSlice } from './entries';
 
-const forget = () => discard(new Directory(Paths.cache, 'DocumentPicker'));
+const copies = () => new Directory(Paths.cache, 'DocumentPicker');
+const forget = () => discard(copies());
 
-function toSource({ uri }) {
-  const file = new File(uri);
-  return { size: file.size, read: async (offset, length) => readSlice(file, offset, length) };
+/** Not `File.copy`, which takes a stream of unknown length for an empty file. */
+async function copyIn(uri, file) {
+  try {
+    copies().create({ idempotent: true });
+    await copyAsync({ from: uri, to: file.uri });
+  } catch (cause) {
+    throw new Refusal('export.errors.notFetched', {}, { cause });
+  }
+}
+
+/**
+ * A cloud drive's own stream cannot always be read out of order, so it is copied. That waits for the first read, when
+ * progress is on screen, unless the drive does not say how long the file is.
+ */
+async function toSource({ uri, size }, index) {
+  const file = new File(copies(), String(index));
+  let copying;
+  const copy = () => (copying ??= copyIn(uri, file));
+  if (!size) await copy();
+  return { size: size || file.size, read: (offset, length) => copy().then(() => readSlice(file, offset, length)) };
 }
 
 export const deviceBackupPicker = {
@@ -16,14 +36,17 @@ export const deviceBackupPicker = {
    */
   async pick(take) {
     try {
-      // A cloud drive's own stream cannot always be read out of order.
-      const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
-      return assets?.length ? await take(assets.map(toSource)) : null;
+      // Android's picker would make its copy on the UI thread.
+      const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
+      if (!assets?.length) return null;
+      const sources = [];
+      for (const asset of assets) sources.push(await toSource(asset, sources.length));
+      return await take(sources);
     } finally {
       forget();
     }
   },
 
-  /** Deletes the picker's copies. */
+  /** Deletes the copies. */
   forget,
 };

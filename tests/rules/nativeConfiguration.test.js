@@ -74,8 +74,17 @@ describe('Android', () => {
 describe('iOS', () => {
   test('the documents are excluded from iCloud backup before the app starts', () => {
     expect(generated('ios/TimeLedger/AppDelegate.swift')).toMatch(
-      /didFinishLaunchingWithOptions[^]*\.documentDirectory[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*startReactNative/,
+      /didFinishLaunchingWithOptions[^]*\.documentDirectory[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*reactNativeFactory = factory/,
     );
+  });
+
+  test('the app has the scene life cycle, without which a build with Xcode 27 crashes at launch', () => {
+    expect(generated('ios/TimeLedger/Info.plist')).toMatch(
+      /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+    );
+    const delegate = generated('ios/TimeLedger/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toMatch(/UIWindow\(frame|startReactNative/);
   });
 
   test('arbitrary loads are off, and only the camera, photos and Face ID are asked for', () => {

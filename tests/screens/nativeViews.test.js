@@ -2,6 +2,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, ScrollView, TextInput } from 'react-native';
 import processBackgroundImage from 'react-native/Libraries/StyleSheet/processBackgroundImage';
+import processBackgroundRepeat from 'react-native/Libraries/StyleSheet/processBackgroundRepeat';
+import processBackgroundSize from 'react-native/Libraries/StyleSheet/processBackgroundSize';
 import { ask } from '../../src/components/common/Dialog';
 import { hatched } from '../../src/components/ledger/hatch';
 import { viewPhotos } from '../../src/components/photo/PhotoViewer';
@@ -81,9 +83,11 @@ test.each([
   expect((await screen.findByTestId('picture')).props.allowDownscaling).toBe(isScaled);
 });
 
-test('React Native can read the hatching of a gap in both themes', () => {
+test('React Native can read the hatching of a gap, and its tiles do not multiply with the gap’s height', () => {
   for (const { hairline } of [LIGHT, DARK]) {
-    const [gradient] = processBackgroundImage(hatched(hairline).experimental_backgroundImage);
-    expect(gradient.colorStops).toHaveLength(8);
+    const style = hatched(hairline);
+    expect(processBackgroundImage(style.experimental_backgroundImage)[0].colorStops).toHaveLength(4);
+    expect(processBackgroundSize(style.experimental_backgroundSize)).toEqual([{ x: 7, y: '100%' }]);
+    expect(processBackgroundRepeat(style.experimental_backgroundRepeat)).toEqual([{ x: 'repeat', y: 'no-repeat' }]);
   }
 });

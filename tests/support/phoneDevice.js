@@ -17,10 +17,16 @@ export function resetPhone() {
     picker: { library: 'undetermined', camera: 'undetermined', chosen: null, pending: null, openedWith: null },
     /** The paths that the keeper chooses in the document picker, or null to cancel it. */
     documents: null,
+    /** Android's document providers need not say how long a file is. */
+    driveTellsSizes: true,
+    /** The tags that keep the screen awake. */
+    wakeLocks: new Set(),
     /** What expo-image-manipulator holds in native memory until it is released. */
     heldImages: new Set(),
     /** What went to the share sheet, as { path, mimeType }. */
     shared: [],
+    /** A promise that keeps the share sheet open until it settles. */
+    shareSheetClosing: null,
     /** The secure store's entries by key. An Error stands for one that cannot be decrypted. */
     keychain: new Map(),
     /** The screen lock's SecurityLevel, and the system's prompts so far: see `localAuthentication.js`. */

@@ -24,10 +24,27 @@ jest.mock('expo-localization', () => {
   };
 });
 
+// Both systems take only a file of the app's own, and resolve when the sheet closes, whatever was done there.
 jest.mock('expo-sharing', () => ({
-  shareAsync: async (uri, { mimeType }) =>
-    void require('./phoneDevice').phone.shared.push({ path: require('node:url').fileURLToPath(uri), mimeType }),
+  async shareAsync(uri, { mimeType }) {
+    const { phone } = require('./phoneDevice');
+    const path = require('node:url').fileURLToPath(uri);
+    if (!path.startsWith(phone.directory) || !require('node:fs').existsSync(path))
+      throw new Error('Not allowed to read file under given URL.');
+    phone.shared.push({ path, mimeType });
+    await phone.shareSheetClosing;
+  },
 }));
+
+jest.mock('expo-file-system/legacy', () => require('./legacyFileSystem'));
+
+jest.mock('expo-keep-awake', () => {
+  const { phone } = require('./phoneDevice');
+  return {
+    activateKeepAwakeAsync: jest.fn(async (tag) => void phone.wakeLocks.add(tag)),
+    deactivateKeepAwake: async (tag) => void phone.wakeLocks.delete(tag),
+  };
+});
 
 beforeEach(resetPhone);
 afterEach(discardPhone);

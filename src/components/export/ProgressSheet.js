@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { useFormat } from '../../hooks/useFormat';
@@ -19,6 +20,13 @@ function ProgressSheet({ title, progress, close }) {
   );
 }
 
+/** Both systems pause an app whose screen has gone dark. A browser may refuse, and the work goes on regardless. */
+const keepAwakeUntil = (done, tag) =>
+  activateKeepAwakeAsync(tag)
+    .then(() => done)
+    .then(() => deactivateKeepAwake(tag))
+    .catch(() => {});
+
 /**
  * Runs `work({ signal, onProgress })` under a sheet that shows the share done (0 to 1). Dismissing the sheet aborts
  * `signal`. Settles as the work does, but resolves to undefined when the work gave up on that signal.
@@ -26,8 +34,9 @@ function ProgressSheet({ title, progress, close }) {
 export async function withProgress(title, work) {
   const controller = new AbortController();
   const progress = createStore(() => 0);
-  openOverlay(ProgressSheet, { title, progress }).then(() => controller.abort());
-  const { close } = useOverlays.getState().stack.at(-1);
+  const closed = openOverlay(ProgressSheet, { title, progress }).then(() => controller.abort());
+  const { key, close } = useOverlays.getState().stack.at(-1);
+  keepAwakeUntil(closed, `progress-${key}`);
   try {
     return await work({ signal: controller.signal, onProgress: (share) => progress.setState(Math.floor(share * 100)) });
   } catch (error) {

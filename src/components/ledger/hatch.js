@@ -1,8 +1,9 @@
-const TILE = '10px 10px';
-
-/** A style of diagonal stripes. One small tile repeats, so a day-long gap costs no more than a short one. */
+/**
+ * A style of stripes. Phones have no repeating gradient and draw every tile of a background apart, so a tile is as
+ * tall as the gap: a day-long one then costs no more than a short one. That is why the stripes stand upright here.
+ */
 export const hatched = (color) => ({
-  experimental_backgroundImage: `linear-gradient(135deg, ${color} 0%, ${color} 12%, transparent 12%, transparent 50%, ${color} 50%, ${color} 62%, transparent 62%, transparent 100%)`,
-  experimental_backgroundSize: TILE,
-  experimental_backgroundRepeat: 'repeat',
+  experimental_backgroundImage: `linear-gradient(90deg, ${color} 0%, ${color} 20%, transparent 20%, transparent 100%)`,
+  experimental_backgroundSize: '7px 100%',
+  experimental_backgroundRepeat: 'repeat-x',
 });

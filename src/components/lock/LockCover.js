@@ -8,6 +8,7 @@ import { useColors } from '../../theme';
 import { useBackKey } from '../common/backKey';
 import { FILL } from '../common/Layout';
 import { LockScreen } from './LockScreen';
+import { Topmost } from './Topmost';
 
 /** Android's back button leaves the app, and never reaches what is covered. */
 function BackLeavesApp() {
@@ -42,10 +43,12 @@ export function LockCover({ canDraw, children }) {
         {children}
       </View>
       {isCovered && (
-        <View style={[StyleSheet.absoluteFill, { backgroundColor: page }]}>
-          {isLocked && canDraw && <LockScreen />}
-          {isLocked && <BackLeavesApp key={`${topOverlay} ${hasProblem}`} />}
-        </View>
+        <Topmost>
+          <View style={[StyleSheet.absoluteFill, { backgroundColor: page }]}>
+            {isLocked && canDraw && <LockScreen />}
+            {isLocked && <BackLeavesApp key={`${topOverlay} ${hasProblem}`} />}
+          </View>
+        </Topmost>
       )}
     </>
   );

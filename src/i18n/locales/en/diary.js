@@ -49,6 +49,8 @@ export default {
     errors: {
       backwards: 'The last day cannot come before the first, {{calendarDate}}.',
       empty: 'Nothing was recorded on these days. Pick other dates.',
+      notFetched:
+        'The file could not be copied in. Check that it can be opened from where it lies and that this device has room for it. Nothing was changed.',
       tooManyRows: 'That is more rows than Excel can hold. Pick fewer days.',
     },
     word: {

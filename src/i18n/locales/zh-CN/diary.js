@@ -47,6 +47,7 @@ export default {
     errors: {
       backwards: '结束日期不能早于开始日期（{{calendarDate}}）。',
       empty: '这些天没有记录，请选择其他日期。',
+      notFetched: '无法复制所选文件。请确认它在原位置可以打开，且这台设备有足够空间。账本没有任何改动。',
       tooManyRows: '行数超出了 Excel 的上限，请缩短日期范围。',
     },
     word: {
