@@ -2,6 +2,7 @@ import { Loaded } from '../../src/components/common/Loaded';
 import { TabScreen } from '../../src/components/common/Screen';
 import { DaySwitcher } from '../../src/components/day/DaySwitcher';
 import { LedgerDay } from '../../src/components/ledger/LedgerDay';
+import { DamageNotice } from '../../src/components/safety/DamageNotice';
 import { useCategories } from '../../src/hooks/categories';
 import { useLiveQuery } from '../../src/hooks/data';
 import { useDay } from '../../src/hooks/ledger';
@@ -15,6 +16,7 @@ export default function LedgerTab() {
   const day = useDay(useSelectedDay());
   return (
     <TabScreen header={<DaySwitcher />}>
+      <DamageNotice />
       <Loaded query={day}>{(loaded) => isLoaded && !isPending && <LedgerDay day={loaded} />}</Loaded>
     </TabScreen>
   );

@@ -1,4 +1,5 @@
 import { Refusal } from '../domain/refusal';
+import { isDamage } from '../domain/safety';
 
 // Without secure_delete, deleted text stays readable in the file's free pages.
 const SETTINGS = `PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY;
@@ -8,7 +9,13 @@ const REFUSALS = [
   [/\boverlap\b|one_live_block/, 'errors.overlap'],
   [/empty_span/, 'ledger.errors.endBeforeStart'],
   [/FOREIGN KEY/, 'errors.gone'],
-  [/disk is full|disk I\/O error/, 'errors.storageFull'],
+  [/disk is full|QuotaExceededError/, 'errors.storageFull'],
+  [/disk I\/O error/, 'recovery.errors.io'],
+  // By their words, since Android garbles the number of an error.
+  [
+    /disk image is malformed|malformed database schema|not a database|unsupported file format/,
+    'recovery.errors.damaged',
+  ],
 ];
 
 function explained(error) {
@@ -85,14 +92,15 @@ function createStatements(handle) {
 /**
  * Wraps an open expo-sqlite database. All work passes one queue, so a read never sees half a write.
  * `read` and `write` hand their callback `sql`; calling either from inside such a callback would wait forever.
+ * `onDamage` is called whenever a turn fails because the file is damaged.
  */
-export async function connect(handle) {
+export async function connect(handle, onDamage) {
   const { sql, finalize } = createStatements(handle);
   let queue = Promise.resolve();
 
   function enqueue(work) {
     const outcome = queue.then(work).catch((error) => Promise.reject(explained(error)));
-    queue = outcome.catch(() => {});
+    queue = outcome.catch((error) => isDamage(error) && onDamage?.());
     return outcome;
   }
 
@@ -119,7 +127,7 @@ export async function connect(handle) {
     }
   }
 
-  await sql.exec(SETTINGS);
+  await enqueue(() => sql.exec(SETTINGS));
   return {
     read: (work) => enqueue(() => work(sql)),
     write: (work) => enqueue(() => inTransaction(work)),

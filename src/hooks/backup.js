@@ -3,12 +3,11 @@ import { devices } from '../platform/devices';
 import { createBackup } from '../services/backup/create';
 import { stageRestore } from '../services/backup/restore';
 import { isBackupDue, loadHoldings } from '../services/backup/status';
-import { beginSuccessor } from '../services/backup/switching';
 import { isLockSetUp } from '../services/lock';
 import { useSession } from '../store/session';
 import { saveAddenda } from './addendum';
 import { callService, useLiveQuery } from './data';
-import { savePreferences, restartSession } from './session';
+import { savePreferences } from './session';
 
 export const useIsBackupDue = () => useLiveQuery(isBackupDue).data === true;
 
@@ -35,13 +34,4 @@ export async function loadReplacedHoldings() {
   return profile ? callService(loadHoldings).catch(() => 'unreadable') : 'nothing';
 }
 
-export async function switchTo(successor) {
-  await successor.commit();
-  await restartSession();
-}
-
-export async function deleteAllData() {
-  // First, since a full disk has no room even for the marks of a switch.
-  await devices.exporter.clear();
-  await switchTo(await beginSuccessor(devices));
-}
+export { deleteAllData, switchTo } from './session';

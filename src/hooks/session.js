@@ -5,8 +5,10 @@ import { deviceDefaults, deviceLocale } from '../platform/locale';
 import { stayOnDevice } from '../platform/offline';
 import { restartApp } from '../platform/restart';
 import { claimSoleAccess } from '../platform/soleAccess';
-import { openCurrentLedger } from '../services/backup/switching';
-import { createOwner, loadOwner, saveOwner } from '../services/profile';
+import { beginSuccessor, findCurrentDatabase, openCurrentLedger } from '../services/backup/switching';
+import { createOwner, saveOwner } from '../services/profile';
+import { keepPredecessor } from '../services/safety/copies';
+import { removeAllCopies } from '../services/safety/shelf';
 import { hideNotice, showNotice } from '../store/notice';
 import { closeOverlays } from '../store/overlays';
 import { showProblem } from '../store/problem';
@@ -23,23 +25,23 @@ function adoptProfile(profile, state = {}) {
   useSession.setState({ profile, ...state });
 }
 
+const SWITCH_NOTICES = { restore: 'backup.restored', recovery: 'recovery.recovered', goBack: 'recovery.wentBack' };
+
+export const noteDamage = () => useSession.setState({ isDamaged: true });
+
 export async function openSession() {
-  adoptProfile(null, { status: 'opening', error: null });
+  adoptProfile(null, { status: 'opening', error: null, isDamaged: false });
   syncTicker({ coarse: true });
-  let env;
   try {
     await claimSoleAccess(() => useSession.setState({ status: 'otherTab' }));
-    const opened = await openCurrentLedger(devices);
-    env = opened.env;
-    const profile = await loadOwner(env);
+    const { env, profile, switchedFor, problem } = await openCurrentLedger({ ...devices, onDamage: noteDamage });
     adoptProfile(profile, { status: 'open', env });
-    if (opened.problem) showProblem(opened.problem);
-    else if (opened.hasSwitched && profile) showNotice(i18n.t('backup.restored'));
+    if (problem) showProblem(problem);
+    else if (SWITCH_NOTICES[switchedFor]) showNotice(i18n.t(SWITCH_NOTICES[switchedFor]));
     stayOnDevice();
     // Only frees room, and the next export tries again.
     env.exporter.clear().catch(() => {});
   } catch (error) {
-    await env?.db.close().catch(() => {});
     useSession.setState({ status: 'failed', error });
   }
 }
@@ -66,9 +68,34 @@ export async function restartSession() {
 /** The second half of a restart, for once the screens that showed the closed ledger are gone. */
 export const reopenSession = () => restartApp(openSession);
 
-export async function beginLedger(displayName) {
-  const categoryNames = STARTER_CATEGORIES.map((key) => i18n.t(`category.starters.${key}`));
-  adoptProfile(await callService(createOwner, { displayName, categoryNames, ...deviceDefaults() }));
+/** Puts a staged successor in the ledger's place, once the ledger has been kept as a safety copy or a damaged file. */
+export async function switchTo({ reason = 'restore', commit, discard }) {
+  try {
+    const name = await findCurrentDatabase(devices);
+    await keepPredecessor(devices, { name, env: useSession.getState().env, reason });
+  } catch (error) {
+    await discard();
+    throw error;
+  }
+  await commit();
+  await restartSession();
 }
+
+export async function deleteAllData() {
+  // First, since a full disk has no room even for the marks of a switch.
+  await devices.exporter.clear();
+  await removeAllCopies(devices);
+  await (await beginSuccessor(devices, 'deleteAll')).commit();
+  await restartSession();
+}
+
+/** What a new ledger starts with. */
+export const newOwner = () => ({
+  categoryNames: STARTER_CATEGORIES.map((key) => i18n.t(`category.starters.${key}`)),
+  ...deviceDefaults(),
+});
+
+export const beginLedger = async (displayName) =>
+  adoptProfile(await callService(createOwner, { displayName, ...newOwner() }));
 
 export const savePreferences = (fields) => runAction(async (env) => adoptProfile(await saveOwner(env, fields)));

@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { readDatabaseFile } from './databaseFile';
 
 const unlessMissing = (error) => (/not found/i.test(error.message) ? null : Promise.reject(error));
 
@@ -10,6 +11,8 @@ export const deviceDatabases = {
 
   /** A database in memory, made from a copy of the bytes. */
   openBytes: (bytes) => deserializeDatabaseAsync(bytes, OPTIONS),
+
+  readFile: readDatabaseFile,
 
   /** Deletes a closed database, if it is there, and the journal that a killed write leaves with rows in it. */
   async remove(name) {

@@ -8,11 +8,11 @@ import { dateAt } from '../domain/zones';
  * What every service takes first, as `env`: the migrated database, an id source, the Clock ({ nowSec(), zone() })
  * and the device's other services. On failure the file is closed and left as it was.
  */
-export async function openEnvironment(handle, { clock, ...devices }) {
+export async function openEnvironment(handle, { clock, onDamage, ...devices }, bringUpToDate = migrate) {
   let db;
   try {
-    db = await connect(handle);
-    await migrate(db);
+    db = await connect(handle, onDamage);
+    await bringUpToDate(db);
     await db.read(createJournalTriggers);
   } catch (error) {
     await (db ? db.close() : handle.closeAsync()).catch(() => {});

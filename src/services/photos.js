@@ -8,6 +8,7 @@ import { writeStep } from './history';
 import { applyEdit } from './ledgerEdits';
 import { loadOwner } from './profile';
 import { savedStep, selectExisting } from './records';
+import { loadSparedPhotos } from './safety/shelf';
 
 /** Resolves to the `photos` that were kept, and the `problems` (Refusals) of those that were not. */
 async function keepPictures(env, pictures, onNamed) {
@@ -68,7 +69,7 @@ export async function sweepPhotos(env, listHeld) {
   // In the queue, so that no save or undo falls between asking and deleting.
   await env.db.read(async (sql) => {
     const unused = await selectUnusedPaths(sql, paths);
-    const held = new Set(listHeld());
+    const held = new Set([...(await loadSparedPhotos(env)), ...listHeld()]);
     for (const path of unused) if (!held.has(path)) await env.files.remove(path);
   });
 }

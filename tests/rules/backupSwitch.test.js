@@ -11,7 +11,7 @@ setUpBackup((made) => ({ backup, bytes } = made));
 
 describe('the switch', () => {
   const restoring = async (devices) => (await stageRestore(devices, [inMemory(bytes)])).commit();
-  const deleting = async (devices) => (await beginSuccessor(devices)).commit();
+  const deleting = async (devices) => (await beginSuccessor(devices, 'deleteAll')).commit();
 
   test.each([
     ['a restore', restoring, () => backup.contents],
@@ -68,7 +68,7 @@ describe('the switch', () => {
     const broken = 'this is not a database '.repeat(400);
     writeFileSync(join(directory, 'ledger.db'), broken);
     await (await stageRestore(openDevice(directory), [inMemory(bytes)])).discard();
-    await expect(contentsOf(directory)).rejects.toMatchObject({ code: 'SQLITE_NOTADB' });
+    await expect(contentsOf(directory)).rejects.toMatchObject(refusal('recovery.errors.damaged'));
     expect(readFileSync(join(directory, 'ledger.db'), 'utf8')).toBe(broken);
     expect(await restoreInto(directory, [inMemory(bytes)])).toEqual(backup.contents);
   });

@@ -1,3 +1,4 @@
+import { connect } from '../../src/db/connection';
 import { updateRecord } from '../../src/db/rows';
 import { Refusal } from '../../src/domain/refusal';
 import { at, createLedger, dumpTables, refusal } from '../support/ledger';
@@ -89,13 +90,27 @@ describe('the connection', () => {
 
   test.each(['BEGIN', 'INSERT', 'COMMIT'])('rolls back when %s fails, and a retry works', async (word) => {
     ledger.handle.beforeStatement = (text) => {
-      if (text.startsWith(word)) throw new Error('disk I/O error');
+      if (text.startsWith(word)) throw new Error('database or disk is full');
     };
     await expect(slowPair('a')).rejects.toMatchObject(refusal('errors.storageFull'));
     expect(await todoIds()).toEqual([]);
     ledger.handle.beforeStatement = null;
     await slowPair('a');
     expect(await todoIds()).toEqual(['a1', 'a2']);
+  });
+
+  test.each([
+    ['Error code 13: database or disk is full', 'errors.storageFull'],
+    ['QuotaExceededError: No space available for this operation', 'errors.storageFull'],
+    ['Error code 10: disk I/O error', 'recovery.errors.io'],
+    ['Error code 11: database disk image is malformed', 'recovery.errors.damaged'],
+    ['Error code \v: malformed database schema (blocks)', 'recovery.errors.damaged'],
+    ['Error code 26: file is not a database', 'recovery.errors.damaged'],
+  ])('explains “%s”, and reports it only if it is damage', async (message, code) => {
+    const onDamage = jest.fn();
+    const watched = await connect(ledger.handle, onDamage);
+    await expect(watched.write(() => Promise.reject(new Error(message)))).rejects.toMatchObject(refusal(code));
+    expect(onDamage).toHaveBeenCalledTimes(code.endsWith('damaged') ? 1 : 0);
   });
 
   test('passes on a failure that it cannot explain', async () => {

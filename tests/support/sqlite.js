@@ -5,7 +5,11 @@ import { openSqliteHandle } from './sqliteHandle';
 
 const handles = new Map();
 
+/** A constant in the library. Here each test has its own. */
+export let defaultDatabaseDirectory;
+
 export async function openDatabaseAsync(name) {
+  defaultDatabaseDirectory = databasePath('.');
   phone.database = openSqliteHandle(databasePath(name));
   handles.set(databasePath(name), phone.database);
   return phone.database;

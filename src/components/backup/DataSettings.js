@@ -2,6 +2,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { openOverlay } from '../../store/overlays';
 import { useOwner } from '../../store/session';
 import { Row } from '../common/Row';
+import { SafetyCopiesRow } from '../safety/SafetyCopiesRow';
 import { RowGroup } from '../settings/RowGroup';
 import { backUp } from './backUp';
 import { DeleteAllSheet } from './DeleteAllSheet';
@@ -17,6 +18,7 @@ export function DataSettings() {
     <RowGroup title={t('backup.section')}>
       <Row icon="archive-outline" title={t('backup.backUp')} detail={last} onPress={backUp} />
       <Row icon="refresh-outline" title={t('backup.restoreFrom')} onPress={restore} />
+      <SafetyCopiesRow />
       <Row icon="trash-outline" title={t('backup.deleteAll')} onPress={() => openOverlay(DeleteAllSheet)} />
     </RowGroup>
   );

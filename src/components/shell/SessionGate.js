@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Refusal } from '../../domain/refusal';
+import { isDamage } from '../../domain/safety';
 import { reopenSession, restartSession } from '../../hooks/session';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../store/session';
@@ -7,6 +9,7 @@ import { useColors } from '../../theme';
 import { RestoreButton } from '../backup/restore';
 import { Blank } from '../common/Blank';
 import { Button } from '../common/Button';
+import { recover } from '../safety/recover';
 import { Welcome } from './Welcome';
 
 // An ordinary launch is over by then. The first one after a restore also moves its photos in.
@@ -23,11 +26,30 @@ function Opening() {
   return isSlow && <ActivityIndicator aria-label={t('common.loading')} color={colors.plum} style={styles.centred} />;
 }
 
+function Failure({ error }) {
+  const format = useFormat();
+  const { t } = format;
+  // Any other refusal has a cause that Recover would not mend, such as a full disk.
+  const canRecover = !(error instanceof Refusal) || error.code.startsWith('recovery.');
+  const cause = isDamage(error) ? t('recovery.damagedFile') : format.error(error);
+  return (
+    <Blank
+      icon="warning-outline"
+      color="coral"
+      title={t('trouble.failedTitle')}
+      message={`${cause}\n${t('trouble.failed')}`}
+    >
+      {canRecover && <Button title={t('recovery.recover')} onPress={recover} />}
+      <Button kind={canRecover ? 'quiet' : 'primary'} title={t('common.retry')} onPress={restartSession} />
+      <RestoreButton />
+    </Blank>
+  );
+}
+
 /** Shows its children once the database is open and has an owner, and until then what stands in the way. */
 export function SessionGate({ children }) {
   const { status, profile, error } = useSession();
-  const format = useFormat();
-  const { t } = format;
+  const { t } = useFormat();
   useEffect(() => {
     if (status === 'closed') reopenSession();
   }, [status]);
@@ -38,15 +60,7 @@ export function SessionGate({ children }) {
       {status === 'otherTab' ? (
         <Blank icon="copy-outline" title={t('trouble.otherTabTitle')} message={t('trouble.otherTab')} />
       ) : (
-        <Blank
-          icon="warning-outline"
-          color="coral"
-          title={t('trouble.failedTitle')}
-          message={`${format.error(error)}\n${t('trouble.failed')}`}
-        >
-          <Button title={t('common.retry')} onPress={restartSession} />
-          <RestoreButton />
-        </Blank>
+        <Failure error={error} />
       )}
     </View>
   );
