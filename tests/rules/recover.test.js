@@ -8,7 +8,15 @@ import { loadCopies, readCopy } from '../../src/services/safety/shelf';
 import { seedForBackup, writePhoto } from '../support/backupLedger';
 import { PAGE_BYTES, cutShort, findLeaves, findPages, overwritePages } from '../support/damage';
 import { at, dumpTables, refusal } from '../support/ledger';
-import { RECOVERY, newDevice, readLedger, recoverIn, startOnDevice, takeSuccessor, writeLedger } from '../support/recovering';
+import {
+  RECOVERY,
+  newDevice,
+  readLedger,
+  recoverIn,
+  startOnDevice,
+  takeSuccessor,
+  writeLedger,
+} from '../support/recovering';
 import { contentsOf, openDevice } from '../support/restoring';
 import { openSqliteHandle } from '../support/sqliteHandle';
 
