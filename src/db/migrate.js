@@ -5,11 +5,11 @@ import journal from './migrations/002-journal';
 
 /**
  * Append only: a released migration never changes. Its position, from 1, is the version that it produces.
- * Each is a script of SQL, or an async function of `sql`.
+ * Each is a script of SQL, an async function of `sql`, or a list of those.
  */
-export const MIGRATIONS = [ledger, journal];
+export const MIGRATIONS = [ledger, [journal]];
 
-const FIRST_WITH_JOURNAL = MIGRATIONS.indexOf(journal) + 1;
+const FIRST_WITH_JOURNAL = 2;
 
 async function checkForeignKeys(sql) {
   const orphan = await sql.get('SELECT * FROM pragma_foreign_key_check LIMIT 1');
@@ -28,7 +28,7 @@ export async function migrate(db, migrations = MIGRATIONS) {
   await db.changeSchema(async (sql) => {
     // Steps hold rows in the shape that the tables are about to lose.
     if (userVersion >= FIRST_WITH_JOURNAL) await deleteAllSteps(sql);
-    for (const migration of migrations.slice(userVersion)) {
+    for (const migration of migrations.slice(userVersion).flat()) {
       await (typeof migration === 'string' ? sql.exec(migration) : migration(sql));
     }
     await checkForeignKeys(sql);
