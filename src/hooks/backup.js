@@ -21,7 +21,7 @@ export const sharePart = ({ path }) => devices.exporter.share(path, BACKUP_MIME_
 
 export const noteBackupKept = ({ createdSec }) => savePreferences({ lastBackupSec: createdSec });
 
-export const pickBackup = (take) => devices.backupPicker.pick(take);
+export const pickBackup = (take) => devices.documentPicker.pick(take);
 
 /** Also works while no ledger is open. */
 export const prepareRestore = async (sources, options) =>

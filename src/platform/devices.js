@@ -1,6 +1,6 @@
-import { deviceBackupPicker } from './backupPicker';
 import { deviceClock } from './clock';
 import { deviceDatabases } from './database';
+import { deviceDocumentPicker } from './documentPicker';
 import { createExporter } from './exporter';
 import { deviceFiles } from './files';
 import { deviceLock } from './lock';
@@ -10,9 +10,9 @@ import { shareFile } from './share';
 
 /** The parts of the device that services are handed in `env`. Tests hand them stand-ins. */
 export const devices = {
-  backupPicker: deviceBackupPicker,
   clock: deviceClock,
   databases: deviceDatabases,
+  documentPicker: deviceDocumentPicker,
   exporter: createExporter(deviceFiles, shareFile),
   files: deviceFiles,
   lock: deviceLock,

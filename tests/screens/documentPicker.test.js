@@ -1,7 +1,7 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { screen } from 'expo-router/testing-library';
-import { deviceBackupPicker as picker } from '../../src/platform/backupPicker';
+import { deviceDocumentPicker as picker } from '../../src/platform/documentPicker';
 import { isIos } from '../support/appState';
 import { refusal } from '../support/ledger';
 import { launchApp, tap, wait } from '../support/phoneApp';
@@ -19,6 +19,7 @@ test.each([true, false])('chosen files are lent from one copy each, then deleted
   const tails = await picker.pick(async (sources) => {
     const read = await Promise.all([...sources, ...sources].map(readTail));
     expect(filesOnPhone()).toHaveLength(2);
+    expect(sources.map((source) => source.name)).toEqual(['backup.zip', 'blue.png']);
     return read.slice(0, 2);
   });
   expect(tails).toEqual(phone.documents.map((path) => readFileSync(path).subarray(-20)));

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { createExporter } from '../../src/platform/exporter';
 import { openSqliteHandle } from './sqliteHandle';
 
@@ -11,8 +11,9 @@ function readSlice(file, offset, length) {
   return bytes.subarray(0, count);
 }
 
-/** A file as the backup picker lends it. */
+/** A file as the document picker lends it. */
 export const sourceAt = (file) => ({
+  name: basename(file),
   size: fs.statSync(file).size,
   read: async (offset, length) => readSlice(file, offset, length),
 });
@@ -49,5 +50,5 @@ export function createDiskDevices(directory) {
   };
   const forgetful = { forget() {} };
   const exporter = createExporter(files);
-  return { files, databases, exporter, lock: forgetful, photoPicker: forgetful, backupPicker: forgetful };
+  return { files, databases, exporter, lock: forgetful, photoPicker: forgetful, documentPicker: forgetful };
 }

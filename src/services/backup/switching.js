@@ -60,7 +60,7 @@ async function forgetPredecessor(env, { current, reason, profile }) {
   await inBatches(await env.db.read((sql) => selectUnusedPaths(sql, paths)), env.files.remove);
   await env.exporter.clear();
   env.photoPicker.forget();
-  env.backupPicker.forget();
+  env.documentPicker.forget();
   if (!profile?.isLockEnabled) await env.lock.forget();
   await env.files.remove(switchMark(current));
   await env.files.removeFolder(REASONS);

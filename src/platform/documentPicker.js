@@ -21,18 +21,22 @@ async function copyIn(uri, file) {
  * A cloud drive's own stream cannot always be read out of order, so it is copied. That waits for the first read, when
  * progress is on screen, unless the drive does not say how long the file is.
  */
-async function toSource({ uri, size }, index) {
+async function toSource({ uri, name, size }, index) {
   const file = new File(copies(), String(index));
   let copying;
   const copy = () => (copying ??= copyIn(uri, file));
   if (!size) await copy();
-  return { size: size || file.size, read: (offset, length) => copy().then(() => readSlice(file, offset, length)) };
+  return {
+    name,
+    size: size || file.size,
+    read: (offset, length) => copy().then(() => readSlice(file, offset, length)),
+  };
 }
 
-export const deviceBackupPicker = {
+export const deviceDocumentPicker = {
   /**
-   * Lends the chosen files to `take(sources)`, each as { size, read(offset, length) }, and resolves to what that does,
-   * or to null when none was chosen. Any type can be chosen, since a backup may have been renamed.
+   * Lends the chosen files to `take(sources)`, each as { name, size, read(offset, length) }, and resolves to what that
+   * does, or to null when none was chosen. Any type can be chosen, since a file may have been renamed.
    */
   async pick(take) {
     try {

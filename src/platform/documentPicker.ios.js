@@ -9,10 +9,14 @@ function forget() {
   for (const entry of temporary.list()) if (entry.name.endsWith('-Inbox')) discard(entry);
 }
 
-const toSource = (file) => ({ size: file.size, read: async (offset, length) => readSlice(file, offset, length) });
+const toSource = (file) => ({
+  name: file.name,
+  size: file.size,
+  read: async (offset, length) => readSlice(file, offset, length),
+});
 
-/** The interface of `backupPicker.js`. The system's own copy is read where it lies. */
-export const deviceBackupPicker = {
+/** The interface of `documentPicker.js`. The system's own copy is read where it lies. */
+export const deviceDocumentPicker = {
   async pick(take) {
     const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
     if (!assets?.length) return null;
