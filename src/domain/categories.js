@@ -1,6 +1,4 @@
-import { DAY_SEC, HOUR_SEC } from './dates';
 import { inTreeOrder } from './trees';
-import { wallSecAt } from './zones';
 
 export const CATEGORY_COLORS = {
   blue: '#4A90D9',
@@ -54,25 +52,6 @@ export function withTitles(categories) {
 export function leastUsedColor(categories) {
   const uses = (color) => categories.filter((category) => category.color === color).length;
   return Object.values(CATEGORY_COLORS).reduce((best, color) => (uses(color) < uses(best) ? color : best));
-}
-
-// Having followed the last category at this hour says most; plain frequency only breaks ties.
-const WEIGHTS = { both: 8, atHour: 2, afterLast: 1, use: 0.001 };
-
-/**
- * How likely each category is to come next, by id, from recent [startSec, zone, categoryId], the last one first.
- * Hours are those that the clock showed, so that habits outlast a clock change and travel with a flight.
- */
-export function learnHabits(starts, { nowSec, zone }) {
-  const wallNowSec = wallSecAt(nowSec, zone);
-  const habits = {};
-  starts.forEach(([startSec, startZone, categoryId], index) => {
-    const atHour = Math.abs(wallNowSec - wallSecAt(startSec, startZone) + HOUR_SEC) % DAY_SEC <= 2 * HOUR_SEC;
-    const afterLast = starts[index + 1]?.[2] === starts[0][2];
-    const weight = WEIGHTS.both * (atHour && afterLast) + WEIGHTS.atHour * atHour + WEIGHTS.afterLast * afterLast;
-    habits[categoryId] = (habits[categoryId] ?? 0) + weight + WEIGHTS.use;
-  });
-  return habits;
 }
 
 /**

@@ -7,13 +7,12 @@ import {
   selectLinkedNames,
   selectRecordedSeconds,
 } from '../db/blocks';
-import { selectRecentStarts } from '../db/categories';
+import { selectEpisodes } from '../db/habits';
 import { selectRecord } from '../db/rows';
-import { learnHabits } from '../domain/categories';
 import { listDates } from '../domain/dates';
+import { scoreNext } from '../domain/habits/next';
 import { isLive } from '../domain/spans';
 import { spanOfDay } from '../domain/zones';
-import { momentOf } from './environment';
 
 /** The whole blocks that meet a date, and the names that they refer to. */
 export async function selectWholeDay(sql, date, zone) {
@@ -33,7 +32,7 @@ export const loadPresent = (env) =>
       last,
       live,
       beforeLive: live && (await selectBlockBefore(sql, live.startSec)),
-      habits: learnHabits(await selectRecentStarts(sql), momentOf(env)),
+      habits: scoreNext(await selectEpisodes(sql), { atSec: env.clock.nowSec(), zone: env.clock.zone() }),
     };
   });
 
