@@ -1,3 +1,4 @@
+import { iconToShow } from './categoryIcons';
 import { inTreeOrder } from './trees';
 
 export const CATEGORY_COLORS = {
@@ -39,14 +40,18 @@ export const QUICK_PLACES = 5;
 
 export const titleUnder = (parentTitle, name) => `${parentTitle} / ${name}`;
 
-/** The categories in tree order, each with a `title` that names its ancestors too, since names repeat between parents. */
+/**
+ * The categories in tree order, each with its `shownIcon` and a `title` that names its ancestors too, since names
+ * repeat between parents.
+ */
 export function withTitles(categories) {
-  const titles = new Map();
-  return inTreeOrder(categories).map((category) => {
-    const { id, name, parentId } = category;
-    titles.set(id, parentId ? titleUnder(titles.get(parentId), name) : name);
-    return { ...category, title: titles.get(id) };
-  });
+  const titled = new Map();
+  for (const category of inTreeOrder(categories)) {
+    const parent = titled.get(category.parentId);
+    const title = parent ? titleUnder(parent.title, category.name) : category.name;
+    titled.set(category.id, { ...category, title, shownIcon: iconToShow(category, parent) });
+  }
+  return [...titled.values()];
 }
 
 export function leastUsedColor(categories) {

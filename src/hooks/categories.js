@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
+import { rankScores } from '../domain/habits/next';
 import { indexById } from '../domain/ids';
 import { loadCategories } from '../services/categories';
+import { loadPresent } from '../services/ledgerReads';
 import { useLiveQuery } from './data';
 
 /** `all` in tree order, archived ones too; `active` for choosing from; and `byId`. Empty until loaded. */
@@ -15,4 +17,10 @@ export function useCategories() {
       byId: indexById(all),
     };
   }, [data]);
+}
+
+/** The ids of the categories that tend to come now, likeliest first. */
+export function useLikelyIds() {
+  const { habits = {}, live } = useLiveQuery(loadPresent).data ?? {};
+  return rankScores(habits).filter((id) => id !== live?.categoryId);
 }

@@ -1,6 +1,7 @@
 import { countCategoryUses, selectCategories } from '../db/categories';
 import { deleteRecords, selectRecords, updateRecord } from '../db/rows';
 import { QUICK_PLACES, leastUsedColor } from '../domain/categories';
+import { iconToKeep } from '../domain/categoryIcons';
 import { Refusal, mustExist, parseFields } from '../domain/refusal';
 import { TEXT_LIMITS, findNamed, nameColumns, parseName, refuseTakenName } from '../domain/text';
 import { withAncestors, withDescendants } from '../domain/trees';
@@ -48,7 +49,13 @@ export const saveCategory = (env, { id, ...fields }) =>
       parentId: () => parseParent(draft, categories),
       isPinned: () => (draft.isPinned && !draft.isArchived ? (stored.pinPlace ?? firstFreePlace(categories)) : null),
     });
-    const row = { ...nameColumns(name), color: draft.color, parentId, pinPlace: isPinned };
+    const row = {
+      ...nameColumns(name),
+      color: draft.color,
+      icon: iconToKeep(draft, stored),
+      parentId,
+      pinPlace: isPinned,
+    };
     return savedStep('category', id, { id: await upsertRecord(sql, moment, 'categories', id, row), name });
   });
 

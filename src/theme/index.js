@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { LIGHT } from './palette';
 
-export { DARK, LIGHT, wash } from './palette';
+export { DARK, LIGHT, blend, wash } from './palette';
 
 export const GUTTER = 16;
 export const TARGET = 44;

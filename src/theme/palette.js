@@ -70,3 +70,11 @@ export const wash = (color, opacity = 0.12) =>
   Math.round(opacity * 255)
     .toString(16)
     .padStart(2, '0');
+
+const CHANNELS = [1, 3, 5];
+
+/** A `#RRGGBB` colour moved part of the way to another. */
+export function blend(color, towards, share) {
+  const channel = (hex, at) => parseInt(hex.slice(at, at + 2), 16);
+  return `rgb(${CHANNELS.map((at) => Math.round(channel(color, at) * (1 - share) + channel(towards, at) * share))})`;
+}

@@ -35,7 +35,7 @@ test('every key that the code names has wording', () => {
 });
 
 test('the code names every key: whole, or by a template and the words that fill it', () => {
-  const words = new Set(source.match(/-?\w+/g));
+  const words = new Set(source.match(/-?\w+/g).concat(source.match(/\w+(-\w+)+/g)));
   const templates = [...source.matchAll(/`(\w+\.[^`]*\$\{[^`]*)`/g)]
     .map(([, template]) => template.replace(/\$\{[^}]*\}/g, '*'))
     .filter((template) => /^[\w.*]+$/.test(template))

@@ -145,6 +145,7 @@ export const ACTIONS = {
       id: perhapsId('categories'),
       name: word(),
       parentId: perhapsId('categories') ?? null,
+      icon: chance.pick([null, 'star']),
       isPinned: chance.happens(0.5),
     }),
   archiveCategory: ({ env, categoryId }) => categories.archiveCategory(env, categoryId),

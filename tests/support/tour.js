@@ -12,7 +12,8 @@ const stopsOf = (idOf) => [
   ['ledger', '/'],
   ['start', 'ledger.startBlock'],
   ['category', 'category.new'],
-  ['calendar', CLOSE, CLOSE, 'calendar.open'],
+  ['icons', 'icons.one'],
+  ['calendar', CLOSE, CLOSE, CLOSE, 'calendar.open'],
   ['years', 'calendar.chooseMonth'],
   ['selecting', CLOSE, 'ledger.merge.select'],
   ['boundary', 'common.cancel', 'ledger.boundary.with'],
@@ -59,7 +60,7 @@ const stopsOf = (idOf) => [
 /** Matches a label that starts with the key's wording, whatever fills its placeholders. */
 function labelPattern(key, language) {
   const wording = i18n.getResource(language, 'translation', key);
-  return new RegExp(`^${wording.replace(/[.*+?()]/g, '\\$&').replace(/{{.*?}}/g, '.+')}($|[,，])`);
+  return new RegExp(`^${wording.replace(/[.*+?()]/g, '\\$&').replace(/{{.*?}}/g, '.+')}($|[,，:])`);
 }
 
 /** Walks through the app, which must hold `raw`'s well-filled ledger, and calls `visit(name)` at each stop. */

@@ -5,8 +5,8 @@ import { useCategories } from '../../hooks/categories';
 import { useFormat } from '../../hooks/useFormat';
 import { useCoarseNow } from '../../store/ticker';
 import { pickCategory } from '../category/CategoryField';
+import { CategoryIcon } from '../category/CategoryIcon';
 import { Slab } from '../common/Card';
-import { Dot } from '../common/Dot';
 import { Icon } from '../common/Icon';
 import { Across, FILL } from '../common/Layout';
 import { Txt } from '../common/Txt';
@@ -59,7 +59,7 @@ export function BlockSlab({ form, block, names }) {
           </Txt>
         </Across>
         <Across>
-          {category && <Dot color={category.color} size={14} />}
+          {category && <CategoryIcon category={category} size={22} ink="onSlab" />}
           <Txt variant="title" color="onSlab" lines={2} style={styles.name}>
             {name}
           </Txt>

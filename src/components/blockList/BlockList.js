@@ -18,7 +18,7 @@ export function BlockList({ filter, header, emptyMessage }) {
   );
   function renderRow({ item: row }) {
     const category = byId[row.block.categoryId];
-    return category && <ListedBlock {...row} title={category.title} color={category.color} />;
+    return category && <ListedBlock {...row} category={category} />;
   }
   return (
     <FlatList

@@ -5,13 +5,14 @@ import { summariseBlock } from '../../i18n/blockSummary';
 import { useTicker } from '../../store/ticker';
 import { RADIUS } from '../../theme';
 import { openBlock } from '../block/openBlock';
+import { CategoryIcon } from '../category/CategoryIcon';
 import { Card } from '../common/Card';
-import { Dot } from '../common/Dot';
 import { Across, FILL } from '../common/Layout';
 import { Txt } from '../common/Txt';
 
-/** A block away from its day, so with its date. `title` and `color` are its category's. */
-export const ListedBlock = memo(function ListedBlock({ block, names, title, color }) {
+/** A block away from its day, so with its date. */
+export const ListedBlock = memo(function ListedBlock({ block, names, category }) {
+  const { title } = category;
   const format = useFormat();
   const length = useTicker((ticker) => format.length(block, ticker.coarseSec));
   const when = format.datedSpan(block, 'medium');
@@ -23,7 +24,7 @@ export const ListedBlock = memo(function ListedBlock({ block, names, title, colo
       style={styles.card}
     >
       <Across>
-        <Dot color={color} />
+        <CategoryIcon category={category} />
         <Txt variant="value" lines={1} style={FILL}>
           {title}
         </Txt>

@@ -2,17 +2,17 @@ import { useCategories } from '../../hooks/categories';
 import { useFormat } from '../../hooks/useFormat';
 import { openOverlay } from '../../store/overlays';
 import { Button } from '../common/Button';
-import { Dot } from '../common/Dot';
 import { Field } from '../common/Field';
 import { PickerBox } from '../common/PickerBox';
 import { Sheet } from '../common/Sheet';
+import { CategoryIcon } from './CategoryIcon';
 import { CategoryChips } from './CategoryChips';
 
-function CategoryPickSheet({ title, value, optional, close }) {
+function CategoryPickSheet({ title, value, likelyIds, optional, close }) {
   const { t } = useFormat();
   return (
     <Sheet title={title ?? t('category.choose')} close={close}>
-      <CategoryChips value={value} onPick={close} />
+      <CategoryChips value={value} likelyIds={likelyIds} onPick={close} />
       {optional && <Button kind="quiet" title={t('category.none')} onPress={() => close(null)} />}
     </Sheet>
   );
@@ -35,7 +35,7 @@ export function CategoryField({ label, value, onChange, optional, error }) {
       <PickerBox
         label={name}
         text={category ? category.title : optional && t('common.none')}
-        leading={category && <Dot color={category.color} size={12} />}
+        leading={category && <CategoryIcon category={category} size={20} />}
         isInvalid={Boolean(error)}
         onPress={pick}
       />

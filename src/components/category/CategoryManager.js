@@ -11,6 +11,7 @@ import { Row } from '../common/Row';
 import { CONTENT } from '../common/Screen';
 import { Txt } from '../common/Txt';
 import { deleteOrArchive, toggleArchived } from './categoryActions';
+import { CategoryDisc } from './CategoryIcon';
 import { editCategory, indentOf } from './CategorySheet';
 
 function CategoryCard({ category, parent, active }) {
@@ -26,7 +27,7 @@ function CategoryCard({ category, parent, active }) {
       <Row
         title={name}
         detail={list(facts.filter(Boolean))}
-        dot={category.color}
+        leading={<CategoryDisc category={category} />}
         onPress={() => editCategory(category, () => deleteOrArchive(category, active))}
         action={
           <Button

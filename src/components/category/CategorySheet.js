@@ -1,4 +1,5 @@
 import { CATEGORY_COLORS, leastUsedColor } from '../../domain/categories';
+import { CATEGORY_ICONS, iconToKeep, iconToShow } from '../../domain/categoryIcons';
 import { TEXT_LIMITS } from '../../domain/text';
 import { withDescendants } from '../../domain/trees';
 import { useCategories } from '../../hooks/categories';
@@ -11,12 +12,14 @@ import { TARGET, themedStyles } from '../../theme';
 import { Dot } from '../common/Dot';
 import { Field } from '../common/Field';
 import { FormSheet } from '../common/FormSheet';
+import { IconField } from '../common/IconField';
 import { Across } from '../common/Layout';
 import { pickOption } from '../common/OptionSheet';
 import { PickerBox } from '../common/PickerBox';
 import { TextField } from '../common/TextField';
 import { Tick } from '../common/Tick';
 import { Touch } from '../common/Touch';
+import { CategoryIcon } from './CategoryIcon';
 
 function ColorField({ value, onChange }) {
   const styles = useStyles();
@@ -54,7 +57,12 @@ function ParentField({ category, value, onChange, error }) {
     const own = category ? withDescendants(all, category.id) : [];
     const parents = active
       .filter(({ id }) => !own.includes(id))
-      .map((parent) => ({ value: parent.id, title: parent.name, dot: parent.color, indent: indentOf(parent) }));
+      .map((parent) => ({
+        value: parent.id,
+        title: parent.name,
+        leading: <CategoryIcon category={parent} size={20} />,
+        indent: indentOf(parent),
+      }));
     const picked = await pickOption({
       title: label,
       value,
@@ -74,15 +82,17 @@ function ParentField({ category, value, onChange, error }) {
   );
 }
 
-function CategorySheet({ category, onDelete, close }) {
+function CategorySheet({ category, name = '', onDelete, close }) {
   const { t } = useFormat();
-  const { all } = useCategories();
+  const { all, byId } = useCategories();
   const form = useForm({
-    name: category?.name ?? '',
+    name: category?.name ?? name,
+    icon: category?.icon ?? null,
     color: category?.color ?? leastUsedColor(all),
     parentId: category?.parentId ?? null,
     isPinned: Boolean(category) && category.pinPlace !== null,
   });
+  const draft = { ...form.values, icon: iconToKeep(form.values, category) };
   return (
     <FormSheet
       title={t(category ? 'category.edit' : 'category.new')}
@@ -92,6 +102,7 @@ function CategorySheet({ category, onDelete, close }) {
       close={close}
     >
       <TextField label={t('common.name')} limit={TEXT_LIMITS.category} autoFocus={!category} {...form.field('name')} />
+      <IconField icons={CATEGORY_ICONS} {...form.field('icon')} value={iconToShow(draft, byId[draft.parentId])} />
       <ColorField {...form.field('color')} />
       <ParentField category={category} {...form.field('parentId')} />
       {!category?.isArchived && <Tick title={t('category.pin')} {...form.field('isPinned')} />}
@@ -101,6 +112,9 @@ function CategorySheet({ category, onDelete, close }) {
 
 /** Edits a category, or makes one. Resolves to the step, with its `id`, once saved. `onDelete` adds a bin. */
 export const editCategory = (category, onDelete) => openOverlay(CategorySheet, { category, onDelete });
+
+/** Makes a category, with its name already typed. */
+export const startCategory = (name) => openOverlay(CategorySheet, { name });
 
 const useStyles = themedStyles((colors) => ({
   swatch: {

@@ -3,10 +3,10 @@ import { StyleSheet, Text } from 'react-native';
 import { useInks } from '../../theme';
 
 /** An Ionicons glyph, hidden from screen readers: its control carries the label. `color` is a palette key. */
-export function Icon({ name, size = 18, color = 'text' }) {
+export function Icon({ name, size = 18, color = 'text', style }) {
   const inks = useInks();
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, inks[color], { fontSize: size }]}>
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, inks[color], { fontSize: size }, style]}>
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );

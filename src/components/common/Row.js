@@ -1,24 +1,22 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../theme';
-import { Dot } from './Dot';
 import { Icon } from './Icon';
 import { FILL } from './Layout';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
 
 /**
- * A line of a list or of a flush card: an `icon`, `dot` or `leading` element, a title over a detail, then a value.
+ * A line of a list or of a flush card: an `icon` or `leading` element, a title over a detail, then a value.
  * With `onPress` it shows a chevron, or a tick box if it has `isChosen`. `action` is a second control beside it.
  * A title that `isUncut` takes all the lines it needs, for names that may differ only at their ends.
  */
-export function Row({ title, detail, value, icon, dot, leading, isChosen, isUncut, action, indent = 0, ...props }) {
+export function Row({ title, detail, value, icon, leading, isChosen, isUncut, action, indent = 0, ...props }) {
   const styles = useStyles();
   const isChoice = isChosen !== undefined;
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} size={20} color="plum" />}
-      {dot && <Dot color={dot} size={12} />}
       <View style={FILL}>
         <Txt variant="value" color={isChosen ? 'plum' : 'text'} lines={isUncut ? undefined : 2}>
           {title}

@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { RADIUS, themedStyles } from '../../theme';
+import { CategoryIcon } from '../category/CategoryIcon';
 import { editCategory } from '../category/CategorySheet';
-import { Dot } from '../common/Dot';
 import { isAtASpot } from '../common/doubleTap';
 import { Icon } from '../common/Icon';
 import { Across } from '../common/Layout';
@@ -32,7 +32,7 @@ export function QuickRow({ places, byId, onSwitch }) {
             style={[styles.place, styles.tile]}
           >
             <Across gap={2}>
-              <Dot color={category.color} size={14} />
+              <CategoryIcon category={category} size={20} />
               {category.pinPlace !== null && <Icon name="pin" size={12} color="muted" />}
             </Across>
             <View style={styles.names}>
@@ -62,7 +62,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
+    gap: 2,
     borderRadius: RADIUS.tile,
     borderWidth: 1,
     borderColor: colors.edge,

@@ -8,10 +8,10 @@ import { chooseDay } from '../../store/selectedDay';
 import { useToday } from '../../store/ticker';
 import { RADIUS, TARGET } from '../../theme';
 import { pickCategory } from '../category/CategoryField';
+import { CategoryIcon } from '../category/CategoryIcon';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { Dot } from '../common/Dot';
 import { IconButton } from '../common/IconButton';
 import { Across, FILL } from '../common/Layout';
 import { Touch } from '../common/Touch';
@@ -65,7 +65,7 @@ export function TodoCard({ todo, category, isLive }) {
         </Txt>
         {category && (
           <Across gap={6}>
-            <Dot color={category.color} size={8} />
+            <CategoryIcon category={category} size={14} />
             <Txt variant="small" color="muted" lines={1} style={FILL}>
               {category.title}
             </Txt>

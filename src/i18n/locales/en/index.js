@@ -1,5 +1,6 @@
 import common from './common';
 import ledger from './ledger';
+import icons from './icons';
 import history from './history';
 import block from './block';
 import photo from './photo';
@@ -16,6 +17,7 @@ import recovery from './recovery';
 export default {
   ...common,
   ...ledger,
+  ...icons,
   ...history,
   ...block,
   ...photo,

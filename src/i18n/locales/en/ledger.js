@@ -7,6 +7,8 @@ export default {
     edit: 'Edit category',
     editAll: 'Edit categories',
     tapToEdit: 'Tap one to rename, recolour or pin it',
+    likely: 'Likely',
+    search: 'Search categories',
     color: 'Colour',
     pin: 'Pin to the one-tap row',
     colors: {

@@ -7,6 +7,8 @@ export default {
     edit: '编辑类别',
     editAll: '管理类别',
     tapToEdit: '点一个类别来改名、换色或固定',
+    likely: '可能是',
+    search: '搜索类别',
     color: '颜色',
     pin: '固定到快捷栏',
     colors: {
