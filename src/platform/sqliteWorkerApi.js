@@ -1,0 +1,24 @@
+// metro.config.js gives this to expo-sqlite's web worker in place of its own bindings, to mend one of them.
+import * as bindings from '../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-api';
+
+export * from '../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-constants';
+
+const FLAGS = bindings.SQLITE_DESERIALIZE_RESIZEABLE | bindings.SQLITE_DESERIALIZE_FREEONCLOSE;
+
+/**
+ * SQLite takes each 64-bit size as two numbers, and the library passes one. SQLite then believes the buffer endless and
+ * not its own: it never frees it, and a database that grows overwrites the memory of the ledger in use.
+ */
+function deserialize(wasm, db, schema, bytes) {
+  const buffer = wasm._sqlite3_malloc(bytes.length);
+  if (!buffer) throw new bindings.SQLiteError('out of memory', bindings.SQLITE_NOMEM);
+  wasm.HEAPU8.set(bytes, buffer);
+  const size = [bytes.length, 0];
+  const values = [db, schema, buffer, ...size, ...size, FLAGS];
+  const types = values.map((value) => typeof value);
+  const code = wasm.ccall('sqlite3_deserialize', 'number', types, values);
+  if (code !== bindings.SQLITE_OK) throw new bindings.SQLiteError(`sqlite3_deserialize failed with ${code}`, code);
+}
+
+export const Factory = (wasm) =>
+  Object.assign(bindings.Factory(wasm), { deserialize: (...args) => deserialize(wasm, ...args) });

@@ -1,0 +1,38 @@
+// The WebAssembly build of SQLite that the browser runs, behind the bindings that its worker is given.
+import { readFileSync } from 'node:fs';
+import createWasm from '../../node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite';
+import { Factory } from '../../src/platform/sqliteWorkerApi';
+
+const LEDGER = readFileSync('tests/fixtures/version-1/ledger.db');
+
+let wasm, sqlite;
+
+beforeAll(async () => {
+  const binary = readFileSync('node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite.wasm');
+  const instantiateWasm = (imports, take) =>
+    WebAssembly.instantiate(binary, imports).then(({ instance, module }) => take(instance, module));
+  wasm = await createWasm({ instantiateWasm });
+  sqlite = Factory(wasm);
+});
+
+async function runOnSnapshot(bytes, script) {
+  const db = await sqlite.open_v2(':memory:');
+  const rows = [];
+  sqlite.deserialize(db, 'main', bytes);
+  await sqlite.exec(db, script, (row) => rows.push(row));
+  await sqlite.close(db);
+  return rows.flat();
+}
+
+test('a snapshot can grow', async () => {
+  const script = 'CREATE TABLE grown AS SELECT randomblob(3e6); VACUUM; PRAGMA integrity_check';
+  expect(await runOnSnapshot(LEDGER, script)).toEqual(['ok']);
+});
+
+test('a snapshot gives its memory back when it is closed', async () => {
+  const padded = Buffer.concat([LEDGER], 20e6);
+  await runOnSnapshot(padded, 'SELECT * FROM blocks');
+  const heapBytes = wasm.HEAPU8.length;
+  for (let round = 0; round < 4; round++) await runOnSnapshot(padded, 'SELECT * FROM blocks');
+  expect(wasm.HEAPU8.length).toBe(heapBytes);
+});
