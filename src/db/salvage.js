@@ -64,7 +64,8 @@ async function findFooting(sql, table, [start]) {
 export async function readTable(sql, table, take) {
   const maimed = [];
   let [after, limit, count, hasHoles] = [[LOWEST_KEY], PAGE_ROWS, 0, false];
-  const isZeroed = (row) => row.some((value) => value?.includes?.('\0\0\0\0'));
+  // No stored text has a NUL, and nearly any page of zeros or noise does.
+  const isZeroed = (row) => row.some((value) => value?.includes?.('\0'));
   // Keys out of order are damage too, and would lead round in a circle.
   const leadsOn = (page) => page && (!page.count || (page.last[0] >= after[0] && `${page.last}` !== `${after}`));
 
