@@ -70,8 +70,11 @@ export async function withDamagedFile(devices, { bytes, copyBytes, emptyPage }, 
   const known = newLayouts.find(({ layout }) => declarationsOf(layout) === own);
   if (known) return withOwnSchema((db) => work({ db, version: known.version }));
 
+  const copyLayouts = copyBytes ? await withSnapshot(devices, copyBytes, loadLayouts) : [];
+  // A ledger is never older than its copy, though an older layout may fit better, having fewer tables to be damaged.
+  const recentLayouts = newLayouts.filter(({ version }) => version >= (copyLayouts[0]?.version ?? 0));
   let best = { fit: 0 };
-  for (const lent of [...(copyBytes ? await withSnapshot(devices, copyBytes, loadLayouts) : []), ...newLayouts]) {
+  for (const lent of [...copyLayouts, ...recentLayouts]) {
     const fit = await withBorrowed(lent.layout, (db) => db.read((sql) => measureFit(sql, lent.layout)));
     if (fit > best.fit) best = { ...lent, fit };
     if (fit === 1) break;
