@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browserApp';
-import { expectBands, pointOn, touchAndHold } from '../support/timeline';
+import { expectBands } from '../support/timeline';
+import { pointOn, touchAndHold } from '../support/touches';
 
 const leftRunning = (ledger) => ledger.addBlock('Work', '2026-06-07 09:00', null);
 const morning = (ledger) => ledger.addBlock('Work', '08:00', '10:00');

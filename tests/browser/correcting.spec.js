@@ -1,5 +1,7 @@
 import { expect, test } from '../support/browserApp';
-import { expectBands, pointOn, touchAndHold } from '../support/timeline';
+import { comeToRest } from '../support/browserRest';
+import { expectBands } from '../support/timeline';
+import { pointOn, touchAndHold } from '../support/touches';
 
 const blocks =
   (...rows) =>
@@ -68,7 +70,7 @@ test('the split sheet moves details, recategorises, and refuses a time outside',
   await app.control(/^Work, 14:00/).click({ delay: 800 });
   await app.field('Split at time').fill('16:00');
   await app.tap('Split');
-  await expect(page.getByRole('alert')).toContainText('Pick a time inside the block.');
+  await expect(page.getByRole('alert').first()).toContainText('Pick a time inside the block.');
   await app.field('Split at time').fill('15:00');
   await app.tap('−€3.50 Coffee', 'checkbox');
   await app.tap('Second half: Work');
@@ -118,7 +120,10 @@ test('merging says why two blocks cannot, and asks which emotion stays', async (
 
 test('a boundary is moved by holding and dragging its time, or from its sheet', async ({ app, page }) => {
   await app.launch({ now: '11:00', seed: blocks(['Work', '09:00', '10:15'], ['Reading', '10:15', null]) });
-  await touchAndHold(page, await pointOn(app.control('Move the boundary with Reading at 10:15')), { holdMs: 900, byY: -20 });
+  await touchAndHold(page, await pointOn(app.control('Move the boundary with Reading at 10:15')), {
+    holdMs: 900,
+    byY: -20,
+  });
   await expect(app.control('Work, 09:00 to 10:00, 1 h')).toBeVisible();
   await expect(app.control(/^Reading, 10:00 to now/)).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -126,4 +131,34 @@ test('a boundary is moved by holding and dragging its time, or from its sheet', 
   await app.tap('Boundary: 5 min earlier');
   await app.tap('Save');
   await expect(app.control('Work, 09:00 to 09:55, 55 min')).toBeVisible();
+});
+
+test('a flick scrolls and writes nothing, whether it starts on a time in the margin or on a band', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ seed: blocks(['Work', '09:00', '10:52'], ['Reading', '10:52', '18:00']) });
+  const handle = app.control('Move the boundary with Reading at 10:52');
+  for (const start of [handle, app.control(/^Work, 09:00/)]) {
+    const point = await pointOn(start);
+    const before = await handle.boundingBox();
+    await touchAndHold(page, point, { byY: -160 });
+    await expect.poll(async () => (await handle.boundingBox()).y).toBeLessThan(before.y - 100);
+  }
+  await comeToRest(page);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(app.control('Undo')).toBeDisabled();
+});
+
+test('a held time shows that it is held, and lifting it in place changes nothing', async ({ app, page }) => {
+  await app.launch({ seed: blocks(['Work', '09:00', '10:52'], ['Reading', '10:52', '18:00']) });
+  const handle = app.control('Move the boundary with Reading at 10:52');
+  const pill = handle.locator('div').first();
+  const whileHeld = () => expect(pill).toHaveCSS('background-color', 'rgb(143, 78, 114)');
+  await touchAndHold(page, await pointOn(handle), { whileHeld, byY: 2 });
+  await comeToRest(page);
+  // The browser may take it for a slow tap, which opens the boundary's sheet.
+  await page.keyboard.press('Escape');
+  await expect(pill).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  await expect(app.control('Undo')).toBeDisabled();
 });

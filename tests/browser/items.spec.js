@@ -146,7 +146,7 @@ test('a photo and a receipt are saved with the item', async ({ app, page }) => {
   }
   await expect(page.locator('img')).toHaveCount(2);
   await app.tap('Save');
-  await app.tap('Open: Added Lamp');
+  await app.tap('Open: Added item “Lamp”');
   await expect(app.text('Receipts')).toBeVisible();
   // The first photo also stands beside the name.
   await expect(page.locator('img')).toHaveCount(3);
@@ -165,7 +165,7 @@ test('an expense tracked as an item fills the form, and Save returns to the bloc
   await expect(app.field('Price')).toHaveValue('699.00');
   await app.tap('Save');
   await expect(app.control('Track as item')).toBeVisible();
-  await app.tap('Open: Added Phone');
+  await app.tap('Open: Added item “Phone”');
   await expectFigures(app, { 'Net cost': '€699.00', 'Purchase date': '10 Jun 2026' });
 });
 

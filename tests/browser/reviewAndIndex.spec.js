@@ -7,7 +7,7 @@ const listedBlocks = (page) => page.getByRole('button', { name: /, \d+ \w+ 2026,
 
 async function seed(ledger) {
   const sam = await ledger.addNamed('person', 'Sam');
-  const clients = { kind: 'tag', refId: await saveTagPath(ledger.env, 'work/clients') };
+  const clients = { kind: 'tag', refId: (await saveTagPath(ledger.env, 'work/clients')).id };
   await ledger.addBlock('Friends', '2026-06-02 19:00', '2026-06-02 20:00', { links: [sam] });
   await ledger.addBlock('Reading', '2026-06-09 09:00', '2026-06-09 12:00', { links: [clients], emotion: -1 });
   await ledger.addBlock('Lunch', '12:00', '13:00', { links: [sam], emotion: 2, entries: [{ amountMinor: 1250 }] });

@@ -50,7 +50,7 @@ test('check 9: Start now makes an open todo the live block', async ({ app, page 
   await expect(app.control('Report, Work, Done 10 Jun 2026')).toBeVisible();
   await app.tap('Done: Report', 'checkbox');
   await app.tap('To do', 'tab');
-  await app.tap('Report, Work');
+  await app.tap('Report, Work, In progress');
   await app.tap('Delete');
   await app.tap('Delete');
   await expect(page.getByText(/^Nothing to do/)).toBeVisible();

@@ -1,6 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 import { installDatabase } from './browserDatabase';
+import { countDatabaseCalls } from './browserRest';
 import { at, createLedger } from './ledger';
+import { keepTouchTimes } from './touches';
 
 export { expect };
 
@@ -16,6 +18,8 @@ export const test = base.extend({
       if (url.protocol !== 'data:' && url.origin !== baseURL) faults.push(`request to ${url}`);
     });
     page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+    await page.addInitScript(keepTouchTimes);
+    await page.addInitScript(countDatabaseCalls);
     let lastTap = { x: 0, y: 0, ms: 0 };
 
     const app = {
