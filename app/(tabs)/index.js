@@ -1,6 +1,7 @@
 import { Loaded } from '../../src/components/common/Loaded';
 import { TabScreen } from '../../src/components/common/Screen';
 import { DaySwitcher } from '../../src/components/day/DaySwitcher';
+import { WaitingDrafts } from '../../src/components/draft/WaitingDrafts';
 import { LedgerDay } from '../../src/components/ledger/LedgerDay';
 import { DamageNotice } from '../../src/components/safety/DamageNotice';
 import { useCategories } from '../../src/hooks/categories';
@@ -17,6 +18,7 @@ export default function LedgerTab() {
   return (
     <TabScreen header={<DaySwitcher />}>
       <DamageNotice />
+      <WaitingDrafts />
       <Loaded query={day}>{(loaded) => isLoaded && !isPending && <LedgerDay day={loaded} />}</Loaded>
     </TabScreen>
   );

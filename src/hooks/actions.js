@@ -2,6 +2,7 @@
 import { placeOfStep } from '../domain/steps';
 import { describeStep } from '../i18n/steps';
 import { redoSteps, undoSteps } from '../services/history';
+import { useDrafts } from '../store/drafts';
 import { showNotice } from '../store/notice';
 import { chooseDay } from '../store/selectedDay';
 import { callService } from './data';
@@ -17,7 +18,8 @@ export function announceStep(step, further) {
 
 /** Resolves to what the service does, once the screens show the change. A step is announced. */
 export async function runAction(service, ...args) {
-  const result = await callService(service, ...args);
+  const savedDraftKey = useDrafts.getState().savingKey;
+  const result = await callService((env) => service(savedDraftKey ? { ...env, savedDraftKey } : env, ...args));
   await refreshQueries(() => {
     syncTicker({ coarse: true });
     if (result?.stepId) announceStep(result);

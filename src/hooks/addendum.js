@@ -1,46 +1,56 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
+import { draftKey, makeDraft } from '../domain/drafts';
 import { Refusal } from '../domain/refusal';
 import { saveAddendum } from '../services/diary';
 import { loadNextSteps } from '../services/history';
-import { dropDraft, failDraft, setDraft, useAddendumDrafts } from '../store/addendumDrafts';
+import { markOpen, useDrafts } from '../store/drafts';
 import { hideNotice } from '../store/notice';
 import { showProblem } from '../store/problem';
+import { useSession } from '../store/session';
 import { callService, queryKeyOf } from './data';
 import { loadShownDiary } from './diary';
+import { endDraft, keepDraft } from './drafts';
 import { queryClient } from './queryClient';
 import { currentFormat } from './useFormat';
 
 const PAUSE_MS = 600;
 
-async function saveDraft(date, text) {
-  try {
-    const { addendum, stepId } = await callService(saveAddendum, date, text);
-    // The page has to hold the text before the draft goes, or the field would fall back to the old one.
-    queryClient.setQueriesData({ queryKey: queryKeyOf(loadShownDiary, date) }, (page) => page && { ...page, addendum });
-    dropDraft(date, text);
-    if (!stepId) return;
-    // An earlier step's Undo would take these words back with it.
-    hideNotice();
-    queryClient.invalidateQueries({ queryKey: queryKeyOf(loadNextSteps) });
-  } catch (error) {
-    failDraft(date, error);
-    throw new Refusal('diary.addendum.notSaved', { calendarDate: date, cause: currentFormat().error(error) });
+const subjectOf = (date) => ({ kind: 'addendum', date });
+const typedOn = (date, { byKey }) => byKey[draftKey(subjectOf(date))]?.values.addendum;
+
+/** Saves a day's draft, if it has one. A text that fails stays a draft. */
+async function saveTyped(date) {
+  const text = typedOn(date, useDrafts.getState());
+  if (text === undefined || !useSession.getState().env) return;
+  const { addendum, stepId } = await callService(saveAddendum, date, text);
+  // The page has to hold the text before the draft goes, or the field would fall back to the old one.
+  queryClient.setQueriesData({ queryKey: queryKeyOf(loadShownDiary, date) }, (page) => page && { ...page, addendum });
+  if (typedOn(date, useDrafts.getState()) === text) endDraft(draftKey(subjectOf(date)));
+  if (!stepId) return;
+  // An earlier step's Undo would take these words back with it.
+  hideNotice();
+  queryClient.invalidateQueries({ queryKey: queryKeyOf(loadNextSteps) });
+}
+
+const unsaved = (date, error) =>
+  new Refusal('diary.addendum.notSaved', { calendarDate: date, cause: currentFormat().error(error) });
+
+/** Saves what is typed and not yet stored, for whichever days, so that an export or a backup holds it. */
+export async function saveAddenda() {
+  for (const { subject } of Object.values(useDrafts.getState().byKey)) {
+    if (subject.kind !== 'addendum') continue;
+    await saveTyped(subject.date).catch((error) => Promise.reject(unsaved(subject.date, error)));
   }
 }
 
-/** Saves what is typed and not yet stored, for whichever days. A text that fails stays in its field. */
-export const saveAddenda = () =>
-  Promise.all(Object.entries(useAddendumDrafts.getState()).map(([date, { text }]) => saveDraft(date, text)));
-
-// While the keeper types, the line under the field is warning enough.
-const saveQuietly = () => saveAddenda().catch(() => {});
-const saveOnLeaving = () => void saveAddenda().catch(showProblem);
-
-/** The props of a page's addendum field. It saves on a pause, on blur, on leaving the day and on leaving the app. */
+/** A page's addendum. It saves on a pause, on `save`, on leaving the day and on leaving the app. */
 export function useAddendum({ date, addendum }) {
-  const draft = useAddendumDrafts((drafts) => drafts[date]);
-  const typed = draft?.text;
+  const typed = useDrafts((drafts) => typedOn(date, drafts));
+  const [error, setError] = useState(null);
+
+  // While the keeper types, the line under the field is warning enough.
+  const saveQuietly = useEffectEvent(() => void saveTyped(date).then(() => setError(null), setError));
 
   useEffect(() => {
     if (typed === undefined) return undefined;
@@ -49,17 +59,28 @@ export function useAddendum({ date, addendum }) {
   }, [typed]);
 
   useEffect(() => {
+    const unmark = markOpen(draftKey(subjectOf(date)));
     const listener = AppState.addEventListener('change', saveQuietly);
     return () => {
       listener.remove();
-      if (useAddendumDrafts.getState()[date]) saveOnLeaving();
+      saveTyped(date)
+        .catch((failure) => showProblem(unsaved(date, failure)))
+        .finally(unmark);
     };
   }, [date]);
 
   return {
     value: typed ?? addendum,
-    error: draft?.error,
-    onChange: (text) => setDraft(date, text),
-    onBlur: saveOnLeaving,
+    isUnsaved: typed !== undefined,
+    error,
+    onChange: (text) => keepDraft(makeDraft(subjectOf(date), { addendum }, { addendum: text })),
+    save: () =>
+      saveTyped(date).then(
+        () => setError(null),
+        (failure) => {
+          setError(failure);
+          showProblem(unsaved(date, failure));
+        },
+      ),
   };
 }

@@ -17,6 +17,7 @@ import { chooseDay } from '../store/selectedDay';
 import { useSession } from '../store/session';
 import { runAction } from './actions';
 import { callService } from './data';
+import { openDrafts, storeDrafts } from './drafts';
 import { queryClient } from './queryClient';
 import { syncTicker } from './ticking';
 
@@ -35,6 +36,7 @@ export async function openSession() {
   try {
     await claimSoleAccess(() => useSession.setState({ status: 'otherTab' }));
     const { env, profile, switchedFor, problem } = await openCurrentLedger({ ...devices, onDamage: noteDamage });
+    await openDrafts(env);
     adoptProfile(profile, { status: 'open', env });
     if (problem) showProblem(problem);
     else if (SWITCH_NOTICES[switchedFor]) showNotice(i18n.t(SWITCH_NOTICES[switchedFor]));
@@ -49,6 +51,7 @@ export async function openSession() {
 /** Closes the database and forgets all that was read from it. */
 export async function closeSession() {
   const { env } = useSession.getState();
+  storeDrafts();
   useSession.setState({ status: 'opening', env: null });
   closeOverlays();
   hideNotice();

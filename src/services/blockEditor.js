@@ -11,6 +11,7 @@ import { MINUTE_SEC } from '../domain/dates';
 import { amendBlock } from '../domain/edits/amend';
 import { planAmend, snapPickedEdge } from '../domain/edits/neighbours';
 import { indexById } from '../domain/ids';
+import { isAmong } from '../domain/links';
 import { mustExist } from '../domain/refusal';
 import { writeStep } from './history';
 import { applyEdit } from './ledgerEdits';
@@ -36,12 +37,18 @@ async function selectSnappedTimes(sql, { stored, base, draft }) {
   return times;
 }
 
+/** A name that the draft added, and that has been deleted since, is made again as the editor shows it. */
+async function selectStandingChoices(sql, { base, draft }) {
+  const names = await selectLinkedNames(sql, [{ links: draft.links, entries: [] }]);
+  return draft.links.map((link) => (names[link.refId] || isAmong(base.links, link) ? link : { ...link, refId: null }));
+}
+
 /** Saves what `draft` changed since `base` (see `domain/blockDraft.js`), with any new names, as one step. */
 export const saveBlockDraft = (env, { blockId, base, draft, decimalMark, movesBoundaries = false }) =>
   writeStep(env, async (sql, moment) => {
     const stored = mustExist(await selectBlock(sql, blockId));
     const times = await selectSnappedTimes(sql, { stored, base, draft });
-    const links = await insertMissingNames(sql, moment, draft.links);
+    const links = await insertMissingNames(sql, moment, await selectStandingChoices(sql, { base, draft }));
     const metricDefs = indexById(await selectMetricDefs(sql));
     const versions = { stored, base, draft: { ...draft, ...times, links } };
     const amended = amendBlock(moment, versions, { decimalMark, metricDefs });

@@ -1,5 +1,6 @@
 import { insertUnsavedSince } from '../db/deviceState';
 import { deleteGeneratedPages } from '../db/diary';
+import { deleteDraft } from '../db/drafts';
 import {
   beginStep,
   deleteAllSteps,
@@ -29,6 +30,7 @@ async function noteChange(sql, nowSec) {
  * step's { kind, about } (see `domain/steps.js`) with whatever its caller needs. Resolves to that and the `stepId`,
  * which is null if nothing changed.
  * Where `replacesLast(sql, lastStep)` says so, this step takes the place of the last one, as a longer draft of it.
+ * The step of a form's Save also ends its draft, which `env.savedDraftKey` names.
  */
 export function writeStep(env, work, { replacesLast } = {}) {
   // The time of the tap counts, not the time at which the queue gets to it.
@@ -41,6 +43,7 @@ export function writeStep(env, work, { replacesLast } = {}) {
     const step = await work(sql, moment);
     const stepId = await endStep(sql, step, moment.nowSec);
     if (stepId || isReplacing) await noteChange(sql, moment.nowSec);
+    if (env.savedDraftKey) await deleteDraft(sql, env.savedDraftKey);
     return { ...step, stepId };
   });
 }

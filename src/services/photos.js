@@ -1,13 +1,7 @@
-import { selectBlock } from '../db/blocks';
 import { selectUnusedPaths } from '../db/photos';
-import { insertRecords } from '../db/rows';
-import { replaceBlocks, reviseBlock } from '../domain/block';
 import { PHOTO_FOLDER, photoPath, photoPrefix, parseTakenSec } from '../domain/photos';
-import { Refusal, mustExist } from '../domain/refusal';
-import { writeStep } from './history';
-import { applyEdit } from './ledgerEdits';
+import { Refusal } from '../domain/refusal';
 import { loadOwner } from './profile';
-import { savedStep, selectExisting } from './records';
 import { loadSparedPhotos } from './safety/shelf';
 
 /** Resolves to the `photos` that were kept, and the `problems` (Refusals) of those that were not. */
@@ -18,7 +12,7 @@ async function keepPictures(env, pictures, onNamed) {
   for (const { source, extension, width, height, exif } of readable) {
     const id = env.newId();
     const path = photoPath(profile.id, id, extension);
-    onNamed(path);
+    onNamed?.(path);
     await env.files.adopt(source, path).then(
       () => photos.push({ id, path, width, height, takenSec: parseTakenSec(exif, env.clock.zone()) }),
       // Counted below. The next picture may be smaller, so it is still tried.
@@ -37,26 +31,8 @@ export const pickPhotos = (env, { source, owner, onNamed }) =>
   env.photoPicker.pick(source, owner, (pictures) => keepPictures(env, pictures, onNamed));
 
 /** The same for a pick during which the app was closed, with its `owner`. Null if there was none. */
-export const resumePicking = (env, { onNamed }) =>
-  env.photoPicker.resume(async (pictures, owner) => ({ owner, ...(await keepPictures(env, pictures, onNamed)) }));
-
-export const attachToBlock = (env, { id }, photos) =>
-  writeStep(env, async (sql, moment) => {
-    const block = mustExist(await selectBlock(sql, id));
-    const revised = reviseBlock(moment, block, { photos: [...block.photos, ...photos] });
-    return applyEdit(sql, 'edit', replaceBlocks([block], [revised]), { block });
-  });
-
-export const attachToItem = (env, { kind, id }, photos) =>
-  writeStep(env, async (sql) => {
-    const item = await selectExisting(sql, 'items', id);
-    await insertRecords(
-      sql,
-      'photos',
-      photos.map((photo) => ({ ...photo, itemId: id, isReceipt: kind === 'receipt' })),
-    );
-    return savedStep('item', id, item);
-  });
+export const resumePicking = (env) =>
+  env.photoPicker.resume(async (pictures, owner) => ({ owner, ...(await keepPictures(env, pictures)) }));
 
 /**
  * Deletes the files of this ledger that neither the database nor `listHeld()` names. Files from under another

@@ -19,7 +19,7 @@ async function choose({ app, page }, files) {
 
 async function saveAndReload({ app, page }) {
   await app.tap('Save');
-  await expect(app.text('Block saved')).toBeVisible();
+  await expect(page.getByText(/^Saved Work/)).toBeVisible();
   await page.goto(EDITOR);
 }
 

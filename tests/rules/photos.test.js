@@ -1,15 +1,17 @@
 import { readFileSync, readdirSync, renameSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { pathsInSteps, photoPath, parseTakenSec } from '../../src/domain/photos';
+import { withPhotos } from '../../src/domain/drafts';
+import { photoPath, parseTakenSec } from '../../src/domain/photos';
 import { deviceFiles } from '../../src/platform/files';
 import { devicePhotoPicker } from '../../src/platform/photoPicker';
-import { undoSteps } from '../../src/services/history';
+import { deleteHistory, undoSteps } from '../../src/services/history';
 import { deleteBlock } from '../../src/services/ledgerEdits';
-import { attachToItem, locatePhoto, pickPhotos, resumePicking, sweepPhotos } from '../../src/services/photos';
+import { locatePhoto, pickPhotos, resumePicking, sweepPhotos } from '../../src/services/photos';
+import { storeDraft } from '../support/drafts';
 import { ZONE, at, createLedger, refusal } from '../support/ledger';
 import { discardPhone, phone, resetPhone } from '../support/phoneDevice';
 
-const OWNER = { kind: 'block', id: 'some' };
+const OWNER = { subject: { kind: 'block', id: 'some' }, field: 'photos' };
 const onNamed = () => {};
 const nothingHeld = () => [];
 const openLedger = (now) => createLedger({ now, devices: { files: deviceFiles, photoPicker: devicePhotoPicker } });
@@ -100,8 +102,8 @@ describe('picking', () => {
     // A second one, cancelled, must not clear what the first still needs.
     await pick(null);
     phone.picker.pending = [{ bytes: 'late' }];
-    expect(await resumePicking(ledger.env, { onNamed })).toMatchObject({ owner: OWNER, photos: [{ width: 4 }] });
-    expect(await resumePicking(ledger.env, { onNamed })).toBeNull();
+    expect(await resumePicking(ledger.env)).toMatchObject({ owner: OWNER, photos: [{ width: 4 }] });
+    expect(await resumePicking(ledger.env)).toBeNull();
     expect(onDisk()).toEqual(['late']);
   });
 
@@ -126,22 +128,24 @@ test.each([
 
 describe('the sweep', () => {
   test('deletes only what no block, item or draft has', async () => {
-    const [inBlock, receipt, inDraft] = await pickNamed('block', 'receipt', 'draft', 'discarded');
+    const [inBlock, receipt, inDraft, justPicked] = await pickNamed('block', 'receipt', 'draft', 'new', 'discarded');
     await ledger.addBlock('Work', '09:00', '10:00', { photos: [inBlock] });
     const { refId } = await ledger.addNamed('item', 'Bike');
-    await attachToItem(ledger.env, { kind: 'receipt', id: refId }, [receipt]);
-    await sweepPhotos(ledger.env, () => [inDraft.path]);
-    expect(onDisk()).toEqual(['block', 'draft', 'receipt']);
+    await ledger.addRow('photos', { ...receipt, itemId: refId, isReceipt: true });
+    await storeDraft(ledger, withPhotos(null, OWNER, [inDraft]));
+    await sweepPhotos(ledger.env, () => [justPicked.path]);
+    expect(onDisk()).toEqual(['block', 'draft', 'new', 'receipt']);
   });
 
   test('spares what Undo needs, even when the undo runs beside it', async () => {
     const block = await ledger.addBlock('Work', '09:00', '10:00', { photos: await pickNamed('cat') });
     const step = await deleteBlock(ledger.env, { blockId: block.id });
-    await sweepPhotos(ledger.env, () => pathsInSteps([step]));
+    await sweepPhotos(ledger.env, nothingHeld);
     await Promise.all([sweepPhotos(ledger.env, nothingHeld), undoSteps(ledger.env, step.stepId)]);
     expect(onDisk()).toEqual(['cat']);
 
     await deleteBlock(ledger.env, { blockId: block.id });
+    await deleteHistory(ledger.env);
     await sweepPhotos(ledger.env, nothingHeld);
     expect(onDisk()).toEqual([]);
   });
@@ -162,7 +166,7 @@ describe('the sweep', () => {
     ledger.handle.beforeStatement = (text) => {
       if (text.includes('photos')) throw new Error('database disk image is malformed');
     };
-    await expect(sweepPhotos(ledger.env, nothingHeld)).rejects.toThrow('malformed');
+    await expect(sweepPhotos(ledger.env, nothingHeld)).rejects.toMatchObject(refusal('recovery.errors.damaged'));
     ledger.handle.beforeStatement = null;
     ledger.handle.raw.exec('DELETE FROM profile');
     await sweepPhotos(ledger.env, nothingHeld);

@@ -1,10 +1,11 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { unzipSync, strFromU8 } from 'fflate';
 import { deviceFiles } from '../../src/platform/files';
-import { launchApp, tap, typeInto, wait } from '../support/phoneApp';
+import { moveTo } from '../support/appState';
+import { storedDrafts } from '../support/drafts';
+import { killAndLaunch, launchApp, setNow, tap, typeInto, wait } from '../support/phoneApp';
 import { phone } from '../support/phoneDevice';
 
 const BLUE = readFileSync('tests/support/pictures/blue.png');
@@ -35,8 +36,7 @@ test('the addendum is saved on a pause, on blur, in the background and on leavin
   expect(addenda(ledger)).toEqual({ '2026-06-10': 'Two' });
 
   await typeInto('Addendum', 'Three');
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
-  await wait(0);
+  await moveTo('background', 'active');
   expect(addenda(ledger)).toEqual({ '2026-06-10': 'Three' });
 
   await typeInto('Addendum', 'Four');
@@ -52,7 +52,7 @@ test('an addendum that cannot be saved is kept and reported, and the page is sto
   const ledger = await launchApp({ url: '/diary', seed });
   await screen.findByText('From 09:00 to 11:30, Work.');
   await wait();
-  expect(ledger.handle.raw.prepare('SELECT generated_text FROM diary_pages').pluck().all()).toEqual([
+  expect(ledger.handle.raw.prepare('SELECT generated_text FROM generated_pages').pluck().all()).toEqual([
     'From 09:00 to 11:30, Work. Plans.',
   ]);
   const writes = [];
@@ -71,11 +71,40 @@ test('an addendum that cannot be saved is kept and reported, and the page is sto
   expect(await screen.findByText(/^Your addendum for 10 Jun 2026 is not saved yet/)).toBeOnTheScreen();
   await tap('OK');
   await tap('Next day');
+  await wait(700);
   expect(screen.getByLabelText('Addendum')).toHaveDisplayValue('Keep me');
   phone.database.beforeStatement = null;
   await tap('Try again');
   expect(addenda(ledger)).toEqual({ '2026-06-10': 'Keep me' });
   expect(screen.queryByText(/^Storage is full/)).toBeNull();
+});
+
+test('an addendum outlives a kill before its pause', async () => {
+  const ledger = await launchApp({ url: '/diary', seed });
+  await typeInto('Addendum', 'In haste');
+  await killAndLaunch();
+  await wait(700);
+  expect([addenda(ledger), storedDrafts(ledger)]).toEqual([{ '2026-06-10': 'In haste' }, []]);
+});
+
+test('midnight turns the page only when nobody writes on it', async () => {
+  const ledger = await launchApp({ now: '23:59', url: '/diary', seed });
+  await typeInto('Addendum', 'Before');
+  await setNow('2026-06-11 00:00:05');
+  await typeInto('Addendum', 'Before and after');
+  fireEvent(screen.getByLabelText('Addendum'), 'blur');
+  await wait();
+  expect(addenda(ledger)).toEqual({ '2026-06-10': 'Before and after' });
+  expect(screen.getByLabelText('Addendum')).toHaveDisplayValue('Before and after');
+
+  await tap('Ledger', 'tab');
+  await tap('Diary', 'tab');
+  await typeInto('Addendum', 'Next');
+  fireEvent(screen.getByLabelText('Addendum'), 'blur');
+  await setNow('2026-06-12 00:00:05');
+  await wait();
+  expect(addenda(ledger)).toMatchObject({ '2026-06-11': 'Next' });
+  expect(screen.getByLabelText('Addendum')).toHaveDisplayValue('');
 });
 
 test('the Word file goes to the share sheet, with its photo and what was just typed', async () => {

@@ -25,6 +25,17 @@ export async function launchApp({ now = '18:00', url = '/', seed } = {}) {
   return ledger;
 }
 
+/** Ends the app with no chance to write, and starts it again on what it had stored. */
+export async function killAndLaunch(options) {
+  phone.database.beforeStatement = () => {
+    throw new Error('killed');
+  };
+  screen.unmount();
+  await wait();
+  await launchApp(options);
+  await wait();
+}
+
 export async function tap(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   // What the tap opens is drawn when the first wait ends, and settles during the second.

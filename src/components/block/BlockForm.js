@@ -26,7 +26,7 @@ import { TimesCard } from './TimesCard';
 export function BlockForm({ block, names, previous, next }) {
   const { t, decimalMark } = useFormat();
   const [base] = useState(() => blockToDraft(block, names, decimalMark));
-  const form = useForm(base);
+  const form = useForm(base, { kind: 'block', id: block.id });
   // Each tap on the photo tile mounts the field afresh, which opens its choice of library or camera.
   const [photoRequests, setPhotoRequests] = useState(0);
   // A notice's Undo could take away the very block being edited.
@@ -50,14 +50,8 @@ export function BlockForm({ block, names, previous, next }) {
       <DetailTiles form={form} block={block} onAddPhoto={() => setPhotoRequests(photoRequests + 1)} />
       <SameAsLastTime form={form} block={block} />
       <LinkedNames form={form} />
-      {(photoRequests > 0 || base.photos.length > 0) && (
-        <PhotoField
-          key={photoRequests}
-          startsOpen={photoRequests > 0}
-          label={t('kinds.photo')}
-          owner={{ kind: 'block', id: block.id }}
-          {...form.field('photos')}
-        />
+      {(photoRequests > 0 || base.photos.length > 0 || form.values.photos.length > 0) && (
+        <PhotoField key={photoRequests} form={form} label={t('kinds.photo')} startsOpen={photoRequests > 0} />
       )}
       <EntryList form={form} block={block} />
       <MetricList form={form} block={block} />

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { useState } from 'react';
 import { entryDateOf } from '../../domain/blockDraft';
 import { useFormat } from '../../hooks/useFormat';
@@ -9,16 +10,16 @@ import { Row } from '../common/Row';
 import { draftRow } from './draftRows';
 import { DIRECTIONS, EntryFields } from './EntryFields';
 
-/** A saved entry is one line until it is tapped; a new one opens with its amount ready for typing. */
+/** A saved entry is one line until it is tapped or changed; a new one opens with its amount ready for typing. */
 function Entry({ form, block, entry }) {
   const format = useFormat();
   const today = useToday();
   const stored = block.entries.find(({ id }) => id === entry.id);
-  const [isOpen, setOpen] = useState(!stored);
+  const [isOpen, setOpen] = useState(() => !form.start.entries.some((row) => dequal(row, entry)));
   const row = draftRow(form, 'entries', entry.id, ['amount', 'label', 'date']);
   const date = entryDateOf(entry, block, form.values, { zone: format.zone, today });
   if (isOpen || Object.values(row.errors).some(Boolean)) {
-    return <EntryFields entry={entry} date={date} row={row} autoFocus={!stored} />;
+    return <EntryFields entry={entry} date={date} row={row} autoFocus={!stored && !entry.amount} />;
   }
   const { icon, color } = DIRECTIONS[entry.direction];
   const upkeep = entry.itemName && format.t('block.entry.upkeepOf', { name: entry.itemName });

@@ -24,7 +24,7 @@ export function MetricList({ form, block }) {
           onChange={(typed) => row.change({ text: typed }, 'value')}
           onRemove={row.remove}
           error={row.errors.value}
-          autoFocus={!block.metrics.some((stored) => stored.id === id)}
+          autoFocus={![...block.metrics, ...(form.resumed?.values.metrics ?? [])].some((row) => row.id === id)}
         />
       )
     );

@@ -65,7 +65,10 @@ function LimitField({ form }) {
 
 function BudgetSheet({ budget, close }) {
   const { t, decimalMark } = useFormat();
-  const form = useForm(budgetToDraft(budget, { usualCurrency: useOwner().currency, decimalMark }));
+  const form = useForm(budgetToDraft(budget, { usualCurrency: useOwner().currency, decimalMark }), {
+    kind: 'budget',
+    id: budget?.id,
+  });
   const choices = (name, values) => (
     <Choices
       label={t(`budget.${name}`)}

@@ -85,13 +85,16 @@ function ParentField({ category, value, onChange, error }) {
 function CategorySheet({ category, name = '', onDelete, close }) {
   const { t } = useFormat();
   const { all, byId } = useCategories();
-  const form = useForm({
-    name: category?.name ?? name,
-    icon: category?.icon ?? null,
-    color: category?.color ?? leastUsedColor(all),
-    parentId: category?.parentId ?? null,
-    isPinned: Boolean(category) && category.pinPlace !== null,
-  });
+  const form = useForm(
+    {
+      name: category?.name ?? name,
+      icon: category?.icon ?? null,
+      color: category?.color ?? leastUsedColor(all),
+      parentId: category?.parentId ?? null,
+      isPinned: Boolean(category) && category.pinPlace !== null,
+    },
+    { kind: 'category', id: category?.id },
+  );
   const draft = { ...form.values, icon: iconToKeep(form.values, category) };
   return (
     <FormSheet

@@ -1,14 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { ErrorLinesContext } from './Field';
-import { FieldScroll } from './keyboard';
-import { CONTENT } from './Screen';
 
 // Leaves the field, and its label, in sight above its error.
 const ROOM_ABOVE = 220;
 
-/** A form's scrolling fields. Each time `failures` grows, the topmost error is brought into view. */
-export function ErrorScroll({ failures, children }) {
+/** A form's fields, in a scroll view of the kind `Scroll`. Each time `failures` grows, the topmost error is brought into view. */
+export function ErrorScroll({ Scroll, failures, contentStyle, children }) {
   const scroll = useRef(null);
   const content = useRef(null);
   const [lines] = useState(() => new Set());
@@ -20,10 +18,10 @@ export function ErrorScroll({ failures, children }) {
     );
   }, [failures, lines]);
   return (
-    <FieldScroll ref={scroll} keyboardShouldPersistTaps="handled">
-      <View ref={content} collapsable={false} style={CONTENT}>
+    <Scroll ref={scroll} keyboardShouldPersistTaps="handled">
+      <View ref={content} collapsable={false} style={contentStyle}>
         <ErrorLinesContext value={lines}>{children}</ErrorLinesContext>
       </View>
-    </FieldScroll>
+    </Scroll>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { RADIUS, TYPE, themedStyles } from '../../theme';
@@ -13,18 +13,22 @@ export const ErrorLinesContext = createContext(null);
 export function ErrorLine({ error }) {
   const format = useFormat();
   const lines = useContext(ErrorLinesContext);
+  const line = useRef(null);
   const message = error ? format.error(error) : null;
   // iOS has no live regions.
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+  // Not in a ref's callback, whose clean-up react-native-web never calls.
+  useEffect(() => {
+    const shown = line.current;
+    if (!shown) return undefined;
+    lines?.add(shown);
+    return () => void lines?.delete(shown);
+  }, [lines, message]);
   if (!error) return null;
-  function join(line) {
-    lines?.add(line);
-    return () => void lines?.delete(line);
-  }
   return (
-    <Across ref={join} gap={6} role="alert" accessible>
+    <Across ref={line} gap={6} role="alert" accessible>
       <Icon name="alert-circle" size={16} color="coral" />
       <Txt color="coral" style={FILL}>
         {message}

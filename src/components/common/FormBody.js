@@ -1,12 +1,13 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { createContext, useContext, useRef, useState } from 'react';
+import { createContext, useContext, useRef } from 'react';
 import { useBrowserExits } from './browserExits';
 import { askToDiscard } from './Dialog';
 import { ErrorScroll } from './ErrorScroll';
-import { AboveKeyboard } from './keyboard';
+import { AboveKeyboard, FieldScroll } from './keyboard';
+import { useNoticeAbove } from './noticeClearance';
 import { SaveBar } from './SaveBar';
-import { Footer, goBack } from './Screen';
+import { CONTENT, Footer, goBack } from './Screen';
 
 const SaveContext = createContext(null);
 
@@ -21,27 +22,29 @@ export const useFormSave = () => useContext(SaveContext);
 export function FormBody({ form, onSave, onDelete, onDone = goBack, saveTitle, children }) {
   const navigation = useNavigation();
   const isDone = useRef(false);
-  const [failures, setFailures] = useState(0);
+  const onFooterLayout = useNoticeAbove();
   useBrowserExits(form.isDirty);
   usePreventRemove(form.isDirty, async ({ data }) => {
-    if (isDone.current || (await askToDiscard())) navigation.dispatch(data.action);
+    if (!isDone.current && !(await askToDiscard())) return;
+    form.end();
+    navigation.dispatch(data.action);
   });
 
   function leave(result) {
     isDone.current = true;
+    form.end();
     onDone(result);
   }
-  async function save(options) {
-    const isSaved = await form.submit(async (values) => leave(await onSave(values, options)));
-    if (!isSaved) setFailures((count) => count + 1);
-  }
+  const save = (options) => form.save(async (values) => leave(await onSave(values, options)));
   const remove = onDelete && (() => form.submit(async () => (await onDelete()) && leave()));
 
   return (
     <SaveContext value={save}>
-      <ErrorScroll failures={failures}>{children}</ErrorScroll>
+      <ErrorScroll Scroll={FieldScroll} failures={form.failures} contentStyle={CONTENT}>
+        {children}
+      </ErrorScroll>
       <AboveKeyboard>
-        <Footer>
+        <Footer onLayout={onFooterLayout}>
           <SaveBar form={form} title={saveTitle} onSave={() => save()} onDelete={remove} />
         </Footer>
       </AboveKeyboard>

@@ -6,12 +6,17 @@ import { Sheet } from './Sheet';
  * `onDelete` resolves to whether it deleted.
  */
 export function FormSheet({ form, onSave, onDelete, saveTitle, close, ...sheet }) {
-  const save = () => form.submit(async (values) => close((await onSave(values)) ?? true));
-  const remove = onDelete && (() => form.submit(async () => (await onDelete()) && close()));
+  function leave(result) {
+    form.end();
+    close(result);
+  }
+  const save = () => form.save(async (values) => leave((await onSave(values)) ?? true));
+  const remove = onDelete && (() => form.submit(async () => (await onDelete()) && leave()));
   return (
     <Sheet
-      close={close}
+      close={leave}
       isDirty={form.isDirty}
+      failures={form.failures}
       footer={<SaveBar form={form} title={saveTitle} onSave={save} onDelete={remove} />}
       {...sheet}
     />

@@ -70,8 +70,8 @@ export function Scrolling({ style, ...props }) {
 }
 
 /** Buttons pinned under a screen's content. */
-export function Footer({ children }) {
-  return <View style={useStyles().footer}>{children}</View>;
+export function Footer(props) {
+  return <View style={useStyles().footer} {...props} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat } from '../../hooks/useFormat';
 import { GUTTER, RADIUS, themedStyles } from '../../theme';
 import { askToDiscard } from './Dialog';
+import { ErrorScroll } from './ErrorScroll';
 import { IconButton } from './IconButton';
 import { BesideKeyboard, ShrinkingScroll } from './keyboard';
 import { useReaderFocus } from './readerFocus';
@@ -12,9 +13,9 @@ import { Txt } from './Txt';
 /**
  * The frame of a bottom sheet, for a component shown by `openOverlay`. Its children scroll, unless `holdsList`
  * gives them a tall fixed area for a list of their own. `flush` leaves the padding to its rows.
- * While `isDirty`, dismissing asks first.
+ * While `isDirty`, dismissing asks first. `failures` is a form's.
  */
-export function Sheet({ title, close, isDirty, holdsList, flush, footer, children }) {
+export function Sheet({ title, close, isDirty, failures, holdsList, flush, footer, children }) {
   const styles = useStyles();
   const { t } = useFormat();
   const { top, bottom } = useSafeAreaInsets();
@@ -40,12 +41,13 @@ export function Sheet({ title, close, isDirty, holdsList, flush, footer, childre
         {holdsList ? (
           <View style={styles.list}>{children}</View>
         ) : (
-          <ShrinkingScroll
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={flush ? styles.flush : styles.content}
+          <ErrorScroll
+            Scroll={ShrinkingScroll}
+            failures={failures}
+            contentStyle={flush ? styles.flush : styles.content}
           >
             {children}
-          </ShrinkingScroll>
+          </ErrorScroll>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { ScrollView, TextInput } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,8 +23,9 @@ export function BesideKeyboard(props) {
 }
 
 /** Scrolls inside `BesideKeyboard`, and keeps the focused field in view as it shrinks, which iOS does not. */
-export function ShrinkingScroll(props) {
+export function ShrinkingScroll({ ref, ...props }) {
   const scroll = useRef(null);
+  useImperativeHandle(ref, () => scroll.current);
   const scrolled = useRef(0);
   function revealField({ nativeEvent: { layout } }) {
     // Measuring does nothing for a field that is not in here.

@@ -1,15 +1,21 @@
-import { saveAddenda, useAddendum } from '../../hooks/addendum';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { useAddendum } from '../../hooks/addendum';
 import { useFormat } from '../../hooks/useFormat';
-import { useAddendumDrafts } from '../../store/addendumDrafts';
+import { holdDay, releaseDay } from '../../store/selectedDay';
+import { useToday } from '../../store/ticker';
 import { useBrowserExits } from '../common/browserExits';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { TextField } from '../common/TextField';
 
+/** While it is written in, midnight does not turn the page. The page then stays until the keeper leaves it. */
 export function Addendum({ page }) {
   const { t } = useFormat();
-  const field = useAddendum(page);
-  useBrowserExits(useAddendumDrafts((drafts) => Object.keys(drafts).length > 0));
+  const today = useToday();
+  const { value, isUnsaved, error, onChange, save } = useAddendum(page);
+  useBrowserExits(isUnsaved);
+  useFocusEffect(useCallback(() => releaseDay, []));
   return (
     <Card>
       <TextField
@@ -17,9 +23,19 @@ export function Addendum({ page }) {
         label={t('diary.addendum.label')}
         placeholder={t('diary.addendum.placeholder')}
         hint={t('diary.addendum.hint')}
-        {...field}
+        value={value}
+        error={error}
+        onFocus={() => holdDay(page.date)}
+        onChange={(text) => {
+          holdDay(page.date);
+          onChange(text);
+        }}
+        onBlur={() => {
+          if (page.date === today) releaseDay();
+          save();
+        }}
       />
-      {field.error && <Button small kind="soft" title={t('common.retry')} onPress={saveAddenda} />}
+      {error && <Button small kind="soft" title={t('common.retry')} onPress={save} />}
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { TextField } from '../common/TextField';
 
 function NamedSheet({ listing: { kind, id, name = '', note = '' }, onDelete, close }) {
   const { t } = useFormat();
-  const form = useForm({ name, note });
+  const form = useForm({ name, note }, { kind, id });
   return (
     <FormSheet
       title={t(`directory.${kind}.${id ? 'edit' : 'add'}`)}

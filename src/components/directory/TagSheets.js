@@ -12,7 +12,7 @@ import { TextField } from '../common/TextField';
 
 function NewTagSheet({ close }) {
   const { t } = useFormat();
-  const form = useForm({ name: '' });
+  const form = useForm({ name: '' }, { kind: 'tag' });
   return (
     <FormSheet
       title={t('directory.tag.add')}
@@ -33,7 +33,7 @@ function NewTagSheet({ close }) {
 
 function TagSheet({ tag, tags, onDelete, close }) {
   const { t } = useFormat();
-  const form = useForm({ name: tag.name, parentId: tag.parentId });
+  const form = useForm({ name: tag.name, parentId: tag.parentId }, { kind: 'tag', id: tag.id });
   const parent = form.field('parentId');
   const title = t('directory.tag.parent');
   const options = [
@@ -58,7 +58,7 @@ function TagSheet({ tag, tags, onDelete, close }) {
       <Field label={title} hint={t('directory.tag.parentHint')} error={parent.error}>
         <PickerBox
           label={title}
-          text={options.find(({ value }) => value === parent.value).title}
+          text={options.find(({ value }) => value === parent.value)?.title}
           isInvalid={Boolean(parent.error)}
           onPress={pickParent}
         />

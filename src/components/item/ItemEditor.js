@@ -63,9 +63,9 @@ function LifespanField({ form }) {
   );
 }
 
-function ItemFields({ item }) {
+function ItemFields({ item, prefill }) {
   const { t, decimalMark } = useFormat();
-  const form = useForm(itemToDraft(item, decimalMark));
+  const form = useForm(itemToDraft(item, decimalMark), { ...prefill, kind: 'item', id: item.id });
   const { currency, price, resale } = form.values;
   const isRelabelled = currency !== item.currency && (item.id || item.priceMinor !== null);
 
@@ -114,18 +114,14 @@ function ItemFields({ item }) {
         limit={TEXT_LIMITS.note}
         {...form.field('note')}
       />
-      <PhotoField label={t('item.photos')} owner={{ kind: 'item', id: item.id ?? null }} {...form.field('photos')} />
-      <PhotoField
-        label={t('item.receipts')}
-        owner={{ kind: 'receipt', id: item.id ?? null }}
-        {...form.field('receipts')}
-      />
+      <PhotoField form={form} label={t('item.photos')} />
+      <PhotoField form={form} field="receipts" label={t('item.receipts')} />
     </FormBody>
   );
 }
 
 export function NewItemForm({ prefill }) {
-  return <ItemFields item={blankItem(prefill, useOwner().currency)} />;
+  return <ItemFields item={blankItem(prefill, useOwner().currency)} prefill={prefill} />;
 }
 
 export function StoredItemForm({ id }) {

@@ -32,7 +32,10 @@ export function RetirementFields({ form, currency }) {
 function RetireSheet({ item, close }) {
   const { t, decimalMark } = useFormat();
   const today = useToday();
-  const form = useForm(retirementToDraft({ ...item, retiredOn: item.retiredOn ?? today }, decimalMark));
+  const form = useForm(retirementToDraft({ ...item, retiredOn: item.retiredOn ?? today }, decimalMark), {
+    kind: 'retirement',
+    itemId: item.id,
+  });
   const isNew = !isRetired(item);
   return (
     <FormSheet

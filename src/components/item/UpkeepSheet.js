@@ -25,7 +25,7 @@ function UpkeepSheet({ item, entry, close }) {
     date: today,
     itemId: item.id,
   };
-  const form = useForm(entryToDraft(entry ?? blank, decimalMark));
+  const form = useForm(entryToDraft(entry ?? blank, decimalMark), { kind: 'upkeep', itemId: item.id, id: entry?.id });
   const { currency } = form.values;
 
   async function remove() {

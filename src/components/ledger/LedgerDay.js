@@ -8,13 +8,13 @@ import { savePreferences } from '../../hooks/session';
 import { useFormat } from '../../hooks/useFormat';
 import { useStable } from '../../hooks/useStable';
 import { loadNextSteps } from '../../services/history';
-import { useNotice } from '../../store/notice';
 import { chooseDay } from '../../store/selectedDay';
 import { useOwner } from '../../store/session';
 import { useCoarseNow, useToday } from '../../store/ticker';
 import { GUTTER, themedStyles } from '../../theme';
 import { Blank } from '../common/Blank';
 import { Card } from '../common/Card';
+import { useNoticeAbove } from '../common/noticeClearance';
 import { openBlock } from '../block/openBlock';
 import { TAB_BAR_HEIGHT } from '../shell/TabBar';
 import { openBackfill } from './BackfillSheet';
@@ -28,18 +28,6 @@ import { openSplit } from './SplitSheet';
 import { Timeline } from './Timeline';
 import { useDayTarget } from './useDayTarget';
 
-/** Keeps notices above the dock while the Ledger is in front. Returns the dock's `onLayout`. */
-function useNoticeAboveDock() {
-  const [height, setHeight] = useState(0);
-  useFocusEffect(
-    useCallback(() => {
-      useNotice.setState({ clearance: TAB_BAR_HEIGHT + height + 8 });
-      return () => useNotice.setState({ clearance: null });
-    }, [height]),
-  );
-  return ({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height);
-}
-
 export const LedgerDay = memo(function LedgerDay({ day }) {
   const styles = useStyles();
   const format = useFormat();
@@ -48,7 +36,7 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
   const { byId } = useCategories();
   const isList = useOwner().ledgerView === 'list';
   const { target, setTarget, reset } = useDayTarget(day, day.date === today);
-  const measureDock = useNoticeAboveDock();
+  const measureDock = useNoticeAbove(TAB_BAR_HEIGHT);
   // Null, or the up to two blocks selected. They stay selected from one day to the next, to merge across midnight.
   const [selected, setSelected] = useState(null);
   useFocusEffect(useCallback(() => () => setSelected(null), []));

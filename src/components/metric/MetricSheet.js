@@ -12,7 +12,7 @@ import { TextField } from '../common/TextField';
 function MetricSheet({ metric, onDelete, close }) {
   const { t } = useFormat();
   const { id, name = '', unit = '', type = 'number', aggregate = 'sum' } = metric ?? {};
-  const form = useForm({ name, unit, type, aggregate });
+  const form = useForm({ name, unit, type, aggregate }, { kind: 'metric', id });
   const optionsOf = (values, group) => values.map((value) => ({ value, title: t(`metric.${group}.${value}`) }));
   return (
     <FormSheet

@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { Linking, View } from 'react-native';
-import { claimRecoveredPhotos, pickPhotos } from '../../hooks/photos';
+import { useEffect, useEffectEvent } from 'react';
+import { ActivityIndicator, Linking, View } from 'react-native';
+import { pickPhotos } from '../../hooks/photos';
 import { useFormat } from '../../hooks/useFormat';
 import { openOverlay } from '../../store/overlays';
 import { showProblem } from '../../store/problem';
-import { RADIUS, TARGET, themedStyles } from '../../theme';
+import { RADIUS, TARGET, themedStyles, useColors } from '../../theme';
 import { ask } from '../common/Dialog';
 import { Field } from '../common/Field';
 import { Icon } from '../common/Icon';
@@ -35,39 +35,57 @@ const explainProblems = (problems, format) =>
     message: problems.map(format.error).join('\n'),
   });
 
-/**
- * A draft's photos. `owner` is { kind: 'block' | 'item' | 'receipt', id }, with a null id until it has been saved.
- * `startsOpen` shows the choice of library or camera at once.
- */
-export function PhotoField({ label, value, onChange, owner, error, startsOpen }) {
+function Cross(props) {
+  const styles = useStyles();
+  return (
+    <Touch style={styles.remove} {...props}>
+      <View style={styles.cross}>
+        <Icon name="close" size={16} color="onSlab" />
+      </View>
+    </Touch>
+  );
+}
+
+/** Holds the place of photos that are on their way. */
+function ArrivalTile({ giveUp }) {
+  const styles = useStyles();
+  const { t } = useFormat();
+  return (
+    <View style={styles.add}>
+      <ActivityIndicator aria-hidden color={useColors().plum} />
+      <Txt variant="meta" color="muted" style={styles.addTitle}>
+        {t('photo.adding')}
+      </Txt>
+      <Cross label={t('photo.stopAdding')} onPress={giveUp} />
+    </View>
+  );
+}
+
+/** The photos in one `field` of a form that keeps its draft. `startsOpen` shows the choice of library or camera at once. */
+export function PhotoField({ form, field = 'photos', label, startsOpen }) {
   const styles = useStyles();
   const format = useFormat();
   const { t } = format;
+  const { value, onChange, error } = form.field(field);
 
-  // A picker can be open for minutes, so what it returns joins the draft as it is by then.
-  const append = useRef(null);
-  useEffect(() => {
-    append.current = (photos) => photos.length && onChange([...value, ...photos]);
-    return () => (append.current = null);
-  });
-
-  async function addFrom(source) {
+  async function pick(source, signal) {
     try {
-      const picked = await pickPhotos(source, owner);
-      append.current?.(picked.photos);
-      if (picked.problems.length) explainProblems(picked.problems, format);
+      const { photos, problems } = await pickPhotos(source, { subject: form.subject, field });
+      if (signal.aborted) return false;
+      form.set((values) => ({ [field]: [...values[field], ...photos] }));
+      if (problems.length) explainProblems(problems, format);
+      return !problems.length;
     } catch (failure) {
       if (failure.offer?.systemSettings) explainDenial(failure, format).catch(showProblem);
       else explainProblems([failure], format);
+      return false;
     }
   }
 
-  const addTitle = t(owner.kind === 'receipt' ? 'photo.addReceipt' : 'photo.add');
-  const add = () => openOverlay(PhotoSourceSheet, { title: addTitle, onSource: addFrom });
-  const start = useEffectEvent(() => {
-    append.current(claimRecoveredPhotos(owner));
-    if (startsOpen) add();
-  });
+  const addTitle = t(field === 'receipts' ? 'photo.addReceipt' : 'photo.add');
+  const onSource = (source) => form.expect(field, (signal) => pick(source, signal));
+  const add = () => openOverlay(PhotoSourceSheet, { title: addTitle, onSource });
+  const start = useEffectEvent(() => void (startsOpen && add()));
   useEffect(() => start(), []);
 
   return (
@@ -76,17 +94,15 @@ export function PhotoField({ label, value, onChange, owner, error, startsOpen })
         {value.map((photo, index) => (
           <View key={photo.id}>
             <PhotoTile photos={value} index={index} />
-            <Touch
+            <Cross
               label={t('photo.remove', { number: index + 1 })}
               onPress={() => onChange(value.filter(({ id }) => id !== photo.id))}
-              style={styles.remove}
-            >
-              <View style={styles.cross}>
-                <Icon name="close" size={16} color="onSlab" />
-              </View>
-            </Touch>
+            />
           </View>
         ))}
+        {form.arrivals.map(
+          (arrival, index) => arrival.field === field && <ArrivalTile key={index} giveUp={arrival.giveUp} />,
+        )}
         <Touch label={addTitle} onPress={add} style={styles.add}>
           <Icon name="camera-outline" size={24} color="plum" />
           <Txt variant="meta" color="plum" style={styles.addTitle}>

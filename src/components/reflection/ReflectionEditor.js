@@ -17,7 +17,12 @@ import { promptsOf } from './templateWording';
 
 function ReflectionFields({ reflection }) {
   const { t } = useFormat();
-  const form = useForm(reflection);
+  const form = useForm(
+    reflection,
+    reflection.id
+      ? { kind: 'reflection', id: reflection.id }
+      : { kind: 'reflection', templateId: reflection.templateId },
+  );
   const { id, templateName, prompts, answers } = form.values;
 
   function answer(index, text) {

@@ -11,7 +11,7 @@ import { confirmDelete } from '../studio/confirmDelete';
 function TemplateSheet({ template, close }) {
   const { t } = useFormat();
   const { id, name = '', prompts = [] } = template ?? {};
-  const form = useForm({ id, name, lines: prompts.join('\n') });
+  const form = useForm({ id, name, lines: prompts.join('\n') }, { kind: 'template', id });
   return (
     <FormSheet
       title={t(id ? 'template.edit' : 'template.new')}

@@ -11,15 +11,17 @@ import { IconDisc } from '../common/IconDisc';
 import { Row } from '../common/Row';
 import { TextField } from '../common/TextField';
 
-function NameSheet({ displayName, close }) {
+function NameSheet({ close }) {
   const { t } = useFormat();
-  const form = useForm({ displayName });
+  const form = useForm({ displayName: useOwner().displayName }, { kind: 'owner' });
   return (
     <FormSheet title={t('settings.displayName')} form={form} onSave={savePreferences} close={close}>
       <TextField label={t('welcome.name')} limit={TEXT_LIMITS.name} autoFocus {...form.field('displayName')} />
     </FormSheet>
   );
 }
+
+export const editOwnerName = () => openOverlay(NameSheet);
 
 export function OwnerCard() {
   const { t, date, zone } = useFormat();
@@ -31,7 +33,7 @@ export function OwnerCard() {
         title={displayName || t('settings.addName')}
         detail={t('settings.since', { date: date(dateAt(createdSec, zone)) })}
         label={`${t('settings.displayName')}, ${displayName || t('settings.addName')}`}
-        onPress={() => openOverlay(NameSheet, { displayName })}
+        onPress={editOwnerName}
       />
     </Card>
   );

@@ -9,6 +9,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useDraftKeeping } from '../../hooks/drafts';
 import { useIsLocked } from '../../hooks/lock';
 import { queryClient } from '../../hooks/queryClient';
 import { closeSession, openSession } from '../../hooks/session';
@@ -51,6 +52,7 @@ export function AppShell({ children }) {
     return () => void closeSession();
   }, []);
   useTicking();
+  useDraftKeeping();
   useEffect(() => {
     if (canDraw && !isOpening) SplashScreen.hide();
   }, [canDraw, isOpening]);

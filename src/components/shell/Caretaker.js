@@ -1,9 +1,9 @@
 import { useHousekeeping } from '../../hooks/housekeeping';
-import { usePhotoCare } from '../../hooks/photos';
+import { useReturnToDraft } from '../draft/reopenDraft';
 
 /** The work that no screen asks for. It stands beside the navigator, so it starts once the ledger has an owner. */
 export function Caretaker() {
-  usePhotoCare();
+  useReturnToDraft();
   useHousekeeping();
   return null;
 }

@@ -23,8 +23,8 @@ export function Welcome() {
   const styles = useStyles();
   const colors = useColors();
   const { t } = useFormat();
-  const form = useForm({ displayName: '' });
-  const start = () => form.submit(({ displayName }) => beginLedger(displayName));
+  const form = useForm({ displayName: '' }, { kind: 'owner' });
+  const start = () => form.save(({ displayName }) => beginLedger(displayName).then(form.end));
   return (
     <SafeAreaView style={FILL}>
       <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={[CONTENT, styles.content]}>

@@ -13,7 +13,7 @@ import { confirmDelete } from '../studio/confirmDelete';
 function TodoSheet({ todo, close }) {
   const { t } = useFormat();
   const { id, title = '', categoryId = null, due = null } = todo ?? {};
-  const form = useForm({ id, title, categoryId, due });
+  const form = useForm({ id, title, categoryId, due }, { kind: 'todo', id });
   return (
     <FormSheet
       title={t(id ? 'todo.edit' : 'todo.new')}

@@ -10,7 +10,7 @@ import { PLAIN_FIELDS } from '../blockFields';
 import { entryToDraft, parseEntry } from '../entries';
 import { indexById } from '../ids';
 import { parseMetricValue } from '../metrics';
-import { Refusal, mustExist, parseFields } from '../refusal';
+import { Refusal, parseFields } from '../refusal';
 import { parseText } from '../text';
 import { dateAt } from '../zones';
 
@@ -90,11 +90,13 @@ export function amendBlock(moment, versions, { decimalMark, metricDefs }) {
     const { metricId, text } = { ...row.stored, ...row.changes };
     if (text === undefined) return row.stored;
     const { value } = parseFields({
-      value: () => parseMetricValue(text, { type: mustExist(metricDefs[metricId]).type, decimalMark }),
+      value: () => parseMetricValue(text, { type: metricDefs[metricId].type, decimalMark }),
     });
     return { id: row.stored?.id ?? moment.newId(), metricId, value };
   }
 
+  // The editor shows no row of a metric that has been deleted since.
+  const metricRows = mergeRows('metrics', versions).filter((row) => row.stored || metricDefs[row.changes.metricId]);
   const takenAsTheyAre = Object.entries(changes).filter(([field]) => PLAIN_FIELDS.includes(field));
   return reviseBlock(moment, stored, {
     ...Object.fromEntries(takenAsTheyAre),
@@ -106,7 +108,7 @@ export function amendBlock(moment, versions, { decimalMark, metricDefs }) {
       endSec: () => checkTime('endSec', versions, wanted, moment.nowSec),
       note: () => ('note' in changes ? parseText(changes.note) : stored.note),
       entries: () => parseRows('entries', mergeRows('entries', versions), parseEntryRow),
-      metrics: () => parseRows('metrics', mergeRows('metrics', versions), parseMetricRow),
+      metrics: () => parseRows('metrics', metricRows, parseMetricRow),
     }),
   });
 }

@@ -1,1 +1,28 @@
-export default {};
+export default {
+  draft: {
+    resumed: 'Your unsaved changes from {{when}} are back.',
+    resumedWithClash: 'Your unsaved changes from {{when}} are back. The record has changed since, so check them.',
+    waitsForPhotos: 'Photos are on their way. Save waits for them.',
+    recordGone: 'What this belongs to has been deleted. Copy what you need, or bring that back in History and return.',
+    otherRelease: 'This was typed in another version of the app, so its form cannot be opened. Copy what you need.',
+    discard: 'Discard: {{title}}',
+    untitled: 'Unsaved changes',
+    kinds: {
+      addendum: 'Unsaved addendum',
+      block: 'Unsaved changes to a block',
+      budget: 'Unsaved budget',
+      category: 'Unsaved category',
+      item: 'Unsaved item',
+      metric: 'Unsaved metric',
+      owner: 'Unsaved display name',
+      person: 'Unsaved person',
+      place: 'Unsaved place',
+      reflection: 'Unsaved reflection',
+      retirement: 'Unsaved retirement',
+      tag: 'Unsaved tag',
+      template: 'Unsaved template',
+      todo: 'Unsaved todo',
+      upkeep: 'Unsaved upkeep',
+    },
+  },
+};

@@ -13,7 +13,7 @@ export default {
     missing: 'Photo missing',
     missingShort: 'Missing',
     missingHint: 'Its file is damaged or no longer on this device. You can remove it and add it again.',
-    recovered: 'The app was closed meanwhile. Your photo was kept.',
+    stopAdding: 'Stop adding photos',
     denied: {
       title: 'Access is turned off',
       camera: 'Time Ledger may not use the camera. Allow it in system settings, or save without a photo.',

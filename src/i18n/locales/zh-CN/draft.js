@@ -1,1 +1,28 @@
-export default {};
+export default {
+  draft: {
+    resumed: '已找回 {{when}} 未保存的修改。',
+    resumedWithClash: '已找回 {{when}} 未保存的修改。这条记录之后有过改动，请核对。',
+    waitsForPhotos: '正在添加照片，保存会等照片添加完。',
+    recordGone: '它所属的记录已被删除。可以复制需要的文字，或先在历史记录中找回那条记录。',
+    otherRelease: '这是在另一个版本中输入的，无法再打开原来的表单。请复制需要的文字。',
+    discard: '放弃：{{title}}',
+    untitled: '未保存的修改',
+    kinds: {
+      addendum: '未保存的补记',
+      block: '未保存的时间块修改',
+      budget: '未保存的预算',
+      category: '未保存的类别',
+      item: '未保存的物品',
+      metric: '未保存的指标',
+      owner: '未保存的显示名称',
+      person: '未保存的人物',
+      place: '未保存的地点',
+      reflection: '未保存的复盘',
+      retirement: '未保存的退役信息',
+      tag: '未保存的标签',
+      template: '未保存的模板',
+      todo: '未保存的待办',
+      upkeep: '未保存的维护',
+    },
+  },
+};

@@ -13,7 +13,7 @@ export default {
     missing: '照片已丢失',
     missingShort: '已丢失',
     missingHint: '文件已损坏或已不在本机。可以移除后重新添加。',
-    recovered: '应用中途被关闭，照片已保留。',
+    stopAdding: '停止添加照片',
     denied: {
       title: '权限未开启',
       camera: '没有使用相机的权限。可以在系统设置中开启，也可以不加照片直接保存。',

@@ -1,0 +1,147 @@
+import { findViolations } from '../support/accessibility';
+import { expect, test } from '../support/browserApp';
+
+const WORDS = 'Half a sentence';
+const RESUMED = /^Your unsaved changes from .* are back\.$/;
+
+async function seed(ledger) {
+  await ledger.addBlock('Work', '09:00', '10:00', { id: 'work', entries: [{ amountMinor: 100, label: 'Tea' }] });
+  await ledger.addBlock('Reading', '10:00', null, { id: 'live' });
+  for (const kind of ['item', 'person', 'place', 'tag']) await ledger.addNamed(kind, `A ${kind}`, { id: kind });
+}
+
+/** Loads a page with no farewell from the old one, once the last change has had its moment. */
+async function kill(page, url = '/') {
+  await page.waitForTimeout(800);
+  await page.goto(url);
+}
+
+test.beforeEach(({ page }) => page.on('dialog', (question) => question.accept()));
+
+// The page, the controls that open the form, and a field of it.
+const FORMS = [
+  ['/block/work', [], 'Note'],
+  ['/item/form', [], 'Name'],
+  ['/item/form?id=item', [], 'Note'],
+  ['/item/form?name=Kettle&priceMinor=2500&currency=EUR', [], 'Note'],
+  ['/item/item', ['Add upkeep'], 'Amount'],
+  ['/item/item', ['Retire'], 'Resale amount'],
+  ['/studio/templates', [/^Fill in KISS/], /keep/i],
+  ['/studio/templates', ['Add template'], 'Name'],
+  ['/studio/todos', ['Add todo'], 'Title'],
+  ['/studio/budgets', ['Add budget'], 'Name'],
+  ['/studio/metrics', ['Add metric'], 'Name'],
+  ['/settings/categories', ['New category'], 'Name'],
+  ['/settings/categories', [/^Work/], 'Name'],
+  ['/settings', [/^Display name/], /name/],
+  ['/person/person', [/^Edit/], 'Note'],
+  ['/place/place', [/^Edit/], 'Note'],
+  ['/tag/tag', [/^Edit/], 'Name'],
+];
+
+test('every form is back after a kill, and gone after Discard', async ({ app, page }) => {
+  test.slow();
+  await app.launch({ seed });
+  for (const [url, controls, field] of FORMS) {
+    await test.step(`${url} ${controls}`, async () => {
+      await kill(page, url);
+      for (const control of controls) await app.tap(control);
+      await app.field(field).fill(WORDS);
+      await kill(page);
+      await expect(app.field(field)).toHaveValue(WORDS);
+      await expect(page.getByText(RESUMED)).toBeVisible();
+      await app.tap((await page.getByRole('dialog').count()) ? 'Close' : 'Back');
+      await app.tap('Discard');
+      await expect(app.control('Ledger', 'tab')).toBeVisible();
+      await expect(page.getByText(/^Unsaved/)).toHaveCount(0);
+    });
+  }
+});
+
+test('a block’s note, money and photo come back, outlast the sweep, and are saved once', async ({ app, page }) => {
+  await app.launch({ url: '/block/work', seed });
+  await app.tap(/Tea/);
+  await app.field('Amount').fill('4,5');
+  await app.tap('Add photos');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap('Choose from library')]);
+  await chooser.setFiles('tests/support/pictures/blue.png');
+  await expect(app.control('Photo 1 of 1')).toBeVisible();
+  await app.field('Note').pressSequentially(WORDS);
+  await kill(page, '/block/work');
+  await expect(app.field('Note')).toHaveValue(WORDS);
+  await page.clock.fastForward(16_000);
+  await kill(page);
+
+  await expect(app.field('Amount')).toHaveValue('4,5');
+  await expect(app.control('Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 40);
+  await app.tap('Save');
+  await expect(page.getByText(/^Saved Work/)).toBeVisible();
+  await page.goto('/block/work');
+  await expect(app.control(/€4\.50.*Tea/)).toBeVisible();
+  await expect(app.field('Note')).toHaveValue(WORDS);
+  await expect(page.getByText(RESUMED)).toHaveCount(0);
+});
+
+test('a draft that waited while its live block ended does not start it again', async ({ app, page }) => {
+  await app.launch({ url: '/block/live', seed });
+  await app.field('Note').fill(WORDS);
+  await app.setNow('20:00');
+  await kill(page);
+  await expect(app.text('Unsaved changes to a block')).toBeVisible();
+  expect(await findViolations(page)).toEqual([]);
+  await app.tap('Switch to Work');
+  await app.tap(`Unsaved changes to a block, 18:00 · ${WORDS}`);
+  await app.tap('Save');
+  await expect(app.control(/^Reading, 10:00 to 20:00/)).toBeAttached();
+  await expect(app.control(/^Work, 20:00 to now/)).toBeAttached();
+  await expect(page.getByText(/^Unsaved/)).toHaveCount(0);
+});
+
+test('midnight drops no word of a sentence in the Diary', async ({ app, page }) => {
+  await app.launch({ now: '23:59', url: '/diary', seed });
+  await app.field('Addendum').pressSequentially('Before ');
+  await app.setNow('2026-06-11 00:00:05');
+  await page.keyboard.type('and after', { delay: 50 });
+  await expect(app.field('Addendum')).toHaveValue('Before and after');
+  await app.tap('Ledger', 'tab');
+  await app.tap('Diary', 'tab');
+  await expect(app.field('Addendum')).toHaveValue('');
+  await app.tap('Previous day');
+  await expect(app.field('Addendum')).toHaveValue('Before and after');
+});
+
+for (const [form, url, controls] of [
+  ['page', '/item/form', []],
+  ['sheet', '/settings/categories', ['New category']],
+]) {
+  test(`every refused Save on a ${form} brings its error into view`, async ({ app, page }) => {
+    await page.setViewportSize({ width: 390, height: 420 });
+    await app.launch({ url, seed });
+    for (const control of controls) await app.tap(control);
+    const error = page.getByRole('alert').first();
+    for (let round = 0; round < 3; round++) {
+      await app.field('Name').fill(' '.repeat(round + 1));
+      await app.field('Name').blur();
+      await page.mouse.move(200, 200);
+      await page.mouse.wheel(0, 2000);
+      await expect(app.field('Name')).not.toBeInViewport();
+      await app.tap('Save');
+      await expect(app.field('Name')).toBeInViewport();
+      await expect(error).toBeInViewport();
+    }
+  });
+}
+
+test('a notice stays clear of Save and of the error above it', async ({ app, page }) => {
+  await app.launch({ url: '/block/work', seed });
+  await app.tap(/Tea/);
+  await app.tap('Track as item');
+  await app.tap('Save');
+  const notice = page.getByRole('status');
+  await expect(notice).toContainText('Tea');
+  await app.field('Amount').fill('x');
+  await app.tap('Save');
+  const footerTop = async () => (await page.getByRole('alert').last().boundingBox()).y;
+  const noticeBottom = () => notice.boundingBox().then(({ y, height }) => y + height);
+  await expect.poll(async () => (await footerTop()) - (await noticeBottom())).toBeGreaterThan(0);
+});
