@@ -1,21 +1,8 @@
 // From a date and time as picked on a clock face to an instant.
-import { MINUTE_SEC, addDays, isCalendarDate } from './dates';
-import { westernDigits } from './numbers';
+import { DAY_SEC, MINUTE_SEC, addDays, isCalendarDate } from './dates';
 import { Refusal } from './refusal';
+import { parseClockTime } from './typedTimes';
 import { dayStartSec, instantsAt } from './zones';
-
-/** `HH:MM` from a time as people type it (9, 930, 9.30, 21h05, 9:30 pm, 9点30), or null. */
-export function parseClockTime(typed) {
-  const text = westernDigits(typed.normalize('NFKC')).trim().replace(/\s+/g, ' ');
-  const match = /^(\d{1,2}) ?[:.,h。点时]? ?(\d\d)?分? ?(?:([ap])\.?m?\.?)?$/i.exec(text);
-  if (!match) return null;
-  const [, hoursText, minutes = '00', half] = match;
-  let hours = Number(hoursText);
-  if (half && (hours < 1 || hours > 12)) return null;
-  if (half) hours = (hours % 12) + (half.toLowerCase() === 'p' ? 12 : 0);
-  if (hours * 60 + Number(minutes) > 1440 || Number(minutes) > 59) return null;
-  return `${String(hours % 24).padStart(2, '0')}:${minutes}`;
-}
 
 export const floorToMinute = (sec) => Math.floor(sec / MINUTE_SEC) * MINUTE_SEC;
 
@@ -34,19 +21,22 @@ function distanceTo(sec, { minSec, maxSec, isNeverEarlier }) {
   return earlySec > 0 && isNeverEarlier ? Infinity : Math.max(earlySec, sec - maxSec, 0);
 }
 
+const secondOfDay = (time) => (time.slice(0, 2) * 60 + Number(time.slice(3))) * MINUTE_SEC;
+
+function distanceOfPick({ date, time, zone, range }) {
+  const instants = instantsAt(date, time, zone);
+  // A skipped time is judged by where it would have been, so that it is refused and not moved to another day.
+  if (!instants.length) instants.push(dayStartSec(date, zone) + secondOfDay(time));
+  return Math.min(...instants.map((sec) => distanceTo(sec, range)));
+}
+
 /**
  * The date that a time picked alone most likely means: the one, of `date` and its neighbours, that puts it in or
  * nearest to `range`. This is how 00:50 picked as the end of a block begun at 21:21 lands on the next day.
  * A range that `keepsDate` gives up `date` only for a neighbour that puts the time inside it.
  */
 export function likeliestDate({ date, time, zone, range }) {
-  const distance = (candidate) => {
-    const [hours, minutes] = time.split(':').map(Number);
-    const instants = instantsAt(candidate, time, zone);
-    // A skipped time is judged by where it would have been, so that it is refused and not moved to another day.
-    if (!instants.length) instants.push(dayStartSec(candidate, zone) + (hours * 60 + minutes) * MINUTE_SEC);
-    return Math.min(...instants.map((sec) => distanceTo(sec, range)));
-  };
+  const distance = (candidate) => distanceOfPick({ date: candidate, time, zone, range });
   const nearest = [addDays(date, 1), addDays(date, -1)].reduce(
     (best, candidate) => (distance(candidate) < distance(best) ? candidate : best),
     date,
@@ -54,12 +44,25 @@ export function likeliestDate({ date, time, zone, range }) {
   return range.keepsDate && distance(nearest) > 0 ? date : nearest;
 }
 
+/** Of the `times` that digits without am or pm can mean, the one nearest to `range`, or else to the time `shown`. */
+export function likeliestTime({ times, shown, zone, range }) {
+  function fromRange(time) {
+    const pick = { date: shown.date, time, zone, range };
+    return range && isCalendarDate(shown.date) ? distanceOfPick({ ...pick, date: likeliestDate(pick) }) : 0;
+  }
+  function fromShown(time) {
+    const apartSec = Math.abs(secondOfDay(time) - secondOfDay(parseClockTime(shown.time) ?? '12:00'));
+    return Math.min(apartSec, DAY_SEC - apartSec);
+  }
+  return [...times].sort((a, b) => fromRange(a) - fromRange(b) || fromShown(a) - fromShown(b))[0];
+}
+
 /** The instant picked. In a repeated hour it is the one nearer to `range`, or else the earlier. */
 export function resolvePick({ date, time, zone, edges = [], range }) {
   if (!isCalendarDate(date)) throw new Refusal('errors.dateInvalid');
   if (parseClockTime(time) !== time) throw new Refusal('errors.timeInvalid');
   const [first, second] = instantsAt(date, time, zone);
-  if (first === undefined) throw new Refusal('errors.timeSkipped', { time });
+  if (first === undefined) throw new Refusal('errors.timeSkipped', { clockTimes: { time } });
   const isSecondNearer = second !== undefined && range && distanceTo(second, range) < distanceTo(first, range);
   return snapToEdge(isSecondNearer ? second : first, edges);
 }

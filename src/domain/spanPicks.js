@@ -46,8 +46,7 @@ export function checkSpan({ startSec, endSec }, limits, zone) {
   if (startSec === null || endSec === null || endSec > startSec) return;
   if (endSec === startSec) throw new Refusal('ledger.errors.endBeforeStart');
   throw new Refusal('ledger.errors.noNextDay', {
-    from: timeAt(startSec, zone),
-    to: timeAt(endSec, zone),
+    clockTimes: { from: timeAt(startSec, zone), to: timeAt(endSec, zone) },
     sec: limits.endSec,
   });
 }

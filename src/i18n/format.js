@@ -17,9 +17,23 @@ function remembering(translate) {
   };
 }
 
-/** How values are shown. Words follow the app's `language`; numbers follow the device's `locale`. */
-export function createFormat({ t: translate, language, zone, today, locale }) {
+// Where a date's month comes before its day.
+const MONTH_FIRST_REGIONS = 'AS CA CN FM GU HU JP KR MH MN MP PH PR PW TW UM US VI'.split(' ');
+
+/** Turns the English `ddd D MMM YYYY` into `ddd, MMM D, YYYY`. Chinese has one order, and does not match. */
+const monthFirst = (pattern) =>
+  pattern
+    .replace(/D (M+)/, '$1 D')
+    .replace('d M', 'd, M')
+    .replace('D Y', 'D, Y');
+
+/**
+ * How values are shown. Words follow the app's `language`, and times its `clockHours`; numbers and the order of dates
+ * follow the device's `locale`.
+ */
+export function createFormat({ t: translate, language, zone, today, locale, clockHours = 24 }) {
   const t = remembering(translate);
+  const isMonthFirst = MONTH_FIRST_REGIONS.includes(locale.region);
   const numberFormats = new Map();
   function formatNumber(key, options, value) {
     // Times and dates have Western digits in both of the app's languages, so numbers do too.
@@ -29,10 +43,12 @@ export function createFormat({ t: translate, language, zone, today, locale }) {
   }
 
   /** `style` is a key under `dateStyles` in the wording. */
-  const date = (value, style = 'medium') =>
-    calendarDay(value)
+  function date(value, style = 'medium') {
+    const pattern = t(`dateStyles.${style}`);
+    return calendarDay(value)
       .locale(language.toLowerCase())
-      .format(t(`dateStyles.${style}`));
+      .format(isMonthFirst ? monthFirst(pattern) : pattern);
+  }
 
   function number(value, decimals = 2) {
     // What rounds to nothing has no sign.
@@ -46,7 +62,7 @@ export function createFormat({ t: translate, language, zone, today, locale }) {
     return formatNumber(currency, options, toMajorUnits(Math.round(amountMinor) || 0, currency));
   }
 
-  const times = createTimeFormat({ t, date, number, zone, today });
+  const times = createTimeFormat({ t, date, number, zone, today, clockHours, isMonthFirst });
 
   return {
     ...times,
@@ -54,6 +70,8 @@ export function createFormat({ t: translate, language, zone, today, locale }) {
     language,
     zone,
     today,
+    clockHours,
+    isMonthFirst,
     decimalMark: locale.decimalMark,
     date,
     number,
@@ -63,12 +81,13 @@ export function createFormat({ t: translate, language, zone, today, locale }) {
       (direction === 'income' ? '+' : '−') + money(amountMinor, currency),
     /** Names side by side, as in a list cell. */
     list: (names) => names.join(t('common.listSeparator')),
-    /** The message for anything thrown. A refusal's `calendarDate`, `sec` and `span` are put into words. */
+    /** The message for anything thrown. A refusal's `calendarDate`, `sec`, `span` and named `clockTimes` are put into words. */
     error(error) {
       if (!(error instanceof Refusal)) return t('errors.unexpected', { cause: error.message });
-      const { calendarDate, sec, span } = error.params;
+      const { calendarDate, sec, span, clockTimes = {} } = error.params;
       return t(error.code, {
         ...error.params,
+        ...Object.fromEntries(Object.entries(clockTimes).map(([name, time]) => [name, times.clockTime(time)])),
         calendarDate: calendarDate && date(calendarDate),
         sec: sec && times.when(sec),
         span: span && times.datedSpan(span),

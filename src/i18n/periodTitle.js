@@ -3,7 +3,7 @@ import { quarterOf } from '../domain/periods';
 /** `Wed 6 Jan 2027`, `4 Jan – 10 Jan 2027`, `January 2027`, `Q1 2027` or `2027`. */
 export function periodTitle(format, { level, first, last }) {
   return format.t(`period.titles.${level}`, {
-    weekday: format.date(first, 'weekday'),
+    day: format.date(first, 'weekdayYear'),
     first: format.date(first, 'weekFirst'),
     last: format.date(last, 'weekLast'),
     month: format.date(first, 'month'),

@@ -2,6 +2,7 @@
 import { DAY_SEC, HOUR_SEC, MINUTE_SEC } from '../domain/dates';
 import { floorToMinute } from '../domain/picks';
 import { dateAt, timeAt } from '../domain/zones';
+import { createClockFace } from './clockFace';
 
 const twoDigits = (part) => String(Math.floor(part)).padStart(2, '0');
 
@@ -9,8 +10,9 @@ const isUnderAMinute = (seconds) => seconds > 0 && seconds < MINUTE_SEC;
 
 const roundToMinute = (seconds) => Math.round(seconds / MINUTE_SEC) * MINUTE_SEC;
 
-export function createTimeFormat({ t, date, number, zone, today }) {
-  const time = (sec) => timeAt(sec, zone);
+export function createTimeFormat({ t, date, number, zone, today, clockHours, isMonthFirst }) {
+  const face = createClockFace(t, clockHours);
+  const time = (sec) => face.clockTime(timeAt(sec, zone));
 
   /** `5 Jan`, with the year unless it is this one. */
   function dayOf(sec, style) {
@@ -18,15 +20,25 @@ export function createTimeFormat({ t, date, number, zone, today }) {
     return date(day, style ?? (day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium'));
   }
 
-  const dateTime = (sec, style) => `${dayOf(sec, style)} ${time(sec)}`;
+  function dateTime(sec, style) {
+    const day = dayOf(sec, style);
+    // In `Jan 5, 9:00` the comma keeps two numbers apart.
+    return `${day}${isMonthFirst && /\d$/.test(day) ? ',' : ''} ${time(sec)}`;
+  }
 
-  /** A span's `from` and `to`: with seconds if it is under a minute, `24:00` at midnight, and `now` while live. */
-  function ends({ startSec, endSec }) {
-    if (endSec === null) return { from: time(startSec), to: t('common.now') };
+  /** What a 24-hour clock shows at each end: with seconds if they are under a minute apart, and `24:00` at midnight. */
+  function readings({ startSec, endSec }) {
     const isBrief = isUnderAMinute(endSec - startSec);
     const seconds = (sec) => (isBrief ? `:${twoDigits(sec - floorToMinute(sec))}` : '');
     const endsDay = endSec > startSec && dateAt(endSec, zone) !== dateAt(endSec - 1, zone);
-    return { from: time(startSec) + seconds(startSec), to: (endsDay ? '24:00' : time(endSec)) + seconds(endSec) };
+    return [timeAt(startSec, zone) + seconds(startSec), (endsDay ? '24:00' : timeAt(endSec, zone)) + seconds(endSec)];
+  }
+
+  /** A span's `from` and `to`, which is `now` while it is live. */
+  function ends(times) {
+    if (times.endSec === null) return { from: time(times.startSec), to: t('common.now') };
+    const [from, to] = readings(times).map(face.clockTime);
+    return { from, to };
   }
 
   const needsBothDates = ({ startSec, endSec }) =>
@@ -35,8 +47,7 @@ export function createTimeFormat({ t, date, number, zone, today }) {
   /** `09:00–10:15`, or for a day or more `7 Jun 18:00 – 10 Jun 08:00`. */
   function span(times, style) {
     if (needsBothDates(times)) return `${dateTime(times.startSec, style)} – ${dateTime(times.endSec, style)}`;
-    const { from, to } = ends(times);
-    return `${from}–${to}`;
+    return times.endSec === null ? `${time(times.startSec)}–${t('common.now')}` : face.clockRange(...readings(times));
   }
 
   function exactDuration(total) {
@@ -51,11 +62,15 @@ export function createTimeFormat({ t, date, number, zone, today }) {
   const duration = (seconds) => exactDuration(isUnderAMinute(seconds) ? Math.ceil(seconds) : roundToMinute(seconds));
 
   return {
+    ...face,
     time,
     dateTime,
     ends,
     span,
     duration,
+
+    /** An instant for the timeline's margin, where the hours beside it tell am from pm. */
+    marginTime: (sec) => face.clockDigits(timeAt(sec, zone)),
 
     /** An instant, with its date unless that is today. */
     when: (sec) => (dateAt(sec, zone) === today ? time(sec) : dateTime(sec)),

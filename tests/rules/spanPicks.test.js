@@ -1,4 +1,5 @@
-import { dayAfter, likeliestDate, parseClockTime, resolvePick } from '../../src/domain/picks';
+import { dayAfter, likeliestDate, resolvePick } from '../../src/domain/picks';
+import { parseClockTime } from '../../src/domain/typedTimes';
 import { refusalOf } from '../../src/domain/refusal';
 import { checkSpan, freshSpan, pickEnd, pickStart } from '../../src/domain/spanPicks';
 import { dateAt, spanOfDay } from '../../src/domain/zones';

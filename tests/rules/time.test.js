@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { addDays, addMonths, firstOfWeek, isCalendarDate, listDates, parsePickedDate } from '../../src/domain/dates';
-import { likeliestDate, parseClockTime, resolvePick } from '../../src/domain/picks';
+import { likeliestDate, resolvePick } from '../../src/domain/picks';
+import { parseClockTime } from '../../src/domain/typedTimes';
 import { dateAt, dayStartSec, instantsAt, offsetLabelAt, spanOfDay, timeAt } from '../../src/domain/zones';
 import { TODAY, ZONE, at, refusal } from '../support/ledger';
 
@@ -94,8 +95,11 @@ describe('a typed time', () => {
     ['09:00', ['9', '09', '9h', '9am', '9点']],
     ['21:05', ['21h05', '2105', '9:05 pm', '905P']],
     ['00:00', ['0', '24:00', '12 am']],
-    ['12:15', ['12:15 pm']],
-    [null, ['', ' ', '25', '24:01', '9:60', '9:5', '13 pm', '0 am', '-9', '12345', 'noon', '9:30:15x']],
+    ['12:15', ['12:15 pm', '中午12:15']],
+    ['12:00', ['Noon', '中午']],
+    ['17:30', ['5:30PM', '530p', '5.30 p. m.', '下午5点半', '下午 17:30']],
+    ['00:00', ['midnight', '晚上12点', '凌晨0点']],
+    [null, ['', ' ', '25', '24:01', '9:60', '9:5', '13 pm', '0 am', '-9', '12345', 'soon', '9:30:15x']],
   ])('reads as %s: %j', (time, spellings) => {
     expect(spellings.map(parseClockTime)).toEqual(spellings.map(() => time));
   });

@@ -3,6 +3,7 @@ import * as dateDialog from '@react-native-community/datetimepicker/src/specs/Na
 import * as timeDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { saveOwner } from '../../src/services/profile';
 import { isIos } from '../support/appState';
 import { at } from '../support/ledger';
 import { launchApp, tap, wait } from '../support/phoneApp';
@@ -38,8 +39,13 @@ async function answerPicker(field, digits) {
   return shown;
 }
 
-async function openEditor() {
-  const ledger = await launchApp({ seed: (seeded) => seeded.addBlock('Work', '2026-06-08 23:30', '2026-06-08 23:50') });
+async function openEditor(clockHours = 24) {
+  const ledger = await launchApp({
+    async seed({ env, addBlock }) {
+      await addBlock('Work', '2026-06-08 23:30', '2026-06-08 23:50');
+      await saveOwner(env, { clockHours });
+    },
+  });
   const [block] = await ledger.blocks();
   act(() => router.push(`/block/${block.id}`));
   await wait();
@@ -69,4 +75,16 @@ test('a cancelled picker changes nothing, and opens again', async () => {
   }
   await tap('Save');
   expect(await ledger.blocks()).toEqual(before);
+});
+
+test('on the 12-hour clock the picker has am and pm, and its morning is not taken for the evening', async () => {
+  const ledger = await openEditor(12);
+  await answerPicker('Start time', '2026-06-10 11:05');
+  if (isIos) {
+    await tap(/^End time: 11:50.pm/);
+    expect(screen.UNSAFE_getByType('RNDateTimePicker').props.locale).toBe('en-US');
+    await tap('Close');
+  } else expect(timeDialog.open).toHaveBeenLastCalledWith(expect.objectContaining({ is24Hour: false }));
+  await tap('Save');
+  expect(await ledger.blocks()).toMatchObject([{ startSec: at('2026-06-08 11:05') }]);
 });

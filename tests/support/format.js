@@ -3,11 +3,12 @@ import { createFormat } from '../../src/i18n/format';
 import { TODAY, ZONE } from './ledger';
 
 /** The app's formats, as on a British phone. */
-export const formatIn = (language = 'en', zone = ZONE) =>
+export const formatIn = (language = 'en', zone = ZONE, { region = 'GB', clockHours } = {}) =>
   createFormat({
     t: i18n.getFixedT(language),
     language,
     zone,
     today: TODAY,
-    locale: { tag: 'en-GB', decimalMark: '.' },
+    clockHours,
+    locale: { tag: 'en-GB', region, decimalMark: '.' },
   });

@@ -39,7 +39,7 @@ export function BlockSlab({ form, block, names }) {
     recordedZone !== format.zone &&
     t('block.recordedIn', {
       zone: recordedZone.replaceAll('_', ' '),
-      from: timeAt(draft.startSec, recordedZone),
+      from: format.clockTime(timeAt(draft.startSec, recordedZone)),
     });
 
   async function pick() {

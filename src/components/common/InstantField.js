@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MINUTE_SEC } from '../../domain/dates';
-import { floorToMinute, likeliestDate, parseClockTime, resolvePick, snapToEdge } from '../../domain/picks';
+import { floorToMinute, likeliestDate, likeliestTime, resolvePick, snapToEdge } from '../../domain/picks';
 import { clampTo } from '../../domain/spans';
+import { parseClockTime, parseClockTimes } from '../../domain/typedTimes';
 import { dateAt, instantsAt, offsetLabelAt, timeAt } from '../../domain/zones';
 import { useFormat } from '../../hooks/useFormat';
 import { Choices } from './Choices';
@@ -22,8 +23,9 @@ const STEP_MINUTES = 5;
  * - `isEnd` shows midnight as 24:00 where no date is shown.
  */
 export function InstantField({ label, value, onChange, edges = [], range, withDate, stepRange, isEnd, ...field }) {
-  const { t, zone } = useFormat();
+  const { t, zone, clockHours, clockTime } = useFormat();
   const [failed, setFailed] = useState(null);
+  const [guessedTime, setGuessedTime] = useState(null);
   const shown =
     value === null ? (failed ?? { date: '', time: '' }) : { date: dateAt(value, zone), time: timeAt(value, zone) };
   const problem = value === null ? failed?.error : field.error;
@@ -38,8 +40,11 @@ export function InstantField({ label, value, onChange, edges = [], range, withDa
     }
   }
 
-  function pickTime(time) {
-    const canMoveDate = range && shown.date && (time !== shown.time || value === null) && parseClockTime(time) === time;
+  function pickTime(typed) {
+    const times = parseClockTimes(typed, clockHours);
+    const time = likeliestTime({ times, shown, zone, range }) ?? typed;
+    setGuessedTime(times.length > 1 ? time : null);
+    const canMoveDate = range && shown.date && (time !== shown.time || value === null) && times.length > 0;
     pick(canMoveDate ? likeliestDate({ date: shown.date, time, zone, range }) : shown.date, time);
   }
 
@@ -63,8 +68,12 @@ export function InstantField({ label, value, onChange, edges = [], range, withDa
 
   const readings = value === null ? [] : instantsAt(shown.date, shown.time, zone);
   const box = { isInvalid: Boolean(problem) };
+  const time = isEnd && !withDate && shown.time === '00:00' ? '24:00' : shown.time;
+  // What was typed stays as it is until it is a time.
+  const text = parseClockTime(shown.time) === shown.time ? clockTime(time) : shown.time;
+  const hint = guessedTime === shown.time ? t('fields.readAs', { value: text }) : field.hint;
   return (
-    <Field label={label} {...field} error={problem}>
+    <Field label={label} {...field} hint={hint} error={problem}>
       <Across gap={withDate ? 8 : 0}>
         {withDate && (
           <DateBox
@@ -80,16 +89,19 @@ export function InstantField({ label, value, onChange, edges = [], range, withDa
           {...box}
           label={t('fields.timeOf', { label })}
           value={shown.time}
-          text={isEnd && !withDate && shown.time === '00:00' ? '24:00' : shown.time}
+          text={text}
           onChange={pickTime}
-          style={FILL}
+          style={[FILL, clockHours === 12 && styles.longTime]}
         />
         {stepRange && stepButton(1, 'add-circle-outline', 'fields.later')}
       </Across>
       {readings.length > 1 && (
         <Choices
           label={t('fields.repeatedHour')}
-          options={readings.map((sec) => ({ value: sec, title: `${shown.time} UTC${offsetLabelAt(sec, zone)}` }))}
+          options={readings.map((sec) => ({
+            value: sec,
+            title: `${clockTime(shown.time)} UTC${offsetLabelAt(sec, zone)}`,
+          }))}
           value={floorToMinute(value)}
           onChange={(sec) => sec !== floorToMinute(value) && onChange(snapToEdge(sec, edges))}
         />
@@ -98,4 +110,4 @@ export function InstantField({ label, value, onChange, edges = [], range, withDa
   );
 }
 
-const styles = StyleSheet.create({ date: { flex: 1.7 } });
+const styles = StyleSheet.create({ date: { flex: 1.7 }, longTime: { minWidth: 94, paddingHorizontal: 8 } });

@@ -5,8 +5,11 @@ import { FILL } from './Layout';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
 
-/** Looks like a text field, shows `text` (on one line, unless it `isUncut`), and opens a picker. */
-export function PickerBox({ label, text, icon, leading, isInvalid, isUncut, onPress, style }) {
+/**
+ * Looks like a text field, shows `text` (on one line, unless it `isUncut`), and opens a picker. Without an `icon` it
+ * has a chevron, unless it `isBare`.
+ */
+export function PickerBox({ label, text, icon, leading, isInvalid, isUncut, isBare, onPress, style }) {
   const styles = useBoxStyles();
   const { t } = useFormat();
   const shown = text || t('fields.pick');
@@ -21,7 +24,7 @@ export function PickerBox({ label, text, icon, leading, isInvalid, isUncut, onPr
       <Txt variant="field" color={text ? 'text' : 'muted'} lines={isUncut ? undefined : 1} style={FILL}>
         {shown}
       </Txt>
-      {!icon && <Icon name="chevron-down" size={14} color="muted" />}
+      {!icon && !isBare && <Icon name="chevron-down" size={14} color="muted" />}
     </Touch>
   );
 }

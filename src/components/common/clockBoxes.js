@@ -20,12 +20,15 @@ export function DateBox({ label, value, onChange, ...box }) {
   return <PickerBox label={label} icon="calendar-outline" text={value && format.date(value)} onPress={pick} {...box} />;
 }
 
-/** `value` is `HH:MM`, and `text` is how it is shown. */
+/** `value` is `HH:MM`, and `text` is how it is shown. A pick is reported as it would be typed. */
 export function TimeBox({ label, value, text, onChange, ...box }) {
+  const { clockTime, clockHours } = useFormat();
   const today = useToday();
   async function pick() {
     const picked = await pickInUtc({ title: label, mode: 'time' }, today, value);
-    if (picked) onChange(picked.slice(11, 16));
+    if (picked) onChange(clockTime(picked.slice(11, 16)));
   }
-  return <PickerBox label={label} icon="time-outline" text={text} onPress={pick} {...box} />;
+  // With am or pm, the text needs all of a narrow box.
+  const look = clockHours === 12 ? { isBare: true, isUncut: true } : { icon: 'time-outline' };
+  return <PickerBox label={label} {...look} text={text} onPress={pick} {...box} />;
 }

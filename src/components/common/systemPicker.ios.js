@@ -6,11 +6,15 @@ import { useColors } from '../../theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
-// iOS takes the hour cycle from a locale, and these have 24 hours.
-const LOCALES = { en: 'en-GB', 'zh-CN': 'zh-CN' };
+/** iOS takes the clock and the order of a date from a locale. Singapore's Chinese has 12 hours, and China's 24. */
+function wheelLocale(mode, { language, clockHours, isMonthFirst }) {
+  if (language === 'zh-CN') return clockHours === 12 ? 'zh-Hans-SG' : 'zh-CN';
+  return (mode === 'time' ? clockHours === 12 : isMonthFirst) ? 'en-US' : 'en-GB';
+}
 
 function WheelSheet({ title, value, close, ...picker }) {
-  const { t, language } = useFormat();
+  const format = useFormat();
+  const { t } = format;
   const { isDark } = useColors();
   const [picked, setPicked] = useState(value);
   return (
@@ -20,7 +24,7 @@ function WheelSheet({ title, value, close, ...picker }) {
         display="spinner"
         value={picked}
         onValueChange={(_, date) => setPicked(date)}
-        locale={LOCALES[language]}
+        locale={wheelLocale(picker.mode, format)}
         themeVariant={isDark ? 'dark' : 'light'}
         style={{ alignSelf: 'center' }}
       />

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { AppState } from 'react-native';
+import { currentFormat } from '../../hooks/useFormat';
 import { useSession } from '../../store/session';
 
 /** Android's own dialog. Resolves to the Date picked, or undefined. */
@@ -11,7 +12,7 @@ export function openSystemPicker({ title, ...picker }) {
   return new Promise((resolve, reject) =>
     DateTimePickerAndroid.open({
       ...picker,
-      is24Hour: true,
+      is24Hour: currentFormat().clockHours === 24,
       onValueChange: (_, date) => resolve(date),
       onDismiss: () => resolve(),
       onError: reject,

@@ -23,7 +23,7 @@ export function whatWasIt({ startSec, endSec }, format) {
  * time picked alone most likely means, and that the steppers stay in.
  */
 export function SpanFields({ form, limits, likely = limits, withDate }) {
-  const { t, zone, when } = useFormat();
+  const { t, zone, when, clockHours } = useFormat();
   const span = form.values;
   const stepRange = { minSec: likely.startSec, maxSec: likely.endSec };
   const field = (name, pick, props) => (
@@ -33,7 +33,7 @@ export function SpanFields({ form, limits, likely = limits, withDate }) {
       edges={[limits.startSec, limits.endSec]}
       withDate={withDate}
       stepRange={withDate ? null : stepRange}
-      style={withDate ? styles.whole : styles.half}
+      style={withDate ? styles.whole : [styles.half, clockHours === 12 && styles.wideHalf]}
       {...props}
     />
   );
@@ -57,5 +57,6 @@ export function SpanFields({ form, limits, likely = limits, withDate }) {
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
   half: { flexBasis: 170, flexGrow: 1 },
+  wideHalf: { flexBasis: 182 },
   whole: { width: '100%' },
 });

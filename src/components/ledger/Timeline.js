@@ -22,7 +22,7 @@ const PINCH_PER_LEVEL = 1.5;
 /** The day to scale. `onSplit(block, sec)` follows a long press; without it, bands are being selected. */
 export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPress, onSplit }) {
   const styles = useStyles();
-  const { t, time } = useFormat();
+  const { t, time, marginTime } = useFormat();
   const scroller = useRef(null);
   const pinchedFrom = useRef(DEFAULT_ZOOM);
   const [zoom, setZoom] = useState(DEFAULT_ZOOM);
@@ -119,13 +119,13 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
               key={position}
               index={index}
               top={scale.yOf(startOf(index))}
-              time={time(startOf(index))}
+              time={marginTime(startOf(index))}
               label={t('ledger.boundary.with', { category: bands[index].name, time: time(segments[index].startSec) })}
               isHeld={dragged?.index === index}
               actions={actions}
             />
           ))}
-          {held && <MarkerLine y={scale.yOf(held.atSec)} time={time(held.atSec)} color="plum" />}
+          {held && <MarkerLine y={scale.yOf(held.atSec)} time={marginTime(held.atSec)} color="plum" />}
         </View>
       </DayScroll>
       <View style={styles.zoom}>

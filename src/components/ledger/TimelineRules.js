@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
 import { RADIUS, themedStyles, useColors } from '../../theme';
 import { Txt } from '../common/Txt';
 import { GUTTER_WIDTH } from './MarginButton';
@@ -10,7 +11,7 @@ const HourRule = memo(function HourRule({ y, time }) {
   const styles = useStyles();
   return (
     <View style={[styles.rule, { top: y - 8 }]}>
-      <Txt variant="meta" color="muted" maxFontSizeMultiplier={1.2} style={styles.time}>
+      <Txt variant="meta" color="muted" lines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2} style={styles.time}>
         {time}
       </Txt>
       <View style={styles.tick} />
@@ -21,11 +22,12 @@ const HourRule = memo(function HourRule({ y, time }) {
 /** The hour lines. A time gives way to any handle near it (`takenYs`). */
 export function HourRules({ marks, takenYs }) {
   const styles = useStyles();
+  const { axisTime } = useFormat();
   const isTaken = (y) => takenYs.some((taken) => Math.abs(taken - y) < LABEL_CLEARANCE);
   return (
     <View aria-hidden style={styles.untouchable}>
       {marks.map(({ y, time }, index) => (
-        <HourRule key={index} y={y} time={isTaken(y) ? '' : time} />
+        <HourRule key={index} y={y} time={isTaken(y) ? '' : axisTime(time)} />
       ))}
     </View>
   );
@@ -52,7 +54,7 @@ export function MarkerLine({ y, time, color }) {
 const useStyles = themedStyles((colors) => ({
   untouchable: { pointerEvents: 'none' },
   rule: { position: 'absolute', left: 0, right: 0, height: 16, flexDirection: 'row', alignItems: 'center' },
-  time: { width: GUTTER_WIDTH - 6, paddingLeft: 6, textAlign: 'center' },
+  time: { width: GUTTER_WIDTH - 6, paddingLeft: 4, letterSpacing: 0, textAlign: 'center' },
   tick: { width: 4, height: 1, backgroundColor: colors.outline },
   flag: { marginLeft: 4, paddingLeft: 0, borderRadius: RADIUS.capsule, overflow: 'hidden' },
   knob: { marginLeft: GUTTER_WIDTH - 5, width: 10, height: 10, borderRadius: 5 },

@@ -17,7 +17,7 @@ export function describeSegment(segment, day, categories, format) {
   return {
     name,
     color: category?.color,
-    times: `${from}–${to}`,
+    times: format.span(shown),
     duration,
     continues: [
       fromEarlierDay && `↑ ${t('ledger.fromEarlier', { time: format.dateTime(block.startSec) })}`,

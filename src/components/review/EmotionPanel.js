@@ -21,8 +21,8 @@ const NAMED_DAYS = {
 function axisLabels({ period, span, emotion }, format) {
   if (period.level === 'day') {
     const share = (sec) => (sec - span.startSec) / (span.endSec - span.startSec);
-    return ['06:00', '12:00', '18:00'].flatMap((label) =>
-      instantsAt(period.first, label, format.zone).map((sec) => ({ at: share(sec), label })),
+    return ['06:00', '12:00', '18:00'].flatMap((time) =>
+      instantsAt(period.first, time, format.zone).map((sec) => ({ at: share(sec), label: format.axisTime(time) })),
     );
   }
   const [pattern, style] = NAMED_DAYS[period.level];

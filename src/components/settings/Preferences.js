@@ -57,6 +57,11 @@ export function Preferences() {
           options={[{ value: 'system', title: t('settings.choices.system') }, ...LANGUAGES]}
         />
         <PreferenceRow
+          field="clockHours"
+          icon="time-outline"
+          options={[24, 12].map((hours) => ({ value: hours, title: t('settings.clockOf', { hours }) }))}
+        />
+        <PreferenceRow
           field="theme"
           icon="contrast-outline"
           options={THEMES.map((value) => ({ value, title: t(`settings.choices.${value}`) }))}

@@ -54,7 +54,7 @@ export async function planLedgerExport(env, picked, format) {
     };
     const sheets = [blockSheet(env, setting), moneySheet(env, setting)];
     return saveZip(env, { name: `ledger-${rangeStamp(range)}.xlsx`, signal }, (zip) =>
-      addWorkbook(env, zip, sheets, texts),
+      addWorkbook(env, zip, sheets, { texts, clockHours: format.clockHours }),
     );
   }
   return { mimeType: WORKBOOK_TYPE, write };

@@ -10,7 +10,13 @@ const MAX_CELL_LENGTH = 32767;
 const EPOCH_SEC = 25569 * DAY_SEC;
 
 const AMOUNT_FORMATS = ['#,##0', '#,##0.0', '#,##0.00', '#,##0.000', '#,##0.0000'];
-const NUMBER_FORMATS = ['yyyy\\-mm\\-dd\\ hh:mm', 'yyyy\\-mm\\-dd', '[h]:mm:ss', ...AMOUNT_FORMATS];
+const CLOCK_FORMATS = { 24: 'hh:mm', 12: 'h:mm\\ AM/PM' };
+const numberFormats = (clockHours) => [
+  `yyyy\\-mm\\-dd\\ ${CLOCK_FORMATS[clockHours]}`,
+  'yyyy\\-mm\\-dd',
+  '[h]:mm:ss',
+  ...AMOUNT_FORMATS,
+];
 const FIRST_CUSTOM_FORMAT = 164;
 // Places in `cellXfs` below. An amount's is that of `amount` plus its decimals.
 const STYLE = { heading: 1, quoted: 2, time: 3, date: 4, duration: 5, amount: 6 };
@@ -20,27 +26,30 @@ const counted = (tag, children) => `<${tag} count="${children.length}">${childre
 const font = (weight) => `<font>${weight}<sz val="11"/><name val="Calibri"/></font>`;
 const fill = (pattern) => `<fill><patternFill patternType="${pattern}"/></fill>`;
 
-export const STYLES = [
-  `${XML_HEAD}<styleSheet xmlns="${MAIN}">`,
-  counted(
-    'numFmts',
-    NUMBER_FORMATS.map((code, index) => `<numFmt numFmtId="${FIRST_CUSTOM_FORMAT + index}" formatCode="${code}"/>`),
-  ),
-  counted('fonts', [font(''), font('<b/>')]),
-  counted('fills', [fill('none'), fill('gray125')]),
-  counted('borders', ['<border><left/><right/><top/><bottom/><diagonal/></border>']),
-  counted('cellStyleXfs', ['<xf numFmtId="0" fontId="0" fillId="0" borderId="0"/>']),
-  counted('cellXfs', [
-    cellFormat('numFmtId="0" fontId="0"'),
-    cellFormat('numFmtId="0" fontId="1" applyFont="1"'),
-    cellFormat('numFmtId="0" fontId="0" quotePrefix="1" applyAlignment="1"', '<alignment wrapText="1"/>'),
-    ...NUMBER_FORMATS.map((_, index) =>
-      cellFormat(`numFmtId="${FIRST_CUSTOM_FORMAT + index}" fontId="0" applyNumberFormat="1"`),
+export const stylesXml = (clockHours) =>
+  [
+    `${XML_HEAD}<styleSheet xmlns="${MAIN}">`,
+    counted(
+      'numFmts',
+      numberFormats(clockHours).map(
+        (code, index) => `<numFmt numFmtId="${FIRST_CUSTOM_FORMAT + index}" formatCode="${code}"/>`,
+      ),
     ),
-  ]),
-  counted('cellStyles', ['<cellStyle name="Normal" xfId="0" builtinId="0"/>']),
-  '</styleSheet>',
-].join('');
+    counted('fonts', [font(''), font('<b/>')]),
+    counted('fills', [fill('none'), fill('gray125')]),
+    counted('borders', ['<border><left/><right/><top/><bottom/><diagonal/></border>']),
+    counted('cellStyleXfs', ['<xf numFmtId="0" fontId="0" fillId="0" borderId="0"/>']),
+    counted('cellXfs', [
+      cellFormat('numFmtId="0" fontId="0"'),
+      cellFormat('numFmtId="0" fontId="1" applyFont="1"'),
+      cellFormat('numFmtId="0" fontId="0" quotePrefix="1" applyAlignment="1"', '<alignment wrapText="1"/>'),
+      ...numberFormats(clockHours).map((_, index) =>
+        cellFormat(`numFmtId="${FIRST_CUSTOM_FORMAT + index}" fontId="0" applyNumberFormat="1"`),
+      ),
+    ]),
+    counted('cellStyles', ['<cellStyle name="Normal" xfId="0" builtinId="0"/>']),
+    '</styleSheet>',
+  ].join('');
 
 // Excel writes what XML cannot hold as `_xHHHH_`, and so must the underscore of text that looks like that.
 const CODED = new RegExp(`[${NOT_XML}\\r]|_(?=x[0-9a-fA-F]{4})`, 'g');

@@ -1,7 +1,7 @@
 // SpreadsheetML's rows, sheets and workbook.
 import { strToU8 } from 'fflate';
 import { OFFICE_TYPE, RELATIONSHIPS, XML_HEAD, addPackageLists, escapeXml } from './office';
-import { MAIN, STYLES } from './sheetCells';
+import { MAIN, stylesXml } from './sheetCells';
 
 export const WORKBOOK_TYPE = `${OFFICE_TYPE}.spreadsheetml.sheet`;
 export const MAX_ROWS = 1048575;
@@ -69,7 +69,7 @@ async function addSheetsAndText({ exporter, files }, zip, sheets, texts) {
 }
 
 /** A sheet is { name, columns: [{ title, width }], fill(putRows) }, and a row a list of cells, with gaps for none. */
-export async function addWorkbook(env, zip, sheets, texts) {
+export async function addWorkbook(env, zip, sheets, { texts, clockHours }) {
   const part = (id, role, path) => ({ id, role, path, type: `${OFFICE_TYPE}.spreadsheetml.${role}+xml` });
   const sheetParts = sheets.map((sheet, index) => ({
     ...sheet,
@@ -86,6 +86,6 @@ export async function addWorkbook(env, zip, sheets, texts) {
     `${XML_HEAD}<workbook xmlns="${MAIN}" xmlns:r="${RELATIONSHIPS}"><bookViews><workbookView/></bookViews>` +
       `<sheets>${sheetParts.map(listed).join('')}</sheets></workbook>`,
   );
-  await zip.add('xl/styles.xml', STYLES);
+  await zip.add('xl/styles.xml', stylesXml(clockHours));
   await addSheetsAndText(env, zip, sheetParts, texts);
 }

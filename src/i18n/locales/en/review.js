@@ -28,7 +28,7 @@ export default {
     previous: 'Previous period',
     next: 'Next period',
     titles: {
-      day: '{{weekday}} {{year}}',
+      day: '{{day}}',
       week: '{{first}} – {{last}}',
       month: '{{month}}',
       quarter: 'Q{{quarter}} {{year}}',

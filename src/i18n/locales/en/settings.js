@@ -8,6 +8,8 @@ export default {
     currencyHint: 'New amounts start in this currency. Those already recorded keep theirs.',
     appearance: 'Appearance',
     language: 'Language',
+    clockHours: 'Clock',
+    clockOf: '{{hours}}-hour',
     theme: 'Theme',
     choices: { system: 'Same as device', light: 'Light', dark: 'Dark' },
     privacy: 'Privacy',

@@ -28,7 +28,7 @@ export default {
     previous: '上一周期',
     next: '下一周期',
     titles: {
-      day: '{{year}}{{weekday}}',
+      day: '{{day}}',
       week: '{{first}}–{{last}}',
       month: '{{month}}',
       quarter: '{{year}}第{{quarter}}季度',

@@ -8,6 +8,8 @@ export default {
     currencyHint: '新记的金额默认使用此货币，已有的记录不变。',
     appearance: '外观',
     language: '语言',
+    clockHours: '时间格式',
+    clockOf: '{{hours}} 小时制',
     theme: '主题',
     choices: { system: '跟随系统', light: '浅色', dark: '深色' },
     privacy: '隐私',
