@@ -54,7 +54,10 @@ const stopsOf = (idOf) => [
   ['settings', '/settings'],
   ['delete all', 'backup.deleteAll'],
   ['categories', '/settings/categories'],
-  ['missing page', '/nowhere'],
+  ['resumed draft', '/', 'ledger.openLive', 'block.add.expense', '/'],
+  ['waiting draft', '/settings', 'common.back'],
+  ['words of a draft', 'draft.discard'],
+  ['missing page', 'discard.confirm', '/nowhere'],
 ];
 
 /** Matches a label that starts with the key's wording, whatever fills its placeholders. */

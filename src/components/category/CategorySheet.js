@@ -93,7 +93,7 @@ function CategorySheet({ category, name = '', onDelete, close }) {
       parentId: category?.parentId ?? null,
       isPinned: Boolean(category) && category.pinPlace !== null,
     },
-    { kind: 'category', id: category?.id },
+    { kind: 'category', id: category?.id, name },
   );
   const draft = { ...form.values, icon: iconToKeep(form.values, category) };
   return (

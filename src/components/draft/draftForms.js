@@ -5,7 +5,7 @@ import { loadListing } from '../../services/directory';
 import { loadDraftedRecord } from '../../services/drafts';
 import { chooseDay } from '../../store/selectedDay';
 import { editBudget } from '../budget/BudgetSheet';
-import { editCategory } from '../category/CategorySheet';
+import { editCategory, startCategory } from '../category/CategorySheet';
 import { editNamed } from '../directory/NamedSheet';
 import { addTag, editTag } from '../directory/TagSheets';
 import { editRetirement } from '../item/Retirement';
@@ -44,7 +44,7 @@ export const DRAFT_SHEETS = {
   budget: async ({ id }) => editBudget(await find('budgets', id)),
   metric: async ({ id }) => editMetric(await find('metric_defs', id)),
   template: async ({ id }) => editTemplate(await find('templates', id)),
-  category: async ({ id }) => editCategory(await find('categories', id)),
+  category: async ({ id, name }) => (id ? editCategory(await find('categories', id)) : startCategory(name)),
   person: async ({ id }) => editNamed({ ...(await find('people', id)), kind: 'person' }),
   place: async ({ id }) => editNamed({ ...(await find('places', id)), kind: 'place' }),
   tag: async ({ id }) => (id ? editTag(mustExist(await callService(loadListing, 'tag', id))) : addTag()),

@@ -3,7 +3,7 @@ export default {
     resumed: 'Your unsaved changes from {{when}} are back.',
     resumedWithClash: 'Your unsaved changes from {{when}} are back. The record has changed since, so check them.',
     waitsForPhotos: 'Photos are on their way. Save waits for them.',
-    recordGone: 'What this belongs to has been deleted. Copy what you need, or bring that back in History and return.',
+    recordGone: 'Its record has been deleted or merged. Copy what you need, or undo that in History and come back.',
     otherRelease: 'This was typed in another version of the app, so its form cannot be opened. Copy what you need.',
     discard: 'Discard: {{title}}',
     untitled: 'Unsaved changes',

@@ -3,7 +3,7 @@ export default {
     resumed: '已找回 {{when}} 未保存的修改。',
     resumedWithClash: '已找回 {{when}} 未保存的修改。这条记录之后有过改动，请核对。',
     waitsForPhotos: '正在添加照片，保存会等照片添加完。',
-    recordGone: '它所属的记录已被删除。可以复制需要的文字，或先在历史记录中找回那条记录。',
+    recordGone: '它所属的记录已被删除或合并。可以复制需要的文字，或先在历史记录中撤销那一步。',
     otherRelease: '这是在另一个版本中输入的，无法再打开原来的表单。请复制需要的文字。',
     discard: '放弃：{{title}}',
     untitled: '未保存的修改',
