@@ -1,4 +1,4 @@
-// metro.config.js gives this to expo-sqlite's web worker in place of its own bindings, to mend one of them.
+// metro.config.js gives this to expo-sqlite's web worker in place of its own bindings, to mend two of them.
 import * as bindings from '../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-api';
 
 export * from '../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-constants';
@@ -20,5 +20,25 @@ function deserialize(wasm, db, schema, bytes) {
   if (code !== bindings.SQLITE_OK) throw new bindings.SQLiteError(`sqlite3_deserialize failed with ${code}`, code);
 }
 
-export const Factory = (wasm) =>
-  Object.assign(bindings.Factory(wasm), { deserialize: (...args) => deserialize(wasm, ...args) });
+/** The library calls a full quota an I/O error, or throws straight through SQLite, which then cannot roll back. */
+function withFullDisk(vfs) {
+  const write = vfs.jWrite.bind(vfs);
+  function jWrite(...args) {
+    try {
+      // Its only other answer is for a short write, which SQLite's own file systems also take for a full disk.
+      return write(...args) === bindings.SQLITE_OK ? bindings.SQLITE_OK : bindings.SQLITE_FULL;
+    } catch (error) {
+      return error.name === 'QuotaExceededError' ? bindings.SQLITE_FULL : bindings.SQLITE_IOERR_WRITE;
+    }
+  }
+  return Object.assign(vfs, { jWrite });
+}
+
+export function Factory(wasm) {
+  const api = bindings.Factory(wasm);
+  const register = api.vfs_register;
+  return Object.assign(api, {
+    deserialize: (...args) => deserialize(wasm, ...args),
+    vfs_register: (vfs, isDefault) => register(withFullDisk(vfs), isDefault),
+  });
+}

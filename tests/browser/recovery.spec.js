@@ -3,13 +3,14 @@ import { unzipSync } from 'fflate';
 import { expect, test } from '../support/browserApp';
 import { installDatabase } from '../support/browserDatabase';
 import { cutShort, findLeaves, overwritePages } from '../support/damage';
-import { at } from '../support/ledger';
+import { at, createLedger } from '../support/ledger';
 
 const NOTICE = /^Recover your ledger/;
 
 async function seed({ handle, category, addBlock }) {
   await addBlock('Reading', '09:00', '10:00');
-  handle.raw.exec(`WITH RECURSIVE n (sec) AS (SELECT ${at('2026-01-01 00:00')} UNION ALL SELECT sec + 3600 FROM n LIMIT 499)
+  handle.raw
+    .exec(`WITH RECURSIVE n (sec) AS (SELECT ${at('2026-01-01 00:00')} UNION ALL SELECT sec + 3600 FROM n LIMIT 499)
     INSERT INTO blocks (start_sec, end_sec, id, category_id, zone, created_sec, updated_sec)
     SELECT sec, sec + 3600, 'b' || sec, '${category.Work}', 'UTC', 0, 0 FROM n;
     INSERT INTO drafts (key, saved_sec, draft_json) VALUES ('last pages', 0, json_quote(printf('%.*c', 40000, 'x')))`);
@@ -55,12 +56,18 @@ test('a zeroed old page of blocks is noticed in the background, and the copy fil
   const download = page.waitForEvent('download');
   await app.tap(/^Save the damaged file/);
   const saved = unzipSync(readFileSync(await (await download).path()))['ledger.db'];
-  expect(Buffer.from(saved).subarray(4096, 8 * 4096).equals(damaged.subarray(4096, 8 * 4096))).toBe(true);
+  expect(
+    Buffer.from(saved)
+      .subarray(4096, 8 * 4096)
+      .equals(damaged.subarray(4096, 8 * 4096)),
+  ).toBe(true);
 });
 
 test('a file without its last 4 KB is recovered whole, with no copy', async ({ app, page }) => {
-  const { handle } = await app.launch({ seed, url: '/manifest.json' });
-  await reopenWith(page, cutShort(handle.raw.serialize()));
+  const ledger = await createLedger();
+  await seed(ledger);
+  await app.launch();
+  await reopenWith(page, cutShort(ledger.handle.raw.serialize()));
   await app.tap('Recover');
   await expect(page.getByText(/^Every record could still be read/)).toBeVisible();
   await expect(page.getByText(/^500 blocks/)).toBeVisible();
@@ -68,7 +75,10 @@ test('a file without its last 4 KB is recovered whole, with no copy', async ({ a
   await expect(app.control(/^Reading, 09:00 to 10:00/)).toBeVisible();
 });
 
-test('a database of 0 bytes comes back from the copy, and Delete all data then leads to Welcome', async ({ app, page }) => {
+test('a database of 0 bytes comes back from the copy, and Delete all data then leads to Welcome', async ({
+  app,
+  page,
+}) => {
   await app.launch({ seed });
   await waitForCopy(page, 1);
   await reopenWith(page, Buffer.alloc(0));
@@ -98,16 +108,29 @@ test('a database of 0 bytes beside 41 photos and no copy starts afresh and keeps
   await page.goto('/');
   await app.tap('Recover');
   await app.tap('Start afresh');
-  await expect(app.control('Start Work')).toBeVisible();
+  await expect(app.control('Switch to Work')).toBeVisible();
   expect(await listFiles(page, 'photos')).toHaveLength(41);
+});
+
+test('a ledger of version 1 is copied before its update, and that copy can be gone back to', async ({ app, page }) => {
+  await app.launch();
+  await reopenWith(page, readFileSync('tests/fixtures/version-1/ledger.db'));
+  await openCopies(app);
+  await app.tap(/^Go back to this copy.*Before an update/);
+  await app.tap('Go back to this copy');
+  await expect(app.text('Went back to the safety copy')).toBeVisible();
+  await expect(app.control(/^Work, 09:05 to 10:40/)).toBeVisible();
 });
 
 test('going back to a copy can itself be taken back', async ({ app, page }) => {
   await app.launch({ seed });
   await waitForCopy(page, 1);
-  await app.tap('Start Work');
+  await app.tap('Switch to Work');
   const live = app.control(/^Work, 18:00 to now/);
-  for (const [reason, isLive] of [['Daily copy', false], ['Before going back', true]]) {
+  for (const [reason, isLive] of [
+    ['Daily copy', false],
+    ['Before going back', true],
+  ]) {
     await openCopies(app);
     await app.tap(new RegExp(`^Go back to this copy.*${reason}`));
     await app.tap('Go back to this copy');
@@ -117,19 +140,24 @@ test('going back to a copy can itself be taken back', async ({ app, page }) => {
   }
 });
 
-test('with the quota full, a switch gives the storage message, and works once there is room', async ({ app, page, context, baseURL }) => {
+test('with the quota full, a switch gives the storage message, and works once there is room', async ({
+  app,
+  page,
+  context,
+  baseURL,
+}) => {
   await app.launch({ seed });
   await waitForCopy(page, 1);
   const browser = await context.newCDPSession(page);
   const setQuota = (quotaSize) => browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
   await setQuota(1);
   await page.reload();
-  await app.tap('Start Work');
-  await expect(page.getByText(/storage is full/)).toBeVisible();
+  await app.tap('Switch to Work');
+  await expect(page.getByText(/^Storage is full/)).toBeVisible();
   await app.tap('OK');
 
   await setQuota(undefined);
-  await app.tap('Start Work');
+  await app.tap('Switch to Work');
   await expect(app.control(/^Work, 18:00 to now/)).toBeVisible();
   await page.reload();
   await expect(app.control(/^Work, 18:00 to now/)).toBeVisible();

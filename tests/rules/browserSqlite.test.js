@@ -1,7 +1,8 @@
 // The WebAssembly build of SQLite that the browser runs, behind the bindings that its worker is given.
 import { readFileSync } from 'node:fs';
+import { MemoryVFS } from '../../node_modules/expo-sqlite/web/wa-sqlite/MemoryVFS';
 import createWasm from '../../node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite';
-import { Factory } from '../../src/platform/sqliteWorkerApi';
+import { Factory, SQLITE_IOERR } from '../../src/platform/sqliteWorkerApi';
 
 const LEDGER = readFileSync('tests/fixtures/version-1/ledger.db');
 
@@ -35,4 +36,31 @@ test('a snapshot gives its memory back when it is closed', async () => {
   const heapBytes = wasm.HEAPU8.length;
   for (let round = 0; round < 4; round++) await runOnSnapshot(padded, 'SELECT * FROM blocks');
   expect(wasm.HEAPU8.length).toBe(heapBytes);
+});
+
+const throwing = (name) => () => {
+  throw Object.assign(new Error(name), { name });
+};
+
+test.each([
+  ['is past the quota', throwing('QuotaExceededError'), 'disk is full'],
+  ['comes up short', () => SQLITE_IOERR, 'disk is full'],
+  ['fails otherwise', throwing('InvalidStateError'), 'disk I/O error'],
+])('a write that %s is rolled back with the right error, and the next one works', async (name, fail, message) => {
+  let isFailing = false;
+  const vfs = await MemoryVFS.create(name, wasm);
+  const write = vfs.jWrite.bind(vfs);
+  vfs.jWrite = (...args) => (isFailing ? fail() : write(...args));
+  // Under Jest's transform the library takes every function for an async one.
+  vfs.hasAsyncMethod = () => false;
+  sqlite.vfs_register(vfs, false);
+  const db = await sqlite.open_v2('ledger.db', undefined, name);
+  await sqlite.exec(db, 'CREATE TABLE notes (note)');
+
+  isFailing = true;
+  await expect(sqlite.exec(db, "INSERT INTO notes VALUES ('refused')")).rejects.toThrow(message);
+  isFailing = false;
+  const rows = [];
+  await sqlite.exec(db, "INSERT INTO notes VALUES ('kept'); SELECT * FROM notes", ([note]) => rows.push(note));
+  expect(rows).toEqual(['kept']);
 });
