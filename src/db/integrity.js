@@ -7,10 +7,10 @@ export const LONG_TEXT_BYTES = 1000;
 export const isTableSound = async (sql, name) =>
   (await sql.get(`PRAGMA integrity_check(${name})`)).integrityCheck === 'ok';
 
-/** The last page of a long text points to no other, so SQLite cannot tell when it has been zeroed. */
+/** The last page of a long text points to no other, so SQLite cannot tell when it is lost. No stored text has a NUL. */
 export async function hasZeroedText(sql, { name, columns }) {
   const isZeroed = (column) =>
-    `(octet_length(${column}) > ${LONG_TEXT_BYTES} AND instr(CAST(${column} AS BLOB), zeroblob(4)))`;
+    `(octet_length(${column}) > ${LONG_TEXT_BYTES} AND instr(CAST(${column} AS BLOB), zeroblob(1)))`;
   return Boolean(await sql.get(`SELECT 1 FROM ${name} WHERE ${columns.map(isZeroed).join(' OR ')} LIMIT 1`));
 }
 

@@ -12,7 +12,7 @@ function isFit(table) {
   const valueOf = (column) => `(${valuesInJson(table, 'value', [column])})`;
   if (table.name === 'block_links') return isAmong(valueOf('ref_id'), Object.values(TABLE_OF));
   const lists = table.columns.filter((column) => column.endsWith('_json'));
-  return lists.map((column) => `json_valid(${valueOf(column)})`).join(' AND ') || 'TRUE';
+  return lists.map((column) => `json_valid(coalesce(${valueOf(column)}, 'null'))`).join(' AND ') || 'TRUE';
 }
 
 /** Inserts the rows (a list, or its JSON) that break no rule beside those already there. Resolves to how many. */
@@ -51,21 +51,31 @@ export async function trimBlocks(sql, table, rows, liveSec) {
 }
 
 export const selectLostCategoryIds = async (sql) =>
-  (await sql.all('SELECT category_id FROM blocks EXCEPT SELECT id FROM categories')).map((row) => row.categoryId);
+  (
+    await sql.all(
+      `SELECT category_id AS id FROM blocks UNION SELECT parent_id FROM categories WHERE parent_id IS NOT NULL
+       EXCEPT SELECT id FROM categories`,
+    )
+  ).map((row) => row.id);
 
-/** A row lets go of what is gone, and goes itself if it cannot stand without it. */
+/** A row lets go of what is gone, and goes itself if it cannot stand without it. Resolves to how many went. */
 async function mendForeignKeys(sql, { name }) {
-  const keys = await sql.all('SELECT * FROM pragma_foreign_key_list(:name)', { name });
-  for (const key of keys) {
-    const dangles = `${key.from} NOT IN (SELECT ${key.to} FROM ${key.table}) AND ${key.from} IS NOT NULL`;
+  let deleted = 0;
+  for (const key of await sql.all('SELECT * FROM pragma_foreign_key_list(:name)', { name })) {
+    const dangles = `${key.from} NOT IN (SELECT ${key.to ?? 'id'} FROM ${key.table}) AND ${key.from} IS NOT NULL`;
     await sql.run(`UPDATE OR IGNORE ${name} SET ${key.from} = NULL WHERE ${dangles}`);
-    if ((await sql.run(`DELETE FROM ${name} WHERE ${dangles}`)) && key.table === name)
-      await mendForeignKeys(sql, { name });
+    deleted += await sql.run(`DELETE FROM ${name} WHERE ${dangles}`);
   }
+  return deleted;
 }
 
 export async function mendReferences(sql, tables) {
-  for (const table of tables) await mendForeignKeys(sql, table);
+  // A row that goes may be named by one that was mended before it.
+  let deleted;
+  do {
+    deleted = 0;
+    for (const table of tables) deleted += await mendForeignKeys(sql, table);
+  } while (deleted);
   const span = '(SELECT start_sec, end_sec FROM blocks WHERE id = block_id)';
   await sql.exec(`
     UPDATE OR IGNORE block_links SET (start_sec, end_sec) = ${span} WHERE (start_sec, end_sec) IS NOT ${span};

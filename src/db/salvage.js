@@ -7,7 +7,8 @@ const PAGE_ROWS = 512;
 // Slow enough to land on a single good page between two bad ones.
 const STRIDE_GROWTH = 1.2;
 const LONGEST_STRIDE = 2 ** 36;
-const LOWEST_KEY = -(2 ** 35);
+// The place before a table's first row.
+const START = [];
 // A table whose index is lost as well would otherwise cost two failed statements for each row.
 const HALVINGS = 5;
 
@@ -18,18 +19,19 @@ export const identityOf = (table) => (table.columns.includes('id') ? ['id'] : ta
 
 export const keyOfRow = (table, row) => identityOf(table).map((column) => row[table.columns.indexOf(column)]);
 
-/** The order of the rows on disk. Its first column is a whole number. */
+/** The order of the rows on disk. */
 const orderOf = (table) => (table.isWithoutRowid ? table.primaryKey : ['rowid']);
 
 /** The `rows` after a place in that order, as JSON, with their `count` and the place of the `last`. Null on failure. */
 function selectRowsAfter(sql, table, after, limit, columns = table.columns) {
   const order = orderOf(table);
+  const isLater = `(${order}) > (${order.map((_, index) => `coalesce(:after ->> ${index}, '')`)})`;
   return orNull(
     sql.get(
       `SELECT count(*) AS count, json_group_array(${rowAsJson(table)}) AS rows, json_group_array(json(place)) -> '$[#-1]' AS last_json
        FROM (SELECT json_array(${order}) AS place, ${columns} FROM ${table.name} NOT INDEXED
-         WHERE (${order}) > (${order.map((_, index) => `coalesce(:after ->> ${index}, '')`)}) ORDER BY ${order} LIMIT ${limit})`,
-      { after },
+         WHERE ${after === START ? 'TRUE' : isLater} ORDER BY ${order} LIMIT ${limit})`,
+      after === START ? {} : { after },
     ),
   );
 }
@@ -41,11 +43,11 @@ const withoutLongTexts = ({ columns }) =>
     return `iif(${areLong.join(' OR ')}, '', ${column}) AS ${column}`;
   });
 
-/** The first place past a bad stretch from which a row can be read, or null. */
-async function findFooting(sql, table, [start]) {
+/** The first place past a bad stretch from which a row can be read, or null. Only numbered rows can be stepped over. */
+async function findFooting(sql, table, [start = 0]) {
+  if (typeof start !== 'number') return null;
   const holds = async (key) => Boolean(await selectRowsAfter(sql, table, [key], 1, withoutLongTexts(table)));
-  // Stepping from the lowest key would pass over all the small ones at once.
-  let [bad, good] = start === LOWEST_KEY ? [0, 1] : [start, start + 1];
+  let [bad, good] = [start, start + 1];
   for (let stride = 1; !(await holds(good)); stride = Math.ceil(stride * STRIDE_GROWTH)) {
     if (stride > LONGEST_STRIDE) return null;
     [bad, good] = [good, good + stride];
@@ -63,11 +65,11 @@ async function findFooting(sql, table, [start]) {
  */
 export async function readTable(sql, table, take) {
   const maimed = [];
-  let [after, limit, count, hasHoles] = [[LOWEST_KEY], PAGE_ROWS, 0, false];
+  let [after, limit, count, hasHoles] = [START, PAGE_ROWS, 0, false];
   // No stored text has a NUL, and nearly any page of zeros or noise does.
   const isZeroed = (row) => row.some((value) => value?.includes?.('\0'));
   // Keys out of order are damage too, and would lead round in a circle.
-  const leadsOn = (page) => page && (!page.count || (page.last[0] >= after[0] && `${page.last}` !== `${after}`));
+  const leadsOn = (page) => page && (!page.count || !(page.last[0] < after[0] || `${page.last}` === `${after}`));
 
   while (after) {
     const page = await selectRowsAfter(sql, table, after, limit);

@@ -7,11 +7,9 @@ export const PHOTO_KEYS = ['id', 'path', 'width', 'height', 'takenSec'];
 const EXIF_TIME = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T]([01]\d|2[0-3]):([0-5]\d):([0-5]\d)/;
 const EXIF_OFFSET = /^([+-])(\d\d):(\d\d)/;
 
-/** How the paths of one ledger's photos begin. A ledger started afresh has a new profile, and so other paths. */
-export const photoPrefix = (profileId) => `${PHOTO_FOLDER}/${profileId}-`;
-
+/** Two ledgers' photos can lie side by side, while a safety copy keeps the one that was replaced. */
 export const photoPath = (profileId, photoId, extension) =>
-  `${photoPrefix(profileId)}${photoId}.${/^\w+$/.test(extension ?? '') ? extension.toLowerCase() : 'jpg'}`;
+  `${PHOTO_FOLDER}/${profileId}-${photoId}.${/^\w+$/.test(extension ?? '') ? extension.toLowerCase() : 'jpg'}`;
 
 const toSeconds = (hours, minutes) => hours * HOUR_SEC + minutes * MINUTE_SEC;
 

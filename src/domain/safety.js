@@ -21,5 +21,7 @@ export function chooseKeptCopies(all) {
     // The last copy of a ledger that the keeper replaced says so. Any other ledger that is no longer here was lost.
     ...copies.filter((copy) => isNewestOf(copies, 'profileId', copy) && !['restore', 'goBack'].includes(copy.reason)),
   ];
-  return all.filter((copy) => kept.includes(copy) || !isGoodCopy(copy));
+  // An older copy must not outlive its ledger's last, or it would pass for that of a lost ledger.
+  const lastOfLedger = (copy) => copies.find((other) => other.profileId === copy.profileId);
+  return all.filter((copy) => !isGoodCopy(copy) || (kept.includes(copy) && kept.includes(lastOfLedger(copy))));
 }

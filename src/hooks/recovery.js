@@ -6,6 +6,7 @@ import { packDamagedFile } from '../services/safety/copies';
 import { stageGoingBack, stageRecovery } from '../services/safety/recover';
 import { useSession } from '../store/session';
 import { callService } from './data';
+import { whenUnlocked } from './lock';
 import { newOwner } from './session';
 
 /** The lock stays as the device has it. A shut ledger's own setting counts too, since it can come without an entry. */
@@ -30,4 +31,4 @@ export const prepareGoingBack = async (copy, options) =>
 
 export const packDamaged = (copy, options) => callService(packDamagedFile, copy, options);
 
-export const shareDamaged = (path) => devices.exporter.share(path, BACKUP_MIME_TYPE);
+export const shareDamaged = (path) => whenUnlocked().then(() => devices.exporter.share(path, BACKUP_MIME_TYPE));

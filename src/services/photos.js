@@ -1,5 +1,5 @@
 import { selectUnusedPaths } from '../db/photos';
-import { PHOTO_FOLDER, photoPath, photoPrefix, parseTakenSec } from '../domain/photos';
+import { PHOTO_FOLDER, photoPath, parseTakenSec } from '../domain/photos';
 import { Refusal } from '../domain/refusal';
 import { loadOwner } from './profile';
 import { loadSparedPhotos } from './safety/shelf';
@@ -34,14 +34,10 @@ export const pickPhotos = (env, { source, owner, onNamed }) =>
 export const resumePicking = (env) =>
   env.photoPicker.resume(async (pictures, owner) => ({ owner, ...(await keepPictures(env, pictures)) }));
 
-/**
- * Deletes the files of this ledger that neither the database nor `listHeld()` names. Files from under another
- * profile are left alone: a database that was lost and started afresh knows nothing of them.
- */
+/** Deletes the files that neither the database, a safety copy nor `listHeld()` names. */
 export async function sweepPhotos(env, listHeld) {
-  const profile = await loadOwner(env);
-  if (!profile) return;
-  const paths = (await env.files.list(PHOTO_FOLDER)).filter((path) => path.startsWith(photoPrefix(profile.id)));
+  if (!(await loadOwner(env))) return;
+  const paths = await env.files.list(PHOTO_FOLDER);
   // In the queue, so that no save or undo falls between asking and deleting.
   await env.db.read(async (sql) => {
     const unused = await selectUnusedPaths(sql, paths);

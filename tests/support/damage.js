@@ -23,3 +23,12 @@ export function overwritePages(bytes, pages, byteAt = () => 0) {
 }
 
 export const cutShort = (bytes, length = PAGE_BYTES) => Buffer.from(bytes.subarray(0, bytes.length - length));
+
+const pagesOf = (where, pick) => (bytes) => overwritePages(bytes, pick(findPages(bytes, where)));
+
+/** Each of these gives a way to zero one page of a table or an index. */
+export const leafOf = (name) =>
+  pagesOf(`name = '${name}' AND pagetype = 'leaf'`, (pages) => [pages[pages.length >> 1]]);
+export const interiorOf = (name) => pagesOf(`name = '${name}' AND pagetype = 'internal'`, ([root]) => [root]);
+export const overflowOf = (name, place) =>
+  pagesOf(`name = '${name}' AND pagetype = 'overflow'`, (pages) => [pages.at(place)]);

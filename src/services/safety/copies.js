@@ -44,7 +44,10 @@ async function addCopy(env, reason) {
 
 const rotate = async (devices) => keepOnly(devices, chooseKeptCopies(await loadCopies(devices)));
 
-/** For just before a large change, such as an 'import'. Refuses if the ledger is damaged or there is no room. */
+/**
+ * For just before a large change, such as an 'import', and not from inside a turn of the queue. Refuses if the ledger
+ * is damaged or the copy cannot be written.
+ */
 export const takeSafetyCopy = (env, reason) => inTurn(() => addCopy(env, reason).then(() => rotate(env)));
 
 /** Does nothing more once the newest copy is today's. So a ledger that has just replaced another gets its own. */

@@ -42,12 +42,11 @@ async function loadNewLayouts(devices, emptyPage) {
 
 const declarationsOf = (layout) => `${layout.map(({ name, sql }) => name + sql).sort()}`;
 
-/** The share of a borrowed layout's tables that are found where it says. */
-async function measureFit(sql, layout) {
-  const tables = tablesIn(layout);
-  let sound = 0;
-  for (const { name } of tables) if (await isTableSound(sql, name).catch(() => false)) sound += 1;
-  return sound / tables.length;
+/** How many of a borrowed layout's tables are found where it says. A share would favour older ones, which have fewer. */
+async function countFitting(sql, layout) {
+  let count = 0;
+  for (const { name } of tablesIn(layout)) if (await isTableSound(sql, name).catch(() => false)) count += 1;
+  return count;
 }
 
 /**
@@ -71,13 +70,13 @@ export async function withDamagedFile(devices, { bytes, copyBytes, emptyPage }, 
   if (known) return withOwnSchema((db) => work({ db, version: known.version }));
 
   const copyLayouts = copyBytes ? await withSnapshot(devices, copyBytes, loadLayouts) : [];
-  // A ledger is never older than its copy, though an older layout may fit better, having fewer tables to be damaged.
+  // A ledger is never older than its copy.
   const recentLayouts = newLayouts.filter(({ version }) => version >= (copyLayouts[0]?.version ?? 0));
   let best = { fit: 0 };
   for (const lent of [...copyLayouts, ...recentLayouts]) {
-    const fit = await withBorrowed(lent.layout, (db) => db.read((sql) => measureFit(sql, lent.layout)));
+    const fit = await withBorrowed(lent.layout, (db) => db.read((sql) => countFitting(sql, lent.layout)));
     if (fit > best.fit) best = { ...lent, fit };
-    if (fit === 1) break;
+    if (fit === tablesIn(lent.layout).length && lent.version === MIGRATIONS.length) break;
   }
   return best.fit ? withBorrowed(best.layout, (db) => work({ db, version: best.version })) : work(null);
 }

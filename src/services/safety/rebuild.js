@@ -1,5 +1,6 @@
 // Fills an empty ledger from a damaged file, a safety copy or both. What is inserted first wins, so the latest goes
 // first: readable rows, then the journal's, then the copy's, and last the rows that have lost some of a long text.
+import { prepareToInsert } from '../../db/backup';
 import { MIGRATIONS, migrate } from '../../db/migrate';
 import { insertFitting, mendReferences, selectLostCategoryIds, trimBlocks } from '../../db/mending';
 import { insertRecords } from '../../db/rows';
@@ -70,6 +71,7 @@ export async function rebuild(db, { damaged, copy, pace, onProgress, nowSec, nam
   let isWhole = true;
   await db.changeSchema(async (sql) => {
     const tables = await selectRecordTables(sql);
+    await prepareToInsert(sql, tables);
     const advance = trackProgress(onProgress, tables.length + 1);
     for (const table of tables) {
       if (!(await fillTable(sql, table, { damaged, copy, pace, nowSec }))) isWhole = false;

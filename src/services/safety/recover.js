@@ -62,8 +62,9 @@ async function stage(devices, reason, isLockEnabled, fill) {
 export const stageGoingBack = (devices, note, { signal, onProgress, isLockEnabled } = {}) =>
   stage(devices, 'goBack', isLockEnabled, async (db) => {
     const sound = await readSoundCopy(devices, note);
-    if (!sound) throw new Refusal('recovery.errors.copyDamaged');
-    await withCopy(devices, sound, (copy) => rebuild(db, { copy, pace: createPace(signal), onProgress }));
+    const fillFrom = (copy) => rebuild(db, { copy, pace: createPace(signal), onProgress });
+    const isWhole = sound && (await withCopy(devices, sound, fillFrom));
+    if (!isWhole) throw new Refusal('recovery.errors.copyDamaged');
   });
 
 /** Even a ledger with nothing in it gets its owner here and not at Welcome, so that it keeps the device's lock. */

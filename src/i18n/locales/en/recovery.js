@@ -50,11 +50,11 @@ export default {
     lostCategory: 'Recovered {{number}}',
     errors: {
       copyDamaged: 'This safety copy is damaged. Try another one. Nothing was changed.',
-      damaged: 'Part of your ledger’s file is damaged. Go to the Ledger and tap “Recover your ledger”.',
+      damaged: 'Part of your ledger’s file is damaged. Tap “Recover your ledger”, at the top of the Ledger.',
       io: 'This device could not read or write your ledger. Nothing was changed. Try again, and restart the device if it keeps happening.',
       lost: 'Its file is empty or missing, though its photos or safety copies are still here. Recover shows what can be brought back.',
       noRoom:
-        'There is not enough room to keep a copy of your present ledger first. Free some space and try again. Nothing was changed.',
+        'A copy of your present ledger must be kept first, but storage is full or cannot be written. Free some space and try again. Nothing was changed.',
     },
   },
 };
