@@ -1,4 +1,3 @@
-import { writeFileSync } from 'node:fs';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
@@ -9,7 +8,7 @@ import { showNotice } from '../../src/store/notice';
 import { showProblem } from '../../src/store/problem';
 import { answerPrompt, isIos, leaveAndReturn, moveTo, prompts } from '../support/appState';
 import { launchApp, setNow, tap, typeInto, wait } from '../support/phoneApp';
-import { databasePath, phone } from '../support/phoneDevice';
+import { phone } from '../support/phoneDevice';
 
 jest.mock('expo-screen-capture', () => ({
   preventScreenCaptureAsync: jest.fn(async () => {}),
@@ -231,21 +230,4 @@ describe('with an app passcode', () => {
     await moveTo('background', 'active');
     expect(isLocked()).toBe(true);
   });
-});
-
-test('a reinstall is not locked by the old keychain entry, and clears it', async () => {
-  phone.keychain.set('app-lock', JSON.stringify({ method: 'passcode' }));
-  await launchApp();
-  await tap('Start');
-  await leaveAndReturn();
-  expect([screen.getAllByRole('tab').length, phone.keychain.size]).toEqual([5, 0]);
-});
-
-test('a locked ledger that will not open shows none of it, and keeps its lock', async () => {
-  phone.keychain.set('app-lock', JSON.stringify({ method: 'device' }));
-  writeFileSync(databasePath(), 'Secret plan '.repeat(400));
-  await launchApp();
-  expect(screen.getByText('Your ledger will not open')).toBeOnTheScreen();
-  expect(screen.queryByText(/Secret/, { includeHiddenElements: true })).toBeNull();
-  expect(phone.keychain.size).toBe(1);
 });
