@@ -31,8 +31,9 @@ export function LockScreen() {
   useEffect(() => void follow(), [isAway]);
 
   function open() {
+    const opening = form.submit({ passcode: unlockByPasscode, nothing: turnLockOff }[method] ?? (() => begin(true)));
     wipe();
-    return form.submit({ passcode: unlockByPasscode, nothing: turnLockOff }[method] ?? (() => begin(true)));
+    return opening;
   }
 
   return (
