@@ -6,10 +6,10 @@ import { fitWithin } from '../domain/pictures';
  */
 export const devicePictures = {
   async redraw(address, { maxSide, format, quality }) {
-    const image = Object.assign(new Image(), { src: address });
-    const original = await image
-      .decode()
-      .then(() => createImageBitmap(image))
+    // From the file and not an Image, which would be decoded twice.
+    const original = await fetch(address)
+      .then((response) => response.blob())
+      .then(createImageBitmap)
       .catch(() => null);
     if (!original) return null;
     const { width, height } = fitWithin(original, maxSide);
