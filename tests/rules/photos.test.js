@@ -14,12 +14,11 @@ import { discardPhone, phone, resetPhone } from '../support/phoneDevice';
 const OWNER = { subject: { kind: 'block', id: 'some' }, field: 'photos' };
 const onNamed = () => {};
 const nothingHeld = () => [];
-const openLedger = (now) => createLedger({ now, devices: { files: deviceFiles, photoPicker: devicePhotoPicker } });
 
 let ledger;
 beforeEach(async () => {
   resetPhone();
-  ledger = await openLedger();
+  ledger = await createLedger({ devices: { files: deviceFiles, photoPicker: devicePhotoPicker } });
 });
 afterEach(discardPhone);
 
