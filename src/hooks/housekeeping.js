@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { isDamage } from '../domain/safety';
-import { deleteExpiredSteps } from '../services/history';
+import { deleteExpiredSteps, deleteRemnants } from '../services/history';
 import { takeDailyCopy } from '../services/safety/copies';
 import { useSession } from '../store/session';
 import { useToday } from '../store/ticker';
@@ -20,7 +20,12 @@ async function expireSteps() {
 
 const copyLedger = (env) => takeDailyCopy(env).catch((error) => isDamage(error) && noteDamage());
 
-/** At each launch and each new day: lets old steps expire, takes the day's copy, and deletes the photos that nothing holds. */
+async function sweep(env) {
+  await sweepPhotos();
+  await deleteRemnants(env).catch(() => {});
+}
+
+/** At each launch and each new day: lets old steps expire, takes the day's copy, and deletes what only those steps held. */
 export function useHousekeeping() {
   const env = useSession((session) => session.env);
   const today = useToday();
@@ -28,7 +33,7 @@ export function useHousekeeping() {
     if (!env) return undefined;
     // A full disk must not greet the keeper with a dialog, and the next launch tries again.
     expireSteps().catch(() => {});
-    const timers = [setTimeout(() => copyLedger(env), COPY_DELAY_MS), setTimeout(sweepPhotos, SWEEP_DELAY_MS)];
+    const timers = [setTimeout(() => copyLedger(env), COPY_DELAY_MS), setTimeout(() => sweep(env), SWEEP_DELAY_MS)];
     return () => timers.forEach(clearTimeout);
   }, [env, today]);
 }
