@@ -43,9 +43,9 @@ export const selectBlocksInTheWay = (sql, { id, startSec, endSec }) =>
 
 export const selectLastBlock = (sql) => sql.get(`${WHOLE_BLOCKS} ORDER BY b.start_sec DESC LIMIT 1`);
 
-/** The last `limit` blocks, in time order. */
+/** The last `limit` blocks, in time order. With a bare parameter as its limit, SQLite compiles a query at every run. */
 export const selectLatestBlocks = async (sql, limit) =>
-  (await sql.all(`${WHOLE_BLOCKS} ORDER BY b.start_sec DESC LIMIT :limit`, { limit })).reverse();
+  (await sql.all(`${WHOLE_BLOCKS} ORDER BY b.start_sec DESC LIMIT :limit + 0`, { limit })).reverse();
 
 /** The last block to start before `sec`. */
 export const selectBlockBefore = (sql, sec) =>
