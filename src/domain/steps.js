@@ -1,6 +1,6 @@
 /*
  * A step is one action's change to the records. Its `kind` is a key under `steps` in the wording, which is filled
- * from its `about`: any of { noun, name, otherName, count }, and where it changed a day, a `sec`, a `span` or a `date`.
+ * from its `about`: any of { noun, name, otherName, count, fields }, and where it changed a day, a `sec`, a `span` or a `date`.
  */
 import { DAY_SEC, HOUR_SEC } from './dates';
 import { dateAt } from './zones';

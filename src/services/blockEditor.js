@@ -8,7 +8,7 @@ import {
 import { selectCategories } from '../db/categories';
 import { selectMetricDefs } from '../db/metricDefs';
 import { MINUTE_SEC } from '../domain/dates';
-import { amendBlock } from '../domain/edits/amend';
+import { amendBlock, differingFields } from '../domain/edits/amend';
 import { planAmend, snapPickedEdge } from '../domain/edits/neighbours';
 import { indexById } from '../domain/ids';
 import { isAmong } from '../domain/links';
@@ -61,5 +61,5 @@ export const saveBlockDraft = (env, { blockId, base, draft, decimalMark, movesBo
       categories: inTheWay.length ? indexById(await selectCategories(sql)) : {},
       movesBoundaries,
     });
-    return applyEdit(sql, 'edit', change, { block: amended });
+    return applyEdit(sql, 'edit', change, { block: amended, fields: differingFields(stored, amended) });
   });

@@ -1,4 +1,4 @@
-import { countCategoryUses, selectCategories } from '../db/categories';
+import { countCategoryUses, selectCategories, selectCategoryTitle } from '../db/categories';
 import { deleteRecords, selectRecords, updateRecord } from '../db/rows';
 import { QUICK_PLACES, leastUsedColor } from '../domain/categories';
 import { iconToKeep } from '../domain/categoryIcons';
@@ -56,16 +56,17 @@ export const saveCategory = (env, { id, ...fields }) =>
       parentId,
       pinPlace: isPinned,
     };
-    return savedStep('category', id, { id: await upsertRecord(sql, moment, 'categories', id, row), name });
+    const savedId = await upsertRecord(sql, moment, 'categories', id, row);
+    return savedStep('category', id, { id: savedId, name: await selectCategoryTitle(sql, savedId) });
   });
 
-/** Updates a category and its `relatives`, and resolves to its name. */
+/** Updates a category and its `relatives`, and resolves to its title. */
 async function updateFamily(sql, id, relatives, fields) {
-  const { name } = await selectExisting(sql, 'categories', id);
+  await selectExisting(sql, 'categories', id);
   for (const relative of relatives(await selectRecords(sql, 'categories'), id)) {
     await updateRecord(sql, 'categories', relative, fields);
   }
-  return name;
+  return selectCategoryTitle(sql, id);
 }
 
 // Between them, these two keep every active category's parent active.
@@ -90,6 +91,7 @@ export const deleteCategory = (env, id) =>
   writeStep(env, async (sql) => {
     const { name } = await selectExisting(sql, 'categories', id);
     if ((await selectUses(sql, id)).length) throw new Refusal('categoryManager.errors.inUse', { name });
+    const step = deletedStep('category', await selectCategoryTitle(sql, id));
     await deleteRecords(sql, 'categories', [id]);
-    return deletedStep('category', name);
+    return step;
   });

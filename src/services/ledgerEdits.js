@@ -19,14 +19,16 @@ import { writeStep } from './history';
 
 /**
  * Applies a plan's change, and returns it as a step of that `kind`. The step is told by the category of `block`,
- * and perhaps of `otherBlock`, and by the instant `sec` or else the block's span.
+ * and perhaps of `otherBlock`, and by the instant `sec` or else the block's span. `fields` are those of
+ * the block that were edited.
  */
-export async function applyEdit(sql, kind, change, { block, otherBlock, sec }) {
+export async function applyEdit(sql, kind, change, { block, otherBlock, sec, fields }) {
   await applyChange(sql, change);
   const { startSec, endSec } = block;
   const about = {
     name: await selectCategoryTitle(sql, block.categoryId),
     otherName: otherBlock && (await selectCategoryTitle(sql, otherBlock.categoryId)),
+    fields,
     ...(sec !== undefined || isLive(block) ? { sec: sec ?? startSec } : { span: { startSec, endSec } }),
   };
   return { kind, about, ...change };

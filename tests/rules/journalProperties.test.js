@@ -1,6 +1,8 @@
 import { chanceFor } from '../../bench/life/chance';
 import { Refusal } from '../../src/domain/refusal';
+import { describeFields, describeStep } from '../../src/i18n/steps';
 import { loadNextSteps, redoSteps, undoSteps } from '../../src/services/history';
+import { formatIn } from '../support/format';
 import { createLedger, dumpTables, restartLedger } from '../support/ledger';
 import { addReferences } from '../support/ledgerDetails';
 import { ACTIONS, LEDGER_ACTIONS, pickArguments } from '../support/randomActions';
@@ -27,6 +29,17 @@ async function tryAction(ledger, action, chance) {
   }
 }
 
+const FORMATS = [formatIn('en'), formatIn('zh-CN')];
+
+/** The step as History reads it back: no key in place of wording, and no placeholder left empty. */
+async function expectWorded({ env }) {
+  const { toUndo } = await loadNextSteps(env);
+  for (const format of FORMATS) {
+    const words = [describeStep(toUndo, format), describeFields(toUndo, format)].filter(Boolean).join('. ');
+    expect(words).not.toMatch(/[a-z]\.[a-z]|{{|undefined|NaN|“”|^[ ,，]|[ ,，]$|  | ,/);
+  }
+}
+
 /** Takes random actions, Undos, Redos and restarts. Each state that comes back must be what it was. */
 async function play(seed, tally) {
   const chance = chanceFor('journal', seed);
@@ -47,8 +60,11 @@ async function play(seed, tally) {
     } else {
       const kind = chance.pick(Object.keys(chance.happens(0.2) ? LEDGER_ACTIONS : ACTIONS));
       const step = await tryAction(ledger, ACTIONS[kind], chance);
-      if (step) tally.add(kind);
-      if (step) states.set(step.stepId, dumpTables(ledger.handle));
+      if (step) {
+        tally.add(kind);
+        states.set(step.stepId, dumpTables(ledger.handle));
+        await expectWorded(ledger);
+      }
     }
     await expectKnownState();
   }

@@ -7,6 +7,11 @@ const PART_BYTES = 16e6;
 export async function installDatabase(page, bytes) {
   await page.goto('/');
   await page.getByRole('heading').first().waitFor();
+  await overwriteDatabase(page, bytes);
+}
+
+/** The same, once the app has been opened in this browser. */
+export async function overwriteDatabase(page, bytes) {
   await page.route('**/seed.html', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   let sent = 0;
   await page.route('**/seed.db', (route) => route.fulfill({ body: bytes.subarray(sent, (sent += PART_BYTES)) }));
@@ -30,4 +35,21 @@ export async function installDatabase(page, bytes) {
   }, HEADER_BYTES);
   await page.unroute('**/seed.html');
   await page.unroute('**/seed.db');
+}
+
+/** The bytes of the browser's database, read past the app. */
+export async function readDatabase(page) {
+  const dataUrl = await page.evaluate(async (headerBytes) => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    for await (const entry of pool.values()) {
+      const file = await entry.getFile();
+      if (!(await file.slice(0, headerBytes).text()).split('\0')[0].endsWith('ledger.db')) continue;
+      const reader = new FileReader();
+      reader.readAsDataURL(file.slice(headerBytes));
+      await new Promise((resolve, reject) => Object.assign(reader, { onload: resolve, onerror: reject }));
+      return reader.result;
+    }
+    throw new Error('The database file was not found');
+  }, HEADER_BYTES);
+  return Buffer.from(dataUrl.split(',')[1], 'base64');
 }

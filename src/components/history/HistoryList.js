@@ -4,7 +4,7 @@ import { runAction } from '../../hooks/actions';
 import { usePagedQuery } from '../../hooks/data';
 import { sweepPhotos } from '../../hooks/photos';
 import { useFormat } from '../../hooks/useFormat';
-import { describeStep } from '../../i18n/steps';
+import { describeFields, describeStep } from '../../i18n/steps';
 import { deleteHistory, loadStepPage } from '../../services/history';
 import { hideNotice } from '../../store/notice';
 import { RADIUS } from '../../theme';
@@ -34,13 +34,18 @@ async function askAndClear(t) {
 
 function StepRow({ step }) {
   const format = useFormat();
-  const when = format.when(step.takenSec);
+  const details = [
+    step.isUndone && format.t('history.isUndone'),
+    format.when(step.takenSec),
+    describeFields(step, format),
+  ];
   return (
-    <Card flush style={styles.card}>
+    <Card flush style={[styles.card, step.isUndone && styles.undone]}>
       <Row
         icon={step.isUndone ? 'arrow-redo-outline' : 'arrow-undo-outline'}
+        isUncut
         title={describeStep(step, format)}
-        detail={step.isUndone ? format.t('history.undoneAt', { when }) : when}
+        detail={details.filter(Boolean).join(' · ')}
         onPress={() => reverseStep(step, { others: step.stepsBetween, alwaysAsks: true })}
       />
     </Card>
@@ -78,4 +83,5 @@ export function HistoryList() {
 const styles = StyleSheet.create({
   list: { gap: 0 },
   card: { marginTop: 8, paddingVertical: 0, borderRadius: RADIUS.tile },
+  undone: { backgroundColor: 'transparent', borderStyle: 'dashed', boxShadow: 'none' },
 });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { isOldStep } from '../../domain/steps';
 import { redo, undo } from '../../hooks/actions';
 import { currentFormat } from '../../hooks/useFormat';
-import { describeStep } from '../../i18n/steps';
+import { describeFields, describeStep } from '../../i18n/steps';
 import { useTicker } from '../../store/ticker';
 import { ask } from '../common/Dialog';
 
@@ -16,6 +16,7 @@ export async function reverseStep(step, { others = 0, alwaysAsks = false } = {})
   if (alwaysAsks || isOldStep(step, useTicker.getState().nowSec)) {
     const lines = [
       describeStep(step, format),
+      describeFields(step, format),
       t('history.taken', { when: format.when(step.takenSec) }),
       others > 0 && t(`history.${verb}Others`, { count: others }),
     ];

@@ -6,7 +6,7 @@
 import { dequal } from 'dequal/lite';
 import { reviseBlock } from '../block';
 import { entryDateOf, rowField } from '../blockDraft';
-import { PLAIN_FIELDS } from '../blockFields';
+import { BLOCK_FIELDS, PLAIN_FIELDS } from '../blockFields';
 import { entryToDraft, parseEntry } from '../entries';
 import { indexById } from '../ids';
 import { parseMetricValue } from '../metrics';
@@ -111,4 +111,10 @@ export function amendBlock(moment, versions, { decimalMark, metricDefs }) {
       metrics: () => parseRows('metrics', metricRows, parseMetricRow),
     }),
   });
+}
+
+/** What differs between two versions of a block, as keys under `block.fields` in the wording. */
+export function differingFields(stored, amended) {
+  const fields = ['startSec', 'endSec', 'categoryId', ...Object.keys(BLOCK_FIELDS)];
+  return fields.filter((field) => !dequal(stored[field], amended[field]));
 }

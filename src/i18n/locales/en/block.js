@@ -22,6 +22,18 @@ export default {
     saveFirst: 'Save first to split, insert, merge or move a boundary.',
     deleteTitle: 'Delete this block?',
     deleteMessage: 'Its time becomes Unrecorded and its details go with it. Upkeep stays with its item.',
+    fields: {
+      startSec: 'start',
+      endSec: 'end',
+      categoryId: 'category',
+      note: 'note',
+      emotion: 'emotion',
+      todoId: 'todo',
+      links: 'names',
+      entries: 'money',
+      photos: 'photos',
+      metrics: 'metrics',
+    },
     add: {
       person: 'Add people',
       place: 'Add places',

@@ -21,6 +21,18 @@ export default {
     saveFirst: '先保存，才能拆分、插入、合并或移动分界。',
     deleteTitle: '删除这个时间块？',
     deleteMessage: '这段时间会变为未记录，其中的内容一并删除。养护费用仍留在对应物品下。',
+    fields: {
+      startSec: '开始时间',
+      endSec: '结束时间',
+      categoryId: '类别',
+      note: '备注',
+      emotion: '心情',
+      todoId: '待办',
+      links: '关联',
+      entries: '收支',
+      photos: '照片',
+      metrics: '指标',
+    },
     add: {
       person: '添加人物',
       place: '添加地点',

@@ -37,7 +37,7 @@ export default {
   },
   history: {
     title: '历史记录',
-    about: '最近 {{days}} 天的改动。点一项即可撤销。',
+    about: '最近 {{days}} 天的改动。点一项即可撤销它和之后的改动。',
     empty: '你的改动会在这里保留 {{days}} 天，随时可以撤销。',
     undo: '撤销',
     redo: '重做',
@@ -51,7 +51,8 @@ export default {
     redone: '重做了：{{step}}',
     undoneMany: '撤销了 {{count, number}} 步，起自：{{step}}',
     redoneMany: '重做了 {{count, number}} 步，直到：{{step}}',
-    undoneAt: '{{when}} · 已撤销',
+    isUndone: '已撤销',
+    fields: '改动：{{fields}}',
     clear: '清空历史记录',
     clearTitle: '清空历史记录？',
     clearMessage: '现有记录保持不变。已删除的内容将无法再找回。',
