@@ -7,7 +7,7 @@ import { DamageNotice } from '../../src/components/safety/DamageNotice';
 import { useCategories } from '../../src/hooks/categories';
 import { useLiveQuery } from '../../src/hooks/data';
 import { useDay } from '../../src/hooks/ledger';
-import { loadPresent } from '../../src/services/ledgerReads';
+import { loadPresent } from '../../src/services/present';
 import { useSelectedDay } from '../../src/store/selectedDay';
 
 export default function LedgerTab() {

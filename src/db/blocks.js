@@ -68,7 +68,13 @@ export const selectNeighbours = async (sql, { startSec }) => ({
 
 export const selectFirstStart = async (sql) => (await sql.get('SELECT min(start_sec) AS sec FROM blocks')).sec;
 
-/** Names by id of all that the blocks link to or keep up, and of their todos. A tag's name here is its path. */
+/** SQL for the name of the person, place, item, tag or todo with that `id`. A tag's name here is its path. */
+export const nameOf = (id) => `coalesce(
+  (SELECT name FROM people WHERE id = ${id}), (SELECT name FROM places WHERE id = ${id}),
+  (SELECT name FROM items WHERE id = ${id}), (SELECT path FROM tags WHERE id = ${id}),
+  (SELECT title FROM todos WHERE id = ${id}))`;
+
+/** Names by id of all that the blocks link to or keep up, and of their todos. */
 export async function selectLinkedNames(sql, blocks) {
   const ids = new Set(
     blocks.flatMap(({ links, entries, todoId = null }) => [
@@ -80,11 +86,7 @@ export async function selectLinkedNames(sql, blocks) {
   ids.delete(null);
   if (!ids.size) return {};
   const { names } = await sql.get(
-    `SELECT json_group_object(value, coalesce(
-       (SELECT name FROM people WHERE id = value), (SELECT name FROM places WHERE id = value),
-       (SELECT name FROM items WHERE id = value), (SELECT path FROM tags WHERE id = value),
-       (SELECT title FROM todos WHERE id = value))) AS names_json
-     FROM json_each(:ids)`,
+    `SELECT json_group_object(value, ${nameOf('value')}) AS names_json FROM json_each(:ids)`,
     { ids: [...ids] },
   );
   return names;

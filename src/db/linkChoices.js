@@ -30,15 +30,6 @@ export const selectUsualIds = async (sql, { kind, categoryId }) =>
     )
   ).map((row) => row.refId);
 
-/** The links of the category's last block before `beforeSec`, retired items aside. */
-export const selectPreviousLinks = (sql, { categoryId, beforeSec }) =>
-  sql.all(
-    `SELECT kind, ref_id FROM block_links
-     WHERE start_sec = (SELECT max(start_sec) FROM blocks WHERE category_id = :categoryId AND start_sec < :beforeSec)
-       AND NOT EXISTS (SELECT 1 FROM items WHERE id = ref_id AND status = 'retired')`,
-    { categoryId, beforeSec },
-  );
-
 export const selectByNameKey = (sql, table, nameKey) =>
   sql.get(`SELECT id, name FROM ${table} WHERE name_key = :nameKey`, { nameKey });
 

@@ -2,6 +2,7 @@ import { Refusal } from '../domain/refusal';
 import { deleteAllSteps } from './journal';
 import ledger from './migrations/001-ledger';
 import appearance from './migrations/002-appearance';
+import habits from './migrations/002-habits';
 import items from './migrations/002-items';
 import journal from './migrations/002-journal';
 
@@ -9,7 +10,7 @@ import journal from './migrations/002-journal';
  * Append only: a released migration never changes. Its position, from 1, is the version that it produces.
  * Each is a script of SQL, an async function of `sql`, or a list of those.
  */
-export const MIGRATIONS = [ledger, [journal, appearance, items]];
+export const MIGRATIONS = [ledger, [journal, appearance, items, habits]];
 
 const FIRST_WITH_JOURNAL = 2;
 

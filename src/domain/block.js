@@ -1,10 +1,11 @@
 import { OWNED_LISTS, emptyFields, fieldsWhere, mapFields } from './blockFields';
+import { linksAsCategory, startingLinks } from './habits/usualLinks';
 import { compareText } from './text';
 
 /*
  * A whole block is { id, startSec, endSec, categoryId, zone, createdSec, updatedSec } and the fields of
  * `blockFields.js`. A link is { kind, refId }.
- * Functions that make or change one take a `moment`: { nowSec, zone, newId }.
+ * Functions that make or change one take a `moment`: { nowSec, zone, newId }, and the categories' `usualLinks` if they count.
  */
 
 export const LINK_KINDS = ['person', 'place', 'item', 'tag'];
@@ -21,23 +22,32 @@ const inStoredOrder = (block) => ({
   ...mapFields(OWNED_LISTS, (list) => [...block[list]].sort(byId)),
 });
 
-export const makeBlock = (moment, fields) =>
-  inStoredOrder({
+export function makeBlock(moment, fields) {
+  const { nowSec, zone, usualLinks = [] } = moment;
+  const block = {
     id: moment.newId(),
     endSec: null,
-    zone: moment.zone,
-    createdSec: moment.nowSec,
-    updatedSec: moment.nowSec,
+    zone,
+    createdSec: nowSec,
+    updatedSec: nowSec,
     ...emptyFields(),
     ...fields,
-  });
+  };
+  return inStoredOrder({ ...block, links: fields.links ?? startingLinks(usualLinks, block) });
+}
 
 const ENDED_WITH_CATEGORY = emptyFields(fieldsWhere((field) => field.endsWithCategory));
 
 export function reviseBlock(moment, block, fields) {
-  const isRecategorised = (fields.categoryId ?? block.categoryId) !== block.categoryId;
-  return inStoredOrder({ ...block, ...(isRecategorised && ENDED_WITH_CATEGORY), ...fields, updatedSec: moment.nowSec });
+  const { categoryId = block.categoryId } = fields;
+  const recategorised = categoryId !== block.categoryId && {
+    ...ENDED_WITH_CATEGORY,
+    links: linksAsCategory(moment.usualLinks ?? [], block, categoryId),
+  };
+  return inStoredOrder({ ...block, ...recategorised, ...fields, updatedSec: moment.nowSec });
 }
+
+export const addLinks = (moment, block, links) => reviseBlock(moment, block, { links: [...block.links, ...links] });
 
 export const linkedIds = (block, kind) => block.links.filter((link) => link.kind === kind).map((link) => link.refId);
 

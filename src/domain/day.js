@@ -33,7 +33,8 @@ export function segmentDay({ startSec, endSec, blocks }, nowSec) {
 export const segmentLength = (segment) => segment.endSec - segment.startSec;
 
 /** The seconds since Stop are not yet worth calling a gap. */
-const isJustOpened = (gap, nowSec) => gap.endSec === nowSec && segmentLength(gap) < MINUTE_SEC;
+export const withoutFreshGap = (segments, nowSec) =>
+  segments.filter((segment) => segment.block || segment.endSec !== nowSec || segmentLength(segment) >= MINUTE_SEC);
 
 export function summariseDay(segments, nowSec) {
   const gaps = segments.filter((segment) => !segment.block);
@@ -43,6 +44,6 @@ export function summariseDay(segments, nowSec) {
   return {
     recordedSec: sumOf(segments, soFar) - unrecordedSec,
     unrecordedSec,
-    gaps: gaps.filter((gap) => !isJustOpened(gap, nowSec)),
+    gaps: withoutFreshGap(gaps, nowSec),
   };
 }

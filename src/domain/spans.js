@@ -7,6 +7,14 @@ export const endSoFar = (block, nowSec) => block.endSec ?? Math.max(nowSec, bloc
 
 export const lengthSoFar = (block, nowSec) => endSoFar(block, nowSec) - block.startSec;
 
+const endOrNever = ({ endSec }) => endSec ?? Infinity;
+
+export const overlaps = (a, b) => a.startSec < endOrNever(b) && b.startSec < endOrNever(a);
+
+export const covers = (outer, inner) => outer.startSec <= inner.startSec && endOrNever(inner) <= endOrNever(outer);
+
+export const inTimeOrder = (spans) => [...spans].sort((a, b) => a.startSec - b.startSec);
+
 export const clampTo = (value, low, high) => Math.min(Math.max(value, low), high);
 
 /** Seconds of the block that fall inside the span. */

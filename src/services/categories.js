@@ -1,11 +1,15 @@
 import { countCategoryUses, selectCategories, selectCategoryTitle } from '../db/categories';
 import { deleteRecords, selectRecords, updateRecord } from '../db/rows';
+import { selectUsualLinks, upsertUsualLinks } from '../db/usualLinks';
 import { QUICK_PLACES, leastUsedColor } from '../domain/categories';
 import { iconToKeep } from '../domain/categoryIcons';
+import { usualChoices } from '../domain/habits/usualLinks';
+import { isAmong } from '../domain/links';
 import { Refusal, mustExist, parseFields } from '../domain/refusal';
 import { TEXT_LIMITS, findNamed, nameColumns, parseName, refuseTakenName } from '../domain/text';
 import { withAncestors, withDescendants } from '../domain/trees';
 import { writeStep } from './history';
+import { insertMissingNames } from './linkChoices';
 import { deletedStep, savedStep, selectExisting, upsertRecord } from './records';
 
 export const loadCategories = (env) => env.db.read(selectCategories);
@@ -34,8 +38,16 @@ function firstFreePlace(categories) {
   return place;
 }
 
-/** Creates a category, or with an `id` changes the fields given. */
-export const saveCategory = (env, { id, ...fields }) =>
+/** One that is taken off counts as declined, so that the app does not offer it straight back. */
+async function replaceUsualLinks(sql, moment, categoryId, choices) {
+  const links = await insertMissingNames(sql, moment, choices);
+  const removed = usualChoices(await selectUsualLinks(sql), categoryId).filter((link) => !isAmong(links, link));
+  await upsertUsualLinks(sql, moment, categoryId, removed, { isDeclined: true });
+  await upsertUsualLinks(sql, moment, categoryId, links, { isDeclined: false });
+}
+
+/** Creates a category, or with an `id` changes the fields given. `links` are what each new block of it starts with. */
+export const saveCategory = (env, { id, links, ...fields }) =>
   writeStep(env, async (sql, moment) => {
     const categories = await selectRecords(sql, 'categories');
     const stored = id
@@ -57,6 +69,7 @@ export const saveCategory = (env, { id, ...fields }) =>
       pinPlace: isPinned,
     };
     const savedId = await upsertRecord(sql, moment, 'categories', id, row);
+    if (links) await replaceUsualLinks(sql, moment, savedId, links);
     return savedStep('category', id, { id: savedId, name: await selectCategoryTitle(sql, savedId) });
   });
 

@@ -9,10 +9,11 @@ import {
 } from '../db/blocks';
 import { selectCategoryTitle } from '../db/categories';
 import { applyChange } from '../db/changes';
+import { selectUsualLinks } from '../db/usualLinks';
 import { REPAIR_REACH_BLOCKS, planClockRepair } from '../domain/edits/clockRepair';
 import { planBackfill, planExtend, slotBetween } from '../domain/edits/fill';
-import { START_REACH_BLOCKS, planDrop, planStart, planStop } from '../domain/edits/live';
-import { planBoundaryMove, planDelete, planInsert, planMerge, planSplit } from '../domain/edits/reshape';
+import { START_REACH_BLOCKS, isSlip, planDrop, planStart, planStop } from '../domain/edits/live';
+import { planBoundaryMove, planCut, planDelete, planInsert, planMerge, planSplit } from '../domain/edits/reshape';
 import { Refusal, mustExist } from '../domain/refusal';
 import { isLive } from '../domain/spans';
 import { writeStep } from './history';
@@ -33,6 +34,10 @@ export async function applyEdit(sql, kind, change, { block, otherBlock, sec, fie
   };
   return { kind, about, ...change };
 }
+
+/** A step that may make a block, whose `moment` therefore knows what each category's blocks start with. */
+export const writeMakingStep = (env, work) =>
+  writeStep(env, async (sql, moment) => work(sql, { ...moment, usualLinks: await selectUsualLinks(sql) }));
 
 /** The options with their instants in whole seconds. Null would count as 1970, and NaN pass every comparison. */
 function inWholeSeconds(options = {}) {
@@ -58,15 +63,18 @@ async function selectPair(sql, blockIds) {
   return [first, mustExist(second)];
 }
 
+/** Its step names the `slip` that it leaves behind, if it does. */
 export async function applyStart(sql, moment, options) {
   // Only a start in the past can touch more than the last block.
   const latest = await selectLatestBlocks(sql, options.atSec === undefined ? 1 : START_REACH_BLOCKS);
   const change = planStart(moment, latest, inWholeSeconds(options));
-  return applyEdit(sql, 'start', change, { block: change.after.at(-1) });
+  const ended = change.after.at(-2);
+  const slip = ended && isSlip(ended, moment.usualLinks) ? ended : null;
+  return { ...(await applyEdit(sql, 'start', change, { block: change.after.at(-1) })), slip };
 }
 
 /** Options: `categoryId`, and optionally `atSec` (started earlier), `replacesDetails` and `links`. */
-export const startBlock = (env, options) => writeStep(env, (sql, moment) => applyStart(sql, moment, options));
+export const startBlock = (env, options) => writeMakingStep(env, (sql, moment) => applyStart(sql, moment, options));
 
 export const stopBlock = (env, options) =>
   writeStep(env, async (sql, moment) => {
@@ -76,7 +84,7 @@ export const stopBlock = (env, options) =>
   });
 
 export const dropSlip = (env, { blockId }) =>
-  writeStep(env, async (sql, moment) => {
+  writeMakingStep(env, async (sql, moment) => {
     const block = mustExist(await selectBlock(sql, blockId));
     const change = planDrop(moment, block, await selectBlockAfter(sql, block.startSec));
     return applyEdit(sql, 'drop', change, { block });
@@ -93,7 +101,7 @@ export const repairClock = (env, shownSec = Infinity) =>
   });
 
 export const backfillSlot = (env, given) =>
-  writeStep(env, async (sql, moment) => {
+  writeMakingStep(env, async (sql, moment) => {
     const options = inWholeSeconds(given);
     const change = planBackfill(moment, await selectSlot(sql, options.slotSec, moment.nowSec), options);
     return applyEdit(sql, 'backfill', change, { block: change.after[0] });
@@ -107,14 +115,21 @@ export const extendOverSlot = (env, given) =>
   });
 
 export const splitBlock = (env, options) =>
-  writeStep(env, async (sql, moment) => {
+  writeMakingStep(env, async (sql, moment) => {
     const block = mustExist(await selectBlock(sql, options.blockId));
     const change = planSplit(moment, block, inWholeSeconds(options));
     return applyEdit(sql, 'split', change, { block, sec: change.after[1].startSec });
   });
 
-export const insertIntoBlock = (env, given) =>
+export const cutBlock = (env, options) =>
   writeStep(env, async (sql, moment) => {
+    const block = mustExist(await selectBlock(sql, options.blockId));
+    const change = planCut(moment, block, inWholeSeconds(options));
+    return applyEdit(sql, 'stop', change, { block, sec: change.after[0].endSec });
+  });
+
+export const insertIntoBlock = (env, given) =>
+  writeMakingStep(env, async (sql, moment) => {
     const options = inWholeSeconds(given);
     const change = planInsert(moment, mustExist(await selectBlock(sql, options.blockId)), options);
     const inserted = change.after.find((block) => block.startSec === options.startSec);

@@ -1,17 +1,12 @@
 import {
-  selectBlockBefore,
   selectBlocksAround,
   selectBlocksInSpan,
-  selectLastBlock,
   selectLatestBlocks,
   selectLinkedNames,
   selectRecordedSeconds,
 } from '../db/blocks';
-import { selectEpisodes } from '../db/habits';
 import { selectRecord } from '../db/rows';
 import { listDates } from '../domain/dates';
-import { scoreNext } from '../domain/habits/next';
-import { isLive } from '../domain/spans';
 import { spanOfDay } from '../domain/zones';
 
 /** The whole blocks that meet a date, and the names that they refer to. */
@@ -22,19 +17,6 @@ export async function selectWholeDay(sql, date, zone) {
 }
 
 export const loadDay = (env, date) => env.db.read((sql) => selectWholeDay(sql, date, env.clock.zone()));
-
-/** The ledger's growing end: the last block, the one before it if that one is live, and what tends to come next. */
-export const loadPresent = (env) =>
-  env.db.read(async (sql) => {
-    const last = await selectLastBlock(sql);
-    const live = last && isLive(last) ? last : null;
-    return {
-      last,
-      live,
-      beforeLive: live && (await selectBlockBefore(sql, live.startSec)),
-      habits: scoreNext(await selectEpisodes(sql), { atSec: env.clock.nowSec(), zone: env.clock.zone() }),
-    };
-  });
 
 export const loadLatestBlocks = (env, limit) => env.db.read((sql) => selectLatestBlocks(sql, limit));
 

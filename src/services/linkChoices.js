@@ -1,15 +1,15 @@
-import { selectLinkedNames } from '../db/blocks';
+import { selectPrecedents } from '../db/habits';
 import {
   selectActiveItemNamed,
   selectByNameKey,
   selectChildTag,
   selectLinkOptions,
-  selectPreviousLinks,
   selectRetiredItems,
   selectUsualIds,
 } from '../db/linkChoices';
 import { selectProfile } from '../db/profile';
 import { TABLE_OF, insertRecords } from '../db/rows';
+import { linksAsBefore } from '../domain/habits/companions';
 import { indexById } from '../domain/ids';
 import { parseTagPath, tagsAsOptions } from '../domain/links';
 import { nameColumns, nameKey, parseName } from '../domain/text';
@@ -27,13 +27,9 @@ export const loadLinkOptions = (env, kind, categoryId) =>
     return { options, usual, retired: kind === 'item' ? await selectRetiredItems(sql) : [] };
   });
 
-/** What "Same as last time" would fill in. */
-export const loadPreviousChoices = (env, categoryId, beforeSec) =>
-  env.db.read(async (sql) => {
-    const links = await selectPreviousLinks(sql, { categoryId, beforeSec });
-    const names = await selectLinkedNames(sql, [{ links, entries: [] }]);
-    return links.map((link) => ({ ...link, name: names[link.refId] }));
-  });
+/** What "Same as before" would fill in. */
+export const loadPreviousChoices = (env, categoryId, startSec) =>
+  env.db.read(async (sql) => linksAsBefore(await selectPrecedents(sql, { categoryId, startSec })));
 
 async function insertNamed(sql, moment, table, name, fields) {
   const row = { id: moment.newId(), ...nameColumns(name), ...fields };

@@ -28,7 +28,7 @@ test('Undo lets go of the blocks selected for a merge', async ({ app }) => {
 
 test('a block of several days is split, and switched from, on a chosen date', async ({ app, page }) => {
   await app.launch({ now: '11:00', seed: leftRunning });
-  await app.tap('Correct');
+  await app.tap(/^Open the live block/);
   await app.tap('Split');
   await app.field('Split at date').fill('2026-06-07');
   await app.field('Split at time').fill('17:00');

@@ -107,7 +107,7 @@ test('the picker draws a screenful of 2,000 names, the usual first, and finds an
   await expect(app.control(/^Add “/)).toBeHidden();
   await search(page).press('Enter');
   await app.tap('Done');
-  await app.tap('Same as last time');
+  await app.tap('Same as before');
   await expect(page.getByRole('button', { name: /^Remove Person/ })).toHaveText([/Person 1999/, /Person 777/]);
 });
 

@@ -168,7 +168,7 @@ describe('names', () => {
     expect(() => parseChoice('tag', offer, ' / ')).toThrow('errors.nameRequired');
   });
 
-  test('usual items and “Same as last time” follow the category and leave retired items out', async () => {
+  test('usual items and “Same as before” follow the category and leave retired items out', async () => {
     const [desk, laptop, book] = await Promise.all(
       ['Desk', 'Laptop', 'Book'].map((name) => ledger.addNamed('item', name)),
     );
@@ -181,7 +181,10 @@ describe('names', () => {
       ['Book', 'Desk', 'Laptop'],
       ['Laptop', 'Desk'],
     ]);
-    expect(namesOf(await loadPreviousChoices(ledger.env, ledger.category.Work, at('09:00')))).toEqual(['Laptop']);
+    expect(namesOf(await loadPreviousChoices(ledger.env, ledger.category.Work, at('09:00')))).toEqual([
+      'Laptop',
+      'Desk',
+    ]);
   });
 });
 

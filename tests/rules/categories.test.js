@@ -10,7 +10,7 @@ import {
 } from '../../src/services/categories';
 import { undoSteps } from '../../src/services/history';
 import { deleteBlock, stopBlock } from '../../src/services/ledgerEdits';
-import { loadPresent } from '../../src/services/ledgerReads';
+import { loadPresent } from '../../src/services/present';
 import { ZONE, createLedger, refusal } from '../support/ledger';
 
 let ledger, env, category;

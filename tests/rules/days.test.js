@@ -3,7 +3,8 @@ import { lengthSoFar } from '../../src/domain/spans';
 import { timeAt } from '../../src/domain/zones';
 import { loadExtent } from '../../src/services/export/extent';
 import { startBlock, stopBlock } from '../../src/services/ledgerEdits';
-import { loadCoverage, loadDay, loadPresent } from '../../src/services/ledgerReads';
+import { loadCoverage, loadDay } from '../../src/services/ledgerReads';
+import { loadPresent } from '../../src/services/present';
 import { TODAY, at, createLedger } from '../support/ledger';
 import { addReferences } from '../support/ledgerDetails';
 

@@ -69,7 +69,7 @@ function argumentsFor({ env, category, time }, known, blocks, [which, first, sec
     env,
     blockId: block.id,
     blockIds: [block.id, next.id],
-    slipId: (blocks.find(isSlip) ?? block).id,
+    slipId: (blocks.find((one) => isSlip(one)) ?? block).id,
     categoryId: flag(1) ? category.Work : category.Rest,
     links: flag(2) ? [known.sam, known.bike] : [],
     side: flag(0) ? 'previous' : 'next',

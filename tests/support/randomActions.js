@@ -6,11 +6,13 @@ import * as budgets from '../../src/services/budgets';
 import * as categories from '../../src/services/categories';
 import { saveAddendum } from '../../src/services/diary';
 import * as directory from '../../src/services/directory';
+import * as habits from '../../src/services/habits';
 import * as items from '../../src/services/items';
 import * as edits from '../../src/services/ledgerEdits';
 import { deleteMetric, saveMetricDef } from '../../src/services/metrics';
 import * as reflections from '../../src/services/reflections';
 import * as todos from '../../src/services/todos';
+import { saveUsualDraft } from '../../src/services/usualDraft';
 import { AWKWARD_NOTE } from './backupLedger';
 import { openDraft, typedEntries, typedName } from './blockDraft';
 import { TODAY } from './ledger';
@@ -87,6 +89,17 @@ export const LEDGER_ACTIONS = {
   insert: ({ env, blockId, span, categoryId }) => edits.insertIntoBlock(env, { blockId, categoryId, ...span }),
   merge: ({ env, blockIds }) => edits.mergeBlocks(env, { blockIds, emotion: 1, todoId: null }),
   boundary: ({ env, blockIds, span }) => edits.moveBoundary(env, { blockIds, atSec: span.endSec }),
+  cut: ({ env, blockId, span }) => edits.cutBlock(env, { blockId, atSec: span.endSec }),
+  saveUsualDraft: ({ env, slot, categoryId }) => saveUsualDraft(env, [{ ...slot, categoryId }]),
+  saveNote: ({ env, blockId, note }) => habits.saveNote(env, blockId, note()),
+  saveEmotion: ({ env, blockId, chance }) => habits.saveEmotion(env, blockId, chance.pick([null, 0, 2])),
+  addCompanion: ({ env, blockId, word }) =>
+    habits.addCompanion(
+      env,
+      blockId,
+      { entry: { amountMinor: 380, currency: 'EUR', direction: 'expense', label: word() } },
+      '',
+    ),
   deleteBlock: ({ env, blockId }) => edits.deleteBlock(env, { blockId }),
   saveDetails,
   async saveTimes({ env, block, span, chance }) {
@@ -147,7 +160,12 @@ export const ACTIONS = {
       parentId: perhapsId('categories') ?? null,
       icon: chance.pick([null, 'star']),
       isPinned: chance.happens(0.5),
+      links: ['person', 'item', 'tag'].filter(() => chance.happens(0.5)).map((kind) => typedName(kind, word())),
     }),
+  answerHabit({ env, blockId, anyId, chance }) {
+    const links = [{ kind: 'place', refId: anyId('places') }];
+    return habits.answerHabit(env, blockId, { links, isDeclined: chance.happens(0.5) }, '');
+  },
   archiveCategory: ({ env, categoryId }) => categories.archiveCategory(env, categoryId),
   restoreCategory: ({ env, anyId }) => categories.restoreCategory(env, anyId('categories', 'is_archived')),
   deleteCategory: ({ env, categoryId }) => categories.deleteCategory(env, categoryId),

@@ -2,6 +2,7 @@ import { i18n } from '../../src/i18n';
 import { TODAY } from './ledger';
 
 const CLOSE = { key: 'Escape' };
+const LONG_BLOCK = 'end_sec - start_sec > 3600';
 const tab = (name) => ({ name, role: 'tab' });
 
 /**
@@ -26,7 +27,12 @@ const stopsOf = (idOf) => [
   ['expense', CLOSE, 'block.add.expense', 'common.save'],
   ['discard', 'common.back'],
   ['backfill', 'discard.confirm', 'ledger.unrecorded'],
-  ['diary', CLOSE, tab('tabs.diary')],
+  ['usual draft', 'usual.action'],
+  ['drafted block', 'usual.drafted'],
+  ['note', CLOSE, 'discard.confirm', 'live.note'],
+  ['emotion', CLOSE, 'live.emotion'],
+  ['catch up', CLOSE, `/block/${idOf('blocks', LONG_BLOCK)}`, 'catchUp.action'],
+  ['diary', '/', tab('tabs.diary')],
   ['word', 'export.word.action'],
   ['review', CLOSE, tab('tabs.review')],
   ['review of a year', tab('period.levels.year')],
@@ -68,7 +74,8 @@ function labelPattern(key, language) {
 
 /** Walks through the app, which must hold `raw`'s well-filled ledger, and calls `visit(name)` at each stop. */
 export async function tourApp({ app, page, language, raw }, visit) {
-  const idOf = (table) => raw.prepare(`SELECT min(id) FROM ${table}`).pluck().get();
+  const idOf = (table, condition = 'TRUE') =>
+    raw.prepare(`SELECT min(id) FROM ${table} WHERE ${condition}`).pluck().get();
   async function take(step) {
     const { name = step, role, key } = step;
     if (key) return page.keyboard.press(key);

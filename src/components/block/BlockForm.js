@@ -19,7 +19,7 @@ import { BlockSlab } from './BlockSlab';
 import { DetailTiles } from './DetailTiles';
 import { EmotionField } from './EmotionField';
 import { EntryList } from './EntryList';
-import { LinkedNames, SameAsLastTime } from './LinkedNames';
+import { LinkedNames, SameAsBefore } from './LinkedNames';
 import { MetricList } from './MetricList';
 import { TimesCard } from './TimesCard';
 
@@ -48,7 +48,7 @@ export function BlockForm({ block, names, previous, next }) {
       <BlockSlab form={form} block={block} names={names} />
       <TimesCard form={form} block={block} previous={previous} next={next} />
       <DetailTiles form={form} block={block} onAddPhoto={() => setPhotoRequests(photoRequests + 1)} />
-      <SameAsLastTime form={form} block={block} />
+      <SameAsBefore form={form} block={block} />
       <LinkedNames form={form} />
       {(photoRequests > 0 || base.photos.length > 0 || form.values.photos.length > 0) && (
         <PhotoField key={photoRequests} form={form} label={t('kinds.photo')} startsOpen={photoRequests > 0} />

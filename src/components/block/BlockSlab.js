@@ -1,8 +1,11 @@
 import { StyleSheet } from 'react-native';
+import { linksAsCategory } from '../../domain/habits/usualLinks';
 import { isLive, lengthSoFar } from '../../domain/spans';
 import { timeAt } from '../../domain/zones';
 import { useCategories } from '../../hooks/categories';
+import { callService } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadUsualLinks } from '../../services/habits';
 import { useCoarseNow } from '../../store/ticker';
 import { pickCategory } from '../category/CategoryField';
 import { CategoryIcon } from '../category/CategoryIcon';
@@ -44,7 +47,9 @@ export function BlockSlab({ form, block, names }) {
 
   async function pick() {
     const categoryId = await pickCategory({ value: draft.categoryId });
-    if (categoryId) form.set({ categoryId });
+    if (!categoryId) return;
+    const usual = await callService(loadUsualLinks);
+    form.set((values) => ({ categoryId, links: linksAsCategory(usual, { ...values, zone: format.zone }, categoryId) }));
   }
 
   return (

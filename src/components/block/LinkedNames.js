@@ -13,17 +13,17 @@ import { pickLinks } from '../link/LinkPicker';
 const ofKind = (links, kind) => links.filter((link) => link.kind === kind);
 
 /** Opens the picker on one kind of the draft's links. */
-export const editLinks = (form, kind) =>
+export const editLinks = (form, kind, categoryId = form.values.categoryId) =>
   pickLinks({
     kind,
-    categoryId: form.values.categoryId,
+    categoryId,
     value: ofKind(form.values.links, kind),
     onChange: (chosen) =>
       form.set(({ links }) => ({ links: [...links.filter((link) => link.kind !== kind), ...chosen] })),
   });
 
-/** Offers what the category's previous block linked to and the draft does not. */
-export function SameAsLastTime({ form, block }) {
+/** Offers what the category's last few blocks linked to and the draft does not. */
+export function SameAsBefore({ form, block }) {
   const { t, list } = useFormat();
   const { categoryId, links } = form.values;
   const { data = [] } = useLiveQuery(loadPreviousChoices, categoryId, block.startSec);
@@ -33,8 +33,8 @@ export function SameAsLastTime({ form, block }) {
     <Card flush>
       <Row
         icon="repeat-outline"
-        title={t('block.sameAsLast')}
-        label={t('block.sameAsLast')}
+        title={t('block.sameAsBefore')}
+        label={t('block.sameAsBefore')}
         detail={list(missing.map((choice) => choice.name))}
         onPress={() => form.set({ links: withChoices(links, missing) })}
       />

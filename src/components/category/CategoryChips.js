@@ -17,9 +17,9 @@ const Grid = ({ style, ...props }) => <View style={[styles.grid, style]} {...pro
 
 /**
  * Every active category, one tap each, under a row of the first `likelyIds` (by default, what tends to come now).
- * One can be made here, and changed by a long press or after Edit.
+ * `detailOf(id)` puts a few words under each. One can be made here, and changed by a long press or after Edit.
  */
-export function CategoryChips({ label, value, likelyIds, onPick }) {
+export function CategoryChips({ label, value, likelyIds, detailOf, onPick }) {
   const { t } = useFormat();
   const { active, byId } = useCategories();
   const usualIds = useLikelyIds();
@@ -46,6 +46,7 @@ export function CategoryChips({ label, value, likelyIds, onPick }) {
       label={category.title}
       name={category.name}
       overline={category.parentId !== head?.id && byId[category.parentId]?.name}
+      detail={detailOf && !isEditing ? detailOf(category.id) : undefined}
       mark={isEditing ? 'pencil' : category.pinPlace !== null && 'pin'}
       isFramed={isFramed}
       isChosen={value === undefined || isEditing ? undefined : category.id === value}

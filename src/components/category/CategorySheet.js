@@ -1,12 +1,15 @@
 import { CATEGORY_COLORS, leastUsedColor } from '../../domain/categories';
 import { CATEGORY_ICONS, iconToKeep, iconToShow } from '../../domain/categoryIcons';
+import { usualChoices } from '../../domain/habits/usualLinks';
 import { TEXT_LIMITS } from '../../domain/text';
 import { withDescendants } from '../../domain/trees';
 import { useCategories } from '../../hooks/categories';
 import { runAction } from '../../hooks/actions';
+import { callService } from '../../hooks/data';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { saveCategory } from '../../services/categories';
+import { loadUsualLinks } from '../../services/habits';
 import { openOverlay } from '../../store/overlays';
 import { TARGET, themedStyles } from '../../theme';
 import { Dot } from '../common/Dot';
@@ -20,6 +23,7 @@ import { TextField } from '../common/TextField';
 import { Tick } from '../common/Tick';
 import { Touch } from '../common/Touch';
 import { CategoryIcon } from './CategoryIcon';
+import { UsualLinksField } from './UsualLinksField';
 
 function ColorField({ value, onChange }) {
   const styles = useStyles();
@@ -82,7 +86,7 @@ function ParentField({ category, value, onChange, error }) {
   );
 }
 
-function CategorySheet({ category, name = '', onDelete, close }) {
+function CategorySheet({ category, name = '', links = [], onDelete, close }) {
   const { t } = useFormat();
   const { all, byId } = useCategories();
   const form = useForm(
@@ -92,6 +96,7 @@ function CategorySheet({ category, name = '', onDelete, close }) {
       color: category?.color ?? leastUsedColor(all),
       parentId: category?.parentId ?? null,
       isPinned: Boolean(category) && category.pinPlace !== null,
+      links,
     },
     { kind: 'category', id: category?.id, name },
   );
@@ -108,13 +113,17 @@ function CategorySheet({ category, name = '', onDelete, close }) {
       <IconField icons={CATEGORY_ICONS} {...form.field('icon')} value={iconToShow(draft, byId[draft.parentId])} />
       <ColorField {...form.field('color')} />
       <ParentField category={category} {...form.field('parentId')} />
+      <UsualLinksField form={form} categoryId={category?.id} />
       {!category?.isArchived && <Tick title={t('category.pin')} {...form.field('isPinned')} />}
     </FormSheet>
   );
 }
 
 /** Edits a category, or makes one. Resolves to the step, with its `id`, once saved. `onDelete` adds a bin. */
-export const editCategory = (category, onDelete) => openOverlay(CategorySheet, { category, onDelete });
+export async function editCategory(category, onDelete) {
+  const links = usualChoices(await callService(loadUsualLinks), category?.id);
+  return openOverlay(CategorySheet, { category, links, onDelete });
+}
 
 /** Makes a category, with its name already typed. */
 export const startCategory = (name) => openOverlay(CategorySheet, { name });

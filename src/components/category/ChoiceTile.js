@@ -13,13 +13,14 @@ export function useColumns() {
 }
 
 /** A picture over a name, in a grid of `columns`. With `isChosen` it is a radio button. `mark` is a corner icon. */
-export function ChoiceTile({ columns, name, overline, mark, isChosen, isFramed, children, ...props }) {
+export function ChoiceTile({ columns, name, overline, detail, mark, isChosen, isFramed, children, ...props }) {
   const styles = useStyles();
   return (
     <View style={[styles.cell, { width: `${Math.floor(10000 / columns) / 100}%` }]}>
       <Touch
         role={isChosen === undefined ? 'button' : 'radio'}
         aria-checked={isChosen}
+        accessibilityHint={detail}
         style={[styles.tile, isFramed && styles.framed, isChosen && styles.chosen]}
         {...props}
       >
@@ -32,6 +33,11 @@ export function ChoiceTile({ columns, name, overline, mark, isChosen, isFramed, 
         <Txt variant="label" color="text" lines={4} style={styles.name}>
           {name}
         </Txt>
+        {detail ? (
+          <Txt variant="meta" color="plum" lines={1} style={styles.name}>
+            {detail}
+          </Txt>
+        ) : null}
         {isChosen || mark ? (
           <Icon
             name={isChosen ? 'checkmark-circle' : mark}

@@ -21,8 +21,20 @@ const STEP_MINUTES = 5;
  * - `range` ({ minSec, maxSec }): where a time picked alone most likely falls, which decides its date.
  * - `withDate` shows the date too; `stepRange` adds buttons that step within it.
  * - `isEnd` shows midnight as 24:00 where no date is shown.
+ * - `onOpen` hears that the keeper has gone to the time, before any pick.
  */
-export function InstantField({ label, value, onChange, edges = [], range, withDate, stepRange, isEnd, ...field }) {
+export function InstantField({
+  label,
+  value,
+  onChange,
+  edges = [],
+  range,
+  withDate,
+  stepRange,
+  isEnd,
+  onOpen,
+  ...field
+}) {
   const { t, zone, clockHours, clockTime } = useFormat();
   const [failed, setFailed] = useState(null);
   const [guessedTime, setGuessedTime] = useState(null);
@@ -91,6 +103,7 @@ export function InstantField({ label, value, onChange, edges = [], range, withDa
           value={shown.time}
           text={text}
           onChange={pickTime}
+          onOpen={onOpen}
           style={[FILL, clockHours === 12 && styles.longTime]}
         />
         {stepRange && stepButton(1, 'add-circle-outline', 'fields.later')}

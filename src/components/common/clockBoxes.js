@@ -21,10 +21,11 @@ export function DateBox({ label, value, onChange, ...box }) {
 }
 
 /** `value` is `HH:MM`, and `text` is how it is shown. A pick is reported as it would be typed. */
-export function TimeBox({ label, value, text, onChange, ...box }) {
+export function TimeBox({ label, value, text, onChange, onOpen, ...box }) {
   const { clockTime, clockHours } = useFormat();
   const today = useToday();
   async function pick() {
+    onOpen?.();
     const picked = await pickInUtc({ title: label, mode: 'time' }, today, value);
     if (picked) onChange(clockTime(picked.slice(11, 16)));
   }

@@ -30,7 +30,7 @@ export function DateBox({ label, value, onChange, isInvalid, style }) {
 const isWhole = (typed) => parseClockTime(typed) !== null && !/^[0-2](\d\d)?$/.test(typed);
 
 /** A text box, because the browser's time input cannot be told which clock to show. It reports what was typed. */
-export function TimeBox({ value, text, onChange, ...box }) {
+export function TimeBox({ value, text, onChange, onOpen, ...box }) {
   const { clockHours } = useFormat();
   const [typed, setTyped] = useState(null);
   // A time is taken as it is typed, so that what it leads to is on the screen before the next tap.
@@ -50,6 +50,7 @@ export function TimeBox({ value, text, onChange, ...box }) {
       selectTextOnFocus
       value={typed ?? text}
       onChange={type}
+      onFocus={onOpen}
       onBlur={finish}
       {...box}
     />

@@ -79,7 +79,7 @@ function YearAndMonth({ month, onPick }) {
 }
 
 /** Closes with the date picked. */
-export function CalendarSheet({ selected, close }) {
+export function CalendarSheet({ selected, title, close }) {
   const format = useFormat();
   const { t } = format;
   const [month, setMonth] = useState(firstOfMonth(selected));
@@ -90,7 +90,7 @@ export function CalendarSheet({ selected, close }) {
     setChoosingMonth(false);
   }
   return (
-    <Sheet title={t('calendar.title')} close={close}>
+    <Sheet title={title ?? t('calendar.title')} close={close}>
       {isChoosingMonth ? (
         <YearAndMonth month={month} onPick={showMonth} />
       ) : (

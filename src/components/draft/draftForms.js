@@ -1,15 +1,19 @@
 import { router } from 'expo-router';
 import { mustExist } from '../../domain/refusal';
+import { dateAt } from '../../domain/zones';
 import { callService } from '../../hooks/data';
 import { loadListing } from '../../services/directory';
 import { loadDraftedRecord } from '../../services/drafts';
 import { chooseDay } from '../../store/selectedDay';
+import { useTicker } from '../../store/ticker';
 import { editBudget } from '../budget/BudgetSheet';
+import { currentUsualDraft } from '../catchUp/usualDraft';
 import { editCategory, startCategory } from '../category/CategorySheet';
 import { editNamed } from '../directory/NamedSheet';
 import { addTag, editTag } from '../directory/TagSheets';
 import { editRetirement } from '../item/Retirement';
 import { editUpkeep } from '../item/UpkeepSheet';
+import { editNote } from '../live/quickSheets';
 import { editMetric } from '../metric/MetricSheet';
 import { editTemplate } from '../reflection/TemplateSheet';
 import { editOwnerName } from '../settings/OwnerCard';
@@ -22,6 +26,11 @@ const PAGES = {
   async block({ id }) {
     await find('blocks', id);
     router.navigate(`/block/${id}`);
+  },
+  note: async ({ id }) => editNote(await find('blocks', id)),
+  usual() {
+    const { startSec } = currentUsualDraft().span;
+    chooseDay(dateAt(startSec, useTicker.getState().zone), startSec);
   },
   async item(params) {
     await find('items', params.id);

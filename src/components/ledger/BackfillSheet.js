@@ -1,126 +1,154 @@
-import { useState } from 'react';
-import { DAY_SEC, HOUR_SEC } from '../../domain/dates';
-import { slotBetween } from '../../domain/edits/fill';
+import { useMemo, useState } from 'react';
+import { suggestFill } from '../../domain/habits/fillStep';
 import { freshSpan } from '../../domain/spanPicks';
+import { dateAt } from '../../domain/zones';
+import { runAction, undo } from '../../hooks/actions';
 import { useCategories } from '../../hooks/categories';
-import { runAction } from '../../hooks/actions';
-import { callService } from '../../hooks/data';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { describeStep } from '../../i18n/steps';
 import { backfillSlot, extendOverSlot } from '../../services/ledgerEdits';
-import { loadSlot } from '../../services/ledgerReads';
 import { openOverlay } from '../../store/overlays';
-import { useTicker } from '../../store/ticker';
+import { chooseDay } from '../../store/selectedDay';
+import { LengthChips } from '../catchUp/LengthChips';
+import { draftAsUsual } from '../catchUp/usualDraft';
 import { CategoryChips } from '../category/CategoryChips';
-import { Chip } from '../common/Chip';
+import { Button } from '../common/Button';
 import { ErrorLine } from '../common/Field';
-import { Across, Down } from '../common/Layout';
+import { Across, Down, FILL } from '../common/Layout';
 import { Sheet } from '../common/Sheet';
 import { Tick } from '../common/Tick';
+import { ExtendChips, MidnightTicks } from './GapControls';
+import { loadGap, loadRest } from './gaps';
 import { SpanFields, refuseFaultySpan, whatWasIt } from './SpanFields';
 
-/** The whole gap around `sec`, and as `part` what the day shows of it. */
-async function loadGap(sec, day) {
-  const { previous, next } = await callService(loadSlot, sec);
-  const slot = slotBetween(previous, next, useTicker.getState().nowSec);
-  const part = { startSec: Math.max(slot.startSec, day.startSec), endSec: Math.min(slot.endSec, day.endSec) };
-  return { slot, part };
+// A draft is read from its start on.
+const DRAFT_SHARE = 0.15;
+
+/**
+ * Until an end is picked, the form's own is only the limit, and each category ends where it is likely to.
+ * A first day says too little for that.
+ */
+function useSuggestions({ episodes, hasOtherDays }, { startSec, endSec, isEndPicked }) {
+  const { zone } = useFormat();
+  const { active } = useCategories();
+  const suggested = useMemo(
+    () => startSec !== null && endSec > startSec && suggestFill(episodes, active, { startSec, endSec }, zone),
+    [episodes, active, startSec, endSec, zone],
+  );
+  return { likelyIds: suggested.likelyIds, ends: {}, endSec, ...(hasOtherDays && !isEndPicked && suggested) };
 }
 
-/** Where to suggest ending beyond midnight: at the neighbour if it is near, and otherwise an hour out. */
-const beyond = (midnightSec, edgeSec) =>
-  Math.abs(edgeSec - midnightSec) < DAY_SEC ? edgeSec : midnightSec + Math.sign(edgeSec - midnightSec) * HOUR_SEC;
-
-const freshValues = ({ part }) => ({ ...freshSpan(part), keepRunning: false });
-
-function BackfillSheet({ first, day, close }) {
+/** Fills the gaps `within` a span, a block at a time. One that `isCatchingUp` leaves its last block running. */
+function BackfillSheet({ first, within, isCatchingUp, close }) {
   const format = useFormat();
   const { t } = format;
-  const { byId } = useCategories();
-  // `waiting` holds an instant of each piece that is left of the gap, besides the one shown.
-  const [{ slot, part, waiting }, setGap] = useState({ ...first, waiting: null });
-  const form = useForm(freshValues(first));
+  // The gap as it was before each step taken here, and as it is now.
+  const [gaps, setGaps] = useState([first]);
+  const gap = gaps.at(-1);
+  const { slot, part, hasOtherDays, lastStep } = gap;
+  const form = useForm({ ...freshSpan(first.part), keepRunning: isCatchingUp });
   const { startSec, endSec, keepRunning } = form.values;
-  const reachesBack = startSec !== null && startSec < part.startSec;
-  const reachesOn = endSec > part.endSec;
-  const endsNow = !slot.next && endSec === slot.endSec;
+  const suggested = useSuggestions(gap, form.values);
+  const shown = { ...form.values, endSec: suggested.endSec };
+  const endsNow = (sec) => !slot.next && sec === slot.endSec;
+  const endOf = (categoryId) => suggested.ends[categoryId] ?? shown.endSec;
+  const endsDiffer = Object.values(suggested.ends).some((sec) => sec !== shown.endSec);
+
+  function show(later) {
+    setGaps(later);
+    form.set(freshSpan(later.at(-1).part));
+  }
 
   const fill = (edit, options) =>
     form.submit(async () => {
-      refuseFaultySpan(form.values);
-      await runAction(edit, {
-        slotSec: part.startSec,
-        startSec,
-        endSec,
-        keepRunning: endsNow && keepRunning,
-        ...options,
-      });
-      const [nextSec, ...later] = [
-        ...(endSec < part.endSec ? [Math.max(endSec, part.startSec)] : []),
-        ...(startSec > part.startSec ? [part.startSec] : []),
-        ...(waiting ?? []),
-      ];
-      if (nextSec === undefined) return close(true);
-      const rest = await loadGap(nextSec, day);
-      setGap({ ...rest, waiting: later });
-      return form.set(freshValues(rest));
+      const span = { startSec, endSec: options.endSec };
+      refuseFaultySpan(span);
+      const staysLive = keepRunning && endsNow(span.endSec);
+      const step = await runAction(edit, { slotSec: part.startSec, startSec, keepRunning: staysLive, ...options });
+      const rest = await loadRest(gap, span, within);
+      return rest ? show([...gaps, { ...rest, lastStep: step }]) : close(true);
     });
 
-  const extension = (side, icon, labelKey, options) => {
-    const category = byId[slot[side].categoryId];
-    return (
-      <Chip
-        dot={category.color}
-        trailingIcon={icon}
-        title={t('ledger.backfill.extend', { category: category.title })}
-        label={t(labelKey, { category: category.title })}
-        onPress={() => fill(extendOverSlot, { side, ...options })}
-      />
-    );
-  };
+  async function stepBack() {
+    await undo(lastStep);
+    show(gaps.slice(0, -1));
+  }
 
+  const fillAsUsual = () =>
+    form.submit(async () => {
+      refuseFaultySpan(form.values);
+      await draftAsUsual({ startSec, endSec: endsNow(endSec) ? null : endSec });
+      chooseDay(dateAt(startSec, format.zone), startSec, DRAFT_SHARE);
+      close(true);
+    });
+
+  const footer = (lastStep || hasOtherDays) && (
+    <Across>
+      {lastStep && (
+        <Button
+          small
+          kind="quiet"
+          icon="arrow-undo-outline"
+          title={lastStep.about.name}
+          label={t('ledger.backfill.undo', { step: describeStep(lastStep, format) })}
+          onPress={stepBack}
+          style={FILL}
+        />
+      )}
+      {hasOtherDays && (
+        <Button small kind="soft" icon="repeat-outline" title={t('usual.action')} onPress={fillAsUsual} style={FILL} />
+      )}
+    </Across>
+  );
+  const titleKey = lastStep || isCatchingUp ? 'ledger.backfill.rest' : 'ledger.backfill.title';
   return (
     <Sheet
-      title={t(waiting ? 'ledger.backfill.rest' : 'ledger.backfill.title', { span: format.span(part) })}
+      title={t(titleKey, { span: format[isCatchingUp ? 'datedSpan' : 'span'](part) })}
+      footer={footer}
       close={close}
     >
       <Down gap={4}>
-        <SpanFields form={form} limits={slot} likely={part} withDate={reachesBack || reachesOn} />
-        {slot.startSec < part.startSec && (
-          <Tick
-            title={t('ledger.backfill.before')}
-            value={reachesBack}
-            onChange={(on) =>
-              form.set({ movedEdge: null, startSec: on ? beyond(part.startSec, slot.startSec) : part.startSec })
-            }
+        <SpanFields
+          form={form}
+          suggestedEndSec={endsDiffer || shown.endSec !== endSec ? shown.endSec : null}
+          limits={slot}
+          likely={part}
+          withDate={(startSec !== null && startSec < part.startSec) || endSec > part.endSec}
+        />
+        {startSec !== null && (
+          <LengthChips
+            startSec={startSec}
+            endSec={endsDiffer ? null : shown.endSec}
+            limitSec={Math.max(part.endSec, endSec)}
+            limitTitle={t('ledger.backfill.all')}
+            onPick={(sec) => form.set({ endSec: sec, isEndPicked: true, movedEdge: null })}
           />
         )}
-        {slot.endSec > part.endSec && (
-          <Tick
-            title={t('ledger.backfill.after')}
-            value={reachesOn}
-            onChange={(on) =>
-              form.set({ movedEdge: null, endSec: on ? beyond(part.endSec, slot.endSec) : part.endSec })
-            }
-          />
-        )}
-        {endsNow && <Tick title={t('ledger.backfill.keepRunning')} {...form.field('keepRunning')} />}
+        {!isCatchingUp && <MidnightTicks form={form} gap={gap} />}
+        {endsNow(shown.endSec) && <Tick title={t('ledger.backfill.keepRunning')} {...form.field('keepRunning')} />}
       </Down>
-      <Across wrap>
-        {slot.previous &&
-          startSec === slot.startSec &&
-          extension('previous', 'arrow-down', 'ledger.backfill.extendForward')}
-        {slot.next && endSec === slot.endSec && extension('next', 'arrow-up', 'ledger.backfill.extendBack')}
-      </Across>
+      <ExtendChips slot={slot} span={form.values} onPick={(side) => fill(extendOverSlot, { side, endSec })} />
       <ErrorLine error={form.error} />
       <CategoryChips
-        label={whatWasIt(form.values, format)}
-        onPick={(categoryId) => fill(backfillSlot, { categoryId })}
+        label={endsDiffer ? t('ledger.backfill.whatUntil') : whatWasIt(shown, format)}
+        likelyIds={suggested.likelyIds}
+        detailOf={
+          endsDiffer &&
+          ((id) => format.ends({ startSec, endSec: keepRunning && endsNow(endOf(id)) ? null : endOf(id) }).to)
+        }
+        onPick={(categoryId) => fill(backfillSlot, { categoryId, endSec: endOf(categoryId) })}
       />
     </Sheet>
   );
 }
 
-/** Filling part of the gap leads on to the rest of it. */
-export const openBackfill = async (gap, day) =>
-  openOverlay(BackfillSheet, { first: await loadGap(gap.startSec, day), day });
+const openSheet = async (sec, within, isCatchingUp) =>
+  openOverlay(BackfillSheet, { first: await loadGap(sec, within), within, isCatchingUp });
+
+/** Fills the part of a gap that is on the `day`. Filling some of that leads on to the rest. */
+export const openBackfill = (gap, day) => openSheet(gap.startSec, day, false);
+
+/** The same for a whole `span`, however many days that is. It runs to now if its end is null. */
+export const openCatchingUp = ({ startSec, endSec }) =>
+  openSheet(startSec, { startSec, endSec: endSec ?? Infinity }, true);

@@ -32,7 +32,7 @@ export const Band = memo(function Band({
   const styles = useStyles();
   const { isDark } = useColors();
   const { fontScale } = useWindowDimensions();
-  const { color, label, hint } = words;
+  const { color, label, hint, isDraft } = words;
   const line = LINE_HEIGHT * fontScale;
   const isYoung = isGrowing && height < line + PADDING;
   const room = isYoung ? 1 : Math.floor((height - 1) / line);
@@ -49,13 +49,14 @@ export const Band = memo(function Band({
       accessibilityHint={hint}
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
-      onTouchStart={blockId && (() => expectBlock(blockId))}
+      onTouchStart={blockId && !isDraft ? () => expectBlock(blockId) : undefined}
       onPress={() => onPress(index)}
       onLongPress={color ? () => onHold?.(index) : undefined}
       delayLongPress={HOLD_MS}
       style={[
         styles.band,
         color ? { backgroundColor: wash(color, isDark ? 0.24 : 0.2), borderLeftColor: color } : styles.gap,
+        isDraft && [styles.draft, { borderColor: color, backgroundColor: wash(color, 0.07) }],
         shape,
         room > TALL_LINES && styles.tall,
         (isSelected || isMarked) && styles.marked,
@@ -83,6 +84,7 @@ const useStyles = themedStyles((colors) => ({
     borderLeftWidth: 5,
   },
   gap: { ...hatched(colors.hairline), borderWidth: 1, borderLeftWidth: 1, paddingLeft: 12, borderColor: colors.edge },
+  draft: { borderWidth: 1, borderLeftWidth: 1, borderStyle: 'dashed', paddingLeft: 12 },
   tall: { justifyContent: 'flex-start', paddingTop: PADDING },
   marked: { outlineWidth: 2, outlineOffset: -2, outlineStyle: 'solid', outlineColor: colors.plum },
 }));

@@ -43,6 +43,7 @@ export function BandWords({ words, room, isSelected }) {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1, lineHeight: LINE_HEIGHT },
-  times: { flex: 1, textAlign: 'right' },
+  // A long name gives way to the times.
+  times: { flexGrow: 1, flexShrink: 0, maxWidth: '72%', marginLeft: 'auto', textAlign: 'right' },
   squeezed: { fontSize: 10, lineHeight: SQUEEZED_LINE_HEIGHT + 1 },
 });

@@ -1,5 +1,9 @@
+import { MINUTE_SEC } from '../../domain/dates';
+import { lengthSoFar } from '../../domain/spans';
 import { useCategories } from '../../hooks/categories';
 import { useFormat } from '../../hooks/useFormat';
+import { useCoarseNow } from '../../store/ticker';
+import { catchUp } from '../catchUp/catchUp';
 import { Chip } from '../common/Chip';
 import { Across } from '../common/Layout';
 import { openBoundary } from './BoundarySheet';
@@ -7,10 +11,13 @@ import { openInsert } from './InsertSheet';
 import { openMerge } from './MergeSheet';
 import { openSplit } from './SplitSheet';
 
+const WORTH_CATCHING_UP_SEC = 30 * MINUTE_SEC;
+
 /** The timeline's gestures as plain buttons, for a stored block. `onDone` follows an edit that was made. */
 export function BlockActions({ block, previous, next, onDone }) {
   const { t, time } = useFormat();
   const { byId } = useCategories();
+  const nowSec = useCoarseNow();
   const run =
     (open, ...blocks) =>
     async () =>
@@ -24,6 +31,9 @@ export function BlockActions({ block, previous, next, onDone }) {
     <Across wrap>
       <Chip icon="cut-outline" title={t('ledger.split.action')} onPress={run(openSplit, block)} />
       <Chip icon="enter-outline" title={t('ledger.insert.action')} onPress={run(openInsert, block)} />
+      {lengthSoFar(block, nowSec) >= WORTH_CATCHING_UP_SEC && (
+        <Chip icon="play-forward-outline" title={t('catchUp.action')} onPress={run(catchUp, block)} />
+      )}
       {touching.map(({ other, pair }) => {
         const words = { category: byId[other.categoryId]?.title, time: time(pair[1].startSec) };
         return (

@@ -1,14 +1,13 @@
 import { checkBoundaryMove } from '../../domain/edits/reshape';
 import { refusalOf } from '../../domain/refusal';
-import { runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
-import { moveBoundary } from '../../services/ledgerEdits';
 import { openOverlay } from '../../store/overlays';
 import { useCoarseNow } from '../../store/ticker';
 import { FormSheet } from '../common/FormSheet';
 import { InstantField } from '../common/InstantField';
 import { pickingWithin, rangeInside, refuseUnpicked } from './cuts';
+import { moveBetween } from './reshape';
 import { SpanPreview } from './SpanPreview';
 
 function BoundarySheet({ first, second, close }) {
@@ -22,7 +21,7 @@ function BoundarySheet({ first, second, close }) {
   const shownSec = isMoved && !refusal ? atSec : second.startSec;
   async function save() {
     refuseUnpicked(refusal ? null : atSec);
-    if (isMoved) await runAction(moveBoundary, { blockIds: [first.id, second.id], atSec });
+    if (isMoved) await moveBetween(first, second, atSec);
   }
   return (
     <FormSheet title={t('ledger.boundary.action')} form={form} isDirty={false} onSave={save} close={close}>

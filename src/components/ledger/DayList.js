@@ -1,6 +1,7 @@
 import { View, useWindowDimensions } from 'react-native';
 import { Band } from './Band';
 import { DayScroll } from './DayScroll';
+import { StripRow } from './StripRow';
 
 const ROW_HEIGHT = 56;
 const GAP = 3;
@@ -9,24 +10,27 @@ const PADDING = 12;
 const FOOT = 60;
 
 /** The day's bands at one height each, so that the shortest is as easy to read and tap as the longest. */
-export function DayList({ segments, bands, target, onPress, onHold }) {
+export function DayList({ day, segments, bands, target, setTarget, onPress, onHold }) {
   const pitch = ROW_HEIGHT * useWindowDimensions().fontScale + GAP;
   const indexAt = (sec) => Math.max(0, segments.filter((segment) => segment.startSec <= sec).length - 1);
   return (
-    <DayScroll target={target} offsetOf={(sec) => PADDING + indexAt(sec) * pitch}>
-      <View style={{ height: bands.length * pitch + FOOT, margin: PADDING }}>
-        {bands.map((band, index) => (
-          <Band
-            key={index}
-            {...band}
-            index={index}
-            top={index * pitch}
-            height={pitch - GAP}
-            onPress={onPress}
-            onHold={onHold}
-          />
-        ))}
-      </View>
-    </DayScroll>
+    <>
+      <StripRow day={day} segments={segments} bands={bands} setTarget={setTarget} />
+      <DayScroll target={target} offsetOf={(sec) => PADDING + indexAt(sec) * pitch}>
+        <View style={{ height: bands.length * pitch + FOOT, margin: PADDING }}>
+          {bands.map((band, index) => (
+            <Band
+              key={index}
+              {...band}
+              index={index}
+              top={index * pitch}
+              height={pitch - GAP}
+              onPress={onPress}
+              onHold={onHold}
+            />
+          ))}
+        </View>
+      </DayScroll>
+    </>
   );
 }

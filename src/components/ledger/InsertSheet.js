@@ -3,16 +3,15 @@ import { freshSpan } from '../../domain/spanPicks';
 import { endSoFar } from '../../domain/spans';
 import { dateAt } from '../../domain/zones';
 import { useCategories } from '../../hooks/categories';
-import { runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
-import { insertIntoBlock } from '../../services/ledgerEdits';
 import { openOverlay } from '../../store/overlays';
 import { useCoarseNow } from '../../store/ticker';
 import { CategoryChips } from '../category/CategoryChips';
 import { ErrorLine } from '../common/Field';
 import { Sheet } from '../common/Sheet';
 import { middleOf, rangeInside } from './cuts';
+import { insertInto } from './reshape';
 import { SpanFields, refuseFaultySpan, whatWasIt } from './SpanFields';
 
 const SUGGESTED_SEC = 15 * MINUTE_SEC;
@@ -30,7 +29,7 @@ function InsertSheet({ block, atSec, close }) {
   const insert = (categoryId) =>
     form.submit(async ({ startSec, endSec }) => {
       refuseFaultySpan({ startSec, endSec });
-      close(await runAction(insertIntoBlock, { blockId: block.id, categoryId, startSec, endSec }));
+      close(await insertInto(block, { categoryId, startSec, endSec }));
     });
 
   const category = `${byId[block.categoryId].title} ${format.span(block)}`;

@@ -1,17 +1,19 @@
-import { useFocusEffect } from 'expo-router';
-import { memo, useCallback, useState } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
-import { segmentDay, summariseDay } from '../../domain/day';
+import { segmentDay, summariseDay, withoutFreshGap } from '../../domain/day';
+import { withDraft } from '../../domain/edits/usualDraft';
+import { covers, inTimeOrder, overlaps } from '../../domain/spans';
 import { useCategories } from '../../hooks/categories';
-import { useLiveQuery } from '../../hooks/data';
 import { savePreferences } from '../../hooks/session';
 import { useFormat } from '../../hooks/useFormat';
 import { useStable } from '../../hooks/useStable';
-import { loadNextSteps } from '../../services/history';
 import { chooseDay } from '../../store/selectedDay';
 import { useOwner } from '../../store/session';
 import { useCoarseNow, useToday } from '../../store/ticker';
 import { GUTTER, themedStyles } from '../../theme';
+import { DraftBar } from '../catchUp/DraftBar';
+import { openDrafted } from '../catchUp/DraftBlockSheet';
+import { useUsualDraft } from '../catchUp/usualDraft';
 import { Blank } from '../common/Blank';
 import { Card } from '../common/Card';
 import { useNoticeAbove } from '../common/noticeClearance';
@@ -27,6 +29,7 @@ import { SelectionBar } from './SelectionBar';
 import { openSplit } from './SplitSheet';
 import { Timeline } from './Timeline';
 import { useDayTarget } from './useDayTarget';
+import { useSelection } from './useSelection';
 
 export const LedgerDay = memo(function LedgerDay({ day }) {
   const styles = useStyles();
@@ -37,21 +40,13 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
   const isList = useOwner().ledgerView === 'list';
   const { target, setTarget, reset } = useDayTarget(day, day.date === today);
   const measureDock = useNoticeAbove(TAB_BAR_HEIGHT);
-  // Null, or the up to two blocks selected. They stay selected from one day to the next, to merge across midnight.
-  const [selected, setSelected] = useState(null);
-  useFocusEffect(useCallback(() => () => setSelected(null), []));
-  // Undo and Redo can change or remove what is selected.
-  const lastStepId = useLiveQuery(loadNextSteps).data?.toUndo?.stepId;
-  const [seenStepId, setSeenStepId] = useState(lastStepId);
-  if (seenStepId !== lastStepId) {
-    setSeenStepId(lastStepId);
-    setSelected(selected && []);
-  }
+  const { selected, isSelected, toggleMode, toggle } = useSelection();
+  const draft = useUsualDraft();
+  const isDrafting = Boolean(draft) && !selected && overlaps(draft.span, day);
 
-  const everySegment = segmentDay(day, nowSec);
-  const summary = summariseDay(everySegment, nowSec);
-  const segments = everySegment.filter((segment) => segment.block || summary.gaps.includes(segment));
-  const isSelected = (block) => selected.some(({ id }) => id === block.id);
+  const recorded = segmentDay(day, nowSec);
+  const summary = summariseDay(recorded, nowSec);
+  const segments = withoutFreshGap(isDrafting ? segmentDay(withDraft(day, draft.blocks), nowSec) : recorded, nowSec);
   const bands = segments.map((segment) => ({
     ...describeSegment(segment, day, byId, format),
     blockId: segment.block?.id,
@@ -62,11 +57,9 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
   const { press, hold, showNow } = useStable({
     press(index) {
       const { block, ...gap } = segments[index];
+      if (isDrafting && (!block || block.isDraft)) return openDrafted(segments[index]);
       if (!block) return openBackfill(gap, day);
-      if (!selected) return openBlock(block);
-      return setSelected(
-        isSelected(block) ? selected.filter(({ id }) => id !== block.id) : [...selected.slice(-1), block],
-      );
+      return selected ? toggle(block) : openBlock(block);
     },
     showNow: () => (day.date === today ? reset() : chooseDay(today)),
     hold: (index) => !selected && openSplit(segments[index].block, middleOf(rangeInside(segments[index], nowSec))),
@@ -77,15 +70,17 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
     setTarget({ sec: gap.startSec, share: 0.2, animated: true, isGap: true });
   }
 
-  const view = { segments, bands, target, onPress: press };
+  const view = { day, segments, bands, target, setTarget, onPress: press };
   return (
     <>
       <DayToolbar
+        day={day}
         summary={summary}
         onNextGap={goToNextGap}
         isList={isList}
         onToggleList={() => savePreferences({ ledgerView: isList ? 'timeline' : 'list' }).then(reset)}
-        onSelect={() => setSelected(selected ? null : [])}
+        onSelect={toggleMode}
+        isDrafting={isDrafting}
       />
       <Card flush style={styles.day}>
         {day.startSec > nowSec && !segments.length ? (
@@ -93,15 +88,14 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
         ) : isList ? (
           <DayList {...view} onHold={hold} />
         ) : (
-          <Timeline {...view} day={day} nowSec={nowSec} setTarget={setTarget} onSplit={selected ? null : openSplit} />
+          <Timeline {...view} nowSec={nowSec} onSplit={selected ? null : openSplit} />
         )}
       </Card>
       <View style={styles.dock} onLayout={measureDock}>
         {selected ? (
-          <SelectionBar
-            blocks={[...selected].sort((a, b) => a.startSec - b.startSec)}
-            onDone={() => setSelected(null)}
-          />
+          <SelectionBar blocks={inTimeOrder(selected)} onDone={toggleMode} />
+        ) : isDrafting ? (
+          <DraftBar draft={draft} day={day} hasOtherGaps={summary.gaps.some((gap) => !covers(draft.span, gap))} />
         ) : (
           <Dock onStarted={showNow} />
         )}

@@ -1,13 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { lengthSoFar } from '../../domain/spans';
 import { runAction } from '../../hooks/actions';
 import { useFormat } from '../../hooks/useFormat';
 import { stopBlock } from '../../services/ledgerEdits';
 import { useTicker } from '../../store/ticker';
+import { TYPE } from '../../theme';
 import { expectBlock, openBlock } from '../block/openBlock';
+import { CategoryIcon } from '../category/CategoryIcon';
 import { Button } from '../common/Button';
 import { Slab } from '../common/Card';
-import { Dot } from '../common/Dot';
 import { IconButton } from '../common/IconButton';
 import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
@@ -16,60 +17,72 @@ import { Txt } from '../common/Txt';
 /** The only part of the app that is drawn every second. */
 function Stopwatch({ live }) {
   const seconds = useTicker((ticker) => lengthSoFar(live, ticker.nowSec));
+  const { fontScale } = useWindowDimensions();
+  const { t, stopwatch, when } = useFormat();
   return (
-    <Txt variant="headline" color="onSlab" lines={1} style={styles.digits}>
-      {useFormat().stopwatch(seconds)}
-    </Txt>
+    // Where both do not fit, the start wraps out of sight.
+    <Across wrap gap={4} style={{ height: TYPE.small.lineHeight * fontScale, overflow: 'hidden' }}>
+      <Txt variant="small" color="onSlabMuted" style={styles.digits}>
+        {stopwatch(seconds)}
+      </Txt>
+      <Txt variant="small" color="onSlabMuted">
+        {t('ledger.liveSince', { time: when(live.startSec) })}
+      </Txt>
+    </Across>
   );
 }
 
-export function LiveSlab({ present: { live, last }, category, onStart }) {
+export function LiveSlab({ present: { live, last }, category, onStart, children }) {
   const { t, when } = useFormat();
   const words = live && { category: category.title, time: when(live.startSec) };
   return (
     <Slab style={styles.slab}>
-      {live ? (
-        <>
-          <Touch
-            label={t('ledger.openLive', words)}
-            onTouchStart={() => expectBlock(live.id)}
-            onPress={() => openBlock(live)}
-            style={styles.readout}
-          >
-            <Across gap={6}>
-              <Dot color={category.color} size={8} />
-              <Txt variant="label" color="onSlabMuted" lines={1} style={styles.caption}>
-                {t('ledger.liveSince', words)}
-              </Txt>
-            </Across>
-            <Stopwatch live={live} />
-          </Touch>
-          <IconButton
-            icon="stop-circle-outline"
-            size={26}
-            color="onSlabMuted"
-            label={t('ledger.stop')}
-            onPress={() => runAction(stopBlock)}
-          />
-        </>
-      ) : (
-        <View style={styles.readout}>
-          <Txt variant="value" color="onSlab" lines={1}>
-            {t('ledger.idle')}
-          </Txt>
-          <Txt variant="small" color="onSlabMuted" lines={1}>
-            {last ? t('ledger.idleSince', { time: when(last.endSec) }) : t('ledger.idleHint')}
-          </Txt>
-        </View>
-      )}
-      <Button small kind="onSlab" title={t('ledger.startBlock')} onPress={onStart} style={styles.start} />
+      <Across gap={2} style={styles.head}>
+        {live ? (
+          <>
+            <Touch
+              label={t('ledger.openLive', words)}
+              onTouchStart={() => expectBlock(live.id)}
+              onPress={() => openBlock(live)}
+              style={styles.readout}
+            >
+              <Across gap={6}>
+                <CategoryIcon category={category} size={20} ink="onSlab" />
+                <Txt variant="title" color="onSlab" lines={1} style={styles.caption}>
+                  {category.title}
+                </Txt>
+              </Across>
+              <Stopwatch live={live} />
+            </Touch>
+            <IconButton
+              icon="stop-circle-outline"
+              size={26}
+              color="onSlabMuted"
+              label={t('ledger.stop')}
+              onPress={() => runAction(stopBlock)}
+            />
+          </>
+        ) : (
+          <View style={styles.readout}>
+            <Txt variant="value" color="onSlab" lines={1}>
+              {t('ledger.idle')}
+            </Txt>
+            <Txt variant="small" color="onSlabMuted" lines={1}>
+              {last ? t('ledger.idleSince', { time: when(last.endSec) }) : t('ledger.idleHint')}
+            </Txt>
+          </View>
+        )}
+        <Button small kind="onSlab" title={t('ledger.startBlock')} onPress={onStart} style={styles.start} />
+      </Across>
+      {children}
     </Slab>
   );
 }
 
 const styles = StyleSheet.create({
-  slab: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: 10, gap: 2 },
-  readout: { flex: 1, minHeight: 66, paddingLeft: 20, justifyContent: 'center' },
+  slab: { padding: 0, gap: 0, overflow: 'hidden' },
+  head: { paddingRight: 10 },
+  readout: { flex: 1, minHeight: 62, paddingLeft: 20, justifyContent: 'center' },
   caption: { flexShrink: 1 },
   digits: { fontVariant: ['tabular-nums'] },
   start: { maxWidth: '42%' },

@@ -2,11 +2,9 @@ import { checkSplit } from '../../domain/edits/reshape';
 import { METRIC_DECIMALS } from '../../domain/metrics';
 import { refusalOf } from '../../domain/refusal';
 import { useCategories } from '../../hooks/categories';
-import { runAction } from '../../hooks/actions';
 import { callService } from '../../hooks/data';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
-import { splitBlock } from '../../services/ledgerEdits';
 import { loadDetailNames } from '../../services/ledgerReads';
 import { openOverlay } from '../../store/overlays';
 import { useCoarseNow } from '../../store/ticker';
@@ -20,6 +18,7 @@ import { Txt } from '../common/Txt';
 import { Thumbnail } from '../photo/Thumbnail';
 import { middleOf, pickingWithin, rangeInside, refuseUnpicked } from './cuts';
 import { openInsert } from './InsertSheet';
+import { split } from './reshape';
 import { SpanPreview } from './SpanPreview';
 
 /** What stays on the first half unless it is moved, as { id, title, photo }. */
@@ -57,9 +56,9 @@ function SplitSheet({ block, atSec, named, close }) {
     { ...block, startSec: splitSec, categoryId },
   ];
   const details = movableDetails(block, named, format);
-  function split(values) {
+  function save(values) {
     refuseUnpicked(splitSec);
-    return runAction(splitBlock, { blockId: block.id, ...values });
+    return split(block, values);
   }
   return (
     <FormSheet
@@ -67,7 +66,7 @@ function SplitSheet({ block, atSec, named, close }) {
       saveTitle={t('ledger.split.action')}
       form={form}
       isDirty={false}
-      onSave={split}
+      onSave={save}
       close={close}
     >
       <SpanPreview parts={splitSec ? halves : [block]} />

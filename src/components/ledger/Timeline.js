@@ -1,27 +1,26 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clampTo } from '../../domain/spans';
 import { useFormat } from '../../hooks/useFormat';
 import { useStable } from '../../hooks/useStable';
-import { RADIUS, themedStyles } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { FILL } from '../common/Layout';
 import { Band, CANVAS_TOP, HOLD_MS } from './Band';
 import { BoundaryHandle } from './BoundaryHandle';
 import { DayScroll } from './DayScroll';
 import { GUTTER_WIDTH, MarginButton, marginPlace } from './MarginButton';
+import { StripRow } from './StripRow';
 import { HourRules, MarkerLine } from './TimelineRules';
 import { DEFAULT_ZOOM, ZOOM_LEVELS, marginIndexes, timelineScale } from './timelineScale';
 import { useBoundaryDrag } from './useBoundaryDrag';
 
-// Room for the end of the day to scroll clear of the zoom buttons and a notice.
+// Room for the end of the day to scroll clear of a notice.
 const FOOT = 64;
 const PINCH_PER_LEVEL = 1.5;
 
 /** The day to scale. `onSplit(block, sec)` follows a long press; without it, bands are being selected. */
 export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPress, onSplit }) {
-  const styles = useStyles();
   const { t, time, marginTime } = useFormat();
   const scroller = useRef(null);
   const pinchedFrom = useRef(DEFAULT_ZOOM);
@@ -76,6 +75,24 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
 
   return (
     <View style={FILL}>
+      <StripRow day={day} segments={segments} bands={bands} setTarget={setTarget}>
+        <IconButton
+          repeats
+          icon="remove"
+          color="muted"
+          label={t('ledger.zoomOut')}
+          disabled={zoom === 0}
+          onPress={() => zoomTo(zoom - 1)}
+        />
+        <IconButton
+          repeats
+          icon="add"
+          color="muted"
+          label={t('ledger.zoomIn')}
+          disabled={zoom === ZOOM_LEVELS.length - 1}
+          onPress={() => zoomTo(zoom + 1)}
+        />
+      </StripRow>
       <DayScroll
         ref={scroller}
         target={target}
@@ -128,36 +145,11 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
           {held && <MarkerLine y={scale.yOf(held.atSec)} time={marginTime(held.atSec)} color="plum" />}
         </View>
       </DayScroll>
-      <View style={styles.zoom}>
-        <IconButton
-          repeats
-          icon="add"
-          label={t('ledger.zoomIn')}
-          disabled={zoom === ZOOM_LEVELS.length - 1}
-          onPress={() => zoomTo(zoom + 1)}
-        />
-        <IconButton
-          repeats
-          icon="remove"
-          label={t('ledger.zoomOut')}
-          disabled={zoom === 0}
-          onPress={() => zoomTo(zoom - 1)}
-        />
-      </View>
     </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   canvas: { marginTop: CANVAS_TOP, marginBottom: FOOT },
   bands: { position: 'absolute', top: 0, bottom: 0, left: GUTTER_WIDTH, right: 10 },
-  zoom: {
-    position: 'absolute',
-    right: 8,
-    bottom: 8,
-    borderRadius: RADIUS.capsule,
-    borderWidth: 1,
-    borderColor: colors.edge,
-    backgroundColor: colors.card,
-  },
-}));
+});

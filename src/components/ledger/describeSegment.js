@@ -29,7 +29,8 @@ export function describeSegment(segment, day, categories, format) {
     details,
     face: EMOTION_FACES[block?.emotion],
     photoCount: block?.photos.length ?? 0,
-    label: t('ledger.spoken', { name, from, to, duration }),
+    isDraft: block?.isDraft,
+    label: t('ledger.spoken', { name: block?.isDraft ? t('usual.drafted', { name }) : name, from, to, duration }),
     hint: format.list(
       [
         fromEarlierDay && t('ledger.spokenFromEarlier'),

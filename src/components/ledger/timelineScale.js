@@ -60,6 +60,9 @@ export function marginIndexes(segments, yOf) {
     return indexes;
   }
   const gaps = pick(({ block, startSec, endSec }) => !block && yOf(endSec) - yOf(startSec) < MIN_TAPPED_HEIGHT);
-  const boundaries = pick(({ block, startSec }, before) => block && before?.block?.endSec === startSec);
+  const boundaries = pick(
+    ({ block, startSec }, before) =>
+      block && before?.block?.endSec === startSec && before.block.isDraft === block.isDraft,
+  );
   return { gaps, boundaries };
 }

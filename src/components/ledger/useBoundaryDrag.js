@@ -1,10 +1,9 @@
 import { useRef, useState } from 'react';
 import { endSoFar } from '../../domain/spans';
-import { runAction } from '../../hooks/actions';
 import { useStable } from '../../hooks/useStable';
-import { moveBoundary } from '../../services/ledgerEdits';
 import { showProblem } from '../../store/problem';
 import { openBoundary } from './BoundarySheet';
+import { moveBetween } from './reshape';
 
 // A finger that only holds still trembles by less than this.
 const DRAG_SLOP = 4;
@@ -37,7 +36,7 @@ export function useBoundaryDrag(segments, scale, nowSec) {
       if (!grip.current) return;
       const atSec = pointedSec(index, screenY);
       if (isComplete && atSec !== segments[index].startSec) {
-        await runAction(moveBoundary, { blockIds: pairAt(index).map((block) => block.id), atSec }).catch(showProblem);
+        await moveBetween(...pairAt(index), atSec).catch(showProblem);
       }
       grip.current = null;
       setDragged(null);

@@ -4,8 +4,8 @@ import { HOUR_SEC } from '../../domain/dates';
 import { useChosenSpot } from '../../store/selectedDay';
 import { useTicker } from '../../store/ticker';
 
-// Now rests low in the view, since all that is recorded lies above it, but clear of the zoom buttons.
-const NOW = { sec: null, share: 0.62 };
+// Now rests low in the view, since all that is recorded lies above it, but clear of a notice.
+const NOW = { sec: null, share: 0.7 };
 const MORNING_SEC = 7 * HOUR_SEC;
 
 /**
@@ -26,7 +26,7 @@ export function useDayTarget(day, isToday) {
   // The spot is chosen before its day has been loaded.
   if (spot && spot !== shownSpot && spot.sec >= day.startSec && spot.sec < day.endSec) {
     setShownSpot(spot);
-    setTarget({ sec: spot.sec, share: NOW.share });
+    setTarget({ sec: spot.sec, share: spot.share ?? NOW.share });
   }
   useEffect(() => {
     if (!isToday) return undefined;

@@ -1,7 +1,7 @@
 import { useCategories } from '../../hooks/categories';
 import { useLiveQuery, usePagedQuery, useScreenQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
-import { loadPresent } from '../../services/ledgerReads';
+import { loadPresent } from '../../services/present';
 import { loadDoneTodoPage, loadUnfinishedTodos } from '../../services/todos';
 import { ToolList } from '../studio/ToolList';
 import { TodoCard } from './TodoCard';

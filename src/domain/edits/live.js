@@ -1,7 +1,8 @@
 // Edits at the growing end of the ledger. `last` is the latest block, live or not, or null in an empty ledger.
-import { makeBlock, replaceBlocks, reviseBlock } from '../block';
+import { addLinks, makeBlock, replaceBlocks, reviseBlock } from '../block';
 import { holdsDetails } from '../blockFields';
 import { HOUR_SEC, MINUTE_SEC } from '../dates';
+import { ownLinks } from '../habits/usualLinks';
 import { floorToMinute, snapToEdge } from '../picks';
 import { Refusal } from '../refusal';
 import { isLive } from '../spans';
@@ -57,18 +58,25 @@ export function planStart(moment, latest, { categoryId, atSec, links = [], todoI
   const { startSec, shortened, replaced, becomesNew } = inspectStart(latest, { categoryId, atSec }, moment.nowSec);
   if (!replacesDetails && replaced.some(holdsDetails)) throw new Refusal('ledger.errors.replacesDetails');
 
-  const fields = { startSec, categoryId, links: [...(becomesNew?.links ?? []), ...links], ...(todoId && { todoId }) };
+  const fields = { startSec, categoryId, ...(todoId && { todoId }) };
   const started = becomesNew ? reviseBlock(moment, becomesNew, fields) : makeBlock(moment, fields);
   const ended = shortened ? [reviseBlock(moment, shortened, { endSec: startSec })] : [];
-  return replaceBlocks([shortened, ...replaced, becomesNew].filter(Boolean), [...ended, started]);
+  return replaceBlocks([shortened, ...replaced, becomesNew].filter(Boolean), [
+    ...ended,
+    addLinks(moment, started, links),
+  ]);
 }
 
 /** A bare block of under a minute, most likely left by a tap on the wrong category. */
-export const isSlip = (block) => !isLive(block) && block.endSec - block.startSec < MINUTE_SEC && !holdsDetails(block);
+export const isSlip = (block, usualLinks = []) =>
+  !isLive(block) &&
+  block.endSec - block.startSec < MINUTE_SEC &&
+  !holdsDetails({ ...block, links: ownLinks(usualLinks, block) });
 
 /** Gives a slip's time to the block that follows it. */
 export function planDrop(moment, slip, next) {
-  if (!isSlip(slip) || slip.endSec !== next?.startSec) throw new Refusal('ledger.errors.notTouching');
+  if (!isSlip(slip, moment.usualLinks) || slip.endSec !== next?.startSec)
+    throw new Refusal('ledger.errors.notTouching');
   return replaceBlocks([slip, next], [reviseBlock(moment, next, { startSec: slip.startSec })]);
 }
 

@@ -38,6 +38,12 @@ export function planSplit(moment, block, { atSec, categoryId = block.categoryId,
   return replaceBlocks([block], [first, second]);
 }
 
+/** Ends a block sooner, and leaves the rest of its time unrecorded. */
+export function planCut(moment, block, { atSec }) {
+  checkSplit(block, atSec, moment.nowSec);
+  return replaceBlocks([block], [reviseBlock(moment, block, { endSec: atSec })]);
+}
+
 //   [ block               ]
 //   [ block ][ new ][ rest ]
 export function planInsert(moment, block, { startSec, endSec, categoryId }) {

@@ -1,6 +1,6 @@
 // How long a block is likely to last, from the episodes of its category that began at about the same hour.
 import { DAY_SEC, HOUR_SEC, MINUTE_SEC } from '../dates';
-import { sumOf } from '../spans';
+import { endSoFar, sumOf } from '../spans';
 import { wallSecAt } from '../zones';
 import { clockShift, dayLikeness, nearness } from './episodes';
 
@@ -10,6 +10,8 @@ const BY_THE_CLOCK_SEC = 3 * HOUR_SEC;
 // A category with no past is given this long before it is asked about.
 const UNKNOWN_LENGTH_SEC = 12 * HOUR_SEC;
 const LONG_SHARE = 0.8;
+// With fewer episodes than this, a usual length is a guess, and only a really long block is called overlong.
+const SURE = { count: 3, orLengthSec: 3 * HOUR_SEC };
 
 export const roundToStep = (sec) => Math.round(sec / ROUND_SEC) * ROUND_SEC;
 
@@ -80,6 +82,11 @@ export function lengthLimits(episodes, block, vouchedSec = block.startSec) {
   const after = (marginSec) => block.startSec + lengthSec + Math.round(marginSec);
   return {
     lateSec: after(Math.max(lengthSec / 4, HOUR_SEC / 3)),
-    overlongSec: after(Math.max(lengthSec / 2, HOUR_SEC)),
+    overlongSec: after(
+      Math.max(lengthSec / 2, HOUR_SEC, precedents.length < SURE.count ? SURE.orLengthSec - lengthSec : 0),
+    ),
   };
 }
+
+/** For a block that carries its `lengthLimits`. */
+export const isOverlong = (block, nowSec) => endSoFar(block, nowSec) > block.overlongSec;

@@ -1,4 +1,5 @@
 // What is likely to come next. Each past episode votes for its category, more loudly the more its occasion was like this one.
+import { DAY_SEC } from '../dates';
 import { wallSecAt } from '../zones';
 import { clockShift, dayLikeness, leadsTo, nearness } from './episodes';
 
@@ -18,7 +19,8 @@ function timeLikeness(episode, wallSec, isAfterGap) {
 export function scoreNext(episodes, { atSec, zone, roomSec = Infinity }) {
   const wallSec = wallSecAt(atSec, zone);
   const before = episodes.findLast((episode) => episode.startSec <= atSec);
-  const last = before && leadsTo(before, atSec) ? before : null;
+  // A block that ends on the stroke of midnight was only cut off there.
+  const last = before && leadsTo(before, atSec) && wallSec % DAY_SEC !== 0 ? before : null;
   const scores = {};
   for (const episode of episodes) {
     const { categoryId, previous, startSec, endSec } = episode;

@@ -17,7 +17,7 @@ export default {
     notePrompt: 'What happened?',
     money: 'Money',
     linked: 'Who, where and what',
-    sameAsLast: 'Same as last time',
+    sameAsBefore: 'Same as before',
     remove: 'Remove {{name}}',
     saveFirst: 'Save first to split, insert, merge or move a boundary.',
     deleteTitle: 'Delete this block?',

@@ -10,6 +10,8 @@ export default {
     kinds: {
       addendum: 'Unsaved addendum',
       block: 'Unsaved changes to a block',
+      note: 'Unsaved note',
+      usual: 'Unsaved draft of a usual day',
       budget: 'Unsaved budget',
       category: 'Unsaved category',
       item: 'Unsaved item',

@@ -1,6 +1,7 @@
 import common from './common';
 import ledger from './ledger';
 import icons from './icons';
+import habits from './habits';
 import history from './history';
 import block from './block';
 import photo from './photo';
@@ -18,6 +19,7 @@ export default {
   ...common,
   ...ledger,
   ...icons,
+  ...habits,
   ...history,
   ...block,
   ...photo,

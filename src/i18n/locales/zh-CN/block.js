@@ -16,7 +16,7 @@ export default {
     notePrompt: '发生了什么？',
     money: '收支',
     linked: '人物、地点、物品与标签',
-    sameAsLast: '和上次一样',
+    sameAsBefore: '和之前一样',
     remove: '移除{{name}}',
     saveFirst: '先保存，才能拆分、插入、合并或移动分界。',
     deleteTitle: '删除这个时间块？',

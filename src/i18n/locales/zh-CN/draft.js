@@ -10,6 +10,8 @@ export default {
     kinds: {
       addendum: '未保存的补记',
       block: '未保存的时间块修改',
+      note: '未保存的备注',
+      usual: '未保存的照常填写草稿',
       budget: '未保存的预算',
       category: '未保存的类别',
       item: '未保存的物品',

@@ -1,0 +1,13 @@
+import { callService } from '../../hooks/data';
+import { loadEpisodes } from '../../services/habits';
+import { openOverlay } from '../../store/overlays';
+import { openCatchingUp } from '../ledger/BackfillSheet';
+import { RealEndSheet } from './RealEndSheet';
+
+/** From when a block really ended, block after block, to where it reached. Resolves to whether it was shortened. */
+export async function catchUp(block) {
+  const step = await openOverlay(RealEndSheet, { block, episodes: await callService(loadEpisodes) });
+  if (!step) return false;
+  await openCatchingUp({ startSec: step.after[0].endSec, endSec: block.endSec });
+  return true;
+}

@@ -1,0 +1,58 @@
+// The draft of Fill as usual: { span, sources, blocks, earlier }, where `earlier` holds its blocks before each correction.
+// It is kept with the forms' drafts, so it outlives the app as they do.
+import { draftKey, makeDraft } from '../../domain/drafts';
+import { changeDraft } from '../../domain/edits/usualDraft';
+import { Refusal } from '../../domain/refusal';
+import { isLive } from '../../domain/spans';
+import { runAction } from '../../hooks/actions';
+import { callService } from '../../hooks/data';
+import { endDraft, keepDraft, whileSaving } from '../../hooks/drafts';
+import { momentOf } from '../../services/environment';
+import { loadUsualDraft, saveUsualDraft } from '../../services/usualDraft';
+import { useDrafts } from '../../store/drafts';
+import { hideNotice } from '../../store/notice';
+import { chooseDay } from '../../store/selectedDay';
+import { useTicker } from '../../store/ticker';
+
+const SUBJECT = { kind: 'usual' };
+export const USUAL_DRAFT_KEY = draftKey(SUBJECT);
+
+const draftIn = ({ byKey }) => byKey[USUAL_DRAFT_KEY]?.values;
+const keep = (draft) => keepDraft(makeDraft(SUBJECT, {}, draft));
+
+export const currentUsualDraft = () => draftIn(useDrafts.getState());
+
+export const useUsualDraft = () => useDrafts(draftIn);
+
+export const discardUsualDraft = () => endDraft(USUAL_DRAFT_KEY);
+
+/** Drafts the gaps of a span, in place of any draft that there was. See `loadUsualDraft`. */
+export async function draftAsUsual(span, sources) {
+  const draft = await callService(loadUsualDraft, span, sources);
+  if (!draft.blocks.length) throw new Refusal(sources ? 'usual.errors.nothingThatDay' : 'usual.errors.nothingLike');
+  // A notice's Undo is about the ledger, and would be taken to be about the draft.
+  hideNotice();
+  keep({ ...draft, earlier: [] });
+}
+
+/** Applies `plan(moment)`, which is any of the ledger's, to the draft. */
+export function correctDraft(plan) {
+  const draft = currentUsualDraft();
+  const blocks = changeDraft(draft.blocks, plan(callService(momentOf)));
+  keep({ ...draft, blocks, earlier: [...draft.earlier, draft.blocks] });
+  return true;
+}
+
+export function undoCorrection() {
+  const draft = currentUsualDraft();
+  keep({ ...draft, blocks: draft.earlier.at(-1), earlier: draft.earlier.slice(0, -1) });
+}
+
+export const storeUsualDraft = () =>
+  whileSaving(USUAL_DRAFT_KEY, async () => {
+    const { blocks } = currentUsualDraft();
+    await runAction(saveUsualDraft, blocks);
+    discardUsualDraft();
+    const { today, nowSec } = useTicker.getState();
+    if (isLive(blocks.at(-1))) chooseDay(today, nowSec);
+  });
