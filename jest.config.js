@@ -8,6 +8,7 @@ const moduleNameMapper = {
   '^expo-image-manipulator$': '<rootDir>/tests/support/imageManipulator.js',
   '^expo-image-picker$': '<rootDir>/tests/support/imagePicker.js',
   '^expo-local-authentication$': '<rootDir>/tests/support/localAuthentication.js',
+  '^expo-notifications$': '<rootDir>/tests/support/notifications.js',
   '^expo-secure-store$': '<rootDir>/tests/support/secureStore.js',
 };
 

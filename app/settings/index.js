@@ -2,6 +2,7 @@ import { BackupReminder } from '../../src/components/backup/BackupReminder';
 import { DataSettings } from '../../src/components/backup/DataSettings';
 import { Screen, Scrolling } from '../../src/components/common/Screen';
 import { LockSettings } from '../../src/components/lock/LockSettings';
+import { ReminderSettings } from '../../src/components/reminder/ReminderSettings';
 import { OwnerCard } from '../../src/components/settings/OwnerCard';
 import { Preferences } from '../../src/components/settings/Preferences';
 import { useFormat } from '../../src/hooks/useFormat';
@@ -14,6 +15,7 @@ export default function SettingsRoute() {
         <BackupReminder />
         <OwnerCard />
         <Preferences />
+        <ReminderSettings />
         <LockSettings />
         <DataSettings />
       </Scrolling>

@@ -18,6 +18,14 @@ const heldBack = [];
 
 notifyManager.setScheduler((notify) => (refreshes ? heldBack.push(notify) : Promise.resolve().then(notify)));
 
+const followers = new Set();
+
+/** Calls `follower` after each refresh, which is after every write, return to the app and midnight. */
+export function followRefreshes(follower) {
+  followers.add(follower);
+  return () => followers.delete(follower);
+}
+
 const followsWrites = { predicate: (query) => !query.meta?.once };
 
 /**
@@ -34,4 +42,5 @@ export async function refreshQueries(alongside) {
   refreshes -= 1;
   alongside?.();
   if (!refreshes) for (const notify of heldBack.splice(0)) notify();
+  followers.forEach((follower) => follower());
 }

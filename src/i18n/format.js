@@ -70,6 +70,8 @@ export function createFormat({ t: translate, language, zone, today, locale, cloc
     language,
     zone,
     today,
+    /** The same formats, for words that will be read on another day. */
+    onDay: (day) => createFormat({ t: translate, language, zone, today: day, locale, clockHours }),
     clockHours,
     isMonthFirst,
     decimalMark: locale.decimalMark,

@@ -4,6 +4,7 @@ import { deviceDocumentPicker } from './documentPicker';
 import { createExporter } from './exporter';
 import { deviceFiles } from './files';
 import { deviceLock } from './lock';
+import { deviceNotifications } from './notifications';
 import { devicePhotoPicker } from './photoPicker';
 import { devicePictures } from './pictures';
 import { shareFile } from './share';
@@ -16,6 +17,7 @@ export const devices = {
   exporter: createExporter(deviceFiles, shareFile),
   files: deviceFiles,
   lock: deviceLock,
+  notifications: deviceNotifications,
   photoPicker: devicePhotoPicker,
   pictures: devicePictures,
 };

@@ -48,7 +48,7 @@ describe('Android', () => {
     expect(transfer).toContain('<include domain="file" path="." />');
   });
 
-  test('a release build has no network, and only the permissions of the camera and the lock', () => {
+  test('a release build has no network, and only the permissions of the camera, the lock and reminders', () => {
     const libraries = Object.keys(dependencies)
       .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
       .filter((path) => existsSync(path));
@@ -63,11 +63,32 @@ describe('Android', () => {
     expect([...kept].sort()).toEqual([
       'CAMERA',
       'DETECT_SCREEN_CAPTURE',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
       'WRITE_EXTERNAL_STORAGE',
     ]);
     expect(main()).toMatch(/WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
+  });
+
+  test('nothing can receive a push, and the receiver of local alarms stays', () => {
+    const removed = [...main().matchAll(/android:name="([\w.]+)" tools:node="remove"/g)].map(([, name]) => name);
+    const library = generated('node_modules/expo-notifications/android/src/main/AndroidManifest.xml');
+    const services = [...library.matchAll(/<service\s+android:name="([\w.]+)"/g)].map(([, name]) => name);
+    expect(services).toEqual(['.service.ExpoFirebaseMessagingService']);
+    expect(removed).toEqual(
+      expect.arrayContaining([
+        `expo.modules.notifications${services[0]}`,
+        'com.google.firebase.messaging.FirebaseMessagingService',
+        'com.google.firebase.iid.FirebaseInstanceIdReceiver',
+        'com.google.firebase.provider.FirebaseInitProvider',
+        'com.google.android.c2dm.permission.RECEIVE',
+        'android.permission.WAKE_LOCK',
+      ]),
+    );
+    expect(removed.join()).not.toContain('NotificationsService');
+    expect(generated('android/app/build.gradle')).not.toContain('google-services');
   });
 });
 
@@ -85,6 +106,11 @@ describe('iOS', () => {
     const delegate = generated('ios/TimeLedger/AppDelegate.swift');
     expect(delegate).toContain('ExpoReactNativeFactoryProvider');
     expect(delegate).not.toMatch(/UIWindow\(frame|startReactNative/);
+  });
+
+  test('there is no push entitlement, and no waking for a push', () => {
+    expect(generated('ios/TimeLedger/TimeLedger.entitlements')).not.toContain('aps-environment');
+    expect(generated('ios/TimeLedger/Info.plist')).not.toContain('remote-notification');
   });
 
   test('arbitrary loads are off, and only the camera, photos and Face ID are asked for', () => {

@@ -31,6 +31,16 @@ export function resetPhone() {
     keychain: new Map(),
     /** The screen lock's SecurityLevel, and the system's prompts so far: see `localAuthentication.js`. */
     screenLock: { level: 3, prompts: [] },
+    /** The permission, and all that the system holds for the app: see `notifications.js`. */
+    notifications: {
+      status: 'undetermined',
+      answer: 'granted',
+      channels: new Map(),
+      categories: new Map(),
+      scheduled: new Map(),
+      presented: new Map(),
+      lastResponse: null,
+    },
     /** The handle that the app opened last. */
     database: null,
   });

@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { HOUR_SEC } from '../../domain/dates';
 import { DRAFT_FORMAT } from '../../domain/drafts';
+import { isLaunchedByReminder } from '../../hooks/reminders';
 import { useDrafts, waitingDrafts } from '../../store/drafts';
 import { showProblem } from '../../store/problem';
 import { useTicker } from '../../store/ticker';
@@ -24,6 +25,7 @@ export async function reopenDraft(draft) {
 export function useReturnToDraft() {
   const pathname = usePathname();
   const goBackToIt = useEffectEvent(() => {
+    if (isLaunchedByReminder()) return;
     const [draft] = waitingDrafts(useDrafts.getState());
     const isRecent = draft && useTicker.getState().nowSec - draft.savedSec < HOUR_SEC;
     // A page that was asked for, by a link or a reload, stays. If it is the form, it finds its draft by itself.

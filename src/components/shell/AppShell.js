@@ -12,6 +12,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useDraftKeeping } from '../../hooks/drafts';
 import { useIsLocked } from '../../hooks/lock';
 import { queryClient } from '../../hooks/queryClient';
+import { useReminderKeeping } from '../../hooks/reminders';
 import { closeSession, openSession } from '../../hooks/session';
 import { useTicking } from '../../hooks/ticking';
 import { useSession } from '../../store/session';
@@ -52,6 +53,7 @@ export function AppShell({ children }) {
     return () => void closeSession();
   }, []);
   useTicking();
+  useReminderKeeping();
   useDraftKeeping();
   useEffect(() => {
     if (canDraw && !isOpening) SplashScreen.hide();

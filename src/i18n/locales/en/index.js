@@ -7,6 +7,7 @@ import block from './block';
 import photo from './photo';
 import item from './item';
 import diary from './diary';
+import reminders from './reminders';
 import review from './review';
 import directory from './directory';
 import studio from './studio';
@@ -25,6 +26,7 @@ export default {
   ...photo,
   ...item,
   ...diary,
+  ...reminders,
   ...review,
   ...directory,
   ...studio,
