@@ -16,6 +16,7 @@ const WORDS = 'Half a sentence';
 async function seed(ledger) {
   const { env } = ledger;
   await ledger.addBlock('Work', '09:00', '10:00', { id: 'work' });
+  await ledger.addBlock('Rest', '17:00', null);
   for (const kind of ['item', 'person', 'place', 'tag']) await ledger.addNamed(kind, `A ${kind}`, { id: kind });
   const budget = budgetToDraft(undefined, { usualCurrency: 'EUR', decimalMark: '.' });
   await saveBudgetDraft(env, { ...budget, name: 'A budget', kind: 'time', hours: '5' }, '.');
@@ -36,6 +37,7 @@ async function seed(ledger) {
 test.each(
   [
     ['a block', '/block/work', null, 'Note'],
+    ['a note', '/', 'Note on the live block', 'Note'],
     ['a new item', '/item/form', null, 'Name'],
     ['an item', '/item/form?id=item', null, 'Name'],
     ['new upkeep', '/item/item', 'Add upkeep', 'Amount', '4.5'],
