@@ -45,11 +45,11 @@ test('a step’s end is set by a chip or a stepper, and a wrong step is undone i
   await app.tap('Catch up');
   await app.tap('45 min', 'radio');
   await app.tap('Ended at 09:15');
-  await app.text('And then 09:15–12:00?').waitFor();
+  await app.text('And then 09:15–now?').waitFor();
   await app.tap('30 min', 'radio');
   await app.tap('Friends');
   await app.tap('Go back a step: Filled in Friends, 09:15–09:45');
-  await app.text('And then 09:15–12:00?').waitFor();
+  await app.text('And then 09:15–now?').waitFor();
   await app.tap('1 h', 'radio');
   await app.tap('To: 5 min later');
   await app.tap('Exercise');

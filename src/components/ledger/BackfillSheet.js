@@ -62,11 +62,11 @@ function BackfillSheet({ first, within, isCatchingUp, close }) {
 
   const fill = (edit, options) =>
     form.submit(async () => {
-      const span = { startSec, endSec: options.endSec };
-      refuseFaultySpan(span);
-      const staysLive = keepRunning && endsNow(span.endSec);
+      const filled = { startSec, endSec: options.endSec };
+      refuseFaultySpan(filled);
+      const staysLive = keepRunning && endsNow(filled.endSec);
       const step = await runAction(edit, { slotSec: part.startSec, startSec, keepRunning: staysLive, ...options });
-      const rest = await loadRest(gap, span, within);
+      const rest = await loadRest(gap, filled, within);
       return rest ? show([...gaps, { ...rest, lastStep: step }]) : close(true);
     });
 
@@ -101,10 +101,10 @@ function BackfillSheet({ first, within, isCatchingUp, close }) {
       )}
     </Across>
   );
-  const titleKey = lastStep || isCatchingUp ? 'ledger.backfill.rest' : 'ledger.backfill.title';
+  const span = isCatchingUp ? format.datedSpan({ ...part, endSec: slot.next ? part.endSec : null }) : format.span(part);
   return (
     <Sheet
-      title={t(titleKey, { span: format[isCatchingUp ? 'datedSpan' : 'span'](part) })}
+      title={t(lastStep || isCatchingUp ? 'ledger.backfill.rest' : 'ledger.backfill.title', { span })}
       footer={footer}
       close={close}
     >

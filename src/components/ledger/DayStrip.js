@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { clampTo } from '../../domain/spans';
-import { instantsAt } from '../../domain/zones';
+import { instantsAt, timeAt } from '../../domain/zones';
 import { useFormat } from '../../hooks/useFormat';
 import { TARGET, themedStyles, useColors, wash } from '../../theme';
 import { Touch } from '../common/Touch';
@@ -64,7 +64,7 @@ export function DayStrip({ day, segments, bands, onJump }) {
             maxFontSizeMultiplier={1}
             style={[styles.hour, { left: `${shareOf(day, sec) * 100 - 15}%` }]}
           >
-            {format.marginTime(sec)}
+            {format.axisTime(timeAt(sec, day.zone))}
           </Txt>
         ))}
       </View>

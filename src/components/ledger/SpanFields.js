@@ -8,7 +8,7 @@ import { InstantField } from '../common/InstantField';
 import { Across } from '../common/Layout';
 
 // On a narrower screen From gives up its steppers, so that the two fields still share a row.
-const ROOM_FOR_BOTH_STEPPERS = 380;
+const ROOM_FOR_BOTH_STEPPERS = { 24: 380, 12: 404 };
 
 /** For before a form's span is stored. Its fields say what is wrong. */
 export function refuseFaultySpan({ startSec, endSec }) {
@@ -30,7 +30,7 @@ export function whatWasIt({ startSec, endSec }, format) {
 export function SpanFields({ form, limits, likely = limits, withDate, suggestedEndSec }) {
   const { t, zone, when, clockHours } = useFormat();
   const span = form.values;
-  const isNarrow = useWindowDimensions().width < ROOM_FOR_BOTH_STEPPERS;
+  const isNarrow = useWindowDimensions().width < ROOM_FOR_BOTH_STEPPERS[clockHours];
   const stepRange = { minSec: likely.startSec, maxSec: likely.endSec };
   const field = (name, pick, props) => (
     <InstantField
@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
   half: { flexBasis: 170, flexGrow: 1 },
   wideHalf: { flexBasis: 182 },
-  third: { flexBasis: 100, flexGrow: 1 },
+  third: { flexBasis: 96, flexGrow: 1 },
   whole: { width: '100%' },
 });
