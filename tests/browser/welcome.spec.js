@@ -9,3 +9,10 @@ test('a second tab explains itself, and carries on when the first closes', async
   await page.close();
   await expect(second.getByRole('tab', { name: 'Ledger' })).toBeVisible();
 });
+
+test('a browser with no storage says what it needs, and offers nothing that would fail', async ({ app, page }) => {
+  await page.addInitScript(() => delete Navigator.prototype.storage);
+  await app.launch();
+  await expect(page.getByText(/^This browser cannot keep a ledger here/)).toBeVisible();
+  await expect(page.getByRole('button')).toHaveText(['Try again']);
+});

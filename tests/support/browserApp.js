@@ -1,8 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 import { installDatabase } from './browserDatabase';
-import { countDatabaseCalls } from './browserRest';
+import { comeToRest, countDatabaseCalls } from './browserRest';
 import { at, createLedger } from './ledger';
-import { keepTouchTimes } from './touches';
+import { keepTouchTimes, pointOn, tapTwice } from './touches';
 
 export { expect };
 
@@ -41,6 +41,16 @@ export const test = base.extend({
         await control.tap();
         lastTap = { ...spot, ms: Date.now() };
         app.taps += 1;
+      },
+      /** Taps twice, as fast as a hurried thumb does, and waits for all that follows. */
+      async doubleTap(name, role) {
+        const control = name.tap ? name : app.control(name, role);
+        await control.waitFor();
+        await page.waitForTimeout(Math.max(0, lastTap.ms + DOUBLE_TAP.ms - Date.now()));
+        const spot = await pointOn(control);
+        await tapTwice(page, spot);
+        lastTap = { ...spot, ms: Date.now() };
+        await comeToRest(page);
       },
       /** Sets the clock, which runs on from there, and lets the app notice. */
       async setNow(text) {

@@ -1,4 +1,5 @@
 import { i18n } from '../../src/i18n';
+import { comeToRest } from './browserRest';
 import { TODAY } from './ledger';
 
 const CLOSE = { key: 'Escape' };
@@ -7,9 +8,9 @@ const tab = (name) => ({ name, role: 'tab' });
 
 /**
  * Every screen and sheet, as [name, ...steps], each going on from the one before. A step is an address, a control
- * (by the key of its label) or a key to press. `idOf(table)` gives some record's id.
+ * (by the key of its label), a key to press or a time to set the clock to. `idOf(table)` gives some record's id.
  */
-const stopsOf = (idOf) => [
+export const stopsOf = (idOf) => [
   ['ledger', '/'],
   ['start', 'ledger.startBlock'],
   ['category', 'category.new'],
@@ -42,8 +43,10 @@ const stopsOf = (idOf) => [
   ['studio', tab('tabs.studio')],
   ['ranked', `/ranked?kind=category&id=${idOf('categories')}&level=week&date=${TODAY}`],
   ['person', `/person/${idOf('people')}`],
+  ['person form', 'directory.person.edit'],
   ['place', `/place/${idOf('places')}`],
   ['tag', `/tag/${idOf('tags')}`],
+  ['tag form', 'directory.tag.edit'],
   ['item', `/item/${idOf('items')}`],
   ['upkeep', 'item.upkeep.add'],
   ['item form', `/item/form?id=${idOf('items')}`],
@@ -64,29 +67,41 @@ const stopsOf = (idOf) => [
   ['waiting draft', '/settings', 'common.back'],
   ['words of a draft', 'draft.discard'],
   ['missing page', 'discard.confirm', '/nowhere'],
+  ['notice', '/', 'ledger.stop'],
+  ['history', '/settings/history'],
+  ['going back', 'steps.stop'],
+  ['clock behind', '/', { now: '14:00' }],
+  ['clock repair', 'ledger.repair.action'],
 ];
 
 /** Matches a label that starts with the key's wording, whatever fills its placeholders. */
-function labelPattern(key, language) {
+export function labelPattern(key, language) {
   const wording = i18n.getResource(language, 'translation', key);
   return new RegExp(`^${wording.replace(/[.*+?()]/g, '\\$&').replace(/{{.*?}}/g, '.+')}($|[,，:])`);
 }
 
+export const isAddress = (step) => typeof step === 'string' && step.startsWith('/');
+
+function act({ app, page, language }, step) {
+  const { name = step, role, key, now } = step;
+  if (key) return page.keyboard.press(key);
+  if (now) return app.setNow(now);
+  if (isAddress(step)) return page.goto(step).then(() => page.getByRole('heading').first().waitFor());
+  return app.tap(labelPattern(name, language), role);
+}
+
+/** Takes one step of the tour, and waits for what it opens. */
+export const takeStep = (context, step) => act(context, step).then(() => comeToRest(context.page));
+
+export const idsIn =
+  (raw) =>
+  (table, condition = 'TRUE') =>
+    raw.prepare(`SELECT min(id) FROM ${table} WHERE ${condition}`).pluck().get();
+
 /** Walks through the app, which must hold `raw`'s well-filled ledger, and calls `visit(name)` at each stop. */
 export async function tourApp({ app, page, language, raw }, visit) {
-  const idOf = (table, condition = 'TRUE') =>
-    raw.prepare(`SELECT min(id) FROM ${table} WHERE ${condition}`).pluck().get();
-  async function take(step) {
-    const { name = step, role, key } = step;
-    if (key) return page.keyboard.press(key);
-    if (name.startsWith('/')) return page.goto(name).then(() => page.getByRole('heading').first().waitFor());
-    return app.tap(labelPattern(name, language), role);
-  }
-  for (const [name, ...steps] of stopsOf(idOf)) {
-    for (const step of steps) {
-      await take(step);
-      await page.waitForTimeout(150);
-    }
+  for (const [name, ...steps] of stopsOf(idsIn(raw))) {
+    for (const step of steps) await takeStep({ app, page, language, raw }, step);
     await page
       .getByRole('progressbar', { name: labelPattern('common.loading', language) })
       .first()

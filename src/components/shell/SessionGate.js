@@ -41,7 +41,7 @@ function Failure({ error }) {
     >
       {canRecover && <Button title={t('recovery.recover')} onPress={recover} />}
       <Button kind={canRecover ? 'quiet' : 'primary'} title={t('common.retry')} onPress={restartSession} />
-      <RestoreButton />
+      {error.code !== 'errors.noBrowserStorage' && <RestoreButton />}
     </Blank>
   );
 }
