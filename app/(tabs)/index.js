@@ -1,3 +1,4 @@
+import { BackupReminder } from '../../src/components/backup/BackupReminder';
 import { Loaded } from '../../src/components/common/Loaded';
 import { TabScreen } from '../../src/components/common/Screen';
 import { DaySwitcher } from '../../src/components/day/DaySwitcher';
@@ -19,6 +20,7 @@ export default function LedgerTab() {
     <TabScreen header={<DaySwitcher />}>
       <DamageNotice />
       <WaitingDrafts />
+      <BackupReminder />
       <Loaded query={day}>{(loaded) => isLoaded && !isPending && <LedgerDay day={loaded} />}</Loaded>
     </TabScreen>
   );

@@ -1,8 +1,6 @@
-import { BackupReminder } from '../../src/components/backup/BackupReminder';
 import { BudgetList } from '../../src/components/budget/BudgetList';
 import { editBudget } from '../../src/components/budget/BudgetSheet';
 import { Button } from '../../src/components/common/Button';
-import { Down } from '../../src/components/common/Layout';
 import { TabScreen } from '../../src/components/common/Screen';
 import { ToolTiles } from '../../src/components/studio/ToolTiles';
 import { useFormat } from '../../src/hooks/useFormat';
@@ -12,12 +10,7 @@ export default function StudioTab() {
   return (
     <TabScreen title={t('tabs.studio')}>
       <BudgetList
-        header={
-          <Down gap={12}>
-            <BackupReminder />
-            <ToolTiles />
-          </Down>
-        }
+        header={<ToolTiles />}
         action={<Button small kind="soft" title={t('budget.add')} onPress={() => editBudget()} />}
       />
     </TabScreen>

@@ -1,4 +1,3 @@
-import { BackupReminder } from '../../src/components/backup/BackupReminder';
 import { DataSettings } from '../../src/components/backup/DataSettings';
 import { Screen, Scrolling } from '../../src/components/common/Screen';
 import { LockSettings } from '../../src/components/lock/LockSettings';
@@ -12,7 +11,6 @@ export default function SettingsRoute() {
   return (
     <Screen title={t('common.settings')}>
       <Scrolling>
-        <BackupReminder />
         <OwnerCard />
         <Preferences />
         <ReminderSettings />

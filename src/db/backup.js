@@ -1,5 +1,5 @@
 // Whole tables in and out, as JSON that SQLite writes and reads itself. Names come from the schema, never from a file.
-import { rowAsJson, valuesInJson } from './schema';
+import { rowAsJson, selectRecordTables, valuesInJson } from './schema';
 
 const PAGE_ROWS = 500;
 const PAGE_CHARACTERS = 1e6;
@@ -31,7 +31,8 @@ export const insertPage = (sql, table, rows) =>
   });
 
 export const selectPhotoPaths = async (sql) =>
-  (await sql.all('SELECT DISTINCT path FROM photos ORDER BY path')).map((row) => row.path);
+  (await sql.get('SELECT json_group_array(path) AS paths_json FROM (SELECT DISTINCT path FROM photos ORDER BY path)'))
+    .paths;
 
 export const measureDatabase = async (sql) =>
   (await sql.get('SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size')).bytes;
@@ -43,13 +44,25 @@ export const selectHoldings = (sql) =>
        (SELECT coalesce(end_sec - 1, start_sec) FROM blocks ORDER BY start_sec DESC LIMIT 1) AS last_sec`,
   );
 
-/** On how many days, up to `limit`, start the blocks that were made from `firstId` on. */
-export const countDaysFromId = async (sql, { firstId, offsetSec, limit }) =>
-  (
-    await sql.get(
-      `SELECT count(*) AS count FROM (
-         SELECT DISTINCT (start_sec + CAST(:offsetSec AS INTEGER)) / 86400 FROM blocks WHERE id >= :firstId LIMIT ${limit}
-       )`,
-      { firstId, offsetSec },
-    )
-  ).count;
+// The profile is settings, and a link is nothing without its block.
+const UNCOUNTED = ['profile', 'block_links'];
+
+/** How many records each table holds, by its name. Every ledger has the built-in templates. */
+export async function selectRecordCounts(sql) {
+  const counts = {};
+  for (const { name } of await selectRecordTables(sql)) {
+    if (UNCOUNTED.includes(name)) continue;
+    counts[name] = await countRows(sql, name === 'templates' ? `${name} WHERE NOT is_built_in` : name);
+  }
+  return counts;
+}
+
+/** What each of these photos belongs to: the `name` of its item, or of its block's category with the `startSec`. */
+export const selectPhotoOwners = (sql, paths) =>
+  sql.all(
+    `SELECT photos.id, coalesce(items.name, categories.name) AS name, blocks.start_sec FROM photos
+     LEFT JOIN items ON items.id = item_id LEFT JOIN blocks ON blocks.id = block_id
+     LEFT JOIN categories ON categories.id = blocks.category_id
+     WHERE path IN (SELECT value FROM json_each(:paths)) ORDER BY blocks.start_sec DESC, photos.id`,
+    { paths },
+  );

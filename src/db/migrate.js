@@ -2,6 +2,7 @@ import { Refusal } from '../domain/refusal';
 import { deleteAllSteps } from './journal';
 import ledger from './migrations/001-ledger';
 import appearance from './migrations/002-appearance';
+import backup from './migrations/002-backup';
 import habits from './migrations/002-habits';
 import items from './migrations/002-items';
 import journal from './migrations/002-journal';
@@ -11,7 +12,7 @@ import reminders from './migrations/002-reminders';
  * Append only: a released migration never changes. Its position, from 1, is the version that it produces.
  * Each is a script of SQL, an async function of `sql`, or a list of those.
  */
-export const MIGRATIONS = [ledger, [journal, appearance, reminders, items, habits]];
+export const MIGRATIONS = [ledger, [journal, appearance, reminders, items, habits, backup]];
 
 const FIRST_WITH_JOURNAL = 2;
 

@@ -1,7 +1,7 @@
 // What the database says of its own tables, so that the journal and backups cover a new one without being told.
 
 /** These hold no records: they are in no step and in no backup. */
-export const WORKING_TABLES = ['steps', 'step_rows', 'drafts', 'generated_pages', 'device_state'];
+export const WORKING_TABLES = ['steps', 'step_rows', 'drafts', 'generated_pages', 'device_state', 'folder_files'];
 
 /** The tables of records, in an order in which they can be filled. Each has its `name`, `columns` and `primaryKey`. */
 export async function selectRecordTables(sql) {

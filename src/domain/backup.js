@@ -1,4 +1,4 @@
-// The backup format, which docs/data-format.md describes.
+// The backup format, which docs/backup-format.md describes.
 import { PHOTO_FOLDER } from './photos';
 import { Refusal } from './refusal';
 import { sumOf } from './spans';
@@ -10,8 +10,13 @@ const RECORDS_FOLDER = 'records';
 
 export const MEGABYTE = 1e6;
 
-/** The most that is unpacked: of an entry that is read whole, of a photo, and of all that one part holds. */
-export const UNPACK_LIMITS = { textBytes: 16 * MEGABYTE, photoBytes: 1000 * MEGABYTE, partBytes: 8000 * MEGABYTE };
+/** The most that is unpacked: of an entry that is read whole, of a photo, of all that one part holds, and of a folder's day. */
+export const UNPACK_LIMITS = {
+  textBytes: 16 * MEGABYTE,
+  photoBytes: 1000 * MEGABYTE,
+  partBytes: 8000 * MEGABYTE,
+  dayBytes: 200 * MEGABYTE,
+};
 
 /** Under 2 GiB and 65,535 entries, which every zip tool and file system takes. */
 export const PART_LIMITS = { bytes: 2000 * MEGABYTE, photos: 30_000 };
@@ -19,12 +24,14 @@ export const PART_LIMITS = { bytes: 2000 * MEGABYTE, photos: 30_000 };
 /** A byte of records, which is packed and passes through SQLite, takes about this many times a photo's. */
 export const RECORD_WEIGHT = 10;
 
-export const UNSAVED_DAYS_LIMIT = 30;
+export const BACKUP_PREFIX = 'time-ledger-backup-';
 
 const PHOTO_PATH = new RegExp(`^${PHOTO_FOLDER}/\\w[\\w.-]*$`);
 const PAGE_NAME = new RegExp(`^${RECORDS_FOLDER}/(\\w+)-\\d+\\.json$`);
 
 export const damaged = (cause) => new Refusal('backup.errors.damaged', {}, { cause });
+
+export const isDamagedBackup = (error) => error.code === 'backup.errors.damaged';
 
 export const pageName = (table, number) => `${RECORDS_FOLDER}/${table}-${String(number).padStart(5, '0')}.json`;
 
@@ -36,7 +43,7 @@ export const isPhotoPath = (path) => PHOTO_PATH.test(path);
 export const leavesFolder = (name) => /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i.test(name);
 
 export const partName = (date, part, parts) =>
-  `time-ledger-backup-${date}${parts > 1 ? `-part-${part}-of-${parts}` : ''}.zip`;
+  `${BACKUP_PREFIX}${date}${parts > 1 ? `-part-${part}-of-${parts}` : ''}.zip`;
 
 export const sumSizes = (files) => sumOf(files, (file) => file.size);
 
@@ -62,17 +69,20 @@ export function splitIntoParts(photos, recordBytes, limits) {
 const isCount = (value) => Number.isSafeInteger(value) && value > 0;
 
 /** Refuses a manifest that this release cannot follow. */
-export function checkManifest({ version, databaseVersion, createdSec, part, parts, files }, newestDatabaseVersion) {
+export function checkManifest(manifest, newestDatabaseVersion) {
+  const { version, databaseVersion, createdSec, part, parts, files, folderPhotos = [] } = manifest;
   if (version > BACKUP_FORMAT.version || databaseVersion > newestDatabaseVersion) {
     throw new Refusal('backup.errors.newer');
   }
   const isWellFormed =
     [version, databaseVersion, createdSec, part, parts].every(isCount) &&
     part <= parts &&
-    Array.isArray(files) &&
-    files.every((file) => typeof file?.name === 'string');
+    [files, folderPhotos].every((list) => Array.isArray(list) && list.every((file) => typeof file?.name === 'string'));
   if (!isWellFormed) throw damaged();
-  if (files.some(({ name }) => !isPhotoPath(name) && !tableOfPage(name))) throw new Refusal('backup.errors.unsafePath');
+  const isSafe =
+    files.every(({ name }) => isPhotoPath(name) || tableOfPage(name)) &&
+    folderPhotos.every(({ name }) => isPhotoPath(name));
+  if (!isSafe) throw new Refusal('backup.errors.unsafePath');
 }
 
 /** The parts ({ manifest }) of one whole backup, in order. One that was chosen twice counts once. */

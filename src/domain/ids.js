@@ -1,8 +1,5 @@
 const COUNTER_RANGE = 36 ** 5;
 
-/** Sorts before every id made in that second or later, and after all earlier ones. */
-export const firstIdAt = (sec) => sec.toString(36).padStart(7, '0');
-
 /**
  * Short ids that sort by creation: the second, then a counter. They keep the indexes half the size that UUIDs
  * would. The counter starts at random so that a clock set back between two runs cannot repeat an id.
@@ -11,7 +8,7 @@ export function createIdSource(nowSec, random = Math.random) {
   let counter = Math.floor((random() * COUNTER_RANGE) / 2);
   return () => {
     counter = (counter + 1) % COUNTER_RANGE;
-    return firstIdAt(nowSec()) + counter.toString(36).padStart(5, '0');
+    return nowSec().toString(36).padStart(7, '0') + counter.toString(36).padStart(5, '0');
   };
 }
 

@@ -3,6 +3,7 @@ import { deviceDatabases } from './database';
 import { deviceDocumentPicker } from './documentPicker';
 import { createExporter } from './exporter';
 import { deviceFiles } from './files';
+import { deviceFolders } from './folders';
 import { deviceLock } from './lock';
 import { deviceNotifications } from './notifications';
 import { devicePhotoPicker } from './photoPicker';
@@ -16,6 +17,7 @@ export const devices = {
   documentPicker: deviceDocumentPicker,
   exporter: createExporter(deviceFiles, shareFile),
   files: deviceFiles,
+  folders: deviceFolders,
   lock: deviceLock,
   notifications: deviceNotifications,
   photoPicker: devicePhotoPicker,

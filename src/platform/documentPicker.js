@@ -13,7 +13,8 @@ async function copyIn(uri, file) {
     copies().create({ idempotent: true });
     await copyAsync({ from: uri, to: file.uri });
   } catch (cause) {
-    throw new Refusal('export.errors.notFetched', {}, { cause });
+    const isFull = /ENOSPC/.test(cause.message);
+    throw new Refusal(isFull ? 'backup.errors.noRoom' : 'export.errors.notFetched', {}, { cause });
   }
 }
 

@@ -36,7 +36,8 @@ export const createExporter = (files, share) => ({
   share: async (path, mimeType) => share(await files.locate(path), { name: path.slice(FOLDER.length + 1), mimeType }),
 
   /** Deletes earlier exports. Not done straight after sharing, when the other app may still be reading. */
-  async clear() {
-    for (const path of await files.list(FOLDER)) await files.remove(path);
+  async clear({ sparedPrefix } = {}) {
+    const isSpared = (path) => sparedPrefix && path.startsWith(`${FOLDER}/${sparedPrefix}`);
+    for (const path of await files.list(FOLDER)) if (!isSpared(path)) await files.remove(path);
   },
 });

@@ -1,6 +1,7 @@
 import { selectUnusedPaths } from '../db/photos';
 import { PHOTO_FOLDER, photoPath, parseTakenSec } from '../domain/photos';
 import { Refusal } from '../domain/refusal';
+import { listHeldPhotos } from './backup/heldPhotos';
 import { loadOwner } from './profile';
 import { loadSparedPhotos } from './safety/shelf';
 
@@ -41,7 +42,7 @@ export async function sweepPhotos(env, listHeld) {
   // In the queue, so that no save or undo falls between asking and deleting.
   await env.db.read(async (sql) => {
     const unused = await selectUnusedPaths(sql, paths);
-    const held = new Set([...(await loadSparedPhotos(env)), ...listHeld()]);
+    const held = new Set([...(await loadSparedPhotos(env)), ...listHeldPhotos(), ...listHeld()]);
     for (const path of unused) if (!held.has(path)) await env.files.remove(path);
   });
 }

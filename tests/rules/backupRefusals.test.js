@@ -14,15 +14,18 @@ import {
   setUpBackup,
   startLedger,
 } from '../support/backupScene';
-import { refusal } from '../support/ledger';
+import { at, refusal } from '../support/ledger';
 import { contentsOf, openDevice } from '../support/restoring';
 
-let bytes, entries;
-setUpBackup((made) => ({ bytes, entries } = made));
+let backup, bytes, entries;
+setUpBackup((made) => ({ backup, bytes, entries } = made));
 
 const manifest = () => JSON.parse(strFromU8(entries['manifest.json']));
 const withManifest = (changes, files) =>
   zipSync({ ...entries, ...files, 'manifest.json': strToU8(JSON.stringify({ ...manifest(), ...changes })) });
+
+const without = (name) => zipSync(Object.fromEntries(Object.entries(entries).filter(([key]) => key !== name)));
+const flipped = (place) => bytes.map((byte, index) => (index === place ? byte ^ 1 : byte));
 
 /** The backup with one entry rewritten, and a manifest that agrees. */
 function withEntry(name, rewrite) {
@@ -41,7 +44,6 @@ function statingSize(archive, name, size) {
 describe('a refused file leaves the present ledger untouched', () => {
   const BLOCKS = 'records/blocks-00001.json';
   const withRows = (name, change) => withEntry(name, (text) => JSON.stringify(change(JSON.parse(text))));
-  const without = (name) => zipSync(Object.fromEntries(Object.entries(entries).filter(([key]) => key !== name)));
   let present;
   beforeAll(async () => (present = await presentLedger()));
 
@@ -54,18 +56,19 @@ describe('a refused file leaves the present ledger untouched', () => {
     ['newer', 'a newer format', () => withManifest({ version: 2, files: 'elsewhere' })],
     ['newer', 'a newer database', () => withManifest({ databaseVersion: MIGRATIONS.length + 1 })],
     ['damaged', 'no manifest', () => without('manifest.json')],
-    ['damaged', 'a flipped byte', () => bytes.map((byte, index) => (index === 400_000 ? ~byte : byte))],
-    ['damaged', 'a changed photo, zipped again', () => zipSync({ ...entries, 'photos/one.jpg': strToU8('x') })],
+    ['damaged', 'a flipped byte in the records', () => flipped(bytes.indexOf(BLOCKS) + BLOCKS.length + 9)],
+    ['damaged', 'changed records, zipped again', () => zipSync({ ...entries, [BLOCKS]: strToU8('[]') })],
     ['damaged', 'overlapping blocks', () => withRows(BLOCKS, ([a, b]) => [a, b.with(0, a[0] + 1)])],
     ['damaged', 'a lost row', () => withRows(BLOCKS, (rows) => rows.slice(0, 1))],
     ['damaged', 'an unknown category', () => withRows(BLOCKS, ([a, b]) => [a, b.with(3, 'none')])],
     ['damaged', 'rows that are no JSON', () => withEntry(BLOCKS, () => '[[')],
     ['damaged', 'more bytes than stated', () => statingSize(withManifest({}), 'manifest.json', 10)],
-    ['fileMissing', 'a lost photo', () => without('photos/one.jpg')],
+    ['fileMissing', 'a lost page', () => without(BLOCKS)],
     ['unsafePath', 'an entry above the folder', () => zipSync({ ...entries, '..\\ledger.db': strToU8('x') })],
     ['unsafePath', 'an absolute entry', () => zipSync({ ...entries, '/ledger.db': strToU8('x') })],
     ['unsafePath', 'a listed entry above it', () => withEntry('photos/../ledger.db', () => 'x')],
     ['unsafePath', 'a row above it', () => withEntry('records/photos-00001.json', (t) => t.replace('photos/', '../'))],
+    ['unsafePath', 'a folder’s photo above it', () => withManifest({ folderPhotos: [{ name: '../ledger.db' }] })],
     ['tooLarge', 'a page past the limit', () => withEntry(BLOCKS, (text) => text + ' '.repeat(16e6))],
     ['tooLarge', 'a photo past the limit', () => statingSize(bytes, 'photos/one.jpg', 1e9 + 1)],
   ])('%s: %s', async (code, _, make) => {
@@ -87,4 +90,46 @@ describe('a refused file leaves the present ledger untouched', () => {
     });
     await fc.assert(change, { seed: 7, numRuns: 120 });
   });
+});
+
+describe('a bad photo costs only itself', () => {
+  const ONE = 'photos/one.jpg';
+  const inOne = () => flipped(bytes.indexOf(ONE) + 1000);
+
+  test.each([
+    ['a flipped bit', inOne],
+    ['a flipped bit in its header', () => flipped(bytes.indexOf(ONE) - 30)],
+    ['a flipped bit in its listing', () => flipped(bytes.lastIndexOf(ONE) - 46 + 8)],
+    ['changed and zipped again', () => zipSync({ ...entries, [ONE]: strToU8('x') })],
+    ['left out', () => without(ONE)],
+  ])('%s', async (_, make) => {
+    const directory = newDirectory();
+    const staged = await stageRestore(openDevice(directory), [inMemory(make())]);
+    expect(staged.lostPhotos).toMatchObject([{ name: 'Work', startSec: at('09:00') }]);
+    await staged.commit();
+    const { [ONE]: lost, ...photos } = backup.contents.photos;
+    expect(await contentsOf(directory)).toEqual({ rows: backup.contents.rows, photos });
+  });
+
+  test('and not even that, on a device that still has it', async () => {
+    const { env, directory } = await startLedger(['one']);
+    await env.db.close();
+    const staged = await stageRestore(openDevice(directory), [inMemory(inOne())]);
+    await staged.commit();
+    expect([staged.lostPhotos, await contentsOf(directory)]).toEqual([[], backup.contents]);
+  });
+});
+
+test.each([
+  ['database or disk is full', 'backup.errors.noRoom'],
+  ['QuotaExceededError: no space', 'backup.errors.noRoom'],
+  ['disk I/O error', 'recovery.errors.io'],
+])('a device that says “%s” never has the backup called damaged', async (message, code) => {
+  const devices = openDevice(newDirectory());
+  function beforeStatement(text) {
+    if (text.startsWith('INSERT INTO blocks')) throw new Error(message);
+  }
+  const open = async (name) => Object.assign(await devices.databases.open(name), { beforeStatement });
+  const staging = stageRestore({ ...devices, databases: { ...devices.databases, open } }, [inMemory(bytes)]);
+  await expect(staging).rejects.toMatchObject(refusal(code));
 });

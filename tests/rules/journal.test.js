@@ -161,6 +161,7 @@ test('steps, drafts and stored pages are in no backup', () =>
     await deleteBlock(ledger.env, { blockId: block.id });
     await saveDiaryText(ledger.env, TODAY, formatIn());
     ledger.handle.raw.exec(`INSERT INTO drafts VALUES ('block', 0, '"Secret"')`);
+    ledger.handle.raw.exec(`INSERT INTO folder_files VALUES ('Secret', 'Secret', 1, 1, 1, NULL)`);
     const dump = dumpTables(ledger.handle, { withJournal: true });
     expect(WORKING_TABLES.filter((table) => !dump[table].length)).toEqual([]);
 

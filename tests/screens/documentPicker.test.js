@@ -1,5 +1,6 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { getDocumentAsync } from 'expo-document-picker';
+import * as legacy from 'expo-file-system/legacy';
 import { screen } from 'expo-router/testing-library';
 import { deviceDocumentPicker as picker } from '../../src/platform/documentPicker';
 import { isIos } from '../support/appState';
@@ -65,6 +66,7 @@ if (isIos) {
 
   test('a copy that fails is explained, and not called damaged', async () => {
     Object.assign(phone, { documents: [BACKUP], freeBytes: 100 });
+    jest.spyOn(legacy, 'copyAsync').mockRejectedValueOnce(new Error('The drive is offline'));
     await expect(picker.pick(([source]) => readTail(source))).rejects.toMatchObject(
       refusal('export.errors.notFetched'),
     );
@@ -73,6 +75,6 @@ if (isIos) {
     await launchApp();
     await tap('Restore from a backup');
     await wait();
-    expect(await screen.findByText(/^The file could not be copied in/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^There is not enough room/)).toBeOnTheScreen();
   });
 }

@@ -50,5 +50,13 @@ export function createDiskDevices(directory) {
   };
   const forgetful = { forget() {} };
   const exporter = createExporter(files);
-  return { files, databases, exporter, lock: forgetful, photoPicker: forgetful, documentPicker: forgetful };
+  return {
+    files,
+    databases,
+    exporter,
+    folders: forgetful,
+    lock: forgetful,
+    photoPicker: forgetful,
+    documentPicker: forgetful,
+  };
 }

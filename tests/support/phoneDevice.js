@@ -17,6 +17,18 @@ export function resetPhone() {
     picker: { library: 'undetermined', camera: 'undetermined', chosen: null, pending: null, openedWith: null },
     /** The paths that the keeper chooses in the document picker, or null to cancel it. */
     documents: null,
+    /** All that lies outside the app, and what can still be written there. */
+    outside: mkdtempSync(join(tmpdir(), 'ledger-outside-')),
+    freeBytesOutside: Infinity,
+    /** The path that the keeper chooses in the folder picker, or null to cancel it. */
+    folder: null,
+    /** A promise that keeps the folder picker open until it settles. */
+    folderPickerClosing: null,
+    /** The addresses of the folders that the app was let into. */
+    grants: [],
+    /** Whether Android's folder is a cloud drive's, whose addresses hold ids, and the paths behind those. */
+    isFolderOnDrive: false,
+    driveIds: [],
     /** Android's document providers need not say how long a file is. */
     driveTellsSizes: true,
     /** The tags that keep the screen awake. */
@@ -46,6 +58,8 @@ export function resetPhone() {
   });
 }
 
-export const discardPhone = () => rmSync(phone.directory, { recursive: true, force: true });
+export function discardPhone() {
+  for (const path of [phone.directory, phone.outside]) rmSync(path, { recursive: true, force: true });
+}
 
 export const databasePath = (name = 'ledger.db') => join(phone.directory, name);

@@ -1,4 +1,5 @@
 import { i18n } from '../../src/i18n';
+import { installFolderPicker } from './browserFolder';
 import { comeToRest } from './browserRest';
 import { TODAY } from './ledger';
 
@@ -8,7 +9,8 @@ const tab = (name) => ({ name, role: 'tab' });
 
 /**
  * Every screen and sheet, as [name, ...steps], each going on from the one before. A step is an address, a control
- * (by the key of its label), a key to press or a time to set the clock to. `idOf(table)` gives some record's id.
+ * (by the key of its label, or a `row` by a pattern), a key to press, a time to set the clock to, or wording that the app
+ * `says` after a while. `idOf(table)` gives some record's id.
  */
 export const stopsOf = (idOf) => [
   ['ledger', '/'],
@@ -72,6 +74,12 @@ export const stopsOf = (idOf) => [
   ['going back', 'steps.stop'],
   ['clock behind', '/', { now: '14:00' }],
   ['clock repair', 'ledger.repair.action'],
+  ['backup reminder', '/', { now: '2026-06-19 10:00' }, { says: 'backup.backUp' }],
+  ['backup ready', '/settings', 'backup.backUp', { says: 'backup.readyTitle' }],
+  ['automatic backup', CLOSE, 'backupFolder.title'],
+  ['backup folder', 'backupFolder.choose', { says: 'backup.noted' }],
+  ['days of a folder', CLOSE, 'backupFolder.restoreFrom', { says: 'backupFolder.whichDay' }],
+  ['restore', { row: /\d (blocks|个时间块)$/ }, { says: 'backup.restoreTitle' }],
 ];
 
 /** Matches a label that starts with the key's wording, whatever fills its placeholders. */
@@ -83,7 +91,9 @@ export function labelPattern(key, language) {
 export const isAddress = (step) => typeof step === 'string' && step.startsWith('/');
 
 function act({ app, page, language }, step) {
-  const { name = step, role, key, now } = step;
+  const { name = step, role, key, now, row, says } = step;
+  if (row) return app.tap(row);
+  if (says) return page.getByText(labelPattern(says, language)).first().waitFor();
   if (key) return page.keyboard.press(key);
   if (now) return app.setNow(now);
   if (isAddress(step)) return page.goto(step).then(() => page.getByRole('heading').first().waitFor());
@@ -100,6 +110,7 @@ export const idsIn =
 
 /** Walks through the app, which must hold `raw`'s well-filled ledger, and calls `visit(name)` at each stop. */
 export async function tourApp({ app, page, language, raw }, visit) {
+  await installFolderPicker(page);
   for (const [name, ...steps] of stopsOf(idsIn(raw))) {
     for (const step of steps) await takeStep({ app, page, language, raw }, step);
     await page

@@ -1,6 +1,6 @@
 import { Refusal } from '../../domain/refusal';
 import { nameKey } from '../../domain/text';
-import { deleteAllData } from '../../hooks/backup';
+import { deleteAllData } from '../../hooks/session';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { Button } from '../common/Button';

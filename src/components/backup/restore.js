@@ -1,63 +1,52 @@
-import { loadReplacedHoldings, pickBackup, prepareRestore, switchTo } from '../../hooks/backup';
+import { StyleSheet } from 'react-native';
+import { canPickFolder, pickFolder } from '../../hooks/folders';
+import { loadReplacedContents, pickBackup, prepareFolderRestore, prepareRestore } from '../../hooks/restore';
+import { switchTo } from '../../hooks/session';
 import { useFormat } from '../../hooks/useFormat';
 import { i18n } from '../../i18n';
+import { findSeries } from '../../services/backup/fromFolder';
 import { openOverlay } from '../../store/overlays';
 import { Button } from '../common/Button';
-import { Down } from '../common/Layout';
-import { Sheet } from '../common/Sheet';
-import { Txt } from '../common/Txt';
+import { Across } from '../common/Layout';
 import { withProgress } from '../export/ProgressSheet';
-import { describeHoldings } from './wording';
+import { DaysSheet } from './DaysSheet';
+import { RestoreSheet } from './RestoreSheet';
 
-function Fact({ label, children }) {
-  return (
-    <Down gap={4}>
-      <Txt variant="label" color="muted">
-        {label}
-      </Txt>
-      <Txt variant="value">{children}</Txt>
-    </Down>
-  );
-}
-
-function RestoreSheet({ staged, present, close }) {
-  const format = useFormat();
-  const { t } = format;
-  const replaces = present !== 'nothing';
-  const footer = (
-    <>
-      <Button
-        kind={replaces ? 'danger' : 'primary'}
-        title={t(replaces ? 'backup.replace' : 'backup.restore')}
-        onPress={() => close(true)}
-      />
-      <Button kind="quiet" title={t('common.cancel')} onPress={() => close()} />
-    </>
-  );
-  return (
-    <Sheet title={t('backup.restoreTitle')} close={close} footer={footer}>
-      <Fact label={t('backup.holds', { made: format.dateTime(staged.createdSec, 'medium') })}>
-        {describeHoldings(format, staged.holdings)}
-      </Fact>
-      <Fact label={t('backup.replaces')}>
-        {typeof present === 'string' ? t(`backup.present.${present}`) : describeHoldings(format, present)}
-      </Fact>
-      {replaces && <Txt color="muted">{t('backup.replaceWarning')}</Txt>}
-    </Sheet>
-  );
-}
+const stage = (prepare, choice) => withProgress(i18n.t('backup.checking'), (options) => prepare(choice, options));
 
 /** The whole backup is unpacked and verified before the question, so that the answer takes effect in one step. */
-export async function restore() {
-  const staged = await pickBackup((sources) =>
-    withProgress(i18n.t('backup.checking'), (options) => prepareRestore(sources, options)),
-  );
+async function confirm(staged) {
   if (!staged) return;
-  const isWanted = await openOverlay(RestoreSheet, { staged, present: await loadReplacedHoldings() });
+  const isWanted = await openOverlay(RestoreSheet, { staged, present: await loadReplacedContents() });
   await (isWanted ? switchTo(staged) : staged.discard());
+}
+
+export const restore = async () => confirm(await pickBackup((sources) => stage(prepareRestore, sources)));
+
+/** The list of days stays open, so that after a damaged one the day before is a tap away. */
+export async function restoreFromFolder() {
+  const folder = await pickFolder({ isReadOnly: true });
+  if (!folder) return;
+  const onChoose = async (series, day) => confirm(await stage(prepareFolderRestore, { folder, series, day }));
+  await openOverlay(DaysSheet, { allSeries: await findSeries(folder), onChoose });
 }
 
 export function RestoreButton(props) {
   const { t } = useFormat();
-  return <Button kind="link" title={t('backup.restoreFrom')} onPress={restore} {...props} />;
+  return (
+    <Across wrap gap={0} style={styles.choices}>
+      <Button kind="link" title={t('backup.restoreFrom')} onPress={restore} {...props} />
+      {canPickFolder && (
+        <Button
+          kind="link"
+          title={t('backupFolder.fromFolder')}
+          label={t('backupFolder.restoreFrom')}
+          onPress={restoreFromFolder}
+          {...props}
+        />
+      )}
+    </Across>
+  );
 }
+
+const styles = StyleSheet.create({ choices: { justifyContent: 'center' } });

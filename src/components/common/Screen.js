@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsBackupDue } from '../../hooks/backup';
 import { useFormat } from '../../hooks/useFormat';
 import { GUTTER, TARGET, themedStyles } from '../../theme';
 import { IconButton } from './IconButton';
@@ -12,14 +11,8 @@ export const goBack = () => (router.canGoBack() ? router.back() : router.replace
 
 export function SettingsButton() {
   const { t } = useFormat();
-  const styles = useStyles();
-  const isBackupDue = useIsBackupDue();
-  const label = t(isBackupDue ? 'backup.settingsDue' : 'common.settings');
   return (
-    <View>
-      <IconButton icon="settings-outline" label={label} onPress={() => router.navigate('/settings')} />
-      {isBackupDue && <View style={styles.dueDot} />}
-    </View>
+    <IconButton icon="settings-outline" label={t('common.settings')} onPress={() => router.navigate('/settings')} />
   );
 }
 
@@ -80,16 +73,6 @@ const useStyles = themedStyles((colors) => ({
   tabTitle: { flex: 1, paddingLeft: 8 },
   title: { flex: 1, textAlign: 'center' },
   spacer: { width: TARGET },
-  dueDot: {
-    position: 'absolute',
-    top: 7,
-    right: 7,
-    width: 8,
-    height: 8,
-    borderRadius: 4,
-    backgroundColor: colors.orange,
-    pointerEvents: 'none',
-  },
   footer: {
     paddingHorizontal: GUTTER,
     paddingVertical: 12,

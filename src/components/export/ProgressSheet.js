@@ -8,12 +8,13 @@ import { Meter } from '../common/Meter';
 import { Sheet } from '../common/Sheet';
 import { Txt } from '../common/Txt';
 
-function ProgressSheet({ title, progress, close }) {
+/** `progress` is a store of the percent done. */
+export function ProgressSheet({ title, progress, footer, close }) {
   const { t } = useFormat();
-  const percent = useStore(progress);
+  const percent = useStore(progress) ?? 0;
   const cancel = <Button kind="quiet" title={t('common.cancel')} onPress={() => close()} />;
   return (
-    <Sheet title={title} close={close} footer={cancel}>
+    <Sheet title={title} close={close} footer={footer ?? cancel}>
       <Meter share={percent / 100} label={title} height={10} />
       <Txt color="muted">{t('export.progress', { percent })}</Txt>
     </Sheet>
@@ -21,7 +22,7 @@ function ProgressSheet({ title, progress, close }) {
 }
 
 /** Both systems pause an app whose screen has gone dark. A browser may refuse, and the work goes on regardless. */
-const keepAwakeUntil = (done, tag) =>
+export const keepAwakeUntil = (done, tag) =>
   activateKeepAwakeAsync(tag)
     .then(() => done)
     .then(() => deactivateKeepAwake(tag))

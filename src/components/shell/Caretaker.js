@@ -1,3 +1,4 @@
+import { useBackupKeeping } from '../../hooks/backup';
 import { useHousekeeping } from '../../hooks/housekeeping';
 import { useReminderTaps } from '../../hooks/reminders';
 import { useReturnToDraft } from '../draft/reopenDraft';
@@ -8,5 +9,6 @@ export function Caretaker() {
   useReturnToDraft();
   useHousekeeping();
   useReminderTaps(answerReminder);
+  useBackupKeeping();
   return null;
 }

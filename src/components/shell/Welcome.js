@@ -16,7 +16,12 @@ import { CONTENT, Footer } from '../common/Screen';
 import { TextField } from '../common/TextField';
 import { Txt } from '../common/Txt';
 
-const PROMISES = { blocks: 'layers-outline', diary: 'book-outline', privacy: 'lock-closed-outline' };
+const PROMISES = {
+  blocks: 'layers-outline',
+  diary: 'book-outline',
+  privacy: 'lock-closed-outline',
+  backup: 'archive-outline',
+};
 const PICTURED_DAY = { indigo: 7, yellow: 1, blue: 4, orange: 1.2, teal: 3.5, green: 1.5, coral: 2, violet: 2.5 };
 
 export function Welcome() {

@@ -1,113 +1,82 @@
-import { countRows, measureDatabase, selectPage, selectPhotoPaths } from '../../db/backup';
-import { MIGRATIONS } from '../../db/migrate';
-import { selectRecordTables } from '../../db/schema';
-import {
-  BACKUP_FORMAT,
-  MANIFEST_NAME,
-  PART_LIMITS,
-  RECORD_WEIGHT,
-  splitIntoParts,
-  pageName,
-  partName,
-  sumSizes,
-} from '../../domain/backup';
+import { MANIFEST_NAME, PART_LIMITS, RECORD_WEIGHT, partName, splitIntoParts, sumSizes } from '../../domain/backup';
 import { Refusal } from '../../domain/refusal';
 import { dateAt } from '../../domain/zones';
+import { isSameContent, sourceOfFile } from '../transfer/bytes';
 import { createPace, inBatches } from '../transfer/pace';
-import { saveZip } from '../transfer/zipWriter';
-import { streamEntry } from '../transfer/zipReader';
-import { openBackup } from './open';
 import { trackProgress } from '../transfer/progress';
+import { packedDataOf, streamEntry } from '../transfer/zipReader';
+import { saveZip } from '../transfer/zipWriter';
+import { openBackup } from './open';
+import { withLedgerAsOfNow } from './records';
 
-const WRITING_SHARE = 0.75;
+/** Of a backup's progress. The rest is its check. */
+export const WRITING_SHARE = 0.8;
 
-/** The photos that have a file, with its size, and how many have none. */
+/** The photos that have a file, with its size. */
 async function measurePhotos({ files }, paths, pace) {
   const measured = await inBatches(paths, async (path) => ({ path, size: await files.size(path) }), pace);
-  const photos = measured.filter(({ size }) => size !== null);
-  return { photos, missingPhotos: paths.length - photos.length };
+  return measured.filter(({ size }) => size !== null);
 }
 
-async function countTables(sql) {
-  const tables = await selectRecordTables(sql);
-  for (const table of tables) table.rows = await countRows(sql, table.name);
-  return tables;
-}
-
-async function addRecords(zip, sql, tables, onRows) {
-  const files = [];
-  for (const table of tables.filter(({ rows }) => rows)) {
-    let page = { next: null };
-    let number = 0;
-    do {
-      page = await selectPage(sql, table, page.next);
-      files.push(await zip.add(pageName(table.name, ++number), page.rows));
-      onRows(page.count);
-    } while (page.next);
-  }
-  return files;
-}
-
-async function writeParts(env, sql, { signal, onProgress, limits = PART_LIMITS }) {
-  const createdSec = env.clock.nowSec();
-  const tables = await countTables(sql);
-  const { photos, missingPhotos } = await measurePhotos(env, await selectPhotoPaths(sql), createPace(signal));
+/** Adds each part to `parts` once it is whole, and resolves to how many photos they hold. */
+async function writeParts(env, ledger, parts, { signal, onProgress, limits = PART_LIMITS }) {
+  const photos = await measurePhotos(env, ledger.photoPaths, createPace(signal));
   // Packed, the records take far less than their database does.
-  const recordBytes = await measureDatabase(sql);
-  const dealt = splitIntoParts(photos, recordBytes, limits);
-  const workPerRow = (recordBytes * RECORD_WEIGHT) / tables.reduce((sum, { rows }) => sum + rows, 0);
-  const advance = trackProgress(onProgress, recordBytes * RECORD_WEIGHT + sumSizes(photos), [0, WRITING_SHARE]);
-  const shared = {
-    ...BACKUP_FORMAT,
-    databaseVersion: MIGRATIONS.length,
-    id: env.newId(),
-    createdSec,
-    parts: dealt.length,
-    tables: Object.fromEntries(tables.map(({ name, columns, rows }) => [name, { columns, rows }])),
-  };
-
-  const parts = [];
+  const dealt = splitIntoParts(photos, ledger.size, limits);
+  const recordWork = ledger.size * RECORD_WEIGHT;
+  const advance = trackProgress(onProgress, recordWork + sumSizes(photos), [0, WRITING_SHARE]);
+  let photoCount = 0;
   for (const [index, partPhotos] of dealt.entries()) {
-    const name = partName(dateAt(createdSec, env.clock.zone()), index + 1, dealt.length);
+    const numbering = { part: index + 1, parts: dealt.length };
+    const name = partName(dateAt(ledger.manifest.createdSec, env.clock.zone()), numbering.part, numbering.parts);
     const path = await saveZip(env, { name, signal }, async (zip) => {
-      const files = index ? [] : await addRecords(zip, sql, tables, (rows) => advance(rows * workPerRow));
+      const pages = index ? [] : await ledger.addRecords(zip, (share) => advance(share * recordWork));
+      const added = [];
       for (const photo of partPhotos) {
-        files.push(await zip.addFile(photo.path, photo.path));
+        added.push(await zip.addFile(photo.path, photo.path));
         advance(photo.size);
       }
-      await zip.add(MANIFEST_NAME, JSON.stringify({ ...shared, part: index + 1, files: files.filter(Boolean) }));
+      const files = [...pages, ...added.filter(Boolean)];
+      photoCount += files.length - pages.length;
+      await zip.add(MANIFEST_NAME, JSON.stringify({ ...ledger.manifest, ...numbering, files }));
     });
     parts.push({ name, path, size: await env.files.size(path) });
   }
-  return { createdSec, parts, missingPhotos };
+  return photoCount;
 }
 
-/** Reads the files back from the disk, as a restore would. */
-async function checkParts({ files }, parts, { signal, onProgress }) {
+/** Reads a backup's `sources` back: the records as a restore would, and each photo against its file. */
+export async function checkBackup({ files }, sources, { signal, onProgress }) {
   const pace = createPace(signal);
-  const sources = parts.map(({ path, size }) => ({ size, read: (offset, length) => files.read(path, offset, length) }));
   try {
-    const { entries } = await openBackup(sources, pace);
-    const advance = trackProgress(onProgress, sumSizes(entries), [WRITING_SHARE, 1]);
-    for (const entry of entries) await streamEntry(entry, pace, (chunk) => advance(chunk.length));
+    const { pages, photos } = await openBackup(sources, pace);
+    const advance = trackProgress(onProgress, sumSizes(pages) * RECORD_WEIGHT + sumSizes(photos), [WRITING_SHARE, 1]);
+    for (const page of pages) await streamEntry(page, pace, (chunk) => advance(chunk.length * RECORD_WEIGHT));
+    for (const { name, size, entry } of photos) {
+      const isWhole = await isSameContent(await packedDataOf(entry), await sourceOfFile(files, name), pace);
+      if (!isWhole) throw new Error(`${name} differs from its file`);
+      advance(size);
+    }
   } catch (cause) {
     throw signal?.aborted ? cause : new Refusal('backup.errors.checkFailed', {}, { cause });
   }
 }
 
 /**
- * Writes and checks a backup, and resolves to { createdSec, parts: [{ name, path, size }], missingPhotos }.
+ * Writes and checks a backup, and resolves to { createdSec, changeCount, parts: [{ name, path, size }], missingPhotos }.
  * A failure leaves no file behind.
  */
 export async function createBackup(env, options = {}) {
   await env.exporter.clear();
+  const parts = [];
   try {
-    // One turn in the queue, so that no edit and no sweep of photos falls between the first row and the last photo.
-    const backup = await env.db.read((sql) => writeParts(env, sql, options));
-    await checkParts(env, backup.parts, options);
-    return backup;
+    return await withLedgerAsOfNow(env, createPace(options.signal), async (ledger) => {
+      const missingPhotos = ledger.photoPaths.length - (await writeParts(env, ledger, parts, options));
+      await checkBackup(env, await Promise.all(parts.map(({ path }) => sourceOfFile(env.files, path))), options);
+      return { createdSec: ledger.manifest.createdSec, changeCount: ledger.changeCount, parts, missingPhotos };
+    });
   } catch (error) {
-    await env.exporter.clear();
+    for (const { path } of parts) await env.files.remove(path);
     throw error;
   }
 }

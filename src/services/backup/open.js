@@ -28,19 +28,27 @@ function parseManifest(text) {
 }
 
 /**
- * The entries that a manifest lists, under its names. Their checksums must be the manifest's too, since zipping again
- * gives a damaged file a valid one.
+ * What a manifest lists: its `pages` as entries, and its `photos` as { name, size, crc32, entry }, where a photo that is
+ * missing or changed has no entry. An entry's checksum must be the manifest's too, since zipping again gives a damaged
+ * file a valid one.
  */
 function findListed(manifest, root, byName) {
-  const listed = manifest.files.map(({ name, size, crc32 }) => {
-    const entry = byName.get(root + name);
-    if (!entry) throw new Refusal('backup.errors.fileMissing', { name });
-    refusePast(isPhotoPath(name) ? UNPACK_LIMITS.photoBytes : UNPACK_LIMITS.textBytes, entry.size);
-    return { ...entry, name, isAsListed: entry.size === size && entry.crc32 === crc32 };
-  });
-  refusePast(UNPACK_LIMITS.partBytes, sumSizes(listed));
-  if (!listed.every((entry) => entry.isAsListed)) throw damaged();
-  return listed;
+  const found = manifest.files.map((file) => ({ ...file, entry: byName.get(root + file.name) }));
+  for (const { name, entry } of found) {
+    if (isPhotoPath(name)) refusePast(UNPACK_LIMITS.photoBytes, entry?.size);
+    else if (entry) refusePast(UNPACK_LIMITS.textBytes, entry.size);
+    else throw new Refusal('backup.errors.fileMissing', { name });
+  }
+  refusePast(UNPACK_LIMITS.partBytes, sumSizes(found.flatMap(({ entry }) => entry ?? [])));
+  const isAsListed = ({ size, crc32, entry }) => entry?.size === size && entry?.crc32 === crc32;
+  const pages = found.filter(({ name }) => !isPhotoPath(name));
+  if (!pages.every(isAsListed)) throw damaged();
+  return {
+    pages: pages.map(({ name, entry }) => ({ ...entry, name })),
+    photos: found
+      .filter(({ name }) => isPhotoPath(name))
+      .map((photo) => (isAsListed(photo) ? photo : { ...photo, entry: null })),
+  };
 }
 
 /** A part lies wherever its manifest does, so folders around it and the files that desktops add do not matter. */
@@ -52,7 +60,7 @@ async function findParts(source, pace) {
     const manifest = parseManifest(await unpackText(entry, pace));
     if (!manifest) continue;
     checkManifest(manifest, MIGRATIONS.length);
-    parts.push({ manifest, entries: findListed(manifest, entry.name.slice(0, -MANIFEST_NAME.length), byName) });
+    parts.push({ manifest, ...findListed(manifest, entry.name.slice(0, -MANIFEST_NAME.length), byName) });
   }
   if (!parts.length) {
     const holdsRecords = entries.some(({ name }) => tableOfPage(name.split('/').slice(-2).join('/')));
@@ -62,10 +70,11 @@ async function findParts(source, pace) {
   return parts;
 }
 
-/** All that can be checked without unpacking. Resolves to the first part's `manifest` and every part's `entries`. */
+/** All that can be checked without unpacking. Resolves to the first part's `manifest` and all `pages` and `photos`. */
 export async function openBackup(sources, pace) {
   const found = [];
   for (const source of sources) found.push(...(await findParts(source, pace)));
   const parts = orderParts(found);
-  return { manifest: parts[0].manifest, entries: parts.flatMap((part) => part.entries) };
+  const [pages, photos] = ['pages', 'photos'].map((kind) => parts.flatMap((part) => part[kind]));
+  return { manifest: parts[0].manifest, pages, photos };
 }

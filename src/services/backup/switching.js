@@ -53,7 +53,7 @@ async function moveIn(devices, spare) {
 }
 
 async function forgetPredecessor(env, { current, reason, profile }) {
-  if (reason === 'deleteAll') await removeAllCopies(env);
+  if (reason === 'deleteAll') await removeAllCopies(env).then(env.folders.forget);
   if (!profile) await env.files.removeFolder(PHOTO_FOLDER);
   const spared = new Set(await loadSparedPhotos(env));
   const paths = (await env.files.list(PHOTO_FOLDER)).filter((path) => !spared.has(path));

@@ -120,17 +120,23 @@ function createInflater() {
   };
 }
 
+/** An entry's data as it lies in the archive, as a source. For a stored entry that is its content. */
+export async function packedDataOf({ source, offset, packedSize }) {
+  const { u16, u32 } = fieldsOf(await readExactly(source, offset, LENGTHS.entry));
+  if (u32(0) !== SIGNATURES.entry) throw damaged();
+  const start = offset + LENGTHS.entry + u16(26) + u16(28);
+  return { size: packedSize, read: (at, length) => readExactly(source, start + at, length) };
+}
+
 /** Hands an entry's bytes to `take`, never more than its stated size, and then refuses it if they were not right. */
 export async function streamEntry(entry, pace, take) {
-  const { source, method, packedSize } = entry;
+  const { method, packedSize } = entry;
   if (entry.isEncrypted || ![STORED, DEFLATED].includes(method)) throw new Refusal('backup.errors.packing');
-  const { u16, u32 } = fieldsOf(await readExactly(source, entry.offset, LENGTHS.entry));
-  if (u32(0) !== SIGNATURES.entry) throw damaged();
-  const start = entry.offset + LENGTHS.entry + u16(26) + u16(28);
+  const data = await packedDataOf(entry);
   const [unpack, step] = method === STORED ? [(bytes) => [bytes], READ_BYTES] : [createInflater(), INFLATE_BYTES];
   let [size, crc] = [0, 0];
   for (let done = 0; done < packedSize; done += READ_BYTES) {
-    const packed = await readExactly(source, start + done, Math.min(READ_BYTES, packedSize - done));
+    const packed = await data.read(done, Math.min(READ_BYTES, packedSize - done));
     for (let at = 0; at < packed.length; at += step) {
       for (const chunk of unpack(packed.subarray(at, at + step), done + at + step >= packedSize)) {
         size += chunk.length;

@@ -1,16 +1,15 @@
 import { buf as crc32 } from 'crc-32';
 import { Deflate, strToU8 } from 'fflate';
+import { checksumOf, forEachSlice, joinBytes, sourceOfBytes, sourceOfFile } from './bytes';
 import { createPace } from './pace';
 import { DEFLATED, STORED, descriptorOf, endOf, headerOf, listingOf } from './zipRecords';
 
 // What a phone, which has no JIT, gets through in a frame or two.
 const DEFLATED_SLICE = 16 * 1024;
-const STORED_SLICE = 256 * 1024;
 // A stored entry's checksum comes before its data, so a file too large to hold is read twice.
 const HELD_BYTES = 8 * 1024 * 1024;
 
 const toBytes = (chunk) => (typeof chunk === 'string' ? strToU8(chunk) : chunk);
-const sourceOf = (bytes) => ({ size: bytes.length, read: (at, length) => bytes.subarray(at, at + length) });
 
 function createZipWriter(files, write, pace) {
   const entries = [];
@@ -21,14 +20,6 @@ function createZipWriter(files, write, pace) {
     writtenBytes += bytes.length;
   }
 
-  async function forEachSlice({ size, read }, length, take) {
-    await pace();
-    for (let at = 0; at < size; at += length) {
-      await take(await read(at, Math.min(length, size - at)));
-      await pace();
-    }
-  }
-
   function list(entry) {
     entries.push(entry);
     return { name: entry.name, size: entry.size, crc32: entry.crc32 >>> 0 };
@@ -36,10 +27,10 @@ function createZipWriter(files, write, pace) {
 
   async function addStored(name, source) {
     const { size } = source;
-    const entry = { name, method: STORED, crc32: 0, packedSize: size, size, offset: writtenBytes };
-    await forEachSlice(source, STORED_SLICE, (bytes) => (entry.crc32 = crc32(bytes, entry.crc32)));
+    const crc = await checksumOf(source, pace);
+    const entry = { name, method: STORED, crc32: crc, packedSize: size, size, offset: writtenBytes };
     await emit(headerOf(entry));
-    await forEachSlice(source, STORED_SLICE, emit);
+    await forEachSlice(source, pace, emit);
     return list(entry);
   }
 
@@ -56,7 +47,7 @@ function createZipWriter(files, write, pace) {
         await emit(chunk);
       }
     }
-    const put = (chunk) => forEachSlice(sourceOf(toBytes(chunk)), DEFLATED_SLICE, pack);
+    const put = (chunk) => forEachSlice(sourceOfBytes(toBytes(chunk)), pace, (bytes) => pack(bytes), DEFLATED_SLICE);
     await emit(headerOf(entry));
     await (typeof content === 'function' ? content(put) : put(content));
     await pack(new Uint8Array(0), true);
@@ -65,13 +56,12 @@ function createZipWriter(files, write, pace) {
   }
 
   const add = (name, content, { stored = false } = {}) =>
-    stored ? addStored(name, sourceOf(toBytes(content))) : addDeflated(name, content);
+    stored ? addStored(name, sourceOfBytes(toBytes(content))) : addDeflated(name, content);
 
   async function addFile(name, path) {
-    const size = await files.size(path);
-    if (size === null) return null;
-    const read = (at, length) => files.read(path, at, length);
-    return addStored(name, size <= HELD_BYTES ? sourceOf(await read(0, size)) : { size, read });
+    const source = await sourceOfFile(files, path);
+    if (!source) return null;
+    return addStored(name, source.size <= HELD_BYTES ? sourceOfBytes(await source.read(0, source.size)) : source);
   }
 
   async function end() {
@@ -86,6 +76,12 @@ function createZipWriter(files, write, pace) {
   return { add, addFile, pace, size: () => writtenBytes, end };
 }
 
+async function writeZip(files, write, signal, fill) {
+  const { end, ...zip } = createZipWriter(files, write, createPace(signal));
+  await fill(zip);
+  await end();
+}
+
 /**
  * Streams an archive through the Exporter and resolves to its path. `fill(zip)` adds the entries, one at a time:
  *   await zip.add(name, content)               text, bytes, or `async (put) => …` that awaits `put(text or bytes)`
@@ -96,8 +92,11 @@ function createZipWriter(files, write, pace) {
  * Adding resolves to the entry's { name, size, crc32 }.
  */
 export const saveZip = ({ exporter, files }, { name, signal }, fill) =>
-  exporter.save(name, async (write) => {
-    const { end, ...zip } = createZipWriter(files, write, createPace(signal));
-    await fill(zip);
-    await end();
-  });
+  exporter.save(name, (write) => writeZip(files, write, signal, fill));
+
+/** The same for a small archive, which stays in memory. Resolves to its bytes. */
+export async function packZip({ files }, { signal }, fill) {
+  const chunks = [];
+  await writeZip(files, (bytes) => chunks.push(bytes), signal, fill);
+  return joinBytes(chunks);
+}

@@ -101,6 +101,7 @@ export default {
     blocks: 'One tap ends a block and starts the next, so the day has no gaps.',
     diary: 'Your diary and reviews write themselves from it.',
     privacy: 'No account and no cloud. It all stays on this device.',
+    backup: 'Without a backup, a lost phone is a lost ledger.',
     name: 'Your name (optional)',
     start: 'Start',
   },
