@@ -93,7 +93,7 @@ export const isAddress = (step) => typeof step === 'string' && step.startsWith('
 function act({ app, page, language }, step) {
   const { name = step, role, key, now, row, says } = step;
   if (row) return app.tap(row);
-  if (says) return page.getByText(labelPattern(says, language)).first().waitFor();
+  if (says) return page.getByText(labelPattern(says, language)).filter({ visible: true }).first().waitFor();
   if (key) return page.keyboard.press(key);
   if (now) return app.setNow(now);
   if (isAddress(step)) return page.goto(step).then(() => page.getByRole('heading').first().waitFor());
