@@ -35,9 +35,11 @@ export async function applyEdit(sql, kind, change, { block, otherBlock, sec, fie
   return { kind, about, ...change };
 }
 
+const withUsualLinks = async (sql, moment) => ({ ...moment, usualLinks: await selectUsualLinks(sql) });
+
 /** A step that may make a block, whose `moment` therefore knows what each category's blocks start with. */
 export const writeMakingStep = (env, work) =>
-  writeStep(env, async (sql, moment) => work(sql, { ...moment, usualLinks: await selectUsualLinks(sql) }));
+  writeStep(env, async (sql, moment) => work(sql, await withUsualLinks(sql, moment)));
 
 /** The options with their instants in whole seconds. Null would count as 1970, and NaN pass every comparison. */
 function inWholeSeconds(options = {}) {
@@ -64,7 +66,8 @@ async function selectPair(sql, blockIds) {
 }
 
 /** Its step names the `slip` that it leaves behind, if it does. */
-export async function applyStart(sql, moment, options) {
+export async function applyStart(sql, stepMoment, options) {
+  const moment = await withUsualLinks(sql, stepMoment);
   // Only a start in the past can touch more than the last block.
   const latest = await selectLatestBlocks(sql, options.atSec === undefined ? 1 : START_REACH_BLOCKS);
   const change = planStart(moment, latest, inWholeSeconds(options));
@@ -74,7 +77,7 @@ export async function applyStart(sql, moment, options) {
 }
 
 /** Options: `categoryId`, and optionally `atSec` (started earlier), `replacesDetails` and `links`. */
-export const startBlock = (env, options) => writeMakingStep(env, (sql, moment) => applyStart(sql, moment, options));
+export const startBlock = (env, options) => writeStep(env, (sql, moment) => applyStart(sql, moment, options));
 
 export const stopBlock = (env, options) =>
   writeStep(env, async (sql, moment) => {

@@ -4,7 +4,7 @@ import { parsePickedDate } from '../domain/dates';
 import { Refusal, parseFields } from '../domain/refusal';
 import { TEXT_LIMITS, nameKey, parseName } from '../domain/text';
 import { writeStep } from './history';
-import { applyStart, writeMakingStep } from './ledgerEdits';
+import { applyStart } from './ledgerEdits';
 import { loadPage } from './paging';
 import { deleteExisting, deletedStep, savedStep, selectExisting, upsertRecord } from './records';
 
@@ -47,7 +47,7 @@ export const deleteTodo = (env, id) =>
 
 /** Makes the todo the live block, in its own category or in `categoryId`, which it then keeps. */
 export const startTodo = (env, { id, categoryId }) =>
-  writeMakingStep(env, async (sql, moment) => {
+  writeStep(env, async (sql, moment) => {
     const todo = await selectExisting(sql, 'todos', id);
     const category = await selectRecord(sql, 'categories', categoryId ?? todo.categoryId);
     if (!category || category.isArchived) throw new Refusal('todo.errors.needsCategory');
