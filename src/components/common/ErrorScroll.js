@@ -6,7 +6,7 @@ import { ErrorLinesContext } from './Field';
 const ROOM_ABOVE = 220;
 
 /** A form's fields, in a scroll view of the kind `Scroll`. Each time `failures` grows, the topmost error is brought into view. */
-export function ErrorScroll({ Scroll, failures, contentStyle, children }) {
+export function ErrorScroll({ Scroll, failures, contentStyle, children, ...props }) {
   const scroll = useRef(null);
   const content = useRef(null);
   const [lines] = useState(() => new Set());
@@ -18,7 +18,7 @@ export function ErrorScroll({ Scroll, failures, contentStyle, children }) {
     );
   }, [failures, lines]);
   return (
-    <Scroll ref={scroll} keyboardShouldPersistTaps="handled">
+    <Scroll ref={scroll} keyboardShouldPersistTaps="handled" {...props}>
       <View ref={content} collapsable={false} style={contentStyle}>
         <ErrorLinesContext value={lines}>{children}</ErrorLinesContext>
       </View>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat } from '../../hooks/useFormat';
@@ -13,13 +14,15 @@ import { Txt } from './Txt';
 /**
  * The frame of a bottom sheet, for a component shown by `openOverlay`. Its children scroll, unless `holdsList`
  * gives them a tall fixed area for a list of their own. `flush` leaves the padding to its rows.
- * While `isDirty`, dismissing asks first. `failures` is a form's.
+ * While `isDirty`, dismissing asks first. One that `keepsHeight` never shrinks, so that a stepper stays under the
+ * finger when its step takes a row away. `failures` is a form's.
  */
-export function Sheet({ title, close, isDirty, failures, holdsList, flush, footer, children }) {
+export function Sheet({ title, close, isDirty, failures, holdsList, keepsHeight, flush, footer, children }) {
   const styles = useStyles();
   const { t } = useFormat();
   const { top, bottom } = useSafeAreaInsets();
   const heading = useReaderFocus();
+  const [tallest, setTallest] = useState(0);
   const dismiss = async () => (!isDirty || (await askToDiscard())) && close();
   return (
     <BesideKeyboard style={[styles.layer, { paddingTop: top + 24 }]}>
@@ -44,7 +47,8 @@ export function Sheet({ title, close, isDirty, failures, holdsList, flush, foote
           <ErrorScroll
             Scroll={ShrinkingScroll}
             failures={failures}
-            contentStyle={flush ? styles.flush : styles.content}
+            contentStyle={[flush ? styles.flush : styles.content, keepsHeight && { minHeight: tallest }]}
+            onContentSizeChange={keepsHeight ? (_, height) => setTallest(Math.floor(height)) : undefined}
           >
             {children}
           </ErrorScroll>

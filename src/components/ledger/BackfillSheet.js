@@ -104,6 +104,7 @@ function BackfillSheet({ first, within, isCatchingUp, close }) {
   const span = isCatchingUp ? format.datedSpan({ ...part, endSec: slot.next ? part.endSec : null }) : format.span(part);
   return (
     <Sheet
+      keepsHeight
       title={t(lastStep || isCatchingUp ? 'ledger.backfill.rest' : 'ledger.backfill.title', { span })}
       footer={footer}
       close={close}
