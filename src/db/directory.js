@@ -29,17 +29,3 @@ export const selectTagBudgets = (sql, ids) =>
     `SELECT id, name FROM budgets WHERE scope_type = 'tag' AND scope_id IN (SELECT value FROM json_each(:ids)) ORDER BY id`,
     { ids },
   );
-
-/** People, places and items whose name holds the word, and all that have a note, since those are stored unfolded. */
-export const selectNameCandidates = async (sql, word) =>
-  (
-    await sql.get(
-      `SELECT json_group_array(json_object('kind', kind, 'id', id, 'name', name, 'searchKey', search_key,
-         'note', note, 'status', status) ORDER BY search_key, id) AS found_json
-       FROM (SELECT 'person' AS kind, id, name, search_key, note, NULL AS status FROM people UNION ALL
-             SELECT 'place', id, name, search_key, note, NULL FROM places UNION ALL
-             SELECT 'item', id, name, search_key, note, status FROM items)
-       WHERE instr(search_key, :word) OR note <> ''`,
-      { word },
-    )
-  ).found;

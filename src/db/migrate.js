@@ -7,12 +7,13 @@ import habits from './migrations/002-habits';
 import items from './migrations/002-items';
 import journal from './migrations/002-journal';
 import reminders from './migrations/002-reminders';
+import search from './migrations/002-search';
 
 /**
  * Append only: a released migration never changes. Its position, from 1, is the version that it produces.
  * Each is a script of SQL, an async function of `sql`, or a list of those.
  */
-export const MIGRATIONS = [ledger, [journal, appearance, reminders, items, habits, backup]];
+export const MIGRATIONS = [ledger, [journal, appearance, reminders, items, habits, backup, search]];
 
 const FIRST_WITH_JOURNAL = 2;
 

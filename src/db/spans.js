@@ -1,12 +1,13 @@
 // Pieces of SQL for rows that have a span.
 
-/**
- * The condition that a row of `blocks` or `block_links` meets the span from `from` to `to` (SQL expressions).
- * Only the last block to start by `from` can reach into the span from before, so no older row is read.
- */
-export const meetsSpan = (alias, from = ':startSec', to = ':endSec') => `
+/** Only the last block to start by `from` can reach into a span from before, so no older row need be read. */
+export const mayMeetSpan = (alias, from = ':startSec', to = ':endSec') => `
   ${alias}.start_sec >= coalesce((SELECT max(start_sec) FROM blocks WHERE start_sec <= ${from}), ${from})
-  AND ${alias}.start_sec < ${to} AND (${alias}.end_sec IS NULL OR ${alias}.end_sec > ${from})`;
+  AND ${alias}.start_sec < ${to}`;
+
+/** The condition that a row of `blocks` or `block_links` meets the span from `from` to `to` (SQL expressions). */
+export const meetsSpan = (alias, from = ':startSec', to = ':endSec') => `
+  ${mayMeetSpan(alias, from, to)} AND (${alias}.end_sec IS NULL OR ${alias}.end_sec > ${from})`;
 
 /** Such a row's seconds inside the span. Nothing counts past `:nowSec`, where a wrong clock may have left blocks. */
 export const secondsInSpan = (alias, from = ':startSec', to = ':endSec') =>

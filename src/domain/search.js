@@ -1,37 +1,53 @@
+// What typed words look for. Every word must be found, each in any field.
+import { dateWord, isAmongDates } from './dateWords';
 import { idsOf } from './ids';
-import { searchKey, withoutNul } from './text';
-import { withDescendants } from './trees';
+import { TEXT_LIMITS, parseText, searchKey } from './text';
 
-/** What search looks for, the longest word first. */
-export const searchWords = (typed) =>
-  searchKey(withoutNul(typed))
-    .split(' ')
-    .filter(Boolean)
-    .sort((a, b) => b.length - a.length);
+// The marks that only say that a word is a tag or part of a path.
+const PATH_MARKS = /^[#/]+|\/+$/g;
 
-const holdsAll = (key, words) => words.length > 0 && words.every((word) => key.includes(word));
+/** What search looks for, the longest word first. A comma between digits belongs to its number. */
+export function searchWords(typed) {
+  const words = searchKey(typed)
+    .split(/[ 、]|,(?!\d)/)
+    .filter(Boolean);
+  const telling = words.filter((word) => word.replace(PATH_MARKS, ''));
+  return [...new Set(telling.length ? telling : words)].sort((a, b) => b.length - a.length);
+}
+
+export const parseSearch = (typed) => searchWords(parseText(typed, TEXT_LIMITS.title));
+
+function holds({ kind, key }, word) {
+  if (kind !== 'tag') return key.includes(word);
+  const part = word.replace(PATH_MARKS, '');
+  return part !== '' && key.includes(part);
+}
+
+/** The ids, by kind, of the `writings` whose name holds the word. See `services/writings.js`. */
+export function idsHolding(writings, word) {
+  const found = writings.filter((writing) => holds(writing, word));
+  return (...kinds) => idsOf(found.filter(({ kind }) => kinds.includes(kind)));
+}
+
+// These are found through their blocks.
+const UNLISTED_KINDS = ['category', 'label'];
 
 /**
- * The `names` that hold every word, exact ones first, and the `filter` for blocks: those with such a name, tag,
- * category or note. `tags` are keyed by their whole paths, so a parent brings its descendants.
+ * The writings that hold every word in their name, their text or their date: exact names first, then the other
+ * names, then texts from the latest back.
  */
-export function findMatches(typed, { named, tags, categories }) {
-  const words = searchWords(typed);
-  const tagWords = words.flatMap((word) => word.replace(/^#/, '').split('/')).filter(Boolean);
-  const byName = [
-    ...named.filter((entry) => holdsAll(entry.searchKey, words)),
-    ...tags.filter((tag) => holdsAll(tag.searchKey, tagWords)).map((tag) => ({ ...tag, kind: 'tag' })),
-  ];
-  const byNote = named.filter((entry) => entry.note && holdsAll(`${entry.searchKey} ${searchKey(entry.note)}`, words));
-  const exact = searchKey(typed);
-  return {
-    names: [...new Set([...byName.filter((entry) => entry.searchKey === exact), ...byName, ...byNote])],
-    filter: {
-      words,
-      refIds: idsOf(byName),
-      categoryIds: categories
-        .filter((category) => holdsAll(category.searchKey, words))
-        .flatMap(({ id }) => withDescendants(categories, id)),
-    },
-  };
+export function findWritings(writings, words) {
+  if (!words.length) return [];
+  const wanted = words.map((word) => ({ word, dates: dateWord(word) }));
+  const found = writings.filter(
+    (writing) =>
+      !UNLISTED_KINDS.includes(writing.kind) &&
+      wanted.every(
+        ({ word, dates }) =>
+          holds(writing, word) || writing.textKey.includes(word) || (dates && isAmongDates(writing.date, dates)),
+      ),
+  );
+  const byName = found.filter((writing) => words.every((word) => holds(writing, word)));
+  const exact = byName.filter(({ key }) => key.split(' ').every((part) => words.includes(part)));
+  return [...new Set([...exact, ...byName, ...found])];
 }

@@ -22,3 +22,9 @@ export const secondsWithin = (block, span, nowSec) =>
   Math.max(0, Math.min(endSoFar(block, nowSec), span.endSec) - Math.max(block.startSec, span.startSec));
 
 export const sumOf = (list, valueOf) => list.reduce((sum, entry) => sum + valueOf(entry), 0);
+
+/** The part of a block that lies inside a span which it meets. It is still live if the span has not ended. */
+export const partWithin = (block, span, nowSec) => ({
+  startSec: Math.max(block.startSec, span.startSec),
+  endSec: endSoFar(block, nowSec) > span.endSec ? span.endSec : block.endSec,
+});

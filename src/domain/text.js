@@ -1,3 +1,4 @@
+import removeAccents from 'remove-accents';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { Refusal } from './refusal';
 
@@ -59,11 +60,27 @@ export function parseFreeName(typed, others) {
   return name;
 }
 
-/** What search compares: the name key without accents. */
+// What writers may leave out. The marks of Indic scripts, Thai and kana spell other words, so they stay.
+const OPTIONAL_MARKS = new RegExp(
+  `[${[
+    '\\u0300-\\u036f', // accents
+    '\\u0591-\\u05bd\\u05bf\\u05c1\\u05c2\\u05c4\\u05c5\\u05c7', // Hebrew points
+    '\\u0610-\\u061a\\u0640\\u064b-\\u065f\\u0670\\u06d6-\\u06ed', // Arabic vowel marks, and the stroke that stretches a word
+    '\\u00ad\\u200c\\u200e\\u200f\\ufe0e\\ufe0f', // hints for hyphens, joining, direction and emoji
+  ].join('')}]`,
+  'g',
+);
+
+// Letters such as ł, ø and æ are no plain letter with a mark, so they need a table.
+const OTHER_LATIN_LETTERS = /[\u00c0-\u02af]+/g;
+
+/** What search compares: the name key without accents or vowel marks. No script is turned into another. */
 export const searchKey = (text) =>
   nameKey(text)
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(OPTIONAL_MARKS, '')
+    .replace(OTHER_LATIN_LETTERS, (letters) => removeAccents(letters).toLowerCase())
+    .replaceAll('ٱ', 'ا')
     .normalize('NFC');
 
 /** The stored columns of a name. */

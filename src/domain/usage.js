@@ -1,4 +1,4 @@
-import { endSoFar, isLive, lengthSoFar } from './spans';
+import { endSoFar, isLive, lengthSoFar, secondsWithin } from './spans';
 
 /**
  * A linked thing's use up to now, from the seconds of its ended blocks and the span of its `last` block.
@@ -13,3 +13,7 @@ export function usageSoFar({ endedSec, last }, nowSec) {
     isInUse,
   };
 }
+
+/** A list's time up to now, from its totals. */
+export const listedSeconds = ({ endedSec, liveStartSec, span }, nowSec) =>
+  endedSec + (liveStartSec === null ? 0 : secondsWithin({ startSec: liveStartSec, endSec: null }, span, nowSec));

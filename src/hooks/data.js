@@ -37,6 +37,10 @@ export const prefetchLiveQuery = (service, ...args) => queryClient.prefetchQuery
 export const useScreenQuery = (service, ...args) =>
   useQuery({ ...queryOf(service, args), placeholderData: keepPreviousData, subscribed: useIsFocused() });
 
+/** The same for a slow one, which `waits` so as not to hold up what matters more. Until it is in, it has no data. */
+export const useLaterQuery = ({ waits }, service, ...args) =>
+  useQuery({ ...queryOf(service, args), enabled: !waits, subscribed: useIsFocused() });
+
 /** The same for a long list. The service takes a cursor last (null at first) and returns a page with its `next`. */
 export const usePagedQuery = (service, ...args) =>
   useInfiniteQuery({

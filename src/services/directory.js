@@ -1,12 +1,11 @@
 // A listing is a person, a place or a tag.
-import { selectNameCandidates, selectNamesAfter, selectTagBudgets, selectTagUsage } from '../db/directory';
+import { selectNamesAfter, selectTagBudgets, selectTagUsage } from '../db/directory';
 import { selectByNameKey, selectLinkOptions } from '../db/linkChoices';
 import { TABLE_OF, deleteRecords, selectRecord, selectRecords, updateRecord } from '../db/rows';
 import { selectUsage } from '../db/usage';
 import { idsOf } from '../domain/ids';
 import { optionNamed, parseTagPath, tagsAsOptions } from '../domain/links';
 import { mustExist, parseFields } from '../domain/refusal';
-import { findMatches, searchWords } from '../domain/search';
 import { planTagChange } from '../domain/tagTree';
 import { nameColumns, nameKey, parseName, parseText, refuseTakenName, withoutNul } from '../domain/text';
 import { withDescendants } from '../domain/trees';
@@ -41,15 +40,6 @@ export const loadListing = (env, kind, id) =>
     const usage = await selectTagUsage(sql, refIds, nowSec);
     return { ...record, kind, refIds, usage, budgets: await selectTagBudgets(sql, refIds) };
   });
-
-export const loadMatches = (env, typed) =>
-  env.db.read(async (sql) =>
-    findMatches(typed, {
-      named: await selectNameCandidates(sql, searchWords(typed)[0] ?? ''),
-      tags: await selectTagTree(sql),
-      categories: await selectRecords(sql, 'categories'),
-    }),
-  );
 
 /** Creates a person or a place, or with an `id` changes one. */
 export const saveNamed = (env, kind, draft) =>

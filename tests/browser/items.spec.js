@@ -182,7 +182,7 @@ test('a thousand items are drawn a screenful at a time, and can be searched and 
   await app.tap(/^Price, Descending/, 'radio');
   await expect(cards.first()).toHaveAccessibleName(/^Thing 1, /);
   expect(await cards.count()).toBeLessThan(60);
-  await app.field('Search names, tags and notes').fill('777');
+  await app.field('Search everything').fill('777');
   await expect(cards).toHaveCount(1);
 });
 

@@ -2,7 +2,7 @@ import { saveTagPath } from '../../src/services/directory';
 import { WCAG_AA, findViolations } from '../support/accessibility';
 import { expect, test } from '../support/browserApp';
 
-const SEARCH = 'Search names, tags and notes';
+const SEARCH = 'Search everything';
 const listedBlocks = (page) => page.getByRole('button', { name: /, \d+ \w+ 2026, \d\d:\d\d–/ });
 
 async function seed(ledger) {

@@ -1,8 +1,7 @@
 import { HOUR_SEC } from '../../src/domain/dates';
 import { visibleTags } from '../../src/domain/tagTree';
-import { loadBlockPage } from '../../src/services/blockList';
-import { saveCategory } from '../../src/services/categories';
 import * as directory from '../../src/services/directory';
+import { loadWritings } from '../../src/services/writings';
 import { createLedger, dumpTables, refusal } from '../support/ledger';
 
 let ledger, env;
@@ -15,11 +14,6 @@ const tag = async (path) => ({ kind: 'tag', refId: (await directory.saveTagPath(
 const idOf = async (path) => (await directory.loadTagTree(env)).find(({ name }) => name === path).id;
 const paths = () => ledger.handle.raw.prepare('SELECT path FROM tags ORDER BY path').pluck().all();
 const refusedAt = (field, code) => refusal(code, { field });
-
-async function search(typed) {
-  const { names, filter } = await directory.loadMatches(env, typed);
-  return { names: names.map(({ name }) => name), blocks: (await loadBlockPage(env, filter)).blocks };
-}
 
 describe.each(['person', 'place'])('a %s', (kind) => {
   const store = async (name, more) => (await directory.saveNamed(env, kind, { name, note: '', ...more })).id;
@@ -76,7 +70,7 @@ describe('tags', () => {
     await directory.saveTag(env, { id: await idOf('work'), name: 'Job', parentId: null });
     await directory.saveTag(env, { id: await idOf('Job/clients'), name: 'buyers', parentId: await idOf('old') });
     expect(paths()).toEqual(['Job', 'old', 'old/buyers', 'old/buyers/acme', 'workout']);
-    expect((await search('old')).names).toEqual(['old', 'old/buyers', 'old/buyers/acme']);
+    expect((await loadWritings(env, 'old')).map(({ name }) => name)).toEqual(['old', 'old/buyers', 'old/buyers/acme']);
   });
 
   test.each([
@@ -117,41 +111,5 @@ describe('tags', () => {
     expect(await shown('a/b')).toEqual(['a', 'e']);
     expect(await shown('a')).toEqual(['a', 'a/b', 'a/d', 'e']);
     expect(await shown('a', 'a/b')).toEqual(['a', 'a/b', 'a/b/c', 'a/d', 'e']);
-  });
-});
-
-describe('search', () => {
-  test.each([
-    ['cafe', 'CAFÉ', 'Cake'],
-    ['火', '火锅', '水'],
-    ['50%', '50%', '500'],
-    ['a_b', 'a_b', 'axb'],
-    ['"it\'s"', '"It’s"', 'its'],
-    [' table  cafe', 'CAFÉ table', 'Café chair'],
-  ])('%s finds %s and not %s, as a name and in a note', async (typed, found, other) => {
-    for (const name of [found, other]) await ledger.addNamed('item', name);
-    const block = await ledger.addBlock('Sleep', '09:00', '10:00', { note: `At ${found}.` });
-    await ledger.addBlock('Sleep', '10:00', '11:00', { note: other });
-    expect(await search(typed)).toEqual({ names: [found], blocks: [block] });
-  });
-
-  test('a parent tag or category brings its descendants, and a block is listed once', async () => {
-    const tagged = await ledger.addBlock('Rest', '09:00', '10:00', { links: [await tag('work/clients')] });
-    const { id: calls } = await saveCategory(env, { name: 'Calls', parentId: ledger.category.Work });
-    const call = await ledger.addBlock(calls, '10:00', '11:00');
-    const all = await ledger.addBlock('Work', '11:00', '12:00', { note: 'Work', links: tagged.links });
-    await ledger.addBlock('Rest', '12:00', '13:00');
-    expect(await search('work')).toEqual({ names: ['work', 'work/clients'], blocks: [all, call, tagged] });
-    expect((await search('#Work / Clients')).blocks).toEqual([all, tagged]);
-    expect(await search('/')).toEqual({ names: [], blocks: [] });
-  });
-
-  test('an exact name comes first, and one found by its note last and without its blocks', async () => {
-    await ledger.addBlock('Rest', '09:00', '10:00', {
-      links: [await ledger.addNamed('person', 'Ada', { note: 'Sister of SÁM' })],
-    });
-    await ledger.addNamed('place', 'Balsam Inn');
-    const block = await ledger.addBlock('Rest', '10:00', '11:00', { links: [await ledger.addNamed('person', 'Sam')] });
-    expect(await search('sam')).toEqual({ names: ['Sam', 'Balsam Inn', 'Ada'], blocks: [block] });
   });
 });

@@ -30,7 +30,7 @@ test('pages of blocks hold each match once, newest first', async () => {
 
   expect(await listed({ refIds: [a.refId, b.refId] })).toEqual(blocks.filter(({ links }) => links.length));
   const span = { startSec: at('2026-01-03 00:00'), endSec: at('2026-03-20 00:00') };
-  expect(await listed({ categoryIds: [ledger.category.Work], ...span })).toEqual(
+  expect(await listed({ categoryIds: [ledger.category.Work], first: '2026-01-03', last: '2026-03-19' })).toEqual(
     blocks.filter(
       (block) =>
         block.categoryId === ledger.category.Work && block.endSec > span.startSec && block.startSec < span.endSec,

@@ -32,6 +32,6 @@ test('a person is renamed and deleted, and a note is found, on a phone', async (
   await tap('Delete');
   expect(await screen.findByText('No people yet')).toBeOnTheScreen();
   expect(await ledger.blocks()).toMatchObject([{ links: [] }, { links: [] }]);
-  await typeInto('Search names, tags and notes', 'soup');
+  await typeInto('Search everything', 'soup');
   expect(await screen.findByRole('button', { name: /^Lunch, 10 Jun 2026/ })).toBeOnTheScreen();
 });

@@ -1,27 +1,62 @@
-import { useMemo } from 'react';
+/*
+ * The one list of blocks: for search, rank entries and every person, place, item and tag.
+ *
+ * A block is listed if it passes every key of the `filter`:
+ *
+ *   categoryIds   it is in one of these, or in a descendant
+ *   refIds        it links to one of these people, places, items or tags, or to a tag's descendant
+ *   first, last   it meets these dates; either may be left out. Only its part inside them counts, and only the
+ *                 entries dated in them
+ *   text          it holds each of these typed words in some field
+ *   emotion, hasMoney, hasPhotos
+ *   entries       { label, currency, direction }, each optional, makes it a list of money. The dates then choose
+ *                 entries and not blocks, and only such entries are shown and summed. Labels compare as names do, and
+ *                 '' is no label. Upkeep in no block is listed too, unless the filter asks something of the block;
+ *                 with `categoryIds: []` it is listed alone
+ *   and           further filters of categories, links, dates, emotion, money and photos
+ */
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { narrowedBy } from '../../domain/narrowing';
+import { useBlockList } from '../../hooks/blockList';
 import { useCategories } from '../../hooks/categories';
-import { usePagedQuery } from '../../hooks/data';
-import { loadBlockPage } from '../../services/blockList';
+import { useFormat } from '../../hooks/useFormat';
 import { Blank } from '../common/Blank';
+import { Down } from '../common/Layout';
 import { Loaded } from '../common/Loaded';
 import { CONTENT } from '../common/Screen';
 import { ListedBlock } from './ListedBlock';
+import { ListTotals } from './ListTotals';
+import { LooseEntries } from './LooseEntries';
+import { NarrowingChips } from './NarrowingChips';
 
-/** The blocks of a `filter` (see `loadBlockPage`), newest first, scrolling as one with `header`. */
-export function BlockList({ filter, header, emptyMessage }) {
-  const query = usePagedQuery(loadBlockPage, filter);
+/** The keeper's `narrowers` and sort, for a screen that keeps them while its list is away. */
+export function useListView() {
+  const [view, setView] = useState({ narrowers: [], isOldestFirst: false });
+  return { ...view, change: (fields) => setView((current) => ({ ...current, ...fields })) };
+}
+
+/** It scrolls as one with `header`. `lead` stands between its chips and its totals. */
+export function BlockList({ filter: ownFilter, view: keptView, header, lead, emptyMessage }) {
+  const { t } = useFormat();
+  const ownView = useListView();
+  const view = keptView ?? ownView;
+  const filter = narrowedBy(ownFilter, view.narrowers);
+  const { query, rows, totals } = useBlockList(filter, view.isOldestFirst);
   const { byId, isLoaded } = useCategories();
-  const rows = useMemo(
-    () => query.data?.pages.flatMap(({ blocks, names }) => blocks.map((block) => ({ block, names }))) ?? [],
-    [query.data],
-  );
+  const list = useRef(null);
+  useEffect(() => void list.current.scrollToOffset({ offset: 0, animated: false }), [filter.text]);
+
+  const isNarrowed = view.narrowers.length > 0;
+  const looseEntries = totals?.looseEntries ?? [];
+  const isEmpty = !rows.length && !looseEntries.length;
   function renderRow({ item: row }) {
     const category = byId[row.block.categoryId];
     return category && <ListedBlock {...row} category={category} />;
   }
   return (
     <FlatList
+      ref={list}
       data={isLoaded ? rows : []}
       keyExtractor={(row) => row.block.id}
       renderItem={renderRow}
@@ -30,9 +65,19 @@ export function BlockList({ filter, header, emptyMessage }) {
       onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[CONTENT, styles.content]}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <Down>
+          {header}
+          {(!isEmpty || isNarrowed || keptView) && <NarrowingChips view={view} />}
+          {lead}
+          {!isEmpty && <ListTotals totals={totals} view={view} />}
+          {looseEntries.length > 0 && <LooseEntries entries={looseEntries} />}
+        </Down>
+      }
       ListFooterComponent={
-        <Loaded query={query}>{() => (rows.length ? null : <Blank message={emptyMessage} />)}</Loaded>
+        <Loaded query={query}>
+          {() => isEmpty && <Blank message={isNarrowed ? t('blockList.nonePasses') : emptyMessage} />}
+        </Loaded>
       }
     />
   );

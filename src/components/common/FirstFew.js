@@ -6,9 +6,9 @@ const FIRST = 6;
 const MORE = 25;
 
 /** Calls `children` with each of the first few `entries`, over a button that shows more. */
-export function FirstFew({ entries, children }) {
+export function FirstFew({ entries, first = FIRST, children }) {
   const { t } = useFormat();
-  const [count, setCount] = useState(FIRST);
+  const [count, setCount] = useState(first);
   return (
     <>
       {entries.slice(0, count).map(children)}

@@ -1,8 +1,10 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { GUTTER } from '../../theme';
-import { Down } from '../common/Layout';
+import { useListView } from '../blockList/BlockList';
+import { Chip } from '../common/Chip';
+import { Across, FILL } from '../common/Layout';
 import { SearchBox } from '../common/SearchBox';
 import { Segmented } from '../common/Segmented';
 import { ItemShelf } from '../item/ItemShelf';
@@ -12,29 +14,55 @@ import { TagTree } from './TagTree';
 
 const LISTS = { person: NameList, place: NameList, item: ItemShelf, tag: TagTree };
 
-/** The search box, over its matches or else one kind's list. */
-export function Directory() {
+const Lists = memo(function Lists() {
   const { t } = useFormat();
   const [kind, setKind] = useState('item');
-  const [typed, setTyped] = useState('');
-  const wanted = typed.trim();
   const List = LISTS[kind];
   return (
     <>
-      <Down style={styles.controls}>
-        <SearchBox label={t('directory.search')} value={typed} onChange={setTyped} />
+      <View style={styles.controls}>
+        <Segmented
+          label={t('tabs.index')}
+          options={Object.keys(LISTS).map((value) => ({ value, title: t(`kinds.${value}`) }))}
+          value={kind}
+          onChange={setKind}
+        />
+      </View>
+      <List key={kind} kind={kind} />
+    </>
+  );
+});
+
+/** The search box, over its matches or else one kind's list. Each keeps its filter and sort while the other shows. */
+export function Directory() {
+  const { t } = useFormat();
+  const [typed, setTyped] = useState('');
+  const [showsAll, setShowsAll] = useState(false);
+  const view = useListView();
+  const wanted = typed.trim();
+  const isSearching = showsAll || wanted !== '';
+  return (
+    <>
+      <Across style={styles.controls}>
+        <SearchBox label={t('directory.search')} enterKeyHint="search" value={typed} onChange={setTyped} style={FILL} />
         {!wanted && (
-          <Segmented
-            label={t('tabs.index')}
-            options={Object.keys(LISTS).map((value) => ({ value, title: t(`kinds.${value}`) }))}
-            value={kind}
-            onChange={setKind}
+          <Chip
+            role="checkbox"
+            title={t('directory.allBlocks')}
+            isChosen={showsAll}
+            onPress={() => setShowsAll(!showsAll)}
           />
         )}
-      </Down>
-      {wanted ? <Matches typed={wanted} /> : <List key={kind} kind={kind} />}
+      </Across>
+      {isSearching && <Matches typed={wanted} view={view} />}
+      <View style={isSearching ? styles.away : FILL}>
+        <Lists />
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ controls: { paddingHorizontal: GUTTER, paddingBottom: 8 } });
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  away: { display: 'none' },
+});

@@ -18,7 +18,7 @@ function EntryBlocks({ kind, id, level, date }) {
   const query = useScreenQuery(loadReview, usePeriod({ level, date }));
   const emptyMessage = format.t('review.empty.blocks');
 
-  function list({ rankings, period, span }) {
+  function list({ rankings, period }) {
     const entry = rankings[kind].find((ranked) => ranked.id === id);
     if (!entry) return <Blank message={emptyMessage} />;
     const header = (
@@ -34,7 +34,7 @@ function EntryBlocks({ kind, id, level, date }) {
         </Txt>
       </Slab>
     );
-    const filter = { [kind === 'category' ? 'categoryIds' : 'refIds']: entry.ids, ...span };
+    const filter = { [kind === 'category' ? 'categoryIds' : 'refIds']: [id], first: period.first, last: period.last };
     return <BlockList filter={filter} header={header} emptyMessage={emptyMessage} />;
   }
 

@@ -1,9 +1,26 @@
 export default {
   directory: {
-    search: 'Search names, tags and notes',
+    search: 'Search everything',
+    allBlocks: 'All blocks',
+    found: {
+      person: 'Person',
+      place: 'Place',
+      item: 'Item',
+      retiredItem: 'Item, Retired',
+      tag: 'Tag',
+      todo: 'Todo',
+      addendum: 'Diary',
+      reflection: 'Reflection',
+      upkeep: 'Upkeep',
+      plan: 'Recurring upkeep',
+      budget: 'Budget',
+      metric: 'Metric',
+      template: 'Template',
+    },
     hours: 'Total hours',
     noBlocks: 'In no block yet. Open a block in the Ledger to add it.',
-    noBlockMatches: 'No block matches. Tap a name to open its page.',
+    noBlockMatches: 'No block matches. Tap a line above to open it.',
+    noBlocksAtAll: 'No blocks yet. Start one in the Ledger.',
     person: {
       one: 'Person',
       add: 'Add person',

@@ -1,9 +1,26 @@
 export default {
   directory: {
-    search: '搜索名称、标签和备注',
+    search: '搜索全部内容',
+    allBlocks: '全部时间块',
+    found: {
+      person: '人物',
+      place: '地点',
+      item: '物品',
+      retiredItem: '物品，已退役',
+      tag: '标签',
+      todo: '待办',
+      addendum: '日记',
+      reflection: '复盘',
+      upkeep: '维护',
+      plan: '定期维护',
+      budget: '预算',
+      metric: '指标',
+      template: '模板',
+    },
     hours: '总时长',
     noBlocks: '还没有关联的时间块。在账本中打开一个时间块即可添加。',
-    noBlockMatches: '没有匹配的时间块。点名称可查看详情。',
+    noBlockMatches: '没有匹配的时间块。点上面的条目即可打开。',
+    noBlocksAtAll: '还没有时间块。到账本里开始一个吧。',
     person: {
       one: '人物',
       add: '添加人物',

@@ -4,6 +4,7 @@ import icons from './icons';
 import habits from './habits';
 import history from './history';
 import block from './block';
+import blockList from './blockList';
 import photo from './photo';
 import item from './item';
 import diary from './diary';
@@ -23,6 +24,7 @@ export default {
   ...habits,
   ...history,
   ...block,
+  ...blockList,
   ...photo,
   ...item,
   ...diary,

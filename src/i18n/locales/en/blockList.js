@@ -1,0 +1,33 @@
+export default {
+  blockList: {
+    count_one: '{{count, number}} block',
+    count_other: '{{count, number}} blocks',
+    counting: 'Adding up…',
+    part: '{{part}} of {{whole}}',
+    showDay: 'Show this day, {{date}}',
+    newestFirst: 'Sorted newest first',
+    oldestFirst: 'Sorted oldest first',
+    filters: 'Filters',
+    filterBy: 'Filter: {{title}}',
+    ways: {
+      dates: 'Dates',
+      category: 'Category',
+      person: 'Person',
+      place: 'Place',
+      item: 'Item',
+      tag: 'Tag',
+      emotion: 'Emotion',
+      money: 'Money',
+      photos: 'Photos',
+    },
+    withMoney: 'With money',
+    withPhotos: 'With photos',
+    dates: {
+      from: 'From {{date}}',
+      until: 'Until {{date}}',
+      last: { week: 'Last week', month: 'Last month', year: 'Last year' },
+    },
+    noneToChoose: 'There is none to choose from yet.',
+    nonePasses: 'No block passes these filters. Tap one to lift it.',
+  },
+};

@@ -1,0 +1,32 @@
+export default {
+  blockList: {
+    count: '{{count, number}} 个时间块',
+    counting: '正在统计…',
+    part: '{{part}}（共 {{whole}}）',
+    showDay: '查看这一天，{{date}}',
+    newestFirst: '从新到旧排列',
+    oldestFirst: '从旧到新排列',
+    filters: '筛选条件',
+    filterBy: '筛选：{{title}}',
+    ways: {
+      dates: '日期',
+      category: '类别',
+      person: '人物',
+      place: '地点',
+      item: '物品',
+      tag: '标签',
+      emotion: '心情',
+      money: '收支',
+      photos: '照片',
+    },
+    withMoney: '有收支',
+    withPhotos: '有照片',
+    dates: {
+      from: '{{date}}起',
+      until: '截至{{date}}',
+      last: { week: '上周', month: '上月', year: '去年' },
+    },
+    noneToChoose: '还没有可选的。',
+    nonePasses: '没有符合筛选条件的时间块。点一个条件即可取消它。',
+  },
+};
