@@ -47,6 +47,7 @@ test('back up, Delete all data and restore give equal rows and equal photos', as
   expect(screen.getByText('Last backup: 10 Jun 2026')).toBeOnTheScreen();
   const before = contents();
   writePhoto(Paths.cache.path, 'ImagePicker/left.jpg', 'left');
+  writePhoto(Paths.cache.path, 'ImageManipulator/left.jpg', 'left');
   writePhoto(Paths.document.path, 'picking-for.json', '{}');
   phone.keychain.set('app-lock', '{}');
 

@@ -56,6 +56,7 @@ export function createDiskDevices(directory) {
     exporter,
     folders: forgetful,
     lock: forgetful,
+    pictures: forgetful,
     photoPicker: forgetful,
     documentPicker: forgetful,
   };
