@@ -1,6 +1,8 @@
 import { i18n } from '../../src/i18n';
+import { installDatabase } from './browserDatabase';
 import { installFolderPicker } from './browserFolder';
 import { comeToRest } from './browserRest';
+import { leafOf } from './damage';
 import { TODAY } from './ledger';
 
 const CLOSE = { key: 'Escape' };
@@ -82,16 +84,25 @@ export const stopsOf = (idOf) => [
   ['restore', { row: /\d (blocks|个时间块)$/ }, { says: 'backup.restoreTitle' }],
 ];
 
+/** These come last, since they end with `damage` to the file. */
+const SAFETY_STOPS = [
+  ['safety copies', '/settings/copies'],
+  ['going back to a copy', 'recovery.goBack'],
+  ['will not open', { damage: leafOf('profile') }, '/'],
+  ['recover', 'recovery.recover', { says: 'recovery.confirm' }],
+];
+
 /** Matches a label that starts with the key's wording, whatever fills its placeholders. */
 export function labelPattern(key, language) {
   const wording = i18n.getResource(language, 'translation', key);
-  return new RegExp(`^${wording.replace(/[.*+?()]/g, '\\$&').replace(/{{.*?}}/g, '.+')}($|[,，:])`);
+  return new RegExp(`^${wording.replace(/[.*+?()]/g, '\\$&').replace(/{{.*?}}/g, '.+')}($|[,，、:])`);
 }
 
 export const isAddress = (step) => typeof step === 'string' && step.startsWith('/');
 
-function act({ app, page, language }, step) {
-  const { name = step, role, key, now, row, says } = step;
+function act({ app, page, language, raw }, step) {
+  const { name = step, role, key, now, row, says, damage } = step;
+  if (damage) return installDatabase(page, damage(raw.serialize()));
   if (row) return app.tap(row);
   if (says) return page.getByText(labelPattern(says, language)).filter({ visible: true }).first().waitFor();
   if (key) return page.keyboard.press(key);
@@ -111,7 +122,7 @@ export const idsIn =
 /** Walks through the app, which must hold `raw`'s well-filled ledger, and calls `visit(name)` at each stop. */
 export async function tourApp({ app, page, language, raw }, visit) {
   await installFolderPicker(page);
-  for (const [name, ...steps] of stopsOf(idsIn(raw))) {
+  for (const [name, ...steps] of [...stopsOf(idsIn(raw)), ...SAFETY_STOPS]) {
     for (const step of steps) await takeStep({ app, page, language, raw }, step);
     await page
       .getByRole('progressbar', { name: labelPattern('common.loading', language) })
