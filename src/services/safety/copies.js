@@ -8,22 +8,34 @@ import { PHOTO_FOLDER } from '../../domain/photos';
 import { Refusal } from '../../domain/refusal';
 import { chooseKeptCopies, isDamage } from '../../domain/safety';
 import { todayOf } from '../environment';
+import { createPace } from '../transfer/pace';
 import { saveZip } from '../transfer/zipWriter';
 import { databasePathOf, inTurn, keepOnly, loadCopies, removeCopy, writeCopy } from './shelf';
 import { takeSnapshot, withSnapshot } from './snapshot';
 
 const stamp = (devices, reason) => ({ reason, takenSec: devices.clock.nowSec(), date: todayOf(devices) });
 
-export async function checkSoundness(sql) {
+/** `rest()` is awaited before each table. */
+export async function checkSoundness(sql, rest) {
   const damaged = new Refusal('recovery.errors.damaged');
   for (const { name } of [{ name: 'sqlite_schema' }, ...tablesIn(await selectLayout(sql))]) {
+    await rest?.();
     if (!(await isTableSound(sql, name))) throw damaged;
   }
-  for (const table of await selectRecordTables(sql)) if (await hasZeroedText(sql, table)) throw damaged;
+  for (const table of await selectRecordTables(sql)) {
+    await rest?.();
+    if (await hasZeroedText(sql, table)) throw damaged;
+  }
 }
 
-async function describeSnapshot(db) {
-  await db.read(checkSoundness);
+/** A browser has one thread for all databases. This waits out an edit, and then the reads that show it. */
+function createGivingWay({ db }) {
+  const [pace, whenIdle] = [createPace(), () => db.read(() => {})];
+  return () => whenIdle().then(pace).then(whenIdle);
+}
+
+async function describeSnapshot(env, db) {
+  await db.read((sql) => checkSoundness(sql, createGivingWay(env)));
   const version = await db.read(selectVersion);
   // The queries below know only the present tables.
   await migrate(db);
@@ -38,7 +50,7 @@ async function describeSnapshot(db) {
 /** Resolves to the copy, or to null for a ledger that was never started. Refuses a damaged one. */
 async function addCopy(env, reason) {
   const bytes = await takeSnapshot(env);
-  const facts = { ...stamp(env, reason), ...(await withSnapshot(env, bytes, describeSnapshot)) };
+  const facts = { ...stamp(env, reason), ...(await withSnapshot(env, bytes, (db) => describeSnapshot(env, db))) };
   return facts.profileId ? writeCopy(env, bytes, facts) : null;
 }
 
