@@ -1,6 +1,6 @@
 import { selectBlocksInSpan, selectLastBlock } from '../db/blocks';
 import { selectCategories } from '../db/categories';
-import { selectEpisodes } from '../db/habits';
+import { selectEpisodes, selectUnattendedBlocks } from '../db/habits';
 import { selectProfile } from '../db/profile';
 import { lengthLimits } from '../domain/habits/lengths';
 import { usualNights } from '../domain/habits/night';
@@ -32,13 +32,13 @@ export const loadSituation = (env) =>
   env.db.read(async (sql) => {
     const { nowSec, zone } = momentOf(env);
     const episodes = await selectEpisodes(sql);
-    const last = await selectLastBlock(sql);
+    const live = (await selectUnattendedBlocks(sql, nowSec)).find(isLive);
     return {
       nowSec,
       zone,
       episodes,
       nights: usualNights(episodes),
-      live: last && isLive(last) ? { ...last, ...lengthLimits(episodes, last) } : null,
+      live: live ? { ...live, ...lengthLimits(episodes, live, live.vouchedSec) } : null,
       blocks: await selectBlocksInSpan(sql, spanOfDay(dateAt(nowSec, zone), zone)),
       categories: await selectCategories(sql),
     };

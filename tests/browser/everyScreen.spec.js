@@ -5,7 +5,7 @@ import { tourApp } from '../support/tour';
 
 /** Runs in the page. A band is as short as its block, and the list view is its full-size twin. */
 function layoutFaults() {
-  const isBand = ({ ariaLabel }) => /\d\d:\d\d (to|至) /.test(ariaLabel ?? '');
+  const isBand = ({ ariaLabel }) => /\d:\d\d (to|至) /.test(ariaLabel ?? '');
   const controls = document.querySelectorAll('button, input, textarea, [role=tab], [role=radio], [role=checkbox]');
   const faults = [...controls]
     .filter((control) => control.checkVisibility() && !control.closest('[inert], [aria-hidden=true]'))
@@ -19,12 +19,25 @@ function layoutFaults() {
   return [...faults, ...(untranslated ? [`shows “${untranslated}”`] : [])];
 }
 
+/** Runs in the page, on the 12-hour clock: times on the other clock, and times that are cut short. */
+function clockFaults() {
+  const faults = [];
+  for (const element of document.querySelectorAll('div, span, input, button, text')) {
+    if (!element.checkVisibility() || element.closest('[inert]')) continue;
+    const text = element.value || (element.children.length ? '' : element.textContent);
+    const other = `${text} ${element.ariaLabel}`.match(/(?<![\d:])(0\d|1[3-9]|2[0-4]):\d\d(?!:)/);
+    if (other) faults.push(`shows ${other[0]} in “${other.input}”`);
+    if (/\d:\d\d/.test(text) && element.scrollWidth > element.clientWidth + 1) faults.push(`cuts “${text}”`);
+  }
+  return faults;
+}
+
 const SETTINGS = [
-  { language: 'en', locale: 'en-GB', colorScheme: 'light', viewport: { width: 390, height: 844 } },
-  { language: 'zh-CN', locale: 'zh-CN', colorScheme: 'dark', viewport: { width: 320, height: 640 } },
+  { language: 'en', clockHours: 24, locale: 'en-GB', colorScheme: 'light', viewport: { width: 390, height: 844 } },
+  { language: 'zh-CN', clockHours: 12, locale: 'zh-CN', colorScheme: 'dark', viewport: { width: 320, height: 640 } },
 ];
 
-for (const { language, ...browser } of SETTINGS) {
+for (const { language, clockHours, ...browser } of SETTINGS) {
   test.describe(`${language}, ${browser.colorScheme}, ${browser.viewport.width} wide`, () => {
     test.use(browser);
 
@@ -34,12 +47,16 @@ for (const { language, ...browser } of SETTINGS) {
       async function inspect(name) {
         const serious = await findSeriousViolations(page);
         const found = serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+        if (clockHours === 12) found.push(...(await page.evaluate(clockFaults)));
         faults.push(...[...found, ...(await page.evaluate(layoutFaults))].map((fault) => `${name}: ${fault}`));
       }
       await page.goto('/');
       await page.getByRole('heading').waitFor();
       await inspect('welcome');
-      await tourApp({ app, page, language, raw: await installLivedLedger(page, 0.25) }, inspect);
+      const raw = await installLivedLedger(page, 0.25, (db) =>
+        db.exec(`UPDATE profile SET clock_hours = ${clockHours}`),
+      );
+      await tourApp({ app, page, language, raw }, inspect);
       expect(faults).toEqual([]);
     });
   });

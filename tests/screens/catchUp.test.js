@@ -15,6 +15,7 @@ test('a forgotten block is caught up, the rest is drafted and corrected, and the
   await tap('Friends');
   expect((await ledger.outline()).at(-1)).toBe('Rest 09:30-09:45');
   await tap('Save');
+  await tap('No thanks');
   await tap('Note on the live block');
   await typeInto('Note', 'Round the park');
   await tap('Save');

@@ -11,6 +11,7 @@ import { momentOf } from '../../services/environment';
 import { loadUsualDraft, saveUsualDraft } from '../../services/usualDraft';
 import { useDrafts } from '../../store/drafts';
 import { hideNotice } from '../../store/notice';
+import { offerReminders } from '../reminder/offerReminders';
 import { chooseDay } from '../../store/selectedDay';
 import { useTicker } from '../../store/ticker';
 
@@ -48,11 +49,13 @@ export function undoCorrection() {
   keep({ ...draft, blocks: draft.earlier.at(-1), earlier: draft.earlier.slice(0, -1) });
 }
 
-export const storeUsualDraft = () =>
-  whileSaving(USUAL_DRAFT_KEY, async () => {
+export async function storeUsualDraft() {
+  await whileSaving(USUAL_DRAFT_KEY, async () => {
     const { blocks } = currentUsualDraft();
     await runAction(saveUsualDraft, blocks);
     discardUsualDraft();
     const { today, nowSec } = useTicker.getState();
     if (isLive(blocks.at(-1))) chooseDay(today, nowSec);
   });
+  await offerReminders();
+}

@@ -1,15 +1,32 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { TYPE } from '../../theme';
 import { Icon } from '../common/Icon';
 import { Txt } from '../common/Txt';
 
 export const LINE_HEIGHT = 16;
 export const SQUEEZED_LINE_HEIGHT = 11;
 const NOTE_LINES = 2;
+const TIMES_SHARE = 0.72;
+// All that lies beside a band's words on the screen, and the most of a name that its length gives way to.
+const BESIDE_WORDS = 128;
+const NAME_CLAIM = 84;
+
+/** A guess, since measuring would draw every band twice. Chinese characters are square. */
+const widthOf = (text, size) => (text.length + text.replace(/[^\u4e00-\u9fff]/g, '').length) * size * 0.52;
+
+function fitsHeading({ name, face }, times, { width, fontScale }) {
+  const free = (width - BESIDE_WORDS) / fontScale;
+  const claim = Math.min(widthOf(`${name} ${face ?? ''}`, TYPE.strong.fontSize), NAME_CLAIM);
+  return widthOf(times, TYPE.small.fontSize) <= Math.min(free * TIMES_SHARE, free - claim);
+}
 
 /** As many of `describeSegment`'s words as fit in `room` lines. With no room for one, a line of small print. */
 export function BandWords({ words, room, isSelected }) {
   const { name, color, times, duration, continues, note, details, face, photoCount } = words;
-  const extras = [continues, details, note].filter(Boolean);
+  const whole = `${times} · ${duration}`;
+  // On a narrow screen the length moves down a line, so that the times are never cut.
+  const fits = fitsHeading(words, whole, useWindowDimensions());
+  const extras = [!fits && duration, continues, details, note].filter(Boolean);
   const lines = room > extras.length ? extras : [extras.join(' · ')].slice(0, Math.max(0, room - 1));
   const squeezed = !room && styles.squeezed;
   return (
@@ -23,7 +40,7 @@ export function BandWords({ words, room, isSelected }) {
         </Txt>
         {photoCount > 0 && room > 0 && <Icon name="image-outline" size={13} />}
         <Txt variant="small" color={color ? 'soft' : 'muted'} lines={1} style={[styles.times, squeezed]}>
-          {`${times} · ${duration}`}
+          {fits ? whole : times}
         </Txt>
       </View>
       {lines.map((line, position) => (
@@ -44,6 +61,6 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1, lineHeight: LINE_HEIGHT },
   // A long name gives way to the times.
-  times: { flexGrow: 1, flexShrink: 0, maxWidth: '72%', marginLeft: 'auto', textAlign: 'right' },
+  times: { flexGrow: 1, flexShrink: 0, maxWidth: `${TIMES_SHARE * 100}%`, marginLeft: 'auto', textAlign: 'right' },
   squeezed: { fontSize: 10, lineHeight: SQUEEZED_LINE_HEIGHT + 1 },
 });

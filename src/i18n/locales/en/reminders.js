@@ -20,6 +20,7 @@ export default {
       title: 'When did {{category}} begin?',
       message: '{{category}} has been running since {{time}}, and will end when this began.',
       now: 'Just now',
+      other: 'At another time',
       usual: 'At {{time}}',
     },
     offer: {

@@ -20,6 +20,7 @@ export default {
       title: '{{category}}是什么时候开始的？',
       message: '{{category}}从 {{time}} 起一直在记录，将在那时结束。',
       now: '刚刚',
+      other: '其他时间',
       usual: '{{time}}',
     },
     offer: {
