@@ -1,4 +1,4 @@
-const UNTRANSPILED = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@noble';
+const UNTRANSPILED = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@noble|@exodus|saxen';
 const transformIgnorePatterns = [`/node_modules/(?!${UNTRANSPILED})`];
 
 const moduleNameMapper = {
@@ -17,6 +17,10 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
   testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],
+  // Metro turns `import()` into a late `require`, and Jest does not.
+  transform: {
+    'app/settings/import\\.js$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+  },
   setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
   transformIgnorePatterns,
   moduleNameMapper,

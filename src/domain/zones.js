@@ -53,12 +53,18 @@ export function offsetLabelAt(sec, zone) {
   return (offset < 0 ? '-' : '+') + hoursAndMinutes(Math.abs(offset));
 }
 
-/** The instants at which the zone's clock shows this: none if it was skipped, two in a repeated hour. */
+/** The instants at which the zone's clock shows a wall second: none if it was skipped, two in a repeated hour. */
+export function instantsAtWall(wallSec, zone) {
+  const before = offsetAt(wallSec - DAY_SEC, zone);
+  const after = offsetAt(wallSec + DAY_SEC, zone);
+  if (before === after) return [wallSec - before];
+  return [wallSec - before, wallSec - after].filter((sec) => wallSecAt(sec, zone) === wallSec);
+}
+
+/** The same for a date and `HH:MM`. */
 export function instantsAt(date, time, zone) {
   const [hours, minutes] = time.split(':').map(Number);
-  const wallSec = dateToWallSec(date) + hours * HOUR_SEC + minutes * MINUTE_SEC;
-  const offsets = new Set([offsetAt(wallSec - DAY_SEC, zone), offsetAt(wallSec + DAY_SEC, zone)]);
-  return [...offsets].map((offset) => wallSec - offset).filter((sec) => wallSecAt(sec, zone) === wallSec);
+  return instantsAtWall(dateToWallSec(date) + hours * HOUR_SEC + minutes * MINUTE_SEC, zone);
 }
 
 /** The date's first instant: midnight, or the moment the clock jumped over it. */

@@ -35,6 +35,8 @@ test('the app opens and saves with its server stopped, and asks for lasting stor
   await page.addInitScript(() => (navigator.storage.persist = async () => (window.askedToPersist = true)));
   await install(page, site);
   site.stop();
+  await page.goto(`${site.url}/settings/import`);
+  await expect(button(page, 'Choose files')).toBeVisible();
   await page.goto(`${site.url}/review`);
   await page.getByRole('tab', { name: 'Ledger' }).tap();
   await button(page, 'Switch to Work').tap();

@@ -84,7 +84,9 @@ async function play(seed, tally) {
 
 test('after random actions of every kind and restarts, undoing all gives the first database and redoing the last', async () => {
   const tally = new Set();
-  for (let seed = 0; seed < 8; seed++) await play(seed, tally);
+  // Each new kind of action deals the chances anew, so the rarest may need a few more rounds.
+  const isMissingSome = () => tally.size < Object.keys(ACTIONS).length;
+  for (let seed = 0; seed < 8 || (seed < 30 && isMissingSome()); seed++) await play(seed, tally);
   expect([...tally].sort()).toEqual(Object.keys(ACTIONS).sort());
 });
 

@@ -8,6 +8,17 @@ for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'Rela
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
+// Hermes has no Buffer. Where there is one, this library takes Expo's TextDecoder for Node's and not its own.
+jest.mock('@exodus/bytes/encoding-browser.js', () => {
+  const { Buffer } = global;
+  global.Buffer = undefined;
+  try {
+    return jest.requireActual('@exodus/bytes/encoding-browser.js');
+  } finally {
+    global.Buffer = Buffer;
+  }
+});
+
 // Android's date and time dialogs insist on their native modules as soon as they are imported.
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({

@@ -7,6 +7,7 @@ import * as categories from '../../src/services/categories';
 import { saveAddendum } from '../../src/services/diary';
 import * as directory from '../../src/services/directory';
 import * as habits from '../../src/services/habits';
+import { writeImport } from '../../src/services/import/save';
 import * as items from '../../src/services/items';
 import * as edits from '../../src/services/ledgerEdits';
 import { deleteMetric, saveMetricDef } from '../../src/services/metrics';
@@ -15,6 +16,7 @@ import * as todos from '../../src/services/todos';
 import { saveUsualDraft } from '../../src/services/usualDraft';
 import { AWKWARD_NOTE } from './backupLedger';
 import { openDraft, typedEntries, typedName } from './blockDraft';
+import { previewOf } from './importing';
 import { TODAY } from './ledger';
 
 const WORDS = ['Sam', 'José', '火锅', 'null', '[1]', '007', '1e3', "O'Neil", '"x"', 'Bike', 'Zoë', '👩‍👩‍👧'];
@@ -98,7 +100,7 @@ export const LEDGER_ACTIONS = {
       env,
       blockId,
       { entry: { amountMinor: 380, currency: 'EUR', direction: 'expense', label: word() } },
-      '',
+      word(),
     ),
   deleteBlock: ({ env, blockId }) => edits.deleteBlock(env, { blockId }),
   saveDetails,
@@ -136,8 +138,17 @@ const UPKEEP = { amount: '120', currency: 'EUR', direction: 'expense', label: ''
 const SOLD = { retiredOn: TODAY, retireReason: 'sold', resale: '150' };
 const METRIC = { unit: 'km', type: 'number', aggregate: 'sum' };
 
+async function importSheets({ env, chance, word }) {
+  const cell = () => `"${word().replaceAll('"', '""')}"`;
+  const hour = chance.between(0, 20);
+  const times = `Date,Start,End,Activity,People,Tags,Cost\n${TODAY},${hour}:00,${hour + 3}:00,${cell()},${cell()},${cell()},5`;
+  const { plan } = await previewOf(env, [times, `Item,Price\n${cell()},9`]);
+  return writeImport(env, plan, { fallbackName: 'Imported' });
+}
+
 export const ACTIONS = {
   ...LEDGER_ACTIONS,
+  importSheets,
   saveItem,
   retireItem: ({ env, anyId }) => items.retireItem(env, anyId('items'), SOLD, '.'),
   reinstateItem: ({ env, anyId }) => items.reinstateItem(env, anyId('items', "status = 'retired'")),
@@ -162,9 +173,10 @@ export const ACTIONS = {
       isPinned: chance.happens(0.5),
       links: ['person', 'item', 'tag'].filter(() => chance.happens(0.5)).map((kind) => typedName(kind, word())),
     }),
-  answerHabit({ env, blockId, anyId, chance }) {
+  answerHabit({ env, blockId, anyId, chance, word }) {
     const links = [{ kind: 'place', refId: anyId('places') }];
-    return habits.answerHabit(env, blockId, { links, isDeclined: chance.happens(0.5) }, '');
+    if (links[0].refId === 'gone') return { stepId: null };
+    return habits.answerHabit(env, blockId, { links, isDeclined: chance.happens(0.5) }, word());
   },
   archiveCategory: ({ env, categoryId }) => categories.archiveCategory(env, categoryId),
   restoreCategory: ({ env, anyId }) => categories.restoreCategory(env, anyId('categories', 'is_archived')),

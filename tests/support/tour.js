@@ -7,12 +7,17 @@ import { TODAY } from './ledger';
 
 const CLOSE = { key: 'Escape' };
 const LONG_BLOCK = 'end_sec - start_sec > 3600';
+const IMPORTED_FILES = Object.entries({
+  'times.csv': 'Date,Start,End,Activity\n3/4/2020,9:00,12:00,Pottery\n3/4/2020,10:00,11:00,Work',
+  'things.csv': 'Item,Price\nKiln,900',
+  'empty.csv': '',
+}).map(([name, text]) => ({ name, mimeType: 'text/csv', buffer: Buffer.from(text) }));
 const tab = (name) => ({ name, role: 'tab' });
 
 /**
  * Every screen and sheet, as [name, ...steps], each going on from the one before. A step is an address, a control
- * (by the key of its label, or a `row` by a pattern), a key to press, a time to set the clock to, or wording that the app
- * `says` after a while. `idOf(table)` gives some record's id.
+ * (by the key of its label, or a `row` by a pattern; perhaps with the `files` that it is to pick), a key to press, a time
+ * to set the clock to, or wording that the app `says` after a while. `idOf(table)` gives some record's id.
  */
 export const stopsOf = (idOf) => [
   ['ledger', '/'],
@@ -67,6 +72,13 @@ export const stopsOf = (idOf) => [
   ['settings', '/settings'],
   ['delete all', 'backup.deleteAll'],
   ['categories', '/settings/categories'],
+  ['import', '/settings/import'],
+  ['import question', { name: 'import.choose', files: IMPORTED_FILES }],
+  ['import preview', 'import.answers.order.dmy'],
+  ['import answers', 'import.topics.order'],
+  ['import columns', CLOSE, { row: /^times\.csv/ }],
+  ['import rows', CLOSE, 'import.reasons.interrupted'],
+  ['import category', CLOSE, { row: /^Pottery, .*(New|新建)$/ }],
   ['resumed draft', '/', 'ledger.openLive', 'block.add.expense', '/'],
   ['waiting draft', '/settings', 'common.back'],
   ['words of a draft', 'draft.discard'],
@@ -101,10 +113,11 @@ export function labelPattern(key, language) {
 export const isAddress = (step) => typeof step === 'string' && step.startsWith('/');
 
 function act({ app, page, language, raw }, step) {
-  const { name = step, role, key, now, row, says, damage } = step;
+  const { name = step, role, key, now, row, says, damage, files } = step;
   if (damage) return installDatabase(page, damage(raw.serialize()));
   if (row) return app.tap(row);
   if (says) return page.getByText(labelPattern(says, language)).filter({ visible: true }).first().waitFor();
+  if (files) page.once('filechooser', (chooser) => chooser.setFiles(files));
   if (key) return page.keyboard.press(key);
   if (now) return app.setNow(now);
   if (isAddress(step)) return page.goto(step).then(() => page.getByRole('heading').first().waitFor());

@@ -4,6 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useBackupStatus } from '../../store/backup';
 import { openOverlay } from '../../store/overlays';
 import { Row } from '../common/Row';
+import { ImportRow } from '../import/entry';
 import { SafetyCopiesRow } from '../safety/SafetyCopiesRow';
 import { RowGroup } from '../settings/RowGroup';
 import { backUp } from './backUp';
@@ -37,6 +38,7 @@ export function DataSettings() {
       {canPickFolder && (
         <Row icon="folder-open-outline" title={t('backupFolder.restoreFrom')} onPress={restoreFromFolder} />
       )}
+      <ImportRow />
       <SafetyCopiesRow />
       <Row icon="trash-outline" title={t('backup.deleteAll')} onPress={() => openOverlay(DeleteAllSheet)} />
     </RowGroup>

@@ -23,6 +23,9 @@ async function confirm(staged) {
 
 export const restore = async () => confirm(await pickBackup((sources) => stage(prepareRestore, sources)));
 
+/** For a backup that was chosen in the importer. */
+export const restoreFrom = async (sources) => confirm(await stage(prepareRestore, sources));
+
 /** The list of days stays open, so that after a damaged one the day before is a tap away. */
 export async function restoreFromFolder() {
   const folder = await pickFolder({ isReadOnly: true });

@@ -18,12 +18,15 @@ export function StickyScroll({ onScroll, ...props }) {
   );
 }
 
-/** Slides a band's words down by up to `travel`, so that they stay in view once its `top` has scrolled away. */
+/**
+ * Slides a band's words down by up to `travel`, so that they stay in view once its `top` has scrolled away.
+ * Outside a StickyScroll they stay put.
+ */
 export function StickyWords({ top, travel, children }) {
-  const translateY = useContext(ScrollOffset).interpolate({
+  const translateY = useContext(ScrollOffset)?.interpolate({
     inputRange: [top, top + travel],
     outputRange: [0, travel],
     extrapolate: 'clamp',
   });
-  return <Animated.View style={{ transform: [{ translateY }] }}>{children}</Animated.View>;
+  return <Animated.View style={translateY && { transform: [{ translateY }] }}>{children}</Animated.View>;
 }

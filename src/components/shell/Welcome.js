@@ -15,6 +15,7 @@ import { SaveBar } from '../common/SaveBar';
 import { CONTENT, Footer } from '../common/Screen';
 import { TextField } from '../common/TextField';
 import { Txt } from '../common/Txt';
+import { ImportButton, openImport } from '../import/entry';
 
 const PROMISES = {
   blocks: 'layers-outline',
@@ -29,7 +30,7 @@ export function Welcome() {
   const colors = useColors();
   const { t } = useFormat();
   const form = useForm({ displayName: '' }, { kind: 'owner' });
-  const start = () => form.save(({ displayName }) => beginLedger(displayName).then(form.end));
+  const startThen = (next) => () => form.save(({ displayName }) => beginLedger(displayName).then(form.end).then(next));
   return (
     <SafeAreaView style={FILL}>
       <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={[CONTENT, styles.content]}>
@@ -58,7 +59,8 @@ export function Welcome() {
       </FieldScroll>
       <AboveKeyboard>
         <Footer>
-          <SaveBar form={form} title={t('welcome.start')} onSave={start} />
+          <SaveBar form={form} title={t('welcome.start')} onSave={startThen()} />
+          <ImportButton onPress={startThen(openImport)} />
           <RestoreButton small />
         </Footer>
       </AboveKeyboard>

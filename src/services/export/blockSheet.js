@@ -1,5 +1,6 @@
 import { selectBlockRows } from '../../db/exports';
 import { LINK_KINDS } from '../../domain/block';
+import { remembering } from '../../domain/remembering';
 import { offsetAt, offsetLabelAt } from '../../domain/zones';
 import { amountCell, durationCell, numberCell, timeCell } from './sheetCells';
 
@@ -8,11 +9,8 @@ const TRAILING = { person: 20, place: 20, item: 20, tag: 24, emotion: 9, metrics
 const DIRECTIONS = ['expense', 'income'];
 const MONEY_WIDTH = 15;
 
-/** Makes a function that builds each distinct key's value once. Most cells repeat thousands of times. */
-function remembering(build) {
-  const values = new Map();
-  return (key, ...rest) => values.get(key) ?? values.set(key, build(key, ...rest)).get(key);
-}
+/** As in CSV, so that `Lee, Jo` is one name. */
+const quotedInList = (name) => (/[,，、]|^"/.test(name) ? `"${name.replaceAll('"', '""')}"` : name);
 
 /** Makes a function that hands out the rows of each start in turn, or null, from rows in order of their start. */
 function groupByStart(rows) {
@@ -35,7 +33,7 @@ function createRowBuilder({ currencies, texts, categoryCells, linkables, metricD
 
   const namesCell = remembering((ids) => {
     const names = ids.split(' ').map((id) => linkables[id].name);
-    return texts.repeatedCell(format.list(names.sort((a, b) => a.localeCompare(b))));
+    return texts.repeatedCell(format.list(names.sort((a, b) => a.localeCompare(b)).map(quotedInList)));
   });
   const offsetCell = remembering((_, ...instants) =>
     texts.repeatedCell([...new Set(instants.map((sec) => offsetLabelAt(sec, zone)))].join(' / ')),

@@ -28,6 +28,11 @@ export default {
     broughtBack: 'Brought back “{{name}}”',
     finished: 'Finished “{{name}}”',
     reopened: 'Reopened “{{name}}”',
+    importedBlocks_one: 'Imported 1 block',
+    importedBlocks_other: 'Imported {{count, number}} blocks',
+    importedItems_one: 'Imported 1 item',
+    importedItems_other: 'Imported {{count, number}} items',
+    importedUpkeep: 'Imported upkeep',
     nouns: {
       budget: 'budget',
       category: 'category',

@@ -5,6 +5,7 @@ import habits from './habits';
 import history from './history';
 import block from './block';
 import blockList from './blockList';
+import importing from './import';
 import photo from './photo';
 import item from './item';
 import diary from './diary';
@@ -25,6 +26,7 @@ export default {
   ...history,
   ...block,
   ...blockList,
+  ...importing,
   ...photo,
   ...item,
   ...diary,
