@@ -9,9 +9,12 @@ import { loadBlockToEdit } from '../../src/services/blockEditor';
 export default function BlockEditorRoute() {
   const { t } = useFormat();
   const { id } = useLocalSearchParams();
+  const query = useOnceQuery(loadBlockToEdit, id);
   return (
     <Screen title={t('block.title')}>
-      <Loaded query={useOnceQuery(loadBlockToEdit, id)}>{(loaded) => <BlockForm key={id} {...loaded} />}</Loaded>
+      <Loaded query={query}>
+        {(loaded) => <BlockForm key={`${id} ${query.dataUpdatedAt}`} {...loaded} reopen={query.refetch} />}
+      </Loaded>
     </Screen>
   );
 }

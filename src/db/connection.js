@@ -8,6 +8,7 @@ const SETTINGS = `PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA te
 const REFUSALS = [
   [/\boverlap\b|one_live_block/, 'errors.overlap'],
   [/empty_span/, 'ledger.errors.endBeforeStart'],
+  [/purchase_is_no_upkeep/, 'item.errors.purchaseAsUpkeep'],
   [/FOREIGN KEY/, 'errors.gone'],
   [/disk is full|QuotaExceededError/, 'errors.storageFull'],
   [/disk I\/O error/, 'recovery.errors.io'],

@@ -10,11 +10,12 @@ export const selectDatedExtent = (sql) =>
     SELECT min(date) AS date FROM money_entries UNION ALL SELECT max(date) FROM money_entries
     UNION ALL SELECT date FROM diary_pages WHERE addendum <> '' UNION ALL SELECT date FROM reflections)`);
 
-/** How many blocks and money entries a range of dates holds, the first block's start, and the blocks' currencies. */
+/** How many blocks and entries a range holds and items there are, the first block's start, and the blocks' currencies. */
 export const selectRangeOutline = (sql, { first, last, startSec, endSec, nowSec }) =>
   sql.get(
     `SELECT count(*) AS block_count, min(start_sec) AS first_sec,
        (SELECT count(*) FROM money_entries WHERE date BETWEEN :first AND :last) AS entry_count,
+       (SELECT count(*) FROM items) AS item_count,
        (SELECT json_group_array(DISTINCT currency) FROM money_entries CROSS JOIN blocks b ON b.id = block_id
         WHERE ${IN_RANGE}) AS currencies_json
      FROM blocks b WHERE ${IN_RANGE}`,

@@ -6,8 +6,11 @@ export const TABLE_OF = { category: 'categories', person: 'people', place: 'plac
 
 export const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
+/** The arguments of a `json_object` that has these keys of the row at hand. */
+export const jsonPairs = (keys) => keys.map((key) => `'${key}', ${snakeCase(key)}`).join();
+
 /** SQL for the row at hand as a JSON object with these keys. */
-export const jsonObject = (keys) => `json_object(${keys.map((key) => `'${key}', ${snakeCase(key)}`)})`;
+export const jsonObject = (keys) => `json_object(${jsonPairs(keys)})`;
 
 /**
  * Neighbouring rows with the same keys share one statement, which on web is twenty times quicker than one each.

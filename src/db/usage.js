@@ -7,13 +7,18 @@ export const linkedTime = (ref) => `json_object(
   'last', json((SELECT json_object('startSec', start_sec, 'endSec', end_sec) FROM block_links
                 WHERE ref_id = ${ref} ORDER BY start_sec DESC LIMIT 1)))`;
 
+// A run ends wherever no linked block starts at a linked block's end.
+const ENDS_RUN = `NOT EXISTS (
+  SELECT 1 FROM block_links INDEXED BY links_by_ref WHERE ref_id = link.ref_id AND start_sec = link.end_sec)`;
+
+/** SQL for the number of runs of touching blocks that are linked to the thing whose id is `ref`. */
+export const linkedRuns = (ref) => `(SELECT count(*) FROM block_links link WHERE ref_id = ${ref} AND ${ENDS_RUN})`;
+
 /** `endedSec` and `last`, with the number of `blocks`, of `runs` of touching blocks, and `firstSec`. */
 export async function selectUsage(sql, refId, nowSec) {
-  // A run ends wherever no linked block starts at a linked block's end.
   const { time, ...counts } = await sql.get(
     `SELECT ${linkedTime(':refId')} AS time_json, count(*) AS blocks, min(start_sec) AS first_sec,
-       count(*) FILTER (WHERE NOT EXISTS (
-         SELECT 1 FROM block_links INDEXED BY links_by_ref WHERE ref_id = :refId AND start_sec = link.end_sec)) AS runs
+       count(*) FILTER (WHERE ${ENDS_RUN}) AS runs
      FROM block_links link WHERE ref_id = :refId`,
     { refId, nowSec },
   );

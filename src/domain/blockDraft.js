@@ -9,6 +9,7 @@
 import { PLAIN_FIELDS, mapFields } from './blockFields';
 import { carriedEntryDate } from './blockTimes';
 import { entryToDraft } from './entries';
+import { idsOf } from './ids';
 import { metricToText } from './metrics';
 
 export const blockToDraft = (block, names, decimalMark) => ({
@@ -59,3 +60,11 @@ export const entryDateOf = ({ date, pickedDate }, from, to, calendar) =>
 
 /** The name under which a form keeps the error of one row's field. */
 export const rowField = (list, id, field) => `${list}.${id}.${field}`;
+
+/** The stored id of the `draft`'s entry `rowId`, from the step that saved it. New entries get their ids in order. */
+export function savedEntryId({ before, after }, blockId, draft, rowId) {
+  const entryIdsIn = (blocks) => idsOf(blocks.find(({ id }) => id === blockId).entries);
+  const isNew = (id) => !entryIdsIn(before).includes(id);
+  if (!before.length || !isNew(rowId)) return rowId;
+  return entryIdsIn(after).filter(isNew)[idsOf(draft.entries).filter(isNew).indexOf(rowId)];
+}

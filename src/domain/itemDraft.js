@@ -1,40 +1,36 @@
 // An item as a form holds it: amounts and quantities are the text as typed.
-import { HOUR_SEC, isCalendarDate, parsePickedDate } from './dates';
-import { amountToText, isCurrency, parseAmount } from './money';
-import { parseHours, parseQuantity } from './numbers';
+import { dequal } from 'dequal/lite';
+import { HOUR_SEC, parsePickedDate } from './dates';
+import { LENGTH_UNITS, monthsInUnits, parseMonths } from './lengths';
+import { amountToText, parseAmount } from './money';
+import { hoursToText, parseHours, parseQuantity } from './numbers';
 import { Refusal, parseFields } from './refusal';
 import { nameColumns, parseName, parseText } from './text';
 
 export const RETIRE_REASONS = ['wornOut', 'sold', 'givenAway', 'lost', 'other'];
 export const NOT_RETIRED = { status: 'active', retiredOn: null, retireReason: null, resaleMinor: null };
+export const WARRANTY_UNITS = [...LENGTH_UNITS, 'date'];
 
-const MONTHS_IN = { years: 12, months: 1 };
-export const LIFESPAN_UNITS = Object.keys(MONTHS_IN);
-const MAX_LIFESPAN_YEARS = 200;
-const MAX_EARLIER_HOURS = 1_000_000;
+const MAX_EARLIER_USE = 1_000_000;
 
-/** A lifespan in the largest unit that divides it. */
-export function lifespanInUnits(months) {
-  const unit = months % MONTHS_IN.years ? 'months' : 'years';
-  return { unit, count: months / MONTHS_IN[unit] };
-}
-
-/** A new item, from what a link may carry. Whatever does not make sense is left empty. */
-export function blankItem({ name = '', priceMinor, currency, purchasedOn }, usualCurrency) {
-  const hasUnknownCurrency = Boolean(currency) && !isCurrency(currency);
-  return {
-    ...NOT_RETIRED,
-    name: String(name),
-    note: '',
-    currency: isCurrency(currency) ? currency : usualCurrency,
-    priceMinor: /^\d{1,13}$/.test(priceMinor) && !hasUnknownCurrency ? Number(priceMinor) : null,
-    purchasedOn: isCalendarDate(purchasedOn) ? purchasedOn : null,
-    lifespanMonths: null,
-    earlierUseSec: 0,
-    photos: [],
-    receipts: [],
-  };
-}
+/** A new item, with any `fields` that are known already. */
+export const blankItem = (fields, currency) => ({
+  ...NOT_RETIRED,
+  name: '',
+  kind: null,
+  note: '',
+  currency,
+  priceMinor: null,
+  purchasedOn: null,
+  lifespanMonths: null,
+  warrantyMonths: null,
+  warrantyEndsOn: null,
+  earlierUseSec: 0,
+  earlierUses: 0,
+  photos: [],
+  receipts: [],
+  ...fields,
+});
 
 export const retirementToDraft = ({ retiredOn, retireReason, resaleMinor, currency }, decimalMark) => ({
   retiredOn,
@@ -42,15 +38,13 @@ export const retirementToDraft = ({ retiredOn, retireReason, resaleMinor, curren
   resale: amountToText(resaleMinor, { currency, decimalMark }),
 });
 
-const hoursToText = (seconds, decimalMark) =>
-  String(Math.round((seconds / HOUR_SEC) * 100) / 100 || '').replace('.', decimalMark);
-
 export function itemToDraft(item, decimalMark) {
-  const { id, name, note, purchasedOn, currency, photos, receipts } = item;
-  const lifespan = lifespanInUnits(item.lifespanMonths ?? 0);
+  const { id, name, kind, note, purchasedOn, warrantyEndsOn, currency, photos, receipts } = item;
+  const [lifespan, warranty] = [item.lifespanMonths, item.warrantyMonths].map((months) => monthsInUnits(months ?? 0));
   return {
     id,
     name,
+    kind,
     note,
     purchasedOn,
     currency,
@@ -59,25 +53,51 @@ export function itemToDraft(item, decimalMark) {
     price: amountToText(item.priceMinor, { currency, decimalMark }),
     lifespan: String(lifespan.count || ''),
     lifespanUnit: lifespan.unit,
+    warranty: String(warranty.count || ''),
+    warrantyUnit: warrantyEndsOn ? 'date' : warranty.unit,
+    warrantyEndsOn,
     earlierHours: hoursToText(item.earlierUseSec, decimalMark),
+    earlierUses: String(item.earlierUses || ''),
     ...retirementToDraft(item, decimalMark),
   };
 }
 
-function parseLifespan({ lifespan, lifespanUnit }, decimalMark) {
-  const quantity = parseQuantity(lifespan, decimalMark);
-  if (quantity === null) return null;
-  const months = Math.round(quantity * MONTHS_IN[lifespanUnit]);
-  if (months >= 1 && months <= MAX_LIFESPAN_YEARS * MONTHS_IN.years) return months;
-  throw new Refusal('item.errors.lifespan', { years: MAX_LIFESPAN_YEARS });
+const READ_TOGETHER = { price: ['currency'], lifespan: ['lifespanUnit'], warranty: ['warrantyUnit'] };
+
+/** The draft of a `listed` item, with all that was filled into the draft of a new one laid over it. */
+export function draftOverListed(draft, listed) {
+  const blank = itemToDraft(blankItem({}, draft.currency), '.');
+  const filled = Object.keys(draft)
+    .filter((field) => !dequal(draft[field], blank[field]))
+    .flatMap((field) => [field, ...(READ_TOGETHER[field] ?? [])]);
+  return {
+    ...listed,
+    ...Object.fromEntries(filled.map((field) => [field, draft[field]])),
+    name: listed.name,
+    note: [listed.note, draft.note].filter(Boolean).join('\n\n'),
+    photos: [...listed.photos, ...draft.photos],
+    receipts: [...listed.receipts, ...draft.receipts],
+  };
 }
 
-function parseEarlierUse(typed, stored, decimalMark) {
+function parseEarlierHours(typed, stored, decimalMark) {
   // The form shows a rounded figure, which must not replace the exact one.
   if (stored && typed === hoursToText(stored.earlierUseSec, decimalMark)) return stored.earlierUseSec;
   const hours = parseHours(typed, decimalMark) ?? 0;
-  if (hours <= MAX_EARLIER_HOURS) return Math.round(hours * HOUR_SEC);
-  throw new Refusal('item.errors.earlierHours', { limit: MAX_EARLIER_HOURS });
+  if (hours <= MAX_EARLIER_USE) return Math.round(hours * HOUR_SEC);
+  throw new Refusal('item.errors.hours', { limit: MAX_EARLIER_USE });
+}
+
+function parseEarlierUses(typed, decimalMark) {
+  const uses = parseQuantity(typed, decimalMark) ?? 0;
+  if (Number.isInteger(uses) && uses <= MAX_EARLIER_USE) return uses;
+  throw new Refusal('item.errors.uses', { limit: MAX_EARLIER_USE });
+}
+
+function parseWarrantyEnd({ warrantyEndsOn, purchasedOn }) {
+  const date = parsePickedDate(warrantyEndsOn, { optional: true });
+  if (date && date < purchasedOn) throw new Refusal('item.errors.warrantyBeforeBought', { calendarDate: purchasedOn });
+  return date;
 }
 
 /** The columns of a retirement. `item` has the purchase date and currency that will stand beside it. */
@@ -101,27 +121,41 @@ export function parseRetirement(draft, item, { decimalMark, today }) {
  * from their text, so a change of currency keeps 150 as 150 whatever the two currencies' decimals.
  */
 export function parseItem(draft, stored, { decimalMark, today }) {
-  const { currency } = draft;
+  const { currency, kind, warrantyUnit } = draft;
+  const isWarrantyDated = warrantyUnit === 'date';
   const fields = parseFields({
     name: () => parseName(draft.name),
     price: () => parseAmount(draft.price, { currency, decimalMark, optional: true }),
     purchasedOn: () => parsePickedDate(draft.purchasedOn, { today, storedDate: stored?.purchasedOn, optional: true }),
-    lifespan: () => parseLifespan(draft, decimalMark),
-    earlierHours: () => parseEarlierUse(draft.earlierHours, stored, decimalMark),
+    lifespan: () => parseMonths(draft.lifespan, draft.lifespanUnit, decimalMark),
+    earlierHours: () => parseEarlierHours(draft.earlierHours, stored, decimalMark),
+    earlierUses: () => parseEarlierUses(draft.earlierUses, decimalMark),
     note: () => parseText(draft.note),
+    warranty: () => (isWarrantyDated ? null : parseMonths(draft.warranty, warrantyUnit, decimalMark)),
+    warrantyEndsOn: () => (isWarrantyDated ? parseWarrantyEnd(draft) : null),
     retirement: () =>
       stored?.status === 'retired'
         ? parseRetirement(draft, { ...stored, currency, purchasedOn: draft.purchasedOn }, { decimalMark, today })
         : NOT_RETIRED,
   });
+  const terms = {
+    purchasedOn: fields.purchasedOn,
+    lifespanMonths: fields.lifespan,
+    warrantyMonths: fields.warranty,
+    warrantyEndsOn: fields.warrantyEndsOn,
+  };
+  const hasNewTerms = Object.keys(terms).some((column) => terms[column] !== stored?.[column]);
   return {
     ...nameColumns(fields.name),
+    kind,
     note: fields.note,
-    purchasedOn: fields.purchasedOn,
     priceMinor: fields.price,
     currency,
-    lifespanMonths: fields.lifespan,
+    ...terms,
+    // What was dismissed under the old dates may be news under these.
+    dismissedOn: hasNewTerms ? null : stored.dismissedOn,
     earlierUseSec: fields.earlierHours,
+    earlierUses: fields.earlierUses,
     ...fields.retirement,
   };
 }

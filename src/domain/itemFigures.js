@@ -1,32 +1,53 @@
 // What an item has cost and how much it has been used. A figure whose input is missing is null.
+// The `present` is { today, nowSec, zone }.
 import { HOUR_SEC, MINUTE_SEC, addMonths, daysApart } from './dates';
 import { compareText } from './text';
 import { usageSoFar } from './usage';
-import { dateAt } from './zones';
+import { dateAt, dayStartSec } from './zones';
 
-const IDLE_DAYS = 90;
+/** What the net cost is spread over. The figures hold each as `perUseMinor` and so on. */
+export const RATES = ['perUse', 'perHour', 'perDay'];
 
 export const isRetired = (item) => item.status === 'retired';
 
-/** `item` has its `usage`, and its `upkeep` totals by currency. Rates are in minor units and not rounded. */
-export function itemFigures(item, { today, nowSec }) {
+/** Rates are in minor units and not rounded. */
+export function ratesOf(netMinor, { uses, usedSec, daysOwned }) {
+  const over = (count) => (netMinor !== null && count ? netMinor / count : null);
+  return {
+    perUseMinor: over(uses),
+    // The first seconds of a first use would give a rate in the millions.
+    perHourMinor: over(usedSec >= MINUTE_SEC && usedSec / HOUR_SEC),
+    perDayMinor: over(daysOwned),
+  };
+}
+
+/** `item` has its `usage`, its tallies, and its `upkeep` totals by currency. Its `runs` are null if they were not counted. */
+export function itemFigures(item, { today, nowSec, zone }) {
   const { seconds, lastSec, isInUse } = usageSoFar(item.usage, nowSec);
-  const usedSec = seconds + item.earlierUseSec;
+  const usedSec = seconds + item.earlierUseSec || null;
+  const uses = item.runs === null && item.usage.last ? null : item.runs + item.talliedUses + item.earlierUses || null;
   const upkeepMinor = item.upkeep[item.currency] ?? 0;
   const netMinor = item.priceMinor === null ? null : item.priceMinor + upkeepMinor - (item.resaleMinor ?? 0);
   const daysOwned = item.purchasedOn && Math.max(1, daysApart(item.purchasedOn, item.retiredOn ?? today) + 1);
   return {
-    usedSec: usedSec || null,
-    lastSec,
+    usedSec,
+    uses,
+    lastSec: item.lastTalliedOn ? Math.max(dayStartSec(item.lastTalliedOn, zone), lastSec ?? -Infinity) : lastSec,
     isInUse,
     daysOwned,
     upkeepMinor,
     netMinor,
-    perDayMinor: netMinor !== null && daysOwned ? netMinor / daysOwned : null,
-    // The first seconds of a first use would give a rate in the millions.
-    perHourMinor: netMinor !== null && usedSec >= MINUTE_SEC ? (netMinor * HOUR_SEC) / usedSec : null,
+    ...ratesOf(netMinor, { uses, usedSec, daysOwned }),
   };
 }
+
+export const rateOf = (figures, rate) => figures[`${rate}Minor`];
+
+/** The rate that comes first: the keeper's choice, or else per use for what has no hours, or else the first known. */
+export const leadingRateOf = (item, figures) =>
+  [item.leadingRate, !figures.usedSec && 'perUse', 'perDay', 'perHour'].find(
+    (rate) => rate && rateOf(figures, rate) !== null,
+  ) ?? null;
 
 /** Upkeep that cannot join the net cost, as { currency, amountMinor }. */
 export const foreignUpkeep = (item) =>
@@ -42,22 +63,36 @@ export function lifespanProgress({ purchasedOn, lifespanMonths }, { daysOwned })
   return { endsOn, days, share: daysOwned / days };
 }
 
-/** Days since an active item's last use, once they reach 90. One never used counts from the day it was listed. */
-export function idleDays(item, { lastSec }, { today, zone }) {
-  if (isRetired(item)) return null;
-  const days = daysApart(dateAt(lastSec ?? item.createdSec, zone), today);
-  return days >= IDLE_DAYS ? days : null;
-}
+/** The last day on which the warranty holds. One given as a length needs the purchase date. */
+export const warrantyEndOf = ({ warrantyEndsOn, warrantyMonths, purchasedOn }) =>
+  warrantyEndsOn ?? (warrantyMonths && purchasedOn && addMonths(purchasedOn, warrantyMonths));
+
+/** The date of its first use, in a block or not. */
+export const firstUseOf = ({ usage, firstTalliedOn }, zone) =>
+  [usage.last && dateAt(usage.firstSec, zone), firstTalliedOn].filter(Boolean).sort()[0] ?? null;
 
 /** Its life in order, as { kind, date }. A purchase without a date comes first; upkeep has its `entry`. */
 export function lifeEvents(item, zone) {
-  const { purchasedOn, priceMinor, usage, entries, retiredOn } = item;
+  const { purchasedOn, priceMinor, entries, retiredOn } = item;
+  const firstUsedOn = firstUseOf(item, zone);
   return [
     (purchasedOn || priceMinor !== null) && { kind: 'bought', date: purchasedOn },
-    usage.last && { kind: 'firstUsed', date: dateAt(usage.firstSec, zone) },
+    firstUsedOn && { kind: 'firstUsed', date: firstUsedOn },
     ...entries.map((entry) => ({ kind: 'upkeep', date: entry.date, entry })),
     retiredOn && { kind: 'retired', date: retiredOn },
   ]
     .filter(Boolean)
     .sort((a, b) => compareText(a.date ?? '', b.date ?? ''));
+}
+
+/**
+ * How many more uses, hours or days bring a successor's rate down to its predecessor's, if nothing more is spent:
+ * 0 once it is there, and null where the two cannot be compared. Each is { item, figures }.
+ */
+export function leftToMatch(predecessor, successor, rate) {
+  const [target, current] = [predecessor, successor].map(({ figures }) => rateOf(figures, rate));
+  if (!(target > 0) || current === null || predecessor.item.currency !== successor.item.currency) return null;
+  if (current <= target) return 0;
+  const { netMinor } = successor.figures;
+  return Math.ceil(netMinor / target - netMinor / current - 1e-9);
 }

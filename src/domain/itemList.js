@@ -1,10 +1,11 @@
 // The list of items. A row is { item, figures }.
-import { isRetired } from './itemFigures';
+import { ITEM_KINDS } from './itemKinds';
 import { compareText } from './text';
 
 const SORTS = {
   lastUsed: { valueOf: ({ figures }) => figures.lastSec },
   hours: { valueOf: ({ figures }) => figures.usedSec },
+  perUse: { valueOf: ({ figures }) => figures.perUseMinor, isMoney: true },
   perHour: { valueOf: ({ figures }) => figures.perHourMinor, isMoney: true },
   perDay: { valueOf: ({ figures }) => figures.perDayMinor, isMoney: true },
   price: { valueOf: ({ item }) => item.priceMinor, isMoney: true },
@@ -16,11 +17,20 @@ export const ITEM_FILTERS = ['active', 'retired', 'all'];
 
 const usualFirst = (usual) => (a, b) => (b === usual) - (a === usual) || compareText(a, b);
 
+/** Stands for the kind of an item that has none. */
+export const NO_KIND = 'other';
+
+export const kindOf = (item) => (ITEM_KINDS.includes(item.kind) ? item.kind : NO_KIND);
+
+/** The rows of a `status` and, if one is given, of a `kind`. */
+export const filterItems = (rows, { status, kind }) =>
+  rows.filter(({ item }) => (status === 'all' || item.status === status) && (!kind || kindOf(item) === kind));
+
 /**
- * The rows of a `status`, highest or latest first unless `isReversed`.
+ * The rows, highest or latest first unless `isReversed`.
  * Those without the figure come last either way. Currencies are never compared, so money sorts within each.
  */
-export function arrangeItems(rows, { status, sort, isReversed }, usualCurrency) {
+export function sortItems(rows, { sort, isReversed }, usualCurrency) {
   const { valueOf, isMoney } = SORTS[sort];
   const byCurrency = usualFirst(usualCurrency);
   function compare(a, b) {
@@ -30,23 +40,28 @@ export function arrangeItems(rows, { status, sort, isReversed }, usualCurrency) 
       (isMoney && byCurrency(a.item.currency, b.item.currency)) || compareText(first, second) * (isReversed ? 1 : -1)
     );
   }
-  return rows
-    .filter(({ item }) => status === 'all' || item.status === status)
-    .sort((a, b) => compare(a, b) || compareText(b.item.id, a.item.id));
+  return [...rows].sort((a, b) => compare(a, b) || compareText(b.item.id, a.item.id));
 }
 
-/** How many items are active and retired, and what the active ones cost to buy, per currency. */
+/** How many the rows are, and what they cost to buy, per currency. */
 export function totalItems(rows, usualCurrency) {
-  const active = rows.filter(({ item }) => !isRetired(item));
   const byCurrency = {};
-  for (const { item } of active) {
+  for (const { item } of rows) {
     if (item.priceMinor !== null) byCurrency[item.currency] = (byCurrency[item.currency] ?? 0) + item.priceMinor;
   }
   return {
-    active: active.length,
-    retired: rows.length - active.length,
+    count: rows.length,
     prices: Object.keys(byCurrency)
       .sort(usualFirst(usualCurrency))
       .map((currency) => ({ currency, amountMinor: byCurrency[currency] })),
   };
+}
+
+/** The same for each `kind` among them, the one that cost most in the usual currency first. */
+export function totalKinds(rows, usualCurrency) {
+  const usualTotal = ({ prices }) => (prices[0]?.currency === usualCurrency ? prices[0].amountMinor : 0);
+  return [...ITEM_KINDS, NO_KIND]
+    .map((kind) => ({ kind, ...totalItems(filterItems(rows, { status: 'all', kind }), usualCurrency) }))
+    .filter(({ count }) => count)
+    .sort((a, b) => usualTotal(b) - usualTotal(a));
 }

@@ -1,4 +1,5 @@
 // Numbers as people type them.
+import { HOUR_SEC } from './dates';
 
 const MAX_TYPED_LENGTH = 40;
 
@@ -52,7 +53,11 @@ export function parseQuantity(typed, decimalMark) {
   return digits ? Number(`0${digits.whole}.${digits.fraction}`) : NaN;
 }
 
-/** The same for hours: `8`, `7.5 h`, `7:30` or `7h30`. */
+/** Seconds as a form shows them in hours, to two decimals; nothing for none. */
+export const hoursToText = (seconds, decimalMark) =>
+  String(Math.round((seconds / HOUR_SEC) * 100) / 100 || '').replace('.', decimalMark);
+
+/** A typed number of hours: `8`, `7.5 h`, `7:30` or `7h30`. */
 export function parseHours(typed, decimalMark) {
   const [, hours, minutes] = /^\s*(\d+) ?[:h] ?([0-5]\d)\s*$/i.exec(plainNumerals(typed, decimalMark)) ?? [];
   if (hours) return Number(hours) + minutes / 60;

@@ -1,17 +1,25 @@
 import { useMemo } from 'react';
 import { itemFigures } from '../domain/itemFigures';
 import { loadItemCards } from '../services/items';
-import { useCoarseNow, useToday } from '../store/ticker';
+import { useCoarseNow } from '../store/ticker';
 import { useScreenQuery } from './data';
+import { useFormat } from './useFormat';
 
-/** The query of all items, and their `rows` ({ item, figures }), which follow the clock. */
-export function useItemRows() {
-  const query = useScreenQuery(loadItemCards);
-  const today = useToday();
+/** { today, nowSec, zone }, which an item's figures follow. */
+export function usePresent() {
+  const { today, zone } = useFormat();
   const nowSec = useCoarseNow();
-  const rows = useMemo(
-    () => (query.data ?? []).map((item) => ({ item, figures: itemFigures(item, { today, nowSec }) })),
-    [query.data, today, nowSec],
-  );
-  return { query, rows };
+  return useMemo(() => ({ today, nowSec, zone }), [today, nowSec, zone]);
+}
+
+/** Items as `rows` ({ item, figures }), which follow the clock. */
+export function useRowsOf(items) {
+  const present = usePresent();
+  return useMemo(() => (items ?? []).map((item) => ({ item, figures: itemFigures(item, present) })), [items, present]);
+}
+
+/** The query of all items, and their `rows`. */
+export function useItemRows(countsUses) {
+  const query = useScreenQuery(loadItemCards, countsUses);
+  return { query, rows: useRowsOf(query.data) };
 }

@@ -83,14 +83,15 @@ export function createFormat({ t: translate, language, zone, today, locale, cloc
       (direction === 'income' ? '+' : '−') + money(amountMinor, currency),
     /** Names side by side, as in a list cell. */
     list: (names) => names.join(t('common.listSeparator')),
-    /** The message for anything thrown. A refusal's `calendarDate`, `sec`, `span` and named `clockTimes` are put into words. */
+    /** The message for anything thrown. A refusal's dates, `sec`, `span` and named `clockTimes` are put into words. */
     error(error) {
       if (!(error instanceof Refusal)) return t('errors.unexpected', { cause: error.message });
-      const { calendarDate, sec, span, clockTimes = {} } = error.params;
+      const { calendarDate, otherDate, sec, span, clockTimes = {} } = error.params;
       return t(error.code, {
         ...error.params,
         ...Object.fromEntries(Object.entries(clockTimes).map(([name, time]) => [name, times.clockTime(time)])),
         calendarDate: calendarDate && date(calendarDate),
+        otherDate: otherDate && date(otherDate),
         sec: sec && times.when(sec),
         span: span && times.datedSpan(span),
       });

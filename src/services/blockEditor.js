@@ -7,6 +7,7 @@ import {
 } from '../db/blocks';
 import { selectCategories } from '../db/categories';
 import { selectMetricDefs } from '../db/metricDefs';
+import { linkedIds } from '../domain/block';
 import { MINUTE_SEC } from '../domain/dates';
 import { amendBlock, differingFields } from '../domain/edits/amend';
 import { planAmend, snapPickedEdge } from '../domain/edits/neighbours';
@@ -14,6 +15,7 @@ import { indexById } from '../domain/ids';
 import { isAmong } from '../domain/links';
 import { mustExist } from '../domain/refusal';
 import { writeStep } from './history';
+import { unlessConflicting } from './itemConflicts';
 import { applyEdit } from './ledgerEdits';
 import { insertMissingNames } from './linkChoices';
 
@@ -44,7 +46,7 @@ async function selectStandingChoices(sql, { base, draft }) {
 }
 
 /** Saves what `draft` changed since `base` (see `domain/blockDraft.js`), with any new names, as one step. */
-export const saveBlockDraft = (env, { blockId, base, draft, decimalMark, movesBoundaries = false }) =>
+export const saveBlockDraft = (env, { blockId, base, draft, decimalMark, movesBoundaries = false, isConfirmed }) =>
   writeStep(env, async (sql, moment) => {
     const stored = mustExist(await selectBlock(sql, blockId));
     const times = await selectSnappedTimes(sql, { stored, base, draft });
@@ -61,5 +63,8 @@ export const saveBlockDraft = (env, { blockId, base, draft, decimalMark, movesBo
       categories: inTheWay.length ? indexById(await selectCategories(sql)) : {},
       movesBoundaries,
     });
-    return applyEdit(sql, 'edit', change, { block: amended, fields: differingFields(stored, amended) });
+    const itemIds = [...linkedIds(amended, 'item'), ...amended.entries.map((entry) => entry.itemId)];
+    return unlessConflicting(sql, moment, { itemIds, isConfirmed }, () =>
+      applyEdit(sql, 'edit', change, { block: amended, fields: differingFields(stored, amended) }),
+    );
   });

@@ -24,4 +24,7 @@ export async function openEnvironment(handle, { clock, onDamage, ...devices }, b
 /** One reading of the clock, for the pure rules. */
 export const momentOf = ({ clock, newId }) => ({ nowSec: clock.nowSec(), zone: clock.zone(), newId });
 
+/** A moment with its date, as `today`. */
+export const presentAt = (moment) => ({ ...moment, today: dateAt(moment.nowSec, moment.zone) });
+
 export const todayOf = ({ clock }) => dateAt(clock.nowSec(), clock.zone());

@@ -6,7 +6,7 @@ const WORDS = 'Half a sentence';
 const RESUMED = /^Your unsaved changes from .* are back\.$/;
 
 async function seed(ledger) {
-  await ledger.addBlock('Work', '09:00', '10:00', { id: 'work', entries: [{ amountMinor: 100, label: 'Tea' }] });
+  await ledger.addBlock('Work', '09:00', '10:00', { id: 'work', entries: [{ id: 'tea', amountMinor: 100, label: 'Tea' }] });
   await ledger.addBlock('Reading', '10:00', null, { id: 'live' });
 }
 
@@ -41,11 +41,11 @@ test('hiding the page stores a sheet’s draft at once, and a reload opens it ag
 test('a new item that came with a price has a draft apart from a blank one', async ({ app, page }) => {
   await app.launch({ url: '/item/form', seed });
   await app.field('Name').fill('Blank');
-  await kill(page, '/item/form?name=Kettle&priceMinor=2500&currency=EUR');
-  await expect(app.field('Name')).toHaveValue('Kettle');
-  await app.field('Name').fill('Red kettle');
+  await kill(page, '/item/form?entryId=tea');
+  await expect(app.field('Name')).toHaveValue('Tea');
+  await app.field('Name').fill('Teapot');
   await kill(page);
-  await expect(app.field('Price')).toHaveValue('25.00');
+  await expect(app.field('Price')).toHaveValue('1.00');
   await app.tap('Save');
   await app.tap(/^Unsaved item/);
   await expect(app.field('Name')).toHaveValue('Blank');

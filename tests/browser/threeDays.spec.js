@@ -115,7 +115,7 @@ test('three days kept from a fresh install add up in the review and both exports
     await app.tap('Track as item');
     await expect(app.field('Price')).toHaveValue('400.00');
     await app.tap('Save');
-    await expect(app.control('Track as item')).toBeVisible();
+    await expect(app.control(/Purchase of Bicycle/)).toBeVisible();
     await save();
     await app.setNow(`${TUESDAY} 10:00`);
     await app.tap('Index', 'tab');

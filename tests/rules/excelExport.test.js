@@ -5,6 +5,7 @@ import { saveCategory } from '../../src/services/categories';
 import { planLedgerExport } from '../../src/services/export/excel';
 import { loadExtent } from '../../src/services/export/extent';
 import { formatIn } from '../support/format';
+import { itemForms } from '../support/itemForms';
 import { TODAY, ZONE, at, createLedger, refusal } from '../support/ledger';
 import { createMemoryDisk } from '../support/memoryExporter';
 import { AWKWARD, readWorkbook } from '../support/officeFiles';
@@ -182,4 +183,52 @@ test.each([
   await ledger.addBlock('Work', '09:00', null);
   await expect(exportRange(range)).rejects.toMatchObject(expected);
   expect(disk.contents.size).toBe(0);
+});
+
+test('every item is a row with its figures, also where the range holds no block', async () => {
+  const { add, retire, upkeep, tally, use } = itemForms(() => ledger);
+  await add({ name: '=Tent' });
+  const id = await add({
+    kind: 'bicycle',
+    price: '699',
+    purchasedOn: '2024-03-15',
+    warranty: '2',
+    lifespan: '5',
+    note: AWKWARD,
+  });
+  await use(id, '2024-05-01 00:00', '2024-05-13 12:00');
+  await tally(id, '2025-05-05');
+  await upkeep(id, '120', { date: '2025-01-10' });
+  await upkeep(id, '300', { date: '2025-01-10', currency: 'JPY' });
+  await retire(id, { retiredOn: '2026-03-14', retireReason: 'sold', resale: '150' });
+  await add({ name: 'Tandem', price: '0', currency: 'JPY' }, { predecessorId: id });
+
+  expect((await exportRange()).rows('Items')).toEqual([
+    { Name: '=Tent', Kind: 'Other', Status: 'Active', Currency: 'EUR' },
+    {
+      Name: 'Bike',
+      Kind: 'Cycling',
+      Status: 'Retired',
+      'Purchase date': '2024-03-15T00:00:00',
+      Currency: 'EUR',
+      Price: 699,
+      Upkeep: 120,
+      'Resale amount': 150,
+      'Net cost': 669,
+      Uses: 2,
+      'Hours of use': 300,
+      'Days owned': 730,
+      'Cost per use': 334.5,
+      'Cost per hour': 2.23,
+      'Cost per day': expect.closeTo(0.9164, 4),
+      'Last used': '2025-05-05T00:00:00',
+      'Warranty until': '2026-03-15T00:00:00',
+      'Lifespan in months': 60,
+      'Retired on': '2026-03-14T00:00:00',
+      Reason: 'Sold',
+      'Upkeep in other currencies': expect.stringMatching(/¥300$/),
+      Note: AWKWARD,
+    },
+    { Name: 'Tandem', Kind: 'Other', Status: 'Active', Currency: 'JPY', Price: 0, 'Net cost': 0, Replaces: 'Bike' },
+  ]);
 });

@@ -32,3 +32,38 @@ test('an item is added, used, repaired, retired and deleted on a phone', async (
   expect(await screen.findByText('No items yet')).toBeOnTheScreen();
   expect(await ledger.blocks()).toMatchObject([{ links: [] }]);
 });
+
+test('an expense becomes a coat, which is used, charted, cared for and replaced on a phone', async () => {
+  const ledger = await launchApp({
+    url: '/block/shop',
+    seed: ({ addBlock }) => addBlock('Chores', '2026-06-01 09:00', '2026-06-01 10:00', { id: 'shop' }),
+  });
+  await tap('Add expense');
+  await typeInto('Amount', '240');
+  await typeInto('Label', 'Coat');
+  await tap('Track as item');
+  expect(await screen.findByRole('button', { name: 'Kind: Clothing' })).toBeOnTheScreen();
+  await typeInto('Warranty', '2');
+  await tap('Save');
+  await tap(/Purchase of Coat/);
+  await tap('Purchase of Coat');
+  expect(await screen.findByLabelText(/^Under warranty/)).toBeOnTheScreen();
+
+  await tap('Uses without a block');
+  await tap('Add a use');
+  await tap('Close');
+  await tap('Used today');
+  expect(await screen.findByRole('img', { name: /^Cost per use over time: From €240.00 .* to €120.00$/ })).toBeOnTheScreen();
+  await tap('Add recurring upkeep');
+  await typeInto('What to do', 'Wax');
+  await typeInto('Every', '6');
+  await tap('Save');
+
+  await tap('Retire');
+  await tap('Retire');
+  await tap('Replace');
+  await typeInto('Price', '300');
+  await tap('Save');
+  expect(await screen.findByLabelText('Net cost, old: €240.00, new: €300.00')).toBeOnTheScreen();
+  expect(ledger.handle.raw.prepare('SELECT label FROM upkeep_plans').pluck().all()).toEqual(['Wax', 'Wax']);
+});

@@ -1,6 +1,7 @@
 // Every kind of change to a record, with arguments picked by chance from what the ledger holds. Many are refused.
 import { addDays } from '../../src/domain/dates';
 import { blankItem, itemToDraft } from '../../src/domain/itemDraft';
+import { RATES } from '../../src/domain/itemFigures';
 import { endSoFar } from '../../src/domain/spans';
 import * as budgets from '../../src/services/budgets';
 import * as categories from '../../src/services/categories';
@@ -9,10 +10,13 @@ import * as directory from '../../src/services/directory';
 import * as habits from '../../src/services/habits';
 import { writeImport } from '../../src/services/import/save';
 import * as items from '../../src/services/items';
+import * as ties from '../../src/services/itemTies';
+import { tallyUse } from '../../src/services/itemUse';
 import * as edits from '../../src/services/ledgerEdits';
 import { deleteMetric, saveMetricDef } from '../../src/services/metrics';
 import * as reflections from '../../src/services/reflections';
 import * as todos from '../../src/services/todos';
+import * as plans from '../../src/services/upkeepPlans';
 import { saveUsualDraft } from '../../src/services/usualDraft';
 import { AWKWARD_NOTE } from './backupLedger';
 import { openDraft, typedEntries, typedName } from './blockDraft';
@@ -121,7 +125,7 @@ async function saveItem({ env, perhapsId, word, note, photo }) {
     photos: [photo()],
     receipts: [...draft.receipts, photo()],
   };
-  return items.saveItem(env, { ...draft, ...changes }, '.');
+  return items.saveItem(env, { ...draft, ...changes }, '.', { predecessorId: !id && perhapsId('items') });
 }
 
 function saveBudget({ env, chance, anyId, perhapsId, word }) {
@@ -135,6 +139,7 @@ const saveNamed = ({ env, perhapsId, word, note }, kind, table) =>
   directory.saveNamed(env, kind, { id: perhapsId(table), name: word(), note: note() });
 
 const UPKEEP = { amount: '120', currency: 'EUR', direction: 'expense', label: '', date: TODAY };
+const PLAN = { every: '20', unit: 'hours', doneOn: TODAY };
 const SOLD = { retiredOn: TODAY, retireReason: 'sold', resale: '150' };
 const METRIC = { unit: 'km', type: 'number', aggregate: 'sum' };
 
@@ -155,6 +160,17 @@ export const ACTIONS = {
   deleteItem: ({ env, anyId }) => items.deleteItem(env, anyId('items')),
   saveUpkeep: ({ env, anyId, perhapsId }) =>
     items.saveUpkeep(env, { ...UPKEEP, id: perhapsId('money_entries'), itemId: anyId('items') }, '.'),
+  tallyUse: ({ env, chance, anyId }) => tallyUse(env, { itemId: anyId('items'), change: chance.pick([1, 1, -1]) }),
+  savePlan: ({ env, anyId, perhapsId, word }) =>
+    plans.savePlan(env, { ...PLAN, id: perhapsId('upkeep_plans'), itemId: anyId('items'), label: word() }, '.'),
+  finishPlan: ({ env, anyId }) => plans.finishPlan(env, anyId('upkeep_plans')),
+  deletePlan: ({ env, anyId }) => plans.deletePlan(env, anyId('upkeep_plans')),
+  tiePurchase: ({ env, anyId }) =>
+    ties.tiePurchase(env, { itemId: anyId('items'), entryId: anyId('money_entries') }, { isConfirmed: true }),
+  untiePurchase: ({ env, anyId }) => ties.untiePurchase(env, anyId('items', 'purchase_entry_id IS NOT NULL')),
+  saveSuccessor: ({ env, anyId, perhapsId }) => ties.saveSuccessor(env, anyId('items'), perhapsId('items') ?? null),
+  saveLeadingRate: ({ env, chance, anyId }) => items.saveLeadingRate(env, anyId('items'), chance.pick(RATES)),
+  dismissConcerns: ({ env, anyId }) => items.dismissConcerns(env, anyId('items')),
   deleteUpkeep: ({ env, anyId }) => items.deleteUpkeep(env, anyId('money_entries', 'item_id IS NOT NULL')),
   savePerson: (picked) => saveNamed(picked, 'person', 'people'),
   savePlace: (picked) => saveNamed(picked, 'place', 'places'),

@@ -1,5 +1,5 @@
 import { useDeferredValue, useEffect, useState } from 'react';
-import { blockToDraft } from '../../domain/blockDraft';
+import { blockToDraft, savedEntryId } from '../../domain/blockDraft';
 import { holdsDetails } from '../../domain/blockFields';
 import { TEXT_LIMITS } from '../../domain/text';
 import { runAction } from '../../hooks/actions';
@@ -8,11 +8,14 @@ import { useFormat } from '../../hooks/useFormat';
 import { saveBlockDraft } from '../../services/blockEditor';
 import { deleteBlock } from '../../services/ledgerEdits';
 import { hideNotice } from '../../store/notice';
+import { showProblem } from '../../store/problem';
 import { askToDelete } from '../common/Dialog';
 import { FormBody } from '../common/FormBody';
 import { goBack } from '../common/Screen';
 import { TextField } from '../common/TextField';
 import { Txt } from '../common/Txt';
+import { askAboutConflicts } from '../item/askAboutConflicts';
+import { trackAsItem } from '../item/trackAsItem';
 import { BlockActions } from '../ledger/BlockActions';
 import { PhotoField } from '../photo/PhotoField';
 import { BlockSlab } from './BlockSlab';
@@ -23,7 +26,8 @@ import { LinkedNames, SameAsBefore } from './LinkedNames';
 import { MetricList } from './MetricList';
 import { TimesCard } from './TimesCard';
 
-export function BlockForm({ block, names, previous, next }) {
+/** `reopen` starts the form afresh from the stored block. */
+export function BlockForm({ block, names, previous, next, reopen }) {
   const { t, decimalMark } = useFormat();
   const [base] = useState(() => blockToDraft(block, names, decimalMark));
   const form = useForm(base, { kind: 'block', id: block.id });
@@ -34,8 +38,19 @@ export function BlockForm({ block, names, previous, next }) {
   // What lies below the first screenful waits for the first drawing.
   const isDrawn = useDeferredValue(true, false);
 
-  const save = (draft, options) =>
-    runAction(saveBlockDraft, { blockId: block.id, base, draft, decimalMark, ...options });
+  /** Resolves to the stored id of the entry that is to be tracked as an item, if one is. */
+  async function save(values, { trackedRowId, ...options } = {}) {
+    const step = await askAboutConflicts(values, (draft, answer) =>
+      runAction(saveBlockDraft, { blockId: block.id, base, draft, decimalMark, ...options, ...answer }),
+    );
+    return trackedRowId && savedEntryId(step, block.id, values, trackedRowId);
+  }
+  const leave = (entryId) =>
+    entryId
+      ? reopen()
+          .then(() => trackAsItem(entryId))
+          .catch(showProblem)
+      : goBack();
 
   async function remove() {
     const question = { title: t('block.deleteTitle'), message: t('block.deleteMessage') };
@@ -44,7 +59,7 @@ export function BlockForm({ block, names, previous, next }) {
   }
 
   return (
-    <FormBody form={form} onSave={save} onDelete={remove}>
+    <FormBody form={form} onSave={save} onDelete={remove} onDone={leave}>
       <BlockSlab form={form} block={block} names={names} />
       <TimesCard form={form} block={block} previous={previous} next={next} />
       <DetailTiles form={form} block={block} onAddPhoto={() => setPhotoRequests(photoRequests + 1)} />

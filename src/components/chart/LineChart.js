@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import Svg, { Line, Path, Text } from 'react-native-svg';
 import { FONT, useColors } from '../../theme';
 
-const AXIS_WIDTH = 26;
+const LEAST_AXIS_WIDTH = 26;
+const CHARACTER_WIDTH = 7;
 const INSET = 10;
 const PLOT_HEIGHT = 112;
 const HEIGHT = INSET + PLOT_HEIGHT + 30;
@@ -20,7 +21,8 @@ export function LineChart({ points, ticks, labels, peaks, valleys, summary }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const [low, high] = [ticks[0].value, ticks.at(-1).value];
-  const xOf = (at) => AXIS_WIDTH + at * (width - AXIS_WIDTH - INSET);
+  const axisWidth = Math.max(LEAST_AXIS_WIDTH, ...ticks.map(({ label }) => label.length * CHARACTER_WIDTH + INSET));
+  const xOf = (at) => axisWidth + at * (width - axisWidth - INSET);
   const yOf = (value) => INSET + ((high - value) / (high - low)) * PLOT_HEIGHT;
   const place = ({ at, value }) => `${xOf(at).toFixed(1)} ${yOf(value).toFixed(1)}`;
   const trace = (step) => points.map((point, index) => (isKnown(point) ? step(point, index) : '')).join('');
@@ -43,7 +45,7 @@ export function LineChart({ points, ticks, labels, peaks, valleys, summary }) {
           {ticks.map(({ value, label }) => (
             <Fragment key={value}>
               <Line x1={xOf(0)} x2={xOf(1)} y1={yOf(value)} y2={yOf(value)} stroke={colors.edge} strokeDasharray="3" />
-              <Text {...lettering} x={AXIS_WIDTH - 8} y={yOf(value) + 4} textAnchor="end">
+              <Text {...lettering} x={axisWidth - 8} y={yOf(value) + 4} textAnchor="end">
                 {label}
               </Text>
             </Fragment>

@@ -36,8 +36,8 @@ export function Dialog({ icon = 'help-outline', color = 'plum', title, message, 
             </Txt>
           ) : null}
           <Down style={styles.buttons}>
-            {actions.map(({ value = true, ...button }) => (
-              <Button key={button.title} {...button} onPress={() => close(value)} />
+            {actions.map(({ value = true, ...button }, index) => (
+              <Button key={index} {...button} onPress={() => close(value)} />
             ))}
             <Button
               kind="quiet"

@@ -9,7 +9,7 @@ import { Txt } from './Txt';
 
 const NOT_SAVED = new Refusal('common.notSaved');
 
-export function BinButton(props) {
+function BinButton(props) {
   const { t } = useFormat();
   return (
     <IconButton icon="trash-outline" color="coral" label={t('common.delete')} style={useStyles().bin} {...props} />

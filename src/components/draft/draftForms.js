@@ -12,6 +12,7 @@ import { editCategory, startCategory } from '../category/CategorySheet';
 import { editNamed } from '../directory/NamedSheet';
 import { addTag, editTag } from '../directory/TagSheets';
 import { editRetirement } from '../item/Retirement';
+import { editPlan } from '../item/UpkeepPlans';
 import { editUpkeep } from '../item/UpkeepSheet';
 import { editNote } from '../live/quickSheets';
 import { editMetric } from '../metric/MetricSheet';
@@ -48,6 +49,7 @@ const PAGES = {
 
 export const DRAFT_SHEETS = {
   upkeep: async ({ itemId, id }) => editUpkeep(await find('items', itemId), await find('money_entries', id)),
+  plan: async ({ itemId, id }) => editPlan(await find('items', itemId), await find('upkeep_plans', id)),
   retirement: async ({ itemId }) => editRetirement(await find('items', itemId)),
   todo: async ({ id }) => editTodo(await find('todos', id)),
   budget: async ({ id }) => editBudget(await find('budgets', id)),

@@ -8,12 +8,13 @@ import { deleteItem, loadUsualCategory } from '../../services/items';
 import { pickCategory } from '../category/CategoryField';
 import { Button } from '../common/Button';
 import { askToDelete } from '../common/Dialog';
+import { IconButton } from '../common/IconButton';
 import { Across } from '../common/Layout';
-import { BinButton } from '../common/SaveBar';
 import { Footer, goBack } from '../common/Screen';
 import { switchActivity } from '../ledger/switchActivity';
 import { bringBack } from './bringBack';
-import { editRetirement } from './Retirement';
+import { editRetirement, replaceItem } from './Retirement';
+import { countUse, countUseTitle } from './Tallies';
 
 function whatDeletingTouches(item, t) {
   const inBlocks = item.entries.filter((entry) => entry.blockId).length;
@@ -21,6 +22,7 @@ function whatDeletingTouches(item, t) {
     blocks: item.usage.blocks,
     upkeepInBlocks: inBlocks,
     upkeepAlone: item.entries.length - inBlocks,
+    tallies: item.talliedUses,
     photos: item.photos.length + item.receipts.length,
   };
   const effects = Object.entries(counts).flatMap(([key, count]) => (count ? t(`item.deleting.${key}`, { count }) : []));
@@ -49,35 +51,45 @@ async function startUsing(item, t) {
   if (categoryId) await switchActivity({ categoryId, links: [{ kind: 'item', refId: item.id }] });
 }
 
-export function ItemActions({ item, isInUse }) {
+export function DeleteItemButton({ item }) {
+  const { t } = useFormat();
+  return (
+    <IconButton icon="trash-outline" color="muted" label={t('common.delete')} onPress={() => askAndDelete(item, t)} />
+  );
+}
+
+export function ItemActions({ item, figures }) {
   const format = useFormat();
   const { t } = format;
+  const { isInUse } = figures;
+  const buttons = isRetired(item)
+    ? [
+        {
+          kind: 'quiet',
+          icon: 'arrow-undo-outline',
+          title: t('item.bringBack'),
+          onPress: () => bringBack(item, format),
+        },
+        !item.successor && { icon: 'swap-horizontal', title: t('item.replace'), onPress: () => replaceItem(item) },
+      ]
+    : [
+        { kind: 'quiet', title: t('item.retire'), onPress: () => editRetirement(item) },
+        !isInUse && {
+          kind: 'soft',
+          title: countUseTitle(figures, format),
+          onPress: () => countUse({ itemId: item.id }),
+        },
+        isInUse
+          ? { title: t('item.inUse'), disabled: true }
+          : { icon: 'play', title: t('item.useNow'), onPress: () => startUsing(item, t) },
+      ];
   return (
     <Footer>
-      <Across gap={10}>
-        <BinButton onPress={() => askAndDelete(item, t)} />
-        {isRetired(item) ? (
-          <Button
-            icon="arrow-undo-outline"
-            title={t('item.bringBack')}
-            onPress={() => bringBack(item, format)}
-            style={styles.wide}
-          />
-        ) : (
-          <>
-            <Button kind="quiet" title={t('item.retire')} onPress={() => editRetirement(item)} />
-            <Button
-              icon={isInUse ? null : 'play'}
-              title={t(isInUse ? 'item.inUse' : 'item.useNow')}
-              disabled={isInUse}
-              onPress={() => startUsing(item, t)}
-              style={styles.wide}
-            />
-          </>
-        )}
+      <Across>
+        {buttons.map((button, index) => button && <Button key={index} style={styles.button} {...button} />)}
       </Across>
     </Footer>
   );
 }
 
-const styles = StyleSheet.create({ wide: { flex: 1, paddingHorizontal: 12 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 } });

@@ -1,27 +1,32 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { LIFESPAN_UNITS, blankItem, itemToDraft } from '../../domain/itemDraft';
+import { WARRANTY_UNITS, blankItem, itemToDraft } from '../../domain/itemDraft';
 import { isRetired } from '../../domain/itemFigures';
+import { LENGTH_UNITS } from '../../domain/lengths';
+import { Refusal } from '../../domain/refusal';
 import { TEXT_LIMITS } from '../../domain/text';
-import { announceStep, runAction } from '../../hooks/actions';
+import { runAction } from '../../hooks/actions';
 import { useOnceQuery } from '../../hooks/data';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { loadItem, saveItem } from '../../services/items';
-import { hideNotice } from '../../store/notice';
+import { loadKnownFields, saveSuccessor } from '../../services/itemTies';
 import { useOwner } from '../../store/session';
 import { useToday } from '../../store/ticker';
-import { MoneyField } from '../common/MoneyField';
+import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
-import { Choices } from '../common/Choices';
 import { DateField } from '../common/DateField';
-import { Field } from '../common/Field';
-import { FormBody } from '../common/FormBody';
+import { FormBody, useFormSave } from '../common/FormBody';
 import { Across, FILL } from '../common/Layout';
 import { Loaded } from '../common/Loaded';
-import { TextBox, TextField } from '../common/TextField';
+import { MoneyField } from '../common/MoneyField';
+import { TextField } from '../common/TextField';
+import { pickOneItem } from '../link/LinkPicker';
 import { PhotoField } from '../photo/PhotoField';
+import { askAboutConflicts } from './askAboutConflicts';
+import { KindField, NameField, NewNameField, askAboutTwin } from './NameFields';
+import { QuantityField } from './QuantityField';
 import { RetirementFields } from './Retirement';
+import { announceItem } from './trackAsItem';
 
 function PurchaseDateField({ value, onChange, error }) {
   const { t } = useFormat();
@@ -41,56 +46,59 @@ function PurchaseDateField({ value, onChange, error }) {
   );
 }
 
-function LifespanField({ form }) {
+function WarrantyField({ form }) {
   const { t } = useFormat();
-  const { error, ...input } = form.field('lifespan');
-  const { lifespan, lifespanUnit, purchasedOn } = form.values;
+  const { warranty, warrantyUnit, purchasedOn } = form.values;
+  const isDated = warrantyUnit === 'date';
   return (
-    <Field
-      label={t('item.lifespan')}
-      error={error}
-      hint={lifespan && !purchasedOn ? t('item.lifespanNeedsDate') : null}
+    <QuantityField
+      form={form}
+      name="warranty"
+      unitName="warrantyUnit"
+      units={WARRANTY_UNITS}
+      label={t('item.warranty')}
+      hint={warranty && !isDated && !purchasedOn ? t('item.cover.needsDate') : null}
     >
-      <Across>
-        <TextBox label={t('item.lifespan')} inputMode="decimal" isInvalid={Boolean(error)} style={FILL} {...input} />
-        <Choices
-          options={LIFESPAN_UNITS.map((value) => ({ value, title: t(`item.units.${value}`) }))}
-          value={lifespanUnit}
-          onChange={(unit) => form.set({ lifespanUnit: unit, lifespan })}
-        />
-      </Across>
-    </Field>
+      {isDated && <DateField optional label={t('item.warrantyEndsOn')} {...form.field('warrantyEndsOn')} />}
+    </QuantityField>
   );
 }
 
-function ItemFields({ item, prefill }) {
+/** For a successor that was bought, and listed, before the old one went. */
+function ListedSuccessorButton() {
+  const { t } = useFormat();
+  const save = useFormSave();
+  async function choose() {
+    const choice = await pickOneItem({ title: t('item.succession.choose') });
+    if (choice) await save({ successorId: choice.refId });
+  }
+  return <Button small kind="soft" title={t('item.succession.isListed')} onPress={choose} />;
+}
+
+/** `origin` holds the route's parameters for a new item. */
+function ItemFields({ item, origin = {} }) {
   const { t, decimalMark } = useFormat();
-  const form = useForm(itemToDraft(item, decimalMark), { ...prefill, kind: 'item', id: item.id });
-  const { currency, price, resale } = form.values;
+  const { entryId, predecessorId, isAnother } = origin;
+  const form = useForm(itemToDraft(item, decimalMark), { ...origin, kind: 'item', id: item.id });
+  const { currency, price, resale, lifespan, purchasedOn } = form.values;
   const isRelabelled = currency !== item.currency && (item.id || item.priceMinor !== null);
 
-  async function save(draft) {
-    const step = await runAction(saveItem, draft, decimalMark);
-    if (item.id) return;
-    announceStep(step, {
-      label: t('item.open'),
-      onPress() {
-        hideNotice();
-        router.navigate(`/item/${step.id}`);
-      },
-    });
+  const saveDraft = (values) =>
+    askAboutConflicts(values, (draft, options) =>
+      runAction(saveItem, draft, decimalMark, { entryId, predecessorId, ...options }),
+    );
+
+  async function saveNew(values, { successorId } = {}) {
+    if (successorId) return announceItem(await runAction(saveSuccessor, predecessorId, successorId));
+    const draft = isAnother ? values : await askAboutTwin(values);
+    if (!draft) throw new Refusal('item.twin.listed', { name: values.name.trim() }, { field: 'name' });
+    return announceItem(await saveDraft(draft));
   }
 
   return (
-    <FormBody form={form} onSave={save}>
-      <TextField
-        label={t('common.name')}
-        placeholder={t('item.example')}
-        hint={item.id ? null : t('item.onlyName')}
-        limit={TEXT_LIMITS.name}
-        autoFocus={!item.name}
-        {...form.field('name')}
-      />
+    <FormBody form={form} onSave={item.id ? saveDraft : saveNew}>
+      {predecessorId && <ListedSuccessorButton />}
+      {item.id ? <NameField form={form} /> : <NewNameField form={form} predecessorId={predecessorId} />}
       <MoneyField
         label={t('item.price')}
         currency={currency}
@@ -99,14 +107,31 @@ function ItemFields({ item, prefill }) {
         {...form.field('price')}
       />
       <PurchaseDateField {...form.field('purchasedOn')} />
-      <LifespanField form={form} />
+      <KindField {...form.field('kind')} />
+      {isRetired(item) && <RetirementFields form={form} currency={currency} />}
+      <PhotoField form={form} label={t('item.photos')} />
+      <WarrantyField form={form} />
+      <PhotoField form={form} field="receipts" label={t('item.receipts')} />
+      <QuantityField
+        form={form}
+        name="lifespan"
+        unitName="lifespanUnit"
+        units={LENGTH_UNITS}
+        label={t('item.lifespan')}
+        hint={lifespan && !purchasedOn ? t('item.lifespanNeedsDate') : null}
+      />
       <TextField
         label={t('item.earlierHours')}
         hint={t('item.earlierHoursHint')}
         inputMode="decimal"
         {...form.field('earlierHours')}
       />
-      {isRetired(item) && <RetirementFields form={form} currency={currency} />}
+      <TextField
+        label={t('item.earlierUses')}
+        hint={t('item.earlierUsesHint')}
+        inputMode="numeric"
+        {...form.field('earlierUses')}
+      />
       <TextField
         label={t('common.note')}
         placeholder={t('item.noteExample')}
@@ -114,14 +139,17 @@ function ItemFields({ item, prefill }) {
         limit={TEXT_LIMITS.note}
         {...form.field('note')}
       />
-      <PhotoField form={form} label={t('item.photos')} />
-      <PhotoField form={form} field="receipts" label={t('item.receipts')} />
     </FormBody>
   );
 }
 
-export function NewItemForm({ prefill }) {
-  return <ItemFields item={blankItem(prefill, useOwner().currency)} prefill={prefill} />;
+export function NewItemForm({ origin }) {
+  const { currency } = useOwner();
+  return (
+    <Loaded query={useOnceQuery(loadKnownFields, origin)}>
+      {(known) => <ItemFields item={blankItem(known, currency)} origin={origin} />}
+    </Loaded>
+  );
 }
 
 export function StoredItemForm({ id }) {

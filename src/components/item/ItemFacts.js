@@ -1,6 +1,4 @@
-import { lifespanInUnits } from '../../domain/itemDraft';
 import { lifespanProgress } from '../../domain/itemFigures';
-import { dateAt } from '../../domain/zones';
 import { useFormat } from '../../hooks/useFormat';
 import { useColors } from '../../theme';
 import { Card } from '../common/Card';
@@ -8,13 +6,12 @@ import { FactTiles } from '../common/FactTiles';
 import { Across, Down, FILL } from '../common/Layout';
 import { Meter } from '../common/Meter';
 import { Txt } from '../common/Txt';
-import { lifespanFill, percentText } from './wording';
+import { lastUseOf, lifespanFill, monthsText, percentText } from './wording';
 
 function Lifespan({ item, figures }) {
   const format = useFormat();
   const colors = useColors();
   const { t } = format;
-  const { unit, count } = lifespanInUnits(item.lifespanMonths);
   const progress = lifespanProgress(item, figures);
   const percent = progress && percentText(progress.share);
   return (
@@ -22,7 +19,7 @@ function Lifespan({ item, figures }) {
       <Across>
         <Down gap={2} style={FILL}>
           <Txt variant="label">{t('item.lifespan')}</Txt>
-          <Txt variant="heading">{t(`item.lengths.${unit}`, { count })}</Txt>
+          <Txt variant="heading">{monthsText(item.lifespanMonths, t)}</Txt>
         </Down>
         {progress && <Txt variant="heading">{percent}</Txt>}
       </Across>
@@ -50,9 +47,10 @@ function Lifespan({ item, figures }) {
 export function ItemFacts({ item, figures }) {
   const format = useFormat();
   const { t } = format;
-  const { daysOwned, usedSec, lastSec, isInUse } = figures;
-  const { priceMinor, purchasedOn, earlierUseSec, usage } = item;
-  const lastUsed = isInUse ? t('item.inUse') : lastSec !== null && format.date(dateAt(lastSec, format.zone));
+  const { daysOwned, usedSec, uses, isInUse } = figures;
+  const { priceMinor, purchasedOn, earlierUseSec, earlierUses } = item;
+  const lastUsedOn = lastUseOf(figures, format.zone);
+  const lastUsed = isInUse ? t('item.inUse') : lastUsedOn && format.date(lastUsedOn);
   const facts = [
     { label: t('item.price'), value: priceMinor !== null && format.money(priceMinor, item.currency) },
     { label: t('item.purchasedOn'), value: purchasedOn && format.date(purchasedOn) },
@@ -62,7 +60,11 @@ export function ItemFacts({ item, figures }) {
       value: usedSec && format.duration(usedSec),
       detail: earlierUseSec > 0 && t('item.earlierShare', { length: format.duration(earlierUseSec) }),
     },
-    { label: t('item.uses'), value: usage.runs && format.number(usage.runs) },
+    {
+      label: t('item.uses'),
+      value: uses && format.number(uses),
+      detail: earlierUses > 0 && t('item.earlierShare', { length: format.number(earlierUses) }),
+    },
     { label: t('item.sorts.lastUsed'), value: lastUsed },
   ];
   return (

@@ -1,10 +1,13 @@
-import { router } from 'expo-router';
-import { idleDays, itemFigures } from '../../domain/itemFigures';
+import { StyleSheet } from 'react-native';
+import { listConcerns } from '../../domain/itemAttention';
+import { itemFigures } from '../../domain/itemFigures';
+import { usageSoFar } from '../../domain/usage';
 import { dateAt } from '../../domain/zones';
 import { useScreenQuery } from '../../hooks/data';
+import { usePresent } from '../../hooks/items';
 import { useFormat } from '../../hooks/useFormat';
 import { loadItemLife } from '../../services/items';
-import { useCoarseNow, useToday } from '../../store/ticker';
+import { TARGET } from '../../theme';
 import { BlockList } from '../blockList/BlockList';
 import { HoursByMonth } from '../chart/HoursByMonth';
 import { Badge } from '../common/Badge';
@@ -14,18 +17,23 @@ import { Field } from '../common/Field';
 import { IconButton } from '../common/IconButton';
 import { Across, Down, FILL } from '../common/Layout';
 import { Loaded } from '../common/Loaded';
+import { Row } from '../common/Row';
 import { Screen } from '../common/Screen';
 import { Txt } from '../common/Txt';
 import { PhotoStrip } from '../photo/PhotoStrip';
+import { CostChart } from './CostChart';
 import { CostSlab } from './CostSlab';
-import { ItemActions } from './ItemActions';
+import { DeleteItemButton, ItemActions } from './ItemActions';
 import { ItemFacts } from './ItemFacts';
 import { ItemPicture } from './ItemPicture';
+import { openItemForm } from './itemRoutes';
 import { LifeStory } from './LifeStory';
+import { Succession } from './Succession';
+import { editTallies } from './Tallies';
+import { UpkeepPlans } from './UpkeepPlans';
 import { editUpkeep } from './UpkeepSheet';
-import { statusBadge } from './wording';
-
-const openForm = (id) => router.navigate({ pathname: '/item/form', params: { id } });
+import { Warranty } from './Warranty';
+import { concernText, lastUseOf, statusBadge } from './wording';
 
 function Section({ title, children }) {
   return (
@@ -38,40 +46,52 @@ function Section({ title, children }) {
   );
 }
 
-function Overview({ item, figures, today }) {
-  const { t, zone } = useFormat();
-  const idle = idleDays(item, figures, { today, zone });
-  const lastUsedOn = figures.lastSec !== null && dateAt(figures.lastSec, zone);
+function Title({ item, figures, present }) {
+  const format = useFormat();
+  return (
+    <Across gap={14}>
+      <ItemPicture size="large" photo={item.photos[0]} kind={item.kind} />
+      <Down gap={6} style={FILL}>
+        <Txt variant="headline" role="heading" aria-level={2}>
+          {item.name}
+        </Txt>
+        <Across wrap gap={6}>
+          <Badge {...statusBadge(item, figures, format.t)} />
+          {listConcerns([{ item, figures }], present).map((concern) => (
+            <Badge key={concern.plan?.id ?? concern.reason} color="orange" title={concernText(concern, format)} />
+          ))}
+        </Across>
+      </Down>
+    </Across>
+  );
+}
+
+function Overview({ item, figures, present }) {
+  const format = useFormat();
+  const { t, zone } = format;
+  const { id, usage, predecessor, successor } = item;
+  const lastBlockOn = lastUseOf(usageSoFar(usage, present.nowSec), zone);
   return (
     <Down gap={14}>
-      <Across gap={14}>
-        <ItemPicture photo={item.photos[0]} />
-        <Down gap={6} style={FILL}>
-          <Txt variant="headline" role="heading" aria-level={2}>
-            {item.name}
-          </Txt>
-          <Across wrap gap={6}>
-            <Badge {...statusBadge(item, figures, t)} />
-            {idle && <Badge color="orange" title={t('item.idle', { count: idle })} />}
-          </Across>
-        </Down>
-      </Across>
+      <Title item={item} figures={figures} present={present} />
       <CostSlab item={item} figures={figures} />
-      <ItemFacts item={item} figures={figures} />
       {(item.priceMinor === null || !item.purchasedOn) && (
         <Button
           small
           kind="soft"
           title={t(item.priceMinor === null ? 'item.addPrice' : 'item.addDate')}
-          onPress={() => openForm(item.id)}
+          onPress={() => openItemForm({ id })}
         />
       )}
-      {lastUsedOn && (
-        <HoursByMonth refId={item.id} firstDate={dateAt(item.usage.firstSec, zone)} lastDate={lastUsedOn} />
-      )}
-      <Section title={t('item.life')}>
+      <ItemFacts item={item} figures={figures} />
+      <Warranty item={item} />
+      <CostChart item={item} figures={figures} />
+      {successor && <Succession older={item} newer={successor} other={successor} />}
+      {predecessor && <Succession older={predecessor} newer={item} other={predecessor} />}
+      <Section title={t('item.story')}>
         <Button small kind="soft" icon="add" title={t('item.upkeep.add')} onPress={() => editUpkeep(item)} />
       </Section>
+      <UpkeepPlans item={item} />
       <LifeStory item={item} />
       {item.note ? (
         <Card>
@@ -80,31 +100,37 @@ function Overview({ item, figures, today }) {
           </Field>
         </Card>
       ) : null}
-      {['photos', 'receipts'].map(
-        (list) =>
-          item[list].length > 0 && (
-            <Field key={list} label={t(`item.${list}`)}>
-              <PhotoStrip photos={item[list]} />
-            </Field>
-          ),
+      {item.photos.length > 0 && (
+        <Field label={t('item.photos')}>
+          <PhotoStrip photos={item.photos} />
+        </Field>
       )}
-      <Section title={t('usage.blocks')} />
+      <Section title={t('item.use')} />
+      <Card flush>
+        <Row
+          icon="checkmark-circle-outline"
+          title={t('item.tallies.title')}
+          value={item.talliedUses > 0 && format.number(item.talliedUses)}
+          onPress={() => editTallies(item)}
+        />
+      </Card>
+      {lastBlockOn && <HoursByMonth refId={id} firstDate={dateAt(usage.firstSec, zone)} lastDate={lastBlockOn} />}
     </Down>
   );
 }
 
 function Life({ item }) {
   const { t } = useFormat();
-  const today = useToday();
-  const figures = itemFigures(item, { today, nowSec: useCoarseNow() });
+  const present = usePresent();
+  const figures = itemFigures(item, present);
   return (
     <>
       <BlockList
         filter={{ refIds: [item.id] }}
-        header={<Overview item={item} figures={figures} today={today} />}
-        emptyMessage={t(item.retiredOn ? 'item.noBlocksRetired' : 'item.noBlocks')}
+        header={<Overview item={item} figures={figures} present={present} />}
+        emptyMessage={t(item.retiredOn ? 'item.noHoursRetired' : 'item.noHours')}
       />
-      <ItemActions item={item} isInUse={figures.isInUse} />
+      <ItemActions item={item} figures={figures} />
     </>
   );
 }
@@ -112,12 +138,18 @@ function Life({ item }) {
 export function ItemPage({ id }) {
   const { t } = useFormat();
   const query = useScreenQuery(loadItemLife, id);
-  const edit = query.data && (
-    <IconButton icon="create-outline" color="plum" label={t('item.edit')} onPress={() => openForm(id)} />
+  const actions = query.data && (
+    <Across gap={0} style={styles.actions}>
+      <DeleteItemButton item={query.data} />
+      <IconButton icon="create-outline" color="plum" label={t('item.edit')} onPress={() => openItemForm({ id })} />
+    </Across>
   );
   return (
-    <Screen title={t('item.one')} action={edit}>
+    <Screen title={t('item.one')} action={actions}>
       <Loaded query={query}>{(item) => <Life item={item} />}</Loaded>
     </Screen>
   );
 }
+
+// The two take the room of one, which keeps the title centred.
+const styles = StyleSheet.create({ actions: { marginLeft: -TARGET } });

@@ -1,34 +1,41 @@
-import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { arrangeItems, totalItems } from '../../domain/itemList';
+import { filterItems, sortItems } from '../../domain/itemList';
 import { useItemRows } from '../../hooks/items';
 import { useFormat } from '../../hooks/useFormat';
 import { useOwner } from '../../store/session';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../common/AddButton';
 import { Blank } from '../common/Blank';
 import { Button } from '../common/Button';
-import { FILL } from '../common/Layout';
+import { Down, FILL } from '../common/Layout';
 import { Loaded } from '../common/Loaded';
 import { CONTENT } from '../common/Screen';
-import { ShelfCard } from './ShelfCard';
-import { ShelfHeader } from './ShelfHeader';
+import { Attention } from './Attention';
+import { openItemForm } from './itemRoutes';
+import { ShelfControls, ShelfTotals } from './ShelfHeader';
+import { ShelfRow } from './ShelfRow';
 
-/** The list of items, with its totals, filters and add button. */
+const ROWS_ON_A_SCREEN = 7;
+
+/** The list of items, with its totals, what needs attention, its filters and its add button. */
 export function ItemShelf() {
   const { t } = useFormat();
   const { currency } = useOwner();
-  const { query, rows } = useItemRows();
-  const [view, setView] = useState({ status: 'active', sort: 'lastUsed', isReversed: false });
+  const [view, setView] = useState({ status: 'active', kind: null, sort: 'lastUsed', isReversed: false });
+  const { query, rows } = useItemRows(view.sort === 'perUse');
   const change = (fields) => setView((current) => ({ ...current, ...fields }));
-  const totals = useMemo(() => totalItems(rows, currency), [rows, currency]);
-  const shown = useMemo(() => arrangeItems(rows, view, currency), [rows, view, currency]);
+  const shown = useMemo(() => sortItems(filterItems(rows, view), view, currency), [rows, view, currency]);
 
+  const header = (
+    <Down style={styles.header}>
+      <ShelfTotals rows={rows} shown={shown} view={view} onChange={change} />
+      <Attention rows={rows} />
+      <ShelfControls view={view} onChange={change} />
+    </Down>
+  );
   const noneShown = (
-    <Blank message={t(`item.noneAre.${view.status}`)}>
-      {view.status !== 'all' && (
-        <Button small kind="soft" title={t('item.showAll')} onPress={() => change({ status: 'all' })} />
-      )}
+    <Blank message={t(view.kind ? 'item.noneOfKind' : `item.noneAre.${view.status}`)}>
+      <Button small kind="soft" title={t('item.showAll')} onPress={() => change({ status: 'all', kind: null })} />
     </Blank>
   );
   return (
@@ -39,13 +46,15 @@ export function ItemShelf() {
             <FlatList
               data={shown}
               keyExtractor={(row) => row.item.id}
-              renderItem={({ item: row }) => <ShelfCard {...row} sort={view.sort} />}
-              initialNumToRender={4}
-              maxToRenderPerBatch={5}
-              windowSize={7}
+              renderItem={({ item: row, index }) => (
+                <ShelfRow {...row} sort={view.sort} isFirst={index === 0} isLast={index === shown.length - 1} />
+              )}
+              initialNumToRender={ROWS_ON_A_SCREEN}
+              maxToRenderPerBatch={ROWS_ON_A_SCREEN}
+              windowSize={5}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[CONTENT, styles.content]}
-              ListHeaderComponent={<ShelfHeader totals={totals} view={view} onChange={change} />}
+              ListHeaderComponent={header}
               ListEmptyComponent={noneShown}
             />
           ) : (
@@ -53,9 +62,12 @@ export function ItemShelf() {
           )
         }
       </Loaded>
-      <AddButton label={t('item.add')} onPress={() => router.navigate('/item/form')} />
+      <AddButton label={t('item.add')} onPress={() => openItemForm()} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 0, paddingBottom: ADD_BUTTON_CLEARANCE } });
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingTop: 0, paddingBottom: ADD_BUTTON_CLEARANCE },
+  header: { marginBottom: 8 },
+});

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { lifeEvents } from '../../domain/itemFigures';
 import { useFormat } from '../../hooks/useFormat';
+import { openBlock } from '../block/openBlock';
 import { Card } from '../common/Card';
 import { IconDisc } from '../common/IconDisc';
 import { Row } from '../common/Row';
@@ -21,7 +22,10 @@ const MARKS = {
 function describe({ kind, entry }, item, format) {
   const { t } = format;
   const money = (amountMinor) => (amountMinor === null ? null : format.money(amountMinor, item.currency));
-  if (kind === 'bought') return { title: t('item.bought'), value: money(item.priceMinor) };
+  if (kind === 'bought') {
+    const onPress = item.purchaseBlockId ? () => openBlock({ id: item.purchaseBlockId }) : undefined;
+    return { title: t('item.bought'), value: money(item.priceMinor), onPress };
+  }
   if (kind === 'firstUsed') return { title: t('item.firstUsed') };
   if (kind === 'retired') {
     const reason = item.retireReason && t(`item.reasons.${item.retireReason}`);
@@ -38,7 +42,7 @@ function describe({ kind, entry }, item, format) {
   };
 }
 
-/** Bought, first used, each upkeep, retired. Of a long run of upkeep, the oldest is folded away. */
+/** Bought, first used, each upkeep, retired. The purchase opens its expense's block. Of a long run of upkeep, the oldest is folded away. */
 export function LifeStory({ item }) {
   const format = useFormat();
   const [shownUpkeep, setShownUpkeep] = useState(UPKEEP_AT_FIRST);

@@ -1,9 +1,10 @@
 import { RETIRE_REASONS, retirementToDraft } from '../../domain/itemDraft';
 import { isRetired } from '../../domain/itemFigures';
-import { runAction } from '../../hooks/actions';
+import { announceStep, runAction } from '../../hooks/actions';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { retireItem } from '../../services/items';
+import { hideNotice } from '../../store/notice';
 import { openOverlay } from '../../store/overlays';
 import { useToday } from '../../store/ticker';
 import { MoneyField } from '../common/MoneyField';
@@ -11,6 +12,8 @@ import { Choices } from '../common/Choices';
 import { DateField } from '../common/DateField';
 import { FormSheet } from '../common/FormSheet';
 import { Txt } from '../common/Txt';
+import { askAboutConflicts } from './askAboutConflicts';
+import { openItemForm } from './itemRoutes';
 
 export function RetirementFields({ form, currency }) {
   const { t } = useFormat();
@@ -29,6 +32,12 @@ export function RetirementFields({ form, currency }) {
   );
 }
 
+/** Opens the form of its successor. */
+export function replaceItem({ id }) {
+  hideNotice();
+  openItemForm({ predecessorId: id });
+}
+
 function RetireSheet({ item, close }) {
   const { t, decimalMark } = useFormat();
   const today = useToday();
@@ -37,15 +46,24 @@ function RetireSheet({ item, close }) {
     itemId: item.id,
   });
   const isNew = !isRetired(item);
+
+  async function save(values) {
+    const step = await askAboutConflicts(values, (draft, options) =>
+      runAction(retireItem, item.id, draft, decimalMark, options),
+    );
+    if (isNew && !item.successorId) announceStep(step, { label: t('item.replace'), onPress: () => replaceItem(item) });
+  }
+
   return (
     <FormSheet
       title={isNew ? t('item.retireNamed', { name: item.name }) : t('item.retirement')}
       form={form}
       saveTitle={t(isNew ? 'item.retire' : 'common.save')}
-      onSave={(draft) => runAction(retireItem, item.id, draft, decimalMark)}
+      onSave={save}
       close={close}
     >
       {isNew && <Txt color="muted">{t('item.retireHint')}</Txt>}
+      {isNew && item.usage?.last?.endSec === null && <Txt color="muted">{t('item.retireWhileLive')}</Txt>}
       <RetirementFields form={form} currency={item.currency} />
     </FormSheet>
   );

@@ -44,6 +44,14 @@ export function planCut(moment, block, { atSec }) {
   return replaceBlocks([block], [reviseBlock(moment, block, { endSec: atSec })]);
 }
 
+/** From now on, the live block goes on without one of its links. */
+export function planRelease(moment, live, refId) {
+  const links = live.links.filter((link) => link.refId !== refId);
+  if (moment.nowSec <= live.startSec) return replaceBlocks([live], [reviseBlock(moment, live, { links })]);
+  const rest = reviseBlock(moment, remainderOf(moment, live, moment.nowSec), { links });
+  return replaceBlocks([live], [reviseBlock(moment, live, { endSec: moment.nowSec }), rest]);
+}
+
 //   [ block               ]
 //   [ block ][ new ][ rest ]
 export function planInsert(moment, block, { startSec, endSec, categoryId }) {

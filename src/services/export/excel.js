@@ -10,6 +10,7 @@ import { loadOwner } from '../profile';
 import { trackProgress } from '../transfer/progress';
 import { saveZip } from '../transfer/zipWriter';
 import { blockSheet } from './blockSheet';
+import { itemSheet } from './itemSheet';
 import { moneySheet } from './moneySheet';
 import { createTextTable } from './sheetCells';
 import { MAX_ROWS, WORKBOOK_TYPE, addWorkbook } from './sheetXml';
@@ -31,7 +32,7 @@ export async function planLedgerExport(env, picked, format) {
   const { zone, nowSec } = momentOf(env);
   const span = spanOfDates(range.first, range.last, zone);
   const outline = await env.db.read((sql) => selectRangeOutline(sql, { ...range, ...span, nowSec }));
-  const rowCount = outline.blockCount + outline.entryCount;
+  const rowCount = outline.blockCount + outline.entryCount + outline.itemCount;
   if (!rowCount) throw new Refusal('export.errors.empty');
   if (Math.max(outline.blockCount, outline.entryCount) > MAX_ROWS) throw new Refusal('export.errors.tooManyRows');
 
@@ -52,7 +53,7 @@ export async function planLedgerExport(env, picked, format) {
         Object.entries(widths).map(([key, width]) => ({ title: format.t(`export.columns.${key}`), width })),
       advance: trackProgress(onProgress, rowCount),
     };
-    const sheets = [blockSheet(env, setting), moneySheet(env, setting)];
+    const sheets = [blockSheet(env, setting), moneySheet(env, setting), await itemSheet(env, setting)];
     return saveZip(env, { name: `ledger-${rangeStamp(range)}.xlsx`, signal }, (zip) =>
       addWorkbook(env, zip, sheets, { texts, clockHours: format.clockHours }),
     );

@@ -50,6 +50,7 @@ export default {
       remove: 'Remove this entry',
       track: 'Track as item',
       upkeep: 'Item upkeep',
+      purchaseOf: 'Purchase of {{name}}',
       upkeepOf: 'Upkeep of {{name}}',
     },
     errors: {

@@ -15,7 +15,7 @@ export default {
     name: 'Name',
     none: 'None',
     note: 'Note',
-    notSaved: 'Not saved. Mend the marked fields.',
+    notSaved: 'Not saved yet. Check what is marked in red.',
     now: 'now',
     ok: 'OK',
     problem: 'That did not work',

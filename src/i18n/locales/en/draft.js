@@ -19,6 +19,7 @@ export default {
       owner: 'Unsaved display name',
       person: 'Unsaved person',
       place: 'Unsaved place',
+      plan: 'Unsaved recurring upkeep',
       reflection: 'Unsaved reflection',
       retirement: 'Unsaved retirement',
       tag: 'Unsaved tag',

@@ -49,6 +49,7 @@ export default {
       remove: '移除这笔收支',
       track: '记为物品',
       upkeep: '物品养护',
+      purchaseOf: '购买{{name}}',
       upkeepOf: '{{name}}的养护',
     },
     errors: {

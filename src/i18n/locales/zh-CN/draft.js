@@ -19,6 +19,7 @@ export default {
       owner: '未保存的显示名称',
       person: '未保存的人物',
       place: '未保存的地点',
+      plan: '未保存的定期维护',
       reflection: '未保存的复盘',
       retirement: '未保存的退役信息',
       tag: '未保存的标签',

@@ -1,0 +1,71 @@
+// What about an item in use the keeper may want to act on. The `present` is { today, nowSec, zone }.
+import { addDays, daysApart } from './dates';
+import { isRetired, lifespanProgress, warrantyEndOf } from './itemFigures';
+import { planStanding } from './upkeepPlans';
+import { dateAt, dayStartSec } from './zones';
+
+const WARRANTY_NOTICE_DAYS = 30;
+const IDLE_DAYS = 90;
+
+const REASONS_BY_URGENCY = ['warranty', 'upkeep', 'lifespan', 'unused'];
+
+/** The date from which a concern has been listed. */
+const BEGINNINGS = {
+  warranty: ({ endsOn }) => addDays(endsOn, -WARRANTY_NOTICE_DAYS),
+  lifespan: ({ endsOn }) => endsOn,
+  unused: ({ lastSec }, zone) => addDays(dateAt(lastSec, zone), IDLE_DAYS),
+};
+
+/** Upkeep that is due is done, not dismissed. */
+export const isDismissible = ({ reason }) => reason in BEGINNINGS;
+
+/**
+ * The concerns of `rows` ({ item, figures }), the most urgent first. Each is { item, reason } with the `endsOn` of a
+ * warranty or lifespan, the `plan` and `standing` of upkeep, or the `lastSec` of use. What has never been used is not
+ * called unused: nobody records sitting on the sofa.
+ */
+export function listConcerns(rows, present) {
+  const { today, zone } = present;
+  const noticeEndsOn = addDays(today, WARRANTY_NOTICE_DAYS);
+  const idleBeforeSec = dayStartSec(addDays(today, 1 - IDLE_DAYS), zone);
+  const byReason = Object.fromEntries(REASONS_BY_URGENCY.map((reason) => [reason, []]));
+
+  for (const { item, figures } of rows) {
+    if (isRetired(item)) continue;
+    const raise = (reason, facts) => {
+      const isDismissed = item.dismissedOn && BEGINNINGS[reason]?.(facts, zone) <= item.dismissedOn;
+      if (!isDismissed) byReason[reason].push({ item, reason, ...facts });
+    };
+    const endsOn = warrantyEndOf(item);
+    if (endsOn && endsOn >= today && endsOn <= noticeEndsOn) raise('warranty', { endsOn });
+    for (const plan of item.plans) {
+      const standing = planStanding(plan, item, present);
+      if (standing.isDue) raise('upkeep', { plan, standing });
+    }
+    const lifespan = lifespanProgress(item, figures);
+    if (lifespan?.share > 1) raise('lifespan', { endsOn: lifespan.endsOn });
+    if (figures.lastSec !== null && figures.lastSec < idleBeforeSec) raise('unused', { lastSec: figures.lastSec });
+  }
+  byReason.warranty.sort((a, b) => daysApart(b.endsOn, a.endsOn));
+  return Object.values(byReason).flat();
+}
+
+/**
+ * When warranties and upkeep will come to need attention, as { id, reason, itemId, name } with a `date`, or with the
+ * `sec` at which the live block will reach an upkeep's hours. A warranty has its `endsOn`, and upkeep its `label`.
+ */
+export function listReminders(items, present) {
+  return items.flatMap((item) => {
+    if (isRetired(item)) return [];
+    const about = { itemId: item.id, name: item.name };
+    const endsOn = warrantyEndOf(item);
+    const warranty = endsOn && { id: item.id, reason: 'warranty', endsOn, date: BEGINNINGS.warranty({ endsOn }) };
+    const upkeep = item.plans.map((plan) => {
+      const { dueOn, dueSec } = planStanding(plan, item, present);
+      return { id: plan.id, reason: 'upkeep', label: plan.label, ...(dueOn ? { date: dueOn } : { sec: dueSec }) };
+    });
+    return [warranty, ...upkeep]
+      .filter((reminder) => reminder?.date >= present.today || reminder?.sec > present.nowSec)
+      .map((reminder) => ({ ...about, ...reminder }));
+  });
+}
