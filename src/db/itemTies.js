@@ -32,3 +32,9 @@ export const selectPurchaseCandidates = (sql, { amountMinor, currency, date, blo
 
 export const selectSuccessorIds = async (sql, id) =>
   (await sql.all('SELECT id FROM items WHERE predecessor_id = :id', { id })).map((row) => row.id);
+
+/** The categories whose new blocks start with the item. */
+export const selectUsualCategoryIds = async (sql, id) =>
+  (await sql.all('SELECT category_id FROM usual_links WHERE item_id = :id AND NOT is_declined', { id })).map(
+    (row) => row.categoryId,
+  );

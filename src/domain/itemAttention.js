@@ -9,9 +9,11 @@ const IDLE_DAYS = 90;
 
 const REASONS_BY_URGENCY = ['warranty', 'upkeep', 'lifespan', 'unused'];
 
+export const warrantyNoticeOn = (endsOn) => addDays(endsOn, -WARRANTY_NOTICE_DAYS);
+
 /** The date from which a concern has been listed. */
 const BEGINNINGS = {
-  warranty: ({ endsOn }) => addDays(endsOn, -WARRANTY_NOTICE_DAYS),
+  warranty: ({ endsOn }) => warrantyNoticeOn(endsOn),
   lifespan: ({ endsOn }) => endsOn,
   unused: ({ lastSec }, zone) => addDays(dateAt(lastSec, zone), IDLE_DAYS),
 };
@@ -48,24 +50,4 @@ export function listConcerns(rows, present) {
   }
   byReason.warranty.sort((a, b) => daysApart(b.endsOn, a.endsOn));
   return Object.values(byReason).flat();
-}
-
-/**
- * When warranties and upkeep will come to need attention, as { id, reason, itemId, name } with a `date`, or with the
- * `sec` at which the live block will reach an upkeep's hours. A warranty has its `endsOn`, and upkeep its `label`.
- */
-export function listReminders(items, present) {
-  return items.flatMap((item) => {
-    if (isRetired(item)) return [];
-    const about = { itemId: item.id, name: item.name };
-    const endsOn = warrantyEndOf(item);
-    const warranty = endsOn && { id: item.id, reason: 'warranty', endsOn, date: BEGINNINGS.warranty({ endsOn }) };
-    const upkeep = item.plans.map((plan) => {
-      const { dueOn, dueSec } = planStanding(plan, item, present);
-      return { id: plan.id, reason: 'upkeep', label: plan.label, ...(dueOn ? { date: dueOn } : { sec: dueSec }) };
-    });
-    return [warranty, ...upkeep]
-      .filter((reminder) => reminder?.date >= present.today || reminder?.sec > present.nowSec)
-      .map((reminder) => ({ ...about, ...reminder }));
-  });
 }

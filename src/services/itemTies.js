@@ -1,6 +1,12 @@
 // What ties an item to the expense that bought it, and to the item that it replaced.
-import { selectBoughtItem, selectNamesake, selectPurchaseCandidates, selectSuccessorIds } from '../db/itemTies';
-import { selectRecord, updateRecord } from '../db/rows';
+import {
+  selectBoughtItem,
+  selectNamesake,
+  selectPurchaseCandidates,
+  selectSuccessorIds,
+  selectUsualCategoryIds,
+} from '../db/itemTies';
+import { insertRecords, selectRecord, updateRecord } from '../db/rows';
 import { suggestKind } from '../domain/itemKinds';
 import { Refusal } from '../domain/refusal';
 import { searchKey } from '../domain/text';
@@ -8,6 +14,7 @@ import { todayOf } from './environment';
 import { writeStep } from './history';
 import { unlessConflicting } from './itemConflicts';
 import { selectExisting } from './records';
+import { insertPlansLike } from './upkeepPlans';
 
 export const loadBoughtItem = (env, entryId) => env.db.read((sql) => selectBoughtItem(sql, entryId));
 
@@ -49,6 +56,17 @@ export async function selectTieColumns(sql, { entryId, predecessorId }) {
     ...(entry && { purchaseEntryId: entryId }),
     ...(predecessor && { predecessorId, leadingRate: predecessor.leadingRate }),
   };
+}
+
+/** A new item takes over its predecessor's recurring upkeep, and its place among categories' usual details. */
+export async function insertInheritance(sql, moment, predecessorId, itemId) {
+  await insertPlansLike(sql, moment, predecessorId, itemId);
+  const categoryIds = await selectUsualCategoryIds(sql, predecessorId);
+  await insertRecords(
+    sql,
+    'usual_links',
+    categoryIds.map((categoryId) => ({ id: moment.newId(), categoryId, itemId })),
+  );
 }
 
 /** Gives a listed item the expense's amount as its price, and its date if the item has none. */

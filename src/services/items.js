@@ -19,9 +19,9 @@ import { isLive } from '../domain/spans';
 import { momentOf, presentAt, todayOf } from './environment';
 import { writeStep } from './history';
 import { unlessConflicting } from './itemConflicts';
-import { selectTieColumns } from './itemTies';
+import { insertInheritance, selectTieColumns } from './itemTies';
 import { deleteExisting, deletedStep, savedStep, selectExisting, upsertRecord } from './records';
-import { insertPlansLike, selectPlansInto } from './upkeepPlans';
+import { selectPlansInto } from './upkeepPlans';
 
 /** What reading typed text depends on. */
 const typingContext = (env, decimalMark) => ({ decimalMark, today: todayOf(env) });
@@ -66,7 +66,7 @@ export const loadUsualCategory = (env, id) =>
 
 /**
  * Creates an item from a draft (`itemToDraft`), or changes the one with its `id`. It is tied to the expense `entryId`
- * and to the item `predecessorId`, if those are given, and a new one takes over its predecessor's recurring upkeep.
+ * and to the item `predecessorId`, if those are given.
  */
 export const saveItem = (env, draft, decimalMark, { isConfirmed, ...ties } = {}) =>
   writeStep(env, async (sql, moment) => {
@@ -80,7 +80,7 @@ export const saveItem = (env, draft, decimalMark, { isConfirmed, ...ties } = {})
       upsertRecord(sql, moment, 'items', draft.id, columns),
     );
     await replaceItemPhotos(sql, id, draft);
-    if (!stored && columns.predecessorId) await insertPlansLike(sql, moment, columns.predecessorId, id);
+    if (!stored && columns.predecessorId) await insertInheritance(sql, moment, columns.predecessorId, id);
     return savedStep('item', draft.id, { id, name: columns.name });
   });
 

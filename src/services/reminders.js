@@ -6,6 +6,7 @@ import { lengthLimits } from '../domain/habits/lengths';
 import { usualNights } from '../domain/habits/night';
 import { Refusal } from '../domain/refusal';
 import { describeEvening, listEvenings } from '../domain/reminders/evening';
+import { describeItemReminder } from '../domain/reminders/items';
 import { planNotifications } from '../domain/reminders/schedule';
 import { describeStillGoing, listStillGoing } from '../domain/reminders/stillGoing';
 import { isLive } from '../domain/spans';
@@ -13,6 +14,7 @@ import { dateAt, spanOfDay } from '../domain/zones';
 import { momentOf } from './environment';
 import { writeStep } from './history';
 import { applyStart } from './ledgerEdits';
+import { loadItemReminders } from './upkeepPlans';
 
 /**
  * Each kind of reminder is a line here, with a `title` and `discreet` wording under `reminders.kinds`.
@@ -23,6 +25,7 @@ import { applyStart } from './ledgerEdits';
 const SOURCES = {
   still: { load: (env, situation) => listStillGoing(situation), describe: describeStillGoing },
   evening: { load: (env, situation) => listEvenings(situation), describe: describeEvening },
+  item: { load: loadItemReminders, describe: describeItemReminder },
 };
 
 export const REMINDER_KINDS = Object.keys(SOURCES);

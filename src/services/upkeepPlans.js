@@ -1,6 +1,6 @@
 import { insertRecords, updateRecord } from '../db/rows';
 import { selectEndedSince, selectPlans, selectWatchedItems } from '../db/upkeepPlans';
-import { listReminders } from '../domain/itemAttention';
+import { listItemReminders } from '../domain/reminders/items';
 import { doneColumns, parsePlan, withPayment } from '../domain/upkeepPlans';
 import { momentOf, presentAt } from './environment';
 import { writeStep } from './history';
@@ -22,11 +22,11 @@ export const loadPlanLabels = async (env, itemId) => [
   ...new Set((await env.db.read((sql) => selectPlans(sql, itemId))).map((plan) => plan.label)),
 ];
 
-/** The reminders to come, of warranties that end and upkeep that falls due. See `listReminders`. */
+/** The reminders to come, of warranties that end and upkeep that falls due. See `listItemReminders`. */
 export const loadItemReminders = (env) =>
   env.db.read(async (sql) => {
     const present = presentAt(momentOf(env));
-    return listReminders(await selectPlansInto(sql, await selectWatchedItems(sql, present), present), present);
+    return listItemReminders(await selectPlansInto(sql, await selectWatchedItems(sql, present), present), present);
   });
 
 /** Creates a plan from a draft (`planToDraft`), or changes the one with its `id`. */

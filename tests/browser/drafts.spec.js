@@ -6,7 +6,10 @@ const WORDS = 'Half a sentence';
 const RESUMED = /^Your unsaved changes from .* are back\.$/;
 
 async function seed(ledger) {
-  await ledger.addBlock('Work', '09:00', '10:00', { id: 'work', entries: [{ id: 'tea', amountMinor: 100, label: 'Tea' }] });
+  await ledger.addBlock('Work', '09:00', '10:00', {
+    id: 'work',
+    entries: [{ id: 'tea', amountMinor: 100, label: 'Tea' }],
+  });
   await ledger.addBlock('Reading', '10:00', null, { id: 'live' });
 }
 

@@ -10,7 +10,7 @@ import { openEnvironment } from '../../src/services/environment';
 import { undoSteps } from '../../src/services/history';
 import * as items from '../../src/services/items';
 import * as ties from '../../src/services/itemTies';
-import { deleteBlock, mergeBlocks, splitBlock } from '../../src/services/ledgerEdits';
+import { deleteBlock, mergeBlocks, splitBlock, startBlock } from '../../src/services/ledgerEdits';
 import { openDraft, typedEntries, typedName } from '../support/blockDraft';
 import { itemForms } from '../support/itemForms';
 import { TODAY, at, createLedger, refusal } from '../support/ledger';
@@ -172,6 +172,7 @@ describe('a successor', () => {
     await use(old, '2026-06-01 09:00', '2026-06-01 10:00', { category: 'Commute' });
     await plan(old, { doneOn: '2026-01-01' });
     await items.saveLeadingRate(env, old, 'perHour');
+    await ledger.addRow('usual_links', { categoryId: ledger.category.Commute, itemId: old });
     await retire(old);
     const id = await addFrom({ predecessorId: old }, { price: '892' });
     expect(await life(id)).toMatchObject({
@@ -194,6 +195,8 @@ describe('a successor', () => {
     expect(await hoursLeft()).toBe(300);
     await use(id, '2026-06-16 00:00', '2026-06-28 12:00');
     expect(await hoursLeft()).toBe(0);
+    const { after } = await startBlock(env, { categoryId: ledger.category.Commute });
+    expect(after.at(-1).links).toEqual([{ kind: 'item', refId: id }]);
   });
 
   test('can be one that is listed already, and either can go without the other', async () => {

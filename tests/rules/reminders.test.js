@@ -8,6 +8,7 @@ import { deleteBlock, startBlock, stopBlock } from '../../src/services/ledgerEdi
 import { saveOwner } from '../../src/services/profile';
 import { REMINDER_KINDS, loadNotifications, loadSituation, startAfter } from '../../src/services/reminders';
 import { formatIn } from '../support/format';
+import { itemForms } from '../support/itemForms';
 import { ZONE, at, createLedger, refusal } from '../support/ledger';
 import { seedWorkingDays } from '../support/workingDays';
 
@@ -38,6 +39,27 @@ test('every kind has a title and discreet wording', () => {
   expect(
     REMINDER_KINDS.filter((kind) => !en.reminders.kinds[kind]?.title || !en.reminders.kinds[kind].discreet),
   ).toEqual([]);
+});
+
+test('an item’s warranty and upkeep each send one, which names no record while the lock is on', async () => {
+  await open({ mutedRemindersJson: '["still","evening"]' });
+  const { add, plan, retire } = itemForms(() => ledger);
+  const id = await add({ warrantyUnit: 'date', warrantyEndsOn: '2026-07-20' });
+  await plan(id, { every: '2' });
+  await plan(id, { label: 'Service', every: '1', unit: 'months', doneOn: '2026-05-25' });
+  await startBlock(env, { categoryId: ledger.category.Exercise, links: [{ kind: 'item', refId: id }] });
+  expect((await planned()).map(({ atSec, title, body, target }) => [stamp(atSec), title, body, target.href])).toEqual([
+    ['10 11:30', 'Bike', 'Chain oil is due', `/item/${id}`],
+    ['20 10:00', 'Bike', 'Its warranty ends on 20 Jul 2026. Anything to claim?', `/item/${id}`],
+    ['25 10:00', 'Bike', 'Service is due', `/item/${id}`],
+  ]);
+
+  await saveOwner(env, { isLockEnabled: true });
+  expect((await planned()).map(({ title, body }) => title + body)).toEqual(
+    Array(3).fill('One of your items needs attention'),
+  );
+  await retire(id);
+  expect(await planned()).toEqual([]);
 });
 
 describe('Still Work?', () => {

@@ -53,7 +53,9 @@ test('an expense becomes a coat, which is used, charted, cared for and replaced 
   await tap('Add a use');
   await tap('Close');
   await tap('Used today');
-  expect(await screen.findByRole('img', { name: /^Cost per use over time: From €240.00 .* to €120.00$/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('img', { name: /^Cost per use over time: From €240.00 .* to €120.00$/ }),
+  ).toBeOnTheScreen();
   await tap('Add recurring upkeep');
   await typeInto('What to do', 'Wax');
   await typeInto('Every', '6');

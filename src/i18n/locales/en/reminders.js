@@ -8,7 +8,9 @@ export default {
     kinds: {
       still: { title: 'When a block runs long', discreet: 'Still doing the same?' },
       evening: { title: 'In the evening, if the day has gaps', discreet: 'A moment for your ledger?' },
+      item: { title: 'When a warranty ends or upkeep is due', discreet: 'One of your items needs attention' },
     },
+    item: { warranty: 'Its warranty ends on {{date}}. Anything to claim?' },
     still: { title: 'Still {{category}}?', body: 'It has been running since {{time}}.' },
     evening: {
       gaps: 'Today has gaps',

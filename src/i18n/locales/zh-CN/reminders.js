@@ -8,7 +8,9 @@ export default {
     kinds: {
       still: { title: '时间块比平时长时', discreet: '还在做同一件事吗？' },
       evening: { title: '晚上当天还有空白时', discreet: '有空看看账本吗？' },
+      item: { title: '保修将到期或该维护时', discreet: '有件物品需要留意' },
     },
+    item: { warranty: '保修将于{{date}}到期，有需要报修的吗？' },
     still: { title: '还在{{category}}吗？', body: '从 {{time}} 起一直在记录。' },
     evening: {
       gaps: '今天还有空白',
