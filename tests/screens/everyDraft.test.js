@@ -7,6 +7,7 @@ import { saveUpkeep } from '../../src/services/items';
 import { saveMetricDef } from '../../src/services/metrics';
 import { saveReflection, saveTemplate } from '../../src/services/reflections';
 import { saveTodo } from '../../src/services/todos';
+import { savePlan } from '../../src/services/upkeepPlans';
 import { storedDrafts } from '../support/drafts';
 import { TODAY, dumpTables } from '../support/ledger';
 import { killAndLaunch, launchApp, tap, typeInto } from '../support/phoneApp';
@@ -32,6 +33,7 @@ async function seed(ledger) {
   });
   const repair = { itemId: 'item', amount: '5', currency: 'EUR', direction: 'expense', label: 'A repair', date: TODAY };
   await saveUpkeep(env, repair, '.');
+  await savePlan(env, { itemId: 'item', label: 'A chore', every: '2', unit: 'years', doneOn: TODAY }, '.');
 }
 
 test.each(
@@ -42,6 +44,8 @@ test.each(
     ['an item', '/item/form?id=item', null, 'Name'],
     ['new upkeep', '/item/item', 'Add upkeep', 'Amount', '4.5'],
     ['upkeep', '/item/item', /A repair/, 'Amount', '4.5'],
+    ['recurring upkeep', '/item/item', /^A chore/, 'What to do'],
+    ['a replacement', '/item/form?predecessorId=item', null, 'Name'],
     ['a retirement', '/item/item', 'Retire', 'Resale amount', '4.5'],
     ['a new reflection', '/studio/templates', 'Fill in A template', 'Why?'],
     ['a reflection', '/studio/reflections', /A reflection/, 'How?'],
