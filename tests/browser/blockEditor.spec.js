@@ -139,5 +139,5 @@ test('Track as item saves the block, fills in the item form, and comes back to t
   await app.tap('Save');
   await expect(app.control(/€699.00, .*Purchase of Bike & 50% lock/)).toBeVisible();
   await app.tap('Save');
-  await expect(page.getByText('−€699.00')).toBeVisible();
+  await expect(page.getByLabel(/^Lunch, 17:00 to now/).getByText('−€699.00')).toBeVisible();
 });

@@ -132,6 +132,7 @@ test('a notice stays clear of Save and of the error above it', async ({ app, pag
   await app.launch({ url: '/block/work', seed });
   await app.tap(/Tea/);
   await app.tap('Track as item');
+  await expect(app.field('Name')).toHaveValue('Tea');
   await app.tap('Save');
   const notice = page.getByRole('status');
   await expect(notice).toContainText('Tea');
