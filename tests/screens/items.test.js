@@ -30,7 +30,7 @@ test('an item is added, used, repaired, retired and deleted on a phone', async (
   await tap('Delete');
   await tap('Delete');
   expect(await screen.findByText('No items yet')).toBeOnTheScreen();
-  expect(await ledger.blocks()).toMatchObject([{ links: [] }]);
+  expect(await ledger.blocks()).toMatchObject([{ links: [] }, { links: [], endSec: null }]);
 });
 
 test('an expense becomes a coat, which is used, charted, cared for and replaced on a phone', async () => {
@@ -63,7 +63,7 @@ test('an expense becomes a coat, which is used, charted, cared for and replaced 
 
   await tap('Retire');
   await tap('Retire');
-  await tap('Replace');
+  await tap(/^Replace: Retired/);
   await typeInto('Price', '300');
   await tap('Save');
   expect(await screen.findByLabelText('Net cost, old: €240.00, new: €300.00')).toBeOnTheScreen();
