@@ -15,9 +15,7 @@ export default function BlockEditorRoute() {
   const reopen = () => query.refetch().then(() => setReopenings(reopenings + 1));
   return (
     <Screen title={t('block.title')}>
-      <Loaded query={query}>
-        {(loaded) => <BlockForm key={`${id} ${reopenings}`} {...loaded} reopen={reopen} />}
-      </Loaded>
+      <Loaded query={query}>{(loaded) => <BlockForm key={`${id} ${reopenings}`} {...loaded} reopen={reopen} />}</Loaded>
     </Screen>
   );
 }
