@@ -1,7 +1,11 @@
+import { LINK_KINDS } from '../domain/block';
 import { nameOf } from './blocks';
 import { insertRecords, updateChanged } from './rows';
 
-const REF_ID = 'coalesce(person_id, place_id, item_id, tag_id)';
+/** SQL for what a row links to. `prefix` is such as `u.`. */
+export const usualRefId = (prefix = '') => `coalesce(${LINK_KINDS.map((kind) => `${prefix}${kind}_id`)})`;
+
+const REF_ID = usualRefId();
 const KIND = `CASE WHEN person_id IS NOT NULL THEN 'person' WHEN place_id IS NOT NULL THEN 'place'
   WHEN item_id IS NOT NULL THEN 'item' ELSE 'tag' END`;
 

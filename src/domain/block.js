@@ -36,7 +36,7 @@ export function makeBlock(moment, fields) {
   return inStoredOrder({ ...block, links: fields.links ?? startingLinks(usualLinks, block) });
 }
 
-const ENDED_WITH_CATEGORY = emptyFields(fieldsWhere((field) => field.endsWithCategory));
+export const ENDED_WITH_CATEGORY = emptyFields(fieldsWhere((field) => field.endsWithCategory));
 
 export function reviseBlock(moment, block, fields) {
   const { categoryId = block.categoryId } = fields;

@@ -26,6 +26,12 @@ export function planTagChange(tags, { id, name: typed, parentId }) {
   return moved.map((tag) => ({ id: tag.id, fields: { ...(tag.id === id && own), path: tag.name } }));
 }
 
+/** The { id, path } of each tag whose stored path is no longer where it is. One that lies too deep is refused. */
+export const planTagPaths = (tags) =>
+  tagsAsOptions(tags)
+    .filter(({ name, path }) => name !== path)
+    .map(({ id, name }) => ({ id, path: parseTagPath(name) && name }));
+
 /** The lines on show, from tags in tree order and the ids that are open. Each says whether it `hasChildren`. */
 export function visibleTags(tags, openIds) {
   const lines = [];

@@ -23,6 +23,13 @@ export function parseText(typed, limit = TEXT_LIMITS.note) {
   return text;
 }
 
+/** The notes of two records that become one, each once. */
+export function joinNotes(notes) {
+  const joined = [...new Set(notes.filter(Boolean))].join('\n\n');
+  if (exceedsLimit(joined, TEXT_LIMITS.note)) throw new Refusal('merging.notesTooLong', { limit: TEXT_LIMITS.note });
+  return joined;
+}
+
 /** A required name on one line. */
 export function parseName(typed, limit = TEXT_LIMITS.name) {
   const name = parseText(typed, limit).replace(/\s+/g, ' ').normalize('NFC');
@@ -48,9 +55,9 @@ export function findNamed(records, name) {
   return records.find((record) => (record.nameKey ?? nameKey(record.name)) === key);
 }
 
-/** Refuses a name if another record, its `twin`, was found to have it. A tag is told by its path. */
+/** Refuses a name that another record has, and offers that `twin` for a merge. A tag is told by its path. */
 export function refuseTakenName(twin) {
-  if (twin) throw new Refusal('errors.nameTaken', { name: twin.path ?? twin.name });
+  if (twin) throw new Refusal('errors.nameTaken', { name: twin.path ?? twin.name }, { offer: { twin } });
 }
 
 /** A required name that none of the `others` has. */

@@ -17,7 +17,7 @@ export const loadCategories = (env) => env.db.read(selectCategories);
 function parseSiblingName(typed, siblings) {
   const name = parseName(typed, TEXT_LIMITS.category);
   const twin = findNamed(siblings, name);
-  if (twin?.isArchived) throw new Refusal('category.errors.archivedTwin', { name: twin.name });
+  if (twin?.isArchived) throw new Refusal('category.errors.archivedTwin', { name: twin.name }, { offer: { twin } });
   refuseTakenName(twin);
   return name;
 }
@@ -47,34 +47,39 @@ async function replaceUsualLinks(sql, moment, categoryId, choices) {
 }
 
 /** Creates a category, or with an `id` changes the fields given. `links` are what each new block of it starts with. */
-export const saveCategory = (env, { id, links, ...fields }) =>
+export async function upsertCategory(sql, moment, { id, links, ...fields }) {
+  const categories = await selectRecords(sql, 'categories');
+  const stored = id
+    ? mustExist(categories.find((category) => category.id === id))
+    : { color: leastUsedColor(categories), parentId: null, pinPlace: null };
+  const given = Object.entries(fields).filter(([, value]) => value !== undefined);
+  const draft = { isPinned: stored.pinPlace !== null, ...stored, ...Object.fromEntries(given) };
+  const siblings = categories.filter((other) => other.id !== id && other.parentId === draft.parentId);
+  const { name, parentId, isPinned } = parseFields({
+    name: () => parseSiblingName(draft.name, siblings),
+    parentId: () => parseParent(draft, categories),
+    isPinned: () => (draft.isPinned && !draft.isArchived ? (stored.pinPlace ?? firstFreePlace(categories)) : null),
+  });
+  const row = {
+    ...nameColumns(name),
+    color: draft.color,
+    icon: iconToKeep(draft, stored),
+    parentId,
+    pinPlace: isPinned,
+  };
+  const savedId = await upsertRecord(sql, moment, 'categories', id, row);
+  if (links) await replaceUsualLinks(sql, moment, savedId, links);
+  return savedId;
+}
+
+export const saveCategory = (env, draft) =>
   writeStep(env, async (sql, moment) => {
-    const categories = await selectRecords(sql, 'categories');
-    const stored = id
-      ? mustExist(categories.find((category) => category.id === id))
-      : { color: leastUsedColor(categories), parentId: null, pinPlace: null };
-    const given = Object.entries(fields).filter(([, value]) => value !== undefined);
-    const draft = { isPinned: stored.pinPlace !== null, ...stored, ...Object.fromEntries(given) };
-    const siblings = categories.filter((other) => other.id !== id && other.parentId === draft.parentId);
-    const { name, parentId, isPinned } = parseFields({
-      name: () => parseSiblingName(draft.name, siblings),
-      parentId: () => parseParent(draft, categories),
-      isPinned: () => (draft.isPinned && !draft.isArchived ? (stored.pinPlace ?? firstFreePlace(categories)) : null),
-    });
-    const row = {
-      ...nameColumns(name),
-      color: draft.color,
-      icon: iconToKeep(draft, stored),
-      parentId,
-      pinPlace: isPinned,
-    };
-    const savedId = await upsertRecord(sql, moment, 'categories', id, row);
-    if (links) await replaceUsualLinks(sql, moment, savedId, links);
-    return savedStep('category', id, { id: savedId, name: await selectCategoryTitle(sql, savedId) });
+    const id = await upsertCategory(sql, moment, draft);
+    return savedStep('category', draft.id, { id, name: await selectCategoryTitle(sql, id) });
   });
 
 /** Updates a category and its `relatives`, and resolves to its title. */
-async function updateFamily(sql, id, relatives, fields) {
+export async function updateFamily(sql, id, relatives, fields) {
   await selectExisting(sql, 'categories', id);
   for (const relative of relatives(await selectRecords(sql, 'categories'), id)) {
     await updateRecord(sql, 'categories', relative, fields);

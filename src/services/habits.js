@@ -3,12 +3,14 @@ import { selectBlock } from '../db/blocks';
 import { selectCategoryTitle } from '../db/categories';
 import { applyChange } from '../db/changes';
 import { selectEpisodes, upsertVouch } from '../db/habits';
+import { TABLE_OF } from '../db/rows';
 import { selectUsualLinks, upsertUsualLinks } from '../db/usualLinks';
 import { addLinks, replaceBlocks, reviseBlock } from '../domain/block';
 import { mustExist, parseFields } from '../domain/refusal';
 import { parseText } from '../domain/text';
 import { dateAt } from '../domain/zones';
 import { writeStep } from './history';
+import { selectExisting } from './records';
 
 export const loadEpisodes = (env) => env.db.read(selectEpisodes);
 
@@ -49,6 +51,7 @@ export const answerHabit = (env, blockId, { links, isDeclined }, words) =>
     blockId,
     { kind: isDeclined ? 'declinedUsual' : 'madeUsual', otherName: words },
     async (sql, moment, block) => {
+      for (const { kind, refId } of links) await selectExisting(sql, TABLE_OF[kind], refId);
       await upsertUsualLinks(sql, moment, block.categoryId, links, { isDeclined });
       return isDeclined ? block : addLinks(moment, block, links);
     },

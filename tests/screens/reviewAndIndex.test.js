@@ -35,3 +35,25 @@ test('a person is renamed and deleted, and a note is found, on a phone', async (
   await typeInto('Search everything', 'soup');
   expect(await screen.findByRole('button', { name: /^Lunch, 10 Jun 2026/ })).toBeOnTheScreen();
 });
+
+test('held blocks are given a new person, who is then merged with another, on a phone', async () => {
+  const ledger = await launchApp({ url: '/directory', seed });
+  await typeInto('Search everything', '2026');
+  fireEvent(await screen.findByRole('button', { name: /^Lunch, 10 Jun/ }), 'longPress');
+  fireEvent(await screen.findByRole('checkbox', { name: /^Work, 10 Jun/ }), 'longPress');
+  await tap('Add a person, place, item or tag');
+  await tap('People', 'tab');
+  fireEvent.changeText(screen.getAllByRole('searchbox').at(-1), 'Sma');
+  await tap(/“Sma”/);
+  expect(screen.getByText('Added “Sma” to 2 blocks')).toBeOnTheScreen();
+
+  await typeInto('Search everything', 'sma');
+  await tap('Sma, Person');
+  await tap('Edit person');
+  await typeInto('Name', 'Sam');
+  await tap('Save');
+  await tap('Merge');
+  expect(await screen.findByLabelText('Total hours: 3 h')).toBeOnTheScreen();
+  const [work, lunch] = await ledger.blocks();
+  expect([work.links.length, lunch.links]).toEqual([1, work.links]);
+});

@@ -1,9 +1,11 @@
 // Every kind of change to a record, with arguments picked by chance from what the ledger holds. Many are refused.
+import { TABLE_OF } from '../../src/db/rows';
 import { addDays } from '../../src/domain/dates';
 import { blankItem, itemToDraft } from '../../src/domain/itemDraft';
 import { RATES } from '../../src/domain/itemFigures';
 import { endSoFar } from '../../src/domain/spans';
 import * as budgets from '../../src/services/budgets';
+import * as bulk from '../../src/services/bulkEdits';
 import * as categories from '../../src/services/categories';
 import { saveAddendum } from '../../src/services/diary';
 import * as directory from '../../src/services/directory';
@@ -13,6 +15,7 @@ import * as items from '../../src/services/items';
 import * as ties from '../../src/services/itemTies';
 import { tallyUse } from '../../src/services/itemUse';
 import * as edits from '../../src/services/ledgerEdits';
+import { mergeRecords } from '../../src/services/merging';
 import { deleteMetric, saveMetricDef } from '../../src/services/metrics';
 import * as reflections from '../../src/services/reflections';
 import * as todos from '../../src/services/todos';
@@ -20,6 +23,7 @@ import * as plans from '../../src/services/upkeepPlans';
 import { saveUsualDraft } from '../../src/services/usualDraft';
 import { AWKWARD_NOTE } from './backupLedger';
 import { openDraft, typedEntries, typedName } from './blockDraft';
+import { formatIn } from './format';
 import { previewOf } from './importing';
 import { TODAY } from './ledger';
 
@@ -48,6 +52,7 @@ export async function pickArguments({ env, handle, time, blocks: loadBlocks }, c
     block,
     blockId: block.id,
     blockIds: [block.id, next.id],
+    selection: { isAll: false, ids: [block.id, next.id] },
     categoryId: anyId('categories', 'NOT is_archived'),
     span: { startSec: fromSec, endSec: toSec },
     slot: { slotSec: endSec, startSec: endSec, endSec: endSec + chance.between(1, 900) },
@@ -108,6 +113,10 @@ export const LEDGER_ACTIONS = {
     ),
   deleteBlock: ({ env, blockId }) => edits.deleteBlock(env, { blockId }),
   saveDetails,
+  changeCategories: ({ env, selection, categoryId }) => bulk.changeCategories(env, selection, categoryId),
+  changeLinks: ({ env, selection, chance, word }) =>
+    bulk.changeLinks(env, selection, typedName('person', word()), { isLinked: chance.happens(0.7) }),
+  deleteBlocks: ({ env, selection }) => bulk.deleteBlocks(env, selection),
   async saveTimes({ env, block, span, chance }) {
     const times = { ...span, startSec: span.startSec - chance.pick([0, 900]) };
     return (await openDraft({ env }, block)).save(times, { movesBoundaries: true });
@@ -191,8 +200,11 @@ export const ACTIONS = {
     }),
   answerHabit({ env, blockId, anyId, chance, word }) {
     const links = [{ kind: 'place', refId: anyId('places') }];
-    if (links[0].refId === 'gone') return { stepId: null };
     return habits.answerHabit(env, blockId, { links, isDeclined: chance.happens(0.5) }, word());
+  },
+  mergeRecords({ env, chance, anyId }) {
+    const [kind, table] = chance.pick(Object.entries(TABLE_OF));
+    return mergeRecords(env, { kind, goneId: anyId(table), keptId: anyId(table) }, formatIn());
   },
   archiveCategory: ({ env, categoryId }) => categories.archiveCategory(env, categoryId),
   restoreCategory: ({ env, anyId }) => categories.restoreCategory(env, anyId('categories', 'is_archived')),

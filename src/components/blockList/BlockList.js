@@ -22,13 +22,16 @@ import { useBlockList } from '../../hooks/blockList';
 import { useCategories } from '../../hooks/categories';
 import { useFormat } from '../../hooks/useFormat';
 import { Blank } from '../common/Blank';
+import { Button } from '../common/Button';
 import { Down } from '../common/Layout';
 import { Loaded } from '../common/Loaded';
 import { CONTENT } from '../common/Screen';
+import { BulkBar } from './BulkBar';
 import { ListedBlock } from './ListedBlock';
 import { ListTotals } from './ListTotals';
 import { LooseEntries } from './LooseEntries';
 import { NarrowingChips } from './NarrowingChips';
+import { useTicks } from './useTicks';
 
 /** The keeper's `narrowers` and sort, for a screen that keeps them while its list is away. */
 export function useListView() {
@@ -36,14 +39,18 @@ export function useListView() {
   return { ...view, change: (fields) => setView((current) => ({ ...current, ...fields })) };
 }
 
-/** It scrolls as one with `header`. `lead` stands between its chips and its totals. */
-export function BlockList({ filter: ownFilter, view: keptView, header, lead, emptyMessage }) {
+/**
+ * It scrolls as one with `header`. `lead` stands between its chips and its totals. `footer` stays under it, and makes
+ * way while blocks are being selected.
+ */
+export function BlockList({ filter: ownFilter, view: keptView, header, lead, footer, emptyMessage }) {
   const { t } = useFormat();
   const ownView = useListView();
   const view = keptView ?? ownView;
   const filter = narrowedBy(ownFilter, view.narrowers);
   const { query, rows, totals } = useBlockList(filter, view.isOldestFirst);
   const { byId, isLoaded } = useCategories();
+  const ticks = useTicks(filter, rows);
   const list = useRef(null);
   useEffect(() => void list.current.scrollToOffset({ offset: 0, animated: false }), [filter.text]);
 
@@ -52,34 +59,50 @@ export function BlockList({ filter: ownFilter, view: keptView, header, lead, emp
   const isEmpty = !rows.length && !looseEntries.length;
   function renderRow({ item: row }) {
     const category = byId[row.block.categoryId];
-    return category && <ListedBlock {...row} category={category} />;
+    const isTicked = ticks.selection ? ticks.isTicked(row.block.id) : undefined;
+    return category && <ListedBlock {...row} category={category} isTicked={isTicked} ticking={ticks.actions} />;
   }
   return (
-    <FlatList
-      ref={list}
-      data={isLoaded ? rows : []}
-      keyExtractor={(row) => row.block.id}
-      renderItem={renderRow}
-      initialNumToRender={6}
-      windowSize={7}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[CONTENT, styles.content]}
-      ListHeaderComponent={
-        <Down>
-          {header}
-          {(!isEmpty || isNarrowed || keptView) && <NarrowingChips view={view} />}
-          {lead}
-          {!isEmpty && <ListTotals totals={totals} view={view} />}
-          {looseEntries.length > 0 && <LooseEntries entries={looseEntries} />}
-        </Down>
-      }
-      ListFooterComponent={
-        <Loaded query={query}>
-          {() => isEmpty && <Blank message={isNarrowed ? t('blockList.nonePasses') : emptyMessage} />}
-        </Loaded>
-      }
-    />
+    <>
+      <FlatList
+        ref={list}
+        data={isLoaded ? rows : []}
+        keyExtractor={(row) => row.block.id}
+        renderItem={renderRow}
+        initialNumToRender={6}
+        windowSize={7}
+        onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[CONTENT, styles.content]}
+        ListHeaderComponent={
+          <Down>
+            {header}
+            {(!isEmpty || isNarrowed || keptView) && <NarrowingChips view={view} />}
+            {lead}
+            {!isEmpty && (
+              <ListTotals totals={totals} view={view}>
+                {rows.length > 0 && !ticks.selection && (
+                  <Button
+                    small
+                    kind="soft"
+                    title={t('bulk.select')}
+                    label={t('bulk.selectBlocks')}
+                    onPress={() => ticks.actions.begin()}
+                  />
+                )}
+              </ListTotals>
+            )}
+            {looseEntries.length > 0 && <LooseEntries entries={looseEntries} />}
+          </Down>
+        }
+        ListFooterComponent={
+          <Loaded query={query}>
+            {() => isEmpty && <Blank message={isNarrowed ? t('blockList.nonePasses') : emptyMessage} />}
+          </Loaded>
+        }
+      />
+      {ticks.selection ? <BulkBar ticks={ticks} total={totals?.count} /> : footer}
+    </>
   );
 }
 

@@ -14,7 +14,13 @@ function Sums({ totals }) {
       {totals.count > 0 && (
         <Txt variant="value">{`${format.t('blockList.count', { count: totals.count })} · ${format.duration(seconds)}`}</Txt>
       )}
-      {totals.money.length > 0 && <Txt color="muted">{totals.money.map(format.entry).join(' · ')}</Txt>}
+      <Across wrap style={styles.amounts}>
+        {totals.money.map(format.entry).map((amount) => (
+          <Txt key={amount} color="muted">
+            {amount}
+          </Txt>
+        ))}
+      </Across>
     </>
   );
 }
@@ -39,4 +45,4 @@ export function ListTotals({ totals, view: { isOldestFirst, change }, children }
   );
 }
 
-const styles = StyleSheet.create({ sums: { paddingLeft: 4 } });
+const styles = StyleSheet.create({ sums: { paddingLeft: 4 }, amounts: { rowGap: 0, columnGap: 10 } });

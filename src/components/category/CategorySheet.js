@@ -22,6 +22,7 @@ import { PickerBox } from '../common/PickerBox';
 import { TextField } from '../common/TextField';
 import { Tick } from '../common/Tick';
 import { Touch } from '../common/Touch';
+import { saveOrMerge } from '../directory/merging';
 import { CategoryIcon } from './CategoryIcon';
 import { UsualLinksField } from './UsualLinksField';
 
@@ -101,11 +102,17 @@ function CategorySheet({ category, name = '', links = [], onDelete, close }) {
     { kind: 'category', id: category?.id, name },
   );
   const draft = { ...form.values, icon: iconToKeep(form.values, category) };
+  function save(values) {
+    const changed = { id: category?.id, ...values };
+    const store = () => runAction(saveCategory, changed);
+    // Where it may not be deleted, a form beneath this sheet still names it, so it may not be merged away either.
+    return onDelete ? saveOrMerge('category', changed, store) : store();
+  }
   return (
     <FormSheet
       title={t(category ? 'category.edit' : 'category.new')}
       form={form}
-      onSave={(values) => runAction(saveCategory, { id: category?.id, ...values })}
+      onSave={save}
       onDelete={onDelete}
       close={close}
     >

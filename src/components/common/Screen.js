@@ -63,8 +63,8 @@ export function Scrolling({ style, ...props }) {
 }
 
 /** Buttons pinned under a screen's content. */
-export function Footer(props) {
-  return <View style={useStyles().footer} {...props} />;
+export function Footer({ style, ...props }) {
+  return <View style={[useStyles().footer, style]} {...props} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { STEP_LIFE_DAYS } from '../../domain/steps';
 import { usageSoFar } from '../../domain/usage';
 import { runAction } from '../../hooks/actions';
@@ -74,13 +75,13 @@ export function ListingPage({ kind, id }) {
     return true;
   }
 
+  async function change() {
+    const step = await (kind === 'tag' ? editTag : editNamed)(query.data, remove);
+    if (step?.kind === 'mergedInto') router.replace(`/${kind}/${step.id}`);
+  }
+
   const edit = query.data && (
-    <IconButton
-      icon="create-outline"
-      color="plum"
-      label={t(`directory.${kind}.edit`)}
-      onPress={() => (kind === 'tag' ? editTag : editNamed)(query.data, remove)}
-    />
+    <IconButton icon="create-outline" color="plum" label={t(`directory.${kind}.edit`)} onPress={change} />
   );
   return (
     <Screen title={t(`directory.${kind}.one`)} action={edit}>

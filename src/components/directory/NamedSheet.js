@@ -6,6 +6,7 @@ import { saveNamed } from '../../services/directory';
 import { openOverlay } from '../../store/overlays';
 import { FormSheet } from '../common/FormSheet';
 import { TextField } from '../common/TextField';
+import { saveOrMerge } from './merging';
 
 function NamedSheet({ listing: { kind, id, name = '', note = '' }, onDelete, close }) {
   const { t } = useFormat();
@@ -14,7 +15,7 @@ function NamedSheet({ listing: { kind, id, name = '', note = '' }, onDelete, clo
     <FormSheet
       title={t(`directory.${kind}.${id ? 'edit' : 'add'}`)}
       form={form}
-      onSave={(values) => runAction(saveNamed, kind, { id, ...values })}
+      onSave={(values) => saveOrMerge(kind, { id, ...values }, (draft) => runAction(saveNamed, kind, draft))}
       onDelete={onDelete}
       close={close}
     >

@@ -9,6 +9,7 @@ import { FormSheet } from '../common/FormSheet';
 import { pickOption } from '../common/OptionSheet';
 import { PickerBox } from '../common/PickerBox';
 import { TextField } from '../common/TextField';
+import { saveOrMerge } from './merging';
 
 function NewTagSheet({ close }) {
   const { t } = useFormat();
@@ -50,7 +51,7 @@ function TagSheet({ tag, tags, onDelete, close }) {
     <FormSheet
       title={t('directory.tag.edit')}
       form={form}
-      onSave={(values) => runAction(saveTag, { id: tag.id, ...values })}
+      onSave={(values) => saveOrMerge('tag', { id: tag.id, ...values }, (draft) => runAction(saveTag, draft))}
       onDelete={onDelete}
       close={close}
     >

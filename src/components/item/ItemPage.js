@@ -20,6 +20,7 @@ import { Loaded } from '../common/Loaded';
 import { Row } from '../common/Row';
 import { Screen } from '../common/Screen';
 import { Txt } from '../common/Txt';
+import { mergeIntoItem } from '../directory/merging';
 import { PhotoStrip } from '../photo/PhotoStrip';
 import { CostChart } from './CostChart';
 import { CostSlab } from './CostSlab';
@@ -105,6 +106,13 @@ function Overview({ item, figures, present }) {
           <PhotoStrip photos={item.photos} />
         </Field>
       )}
+      <Button
+        small
+        kind="link"
+        icon="git-merge-outline"
+        title={t('merging.withItem')}
+        onPress={() => mergeIntoItem(item)}
+      />
       <Section title={t('item.use')} />
       <Card flush>
         <Row
@@ -124,14 +132,12 @@ function Life({ item }) {
   const present = usePresent();
   const figures = itemFigures(item, present);
   return (
-    <>
-      <BlockList
-        filter={{ refIds: [item.id] }}
-        header={<Overview item={item} figures={figures} present={present} />}
-        emptyMessage={t(item.retiredOn ? 'item.noHoursRetired' : 'item.noHours')}
-      />
-      <ItemActions item={item} figures={figures} />
-    </>
+    <BlockList
+      filter={{ refIds: [item.id] }}
+      header={<Overview item={item} figures={figures} present={present} />}
+      emptyMessage={t(item.retiredOn ? 'item.noHoursRetired' : 'item.noHours')}
+      footer={<ItemActions item={item} figures={figures} />}
+    />
   );
 }
 

@@ -1,14 +1,6 @@
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import {
-  isAmong,
-  optionNamed,
-  parseChoice,
-  parseNewChoice,
-  withChoices,
-  withUnsaved,
-  withoutChoice,
-} from '../../domain/links';
+import { isAmong, parseChoice, parseNewChoice, withChoices, withUnsaved, withoutChoice } from '../../domain/links';
 import { refusalOf } from '../../domain/refusal';
 import { useLiveQuery, useOnceQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
@@ -19,7 +11,6 @@ import { Button } from '../common/Button';
 import { ask } from '../common/Dialog';
 import { Field } from '../common/Field';
 import { Loaded } from '../common/Loaded';
-import { Row } from '../common/Row';
 import { SearchBox } from '../common/SearchBox';
 import { Sheet } from '../common/Sheet';
 import { ChoiceChips } from './ChoiceChips';
@@ -99,15 +90,7 @@ function LinkSheet({ kind, categoryId = null, value, onChange, close }) {
               typed={typed}
               chosen={chosen}
               onPick={toggle}
-              header={
-                name && !optionNamed(kind, offer.options, typed) ? (
-                  <Row
-                    icon="add-circle-outline"
-                    title={t('link.create', { name })}
-                    onPress={() => add(() => parseNewChoice(kind, offer.options, typed))}
-                  />
-                ) : null
-              }
+              onCreate={() => add(() => parseNewChoice(kind, offer.options, typed))}
               emptyMessage={t(`link.empty.${kind}`)}
             />
           </>

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { choiceKey, isAmong, matchOptions, optionToChoice } from '../../domain/links';
+import { choiceKey, isAmong, matchOptions, optionNamed, optionToChoice } from '../../domain/links';
 import { useFormat } from '../../hooks/useFormat';
 import { GUTTER } from '../../theme';
 import { Blank } from '../common/Blank';
@@ -41,8 +41,11 @@ function RetiredRow({ item, onBack }) {
   );
 }
 
-/** The picker's list. With the `chosen` its rows are checkboxes; without, buttons. `onPick` gets a choice. */
-export function OptionList({ kind, offer, typed, chosen, onPick, header, emptyMessage }) {
+/**
+ * The picker's list. With the `chosen` its rows are checkboxes; without, buttons. `onPick` gets a choice.
+ * With `onCreate`, a typed name that is not stored can be added.
+ */
+export function OptionList({ kind, offer, typed, chosen, onPick, onCreate, emptyMessage }) {
   const format = useFormat();
   const { t } = format;
   const lines = useMemo(() => linesOf(kind, offer, typed), [kind, offer, typed]);
@@ -74,6 +77,11 @@ export function OptionList({ kind, offer, typed, chosen, onPick, header, emptyMe
     );
   }
 
+  const name = typed.trim();
+  const header =
+    onCreate && name && !optionNamed(kind, offer.options, typed) ? (
+      <Row icon="add-circle-outline" title={t('link.create', { name })} onPress={onCreate} />
+    ) : null;
   return (
     <FlatList
       data={lines}

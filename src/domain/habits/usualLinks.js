@@ -1,5 +1,5 @@
 // `usual` lists the links that the keeper has made usual for each category, as `db/usualLinks.js` gives them.
-import { dateAt } from '../zones';
+import { dateAt, dayStartSec } from '../zones';
 
 const toChoice = ({ kind, refId, name }) => ({ kind, refId, name });
 
@@ -23,4 +23,23 @@ export function linksAsCategory(usual, block, categoryId) {
   const kept = ownLinks(usual, block);
   const added = startingLinks(usual, { ...block, categoryId });
   return [...kept, ...added.filter((link) => !kept.some(({ refId }) => refId === link.refId))];
+}
+
+/**
+ * `linksAsCategory` for many blocks of one category and zone, given by their `starts`. Lists each usual link with the
+ * blocks that should have it, or with `isLinked` false should not.
+ */
+export function planUsualLinks(usual, { categoryId: oldId, zone, starts }, categoryId) {
+  const arriving = usual
+    .filter((link) => isKept(link, categoryId))
+    .map((link) => ({ link: toChoice(link), fromSec: link.fromDate ? dayStartSec(link.fromDate, zone) : -Infinity }));
+  const fromSecOf = ({ refId }) => arriving.find(({ link }) => link.refId === refId)?.fromSec ?? Infinity;
+  return [
+    ...usualChoices(usual, oldId).map((link) => ({
+      link,
+      isLinked: false,
+      starts: starts.filter((sec) => sec < fromSecOf(link)),
+    })),
+    ...arriving.map(({ link, fromSec }) => ({ link, isLinked: true, starts: starts.filter((sec) => sec >= fromSec) })),
+  ];
 }
