@@ -50,11 +50,12 @@ function plainStops(stops) {
   return stops.filter(([, ...steps]) => (isReached = (isReached || isAddress(steps[0])) && steps.every(isPlain)));
 }
 
-/** The tour in legs that can run side by side, each from an address. */
+/** The tour in legs that can run side by side, each from an address. Those in Settings need what came before. */
 function legsOf(stops) {
   const legs = [[]];
   for (const stop of plainStops(stops)) {
-    if (isAddress(stop[1]) && legs.at(-1).length >= LEG_STOPS) legs.push([]);
+    const canBegin = isAddress(stop[1]) && !stop[1].startsWith('/settings');
+    if (canBegin && legs.at(-1).length >= LEG_STOPS) legs.push([]);
     legs.at(-1).push(stop);
   }
   return legs;
