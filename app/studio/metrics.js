@@ -4,7 +4,7 @@ import { editMetric } from '../../src/components/metric/MetricSheet';
 import { PeriodPager } from '../../src/components/review/PeriodPager';
 import { ToolList } from '../../src/components/studio/ToolList';
 import { ToolScreen } from '../../src/components/studio/ToolScreen';
-import { POINT_LEVELS } from '../../src/domain/metricSeries';
+import { POINT_LEVELS } from '../../src/domain/periods';
 import { useScreenQuery } from '../../src/hooks/data';
 import { useFormat } from '../../src/hooks/useFormat';
 import { usePeriod } from '../../src/hooks/period';

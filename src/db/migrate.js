@@ -3,6 +3,7 @@ import { deleteAllSteps } from './journal';
 import ledger from './migrations/001-ledger';
 import appearance from './migrations/002-appearance';
 import backup from './migrations/002-backup';
+import budgets from './migrations/002-budgets';
 import habits from './migrations/002-habits';
 import imports from './migrations/002-import';
 import items from './migrations/002-items';
@@ -14,7 +15,7 @@ import search from './migrations/002-search';
  * Append only: a released migration never changes. Its position, from 1, is the version that it produces.
  * Each is a script of SQL, an async function of `sql`, or a list of those.
  */
-export const MIGRATIONS = [ledger, [journal, appearance, reminders, items, habits, backup, search, imports]];
+export const MIGRATIONS = [ledger, [journal, appearance, reminders, items, habits, backup, search, imports, budgets]];
 
 const FIRST_WITH_JOURNAL = 2;
 

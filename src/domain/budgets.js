@@ -9,14 +9,25 @@ import { parseName } from './text';
 export const BUDGET_KINDS = ['money', 'time'];
 export const BUDGET_SCOPES = ['all', 'category', 'tag'];
 
+/** How many finished periods a budget shows. */
+export const PAST_PERIODS = { day: 7, week: 6, month: 6, quarter: 4, year: 2 };
+
 const NEAR_PERCENT = 80;
 const HOUR_MINUTES = 60;
 const MOST_DAYS = { day: 1, week: 7, month: 31, quarter: 92, year: 366 };
 
-const NEW_BUDGET = { name: '', kind: 'money', scopeType: 'all', scopeId: null, period: 'month', limitValue: null };
+const NEW_BUDGET = {
+  name: '',
+  kind: 'money',
+  scopeType: 'all',
+  scopeId: null,
+  period: 'month',
+  limitValue: null,
+  isAtLeast: false,
+};
 
 export function budgetToDraft(budget, { usualCurrency, decimalMark }) {
-  const { id, name, kind, scopeType, scopeId, period, limitValue } = budget ?? NEW_BUDGET;
+  const { id, name, kind, scopeType, scopeId, period, limitValue, isAtLeast } = budget ?? NEW_BUDGET;
   const currency = budget?.currency ?? usualCurrency;
   const minutes = kind === 'time' ? limitValue : 0;
   return {
@@ -26,6 +37,7 @@ export function budgetToDraft(budget, { usualCurrency, decimalMark }) {
     scopeType,
     scopeId,
     period,
+    isAtLeast,
     currency,
     amount: amountToText(kind === 'money' ? limitValue : null, { currency, decimalMark }),
     hours: String(Math.floor(minutes / HOUR_MINUTES) || ''),
@@ -62,14 +74,15 @@ export function parseBudget(draft, { decimalMark, hasScope }) {
       return draft.scopeId;
     },
   });
-  return { ...fields, kind, scopeType, period, currency, limitValue: limit };
+  return { ...fields, kind, scopeType, period, currency, limitValue: limit, isAtLeast: Boolean(draft.isAtLeast) };
 }
 
 function timeUsed({ span, time: { endedSec, liveStartSec } }, nowSec) {
   return endedSec + (liveStartSec === null ? 0 : secondsWithin({ startSec: liveStartSec, endSec: null }, span, nowSec));
 }
 
-function stateOf(used, limit) {
+function stateOf(used, limit, isAtLeast) {
+  if (isAtLeast) return used < limit ? 'short' : 'met';
   if (used >= limit) return used > limit ? 'over' : 'reached';
   return used * 100 >= limit * NEAR_PERCENT ? 'near' : 'normal';
 }
@@ -79,7 +92,7 @@ function stateOf(used, limit) {
  * down, so that 80% never shows before the warning does. `leftOut` is what was spent in other currencies.
  */
 export function budgetProgress(budget, nowSec) {
-  const { kind, limitValue, currency, spending = [] } = budget;
+  const { kind, limitValue, isAtLeast, currency, spending = [] } = budget;
   const limit = kind === 'time' ? limitValue * MINUTE_SEC : limitValue;
   const own = spending.find((total) => total.currency === currency);
   const used = kind === 'time' ? timeUsed(budget, nowSec) : (own?.amountMinor ?? 0);
@@ -87,7 +100,8 @@ export function budgetProgress(budget, nowSec) {
     used,
     limit,
     percent: Math.floor((used * 100) / limit),
-    state: stateOf(used, limit),
+    state: stateOf(used, limit, isAtLeast),
+    isMet: isAtLeast ? used >= limit : used <= limit,
     leftOut: spending.filter((total) => total !== own && total.amountMinor),
   };
 }

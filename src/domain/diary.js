@@ -1,7 +1,7 @@
-// The diary's prose. `format` is that of `src/i18n/format.js`.
-import { linkedIds } from './block';
+// A day as a diary page. `format` is that of `src/i18n/format.js`.
 import { segmentDay } from './day';
-import { dateAt, offsetAt } from './zones';
+import { linkedNames, tellMoney, tellScene, tellTimes } from './diaryProse';
+import { meanEmotion } from './emotion';
 
 export const DIARY_LINK_KINDS = ['person', 'place', 'item'];
 
@@ -20,103 +20,68 @@ function findRuns(segments) {
   return runs;
 }
 
-const linkedNames = (blocks, kind, names) =>
-  [...new Set(blocks.flatMap((block) => linkedIds(block, kind)))]
-    .map((id) => ({ kind, id, name: names[id] }))
-    .sort((a, b) => a.name.localeCompare(b.name));
-
-/** `Sam, Kim and Lee`. */
-const inWords = (parts, { list, t }) =>
-  parts.length > 1 ? list(parts.slice(0, -1)) + t('diary.prose.and') + parts.at(-1) : parts[0];
-
-function tellTimes(run, { zone }, format) {
-  const { t } = format;
-  const [first, last] = [run[0], run.at(-1)];
-  const moment = (sec) => ({ date: format.date(dateAt(sec, zone), 'short'), time: format.time(sec) });
-  const tellEnd = ({ endSec }) => (endSec === null ? t('diary.prose.goesOn') : t('diary.prose.ended', moment(endSec)));
-  return [
-    first.fromEarlierDay && t('diary.prose.began', moment(first.block.startSec)),
-    last.intoLaterDay && tellEnd(last.block),
-    offsetAt(first.startSec, zone) !== offsetAt(last.endSec, zone) && t('diary.prose.clocksChanged'),
-  ];
-}
-
-function tellLinks(blocks, { names }, format) {
-  return DIARY_LINK_KINDS.map((kind) => {
-    const named = linkedNames(blocks, kind, names).map((link) => link.name);
-    return named.length && format.t(`diary.prose.${kind}`, { names: inWords(named, format) });
-  });
-}
-
-/** An entry is told once: on its own date, or else on the nearest day of its block. */
-const entriesToTell = ({ block, fromEarlierDay, intoLaterDay }, date) =>
-  block.entries.filter((entry) => !(entry.date < date && fromEarlierDay) && !(entry.date > date && intoLaterDay));
-
-function tellMoney(run, { date, names }, format) {
-  const { t } = format;
-  const entries = run.flatMap((segment) => entriesToTell(segment, date));
-  function tellEntry(entry) {
-    const amount = format.money(entry.amountMinor, entry.currency);
-    const details = [
-      entry.label,
-      entry.itemId && t('diary.prose.upkeep', { name: names[entry.itemId] }),
-      entry.date !== date && t('diary.prose.dated', { date: format.date(entry.date) }),
-    ].filter(Boolean);
-    return details.length ? t('diary.prose.detailed', { amount, details: format.list(details) }) : amount;
-  }
-  return ['expense', 'income'].map((direction) => {
-    const amounts = entries.filter((entry) => entry.direction === direction).map(tellEntry);
-    return amounts.length && t(`diary.prose.${direction}`, { amounts: inWords(amounts, format) });
-  });
-}
-
 /**
- * A day (see `loadDay`) as a diary page. Each paragraph is its `lead`, which says when and what, and then the
- * `rest`. `categories` are by id.
+ * A day (see `loadDay`) as a page, with its mean `emotion`. A paragraph is its `lead`, which says when and what, the
+ * keeper's `notes` exactly as typed, and the `rest`. `categories` are by id.
  */
 export function composeDiary(day, { categories, nowSec, format }) {
   const { t } = format;
   const [stop, space] = [t('diary.prose.stop'), t('diary.prose.space')];
   const close = (sentence) => (ENDED.test(sentence.slice(-2)) ? sentence : sentence + stop);
+  const runs = findRuns(segmentDay(day, nowSec));
+  const scenes = runs.map((run, index) => tellScene(run, runs[index - 1] ?? [], day, format));
 
-  function tellRun(run) {
+  function tellRun(run, index) {
     const [first, last] = [run[0], run.at(-1)];
-    const blocks = run.map((segment) => segment.block);
     const { title: name, color } = categories[first.block.categoryId];
     const { from, to } = format.ends({ startSec: first.startSec, endSec: last.isGrowing ? null : last.endSec });
-    const sentences = [
-      ...tellTimes(run, day, format),
-      ...blocks.map((block) => block.note),
-      ...tellLinks(blocks, day, format),
-      ...tellMoney(run, day, format),
-    ].filter(Boolean);
+    const notes = run.map(({ block }) => block.note).filter(Boolean);
+    const scene = scenes[index] !== scenes[index - 1] && scenes[index];
+    const sentences = [...tellTimes(run, day, format), scene, tellMoney(run, day, format)].filter(Boolean).map(close);
     return {
       id: first.block.id,
       color,
       lead: close(t(last.isGrowing ? 'diary.prose.liveLead' : 'diary.prose.lead', { from, to, name })),
-      rest: sentences.map((sentence) => space + close(sentence)).join(''),
+      notes,
+      // After notes it begins a line. Otherwise it runs on from the lead.
+      rest: (notes.length ? sentences : ['', ...sentences]).join(space),
     };
   }
 
-  const runs = findRuns(segmentDay(day, nowSec));
-  const blocks = runs.flat().map((segment) => segment.block);
+  const segments = runs.flat();
+  const blocks = segments.map((segment) => segment.block);
+  const felt = segments.map(({ block, startSec, endSec }) => ({
+    emotion: block.emotion,
+    seconds: Math.min(endSec, nowSec) - startSec,
+  }));
   return {
     date: day.date,
+    emotion: meanEmotion(felt),
     paragraphs: runs.map(tellRun),
     links: DIARY_LINK_KINDS.flatMap((kind) => linkedNames(blocks, kind, day.names)),
     photos: blocks.flatMap((block) => block.photos),
   };
 }
 
-export const diaryText = ({ paragraphs }) => paragraphs.map(({ lead, rest }) => lead + rest).join('\n\n');
+export const paragraphText = ({ lead, notes, rest }) =>
+  notes.length ? [lead, ...notes, rest].filter(Boolean).join('\n') : lead + rest;
+
+export const diaryText = ({ paragraphs }) => paragraphs.map(paragraphText).join('\n\n');
 
 const isLeapYear = (year) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
 
-/** The same date in each earlier year back to `firstYear`, the latest first. 29 February may become the 28th. */
+/** In a year without a 29 February, the 28th stands for it, in both directions. */
+function matchingDays(date, year) {
+  const monthAndDay = date.slice(5);
+  if (monthAndDay === '02-29' && !isLeapYear(year)) return ['02-28'];
+  const standsForBoth = monthAndDay === '02-28' && !isLeapYear(Number(date.slice(0, 4)));
+  return standsForBoth && isLeapYear(year) ? ['02-29', '02-28'] : [monthAndDay];
+}
+
+/** The same date in each earlier year back to `firstYear`, the latest first, as { date, years }. */
 export function earlierYears(date, firstYear) {
-  const [thisYear, monthAndDay] = [Number(date.slice(0, 4)), date.slice(4)];
-  return Array.from({ length: thisYear - firstYear }, (_, index) => {
-    const year = thisYear - index - 1;
-    return { date: year + (monthAndDay === '-02-29' && !isLeapYear(year) ? '-02-28' : monthAndDay), years: index + 1 };
-  });
+  const thisYear = Number(date.slice(0, 4));
+  return Array.from({ length: thisYear - firstYear }, (_, index) => index + 1).flatMap((years) =>
+    matchingDays(date, thisYear - years).map((day) => ({ date: `${thisYear - years}-${day}`, years })),
+  );
 }

@@ -1,19 +1,4 @@
-import { addDays } from './dates';
-import { periodAround } from './periods';
 import { sumOf } from './spans';
-
-/** What one point of a chart stands for, at each level that has one. */
-export const POINT_LEVELS = { week: 'day', month: 'day', quarter: 'week', year: 'month' };
-
-/** The periods that a chart has a point for. A week that reaches past the chart's edge is cut there. */
-export function pointPeriods({ level, first, last }, weekStart) {
-  const points = [];
-  for (let date = first; date <= last; date = addDays(points.at(-1).last, 1)) {
-    const point = periodAround(date, POINT_LEVELS[level], weekStart);
-    points.push({ ...point, first: date, last: point.last < last ? point.last : last });
-  }
-  return points;
-}
 
 // Values have six decimals at most, so what lies beyond is the float's own error: 0.1 + 0.2 - 0.3 is 0.
 const total = (values) => Number(sumOf(values, Number).toFixed(6)) || 0;
@@ -33,4 +18,13 @@ export const metricSeries = ({ aggregate }, valuesByPoint) => ({
 export function axisRange(values, fromZero) {
   const known = [...values.filter((value) => value !== null), ...(fromZero ? [0] : [])];
   return { low: Math.min(...known), high: Math.max(...known) };
+}
+
+/** The indexes of the points that have a value. */
+export const knownIndexes = (values) => values.flatMap((value, index) => (value === null ? [] : index));
+
+/** Of those, the one nearest to a `place` across the chart, from 0 to 1. */
+export function nearestKnownIndex(values, place) {
+  const distance = (index) => Math.abs(index + 0.5 - place * values.length);
+  return knownIndexes(values).sort((a, b) => distance(a) - distance(b))[0];
 }

@@ -21,6 +21,19 @@ export function periodAround(date, level, weekStart) {
 /** The period `steps` later, or earlier if negative. */
 export const stepPeriod = ({ level, first }, steps) => periodFrom(addPeriods(first, level, steps), level);
 
+/** What one point of a chart stands for, at each level that has one. */
+export const POINT_LEVELS = { week: 'day', month: 'day', quarter: 'week', year: 'month' };
+
+/** A period as its parts of a shorter `level`. A week that reaches past its edge is cut there. */
+export function splitPeriod({ first, last }, level, weekStart) {
+  const parts = [];
+  for (let date = first; date <= last; date = addDays(parts.at(-1).last, 1)) {
+    const part = periodAround(date, level, weekStart);
+    parts.push({ ...part, first: date, last: part.last < last ? part.last : last });
+  }
+  return parts;
+}
+
 export const isInPeriod = (date, { first, last }) => first <= date && date <= last;
 
 /** From 1 to 4. */

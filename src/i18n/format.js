@@ -1,5 +1,6 @@
 import 'dayjs/locale/zh-cn';
 import { calendarDay } from '../domain/dates';
+import { nearestEmotion } from '../domain/emotion';
 import { decimalsOf, toMajorUnits } from '../domain/money';
 import { Refusal } from '../domain/refusal';
 import { createTimeFormat } from './timeFormat';
@@ -62,6 +63,12 @@ export function createFormat({ t: translate, language, zone, today, locale, cloc
     return formatNumber(currency, options, toMajorUnits(Math.round(amountMinor) || 0, currency));
   }
 
+  /** An emotion or a mean of them: `+1.3`, `0` or `−2`. */
+  function score(value) {
+    const size = Math.round(Math.abs(value) * 10) / 10;
+    return (size ? (value > 0 ? '+' : '−') : '') + number(size);
+  }
+
   const times = createTimeFormat({ t, date, number, zone, today, clockHours, isMonthFirst });
 
   return {
@@ -78,6 +85,9 @@ export function createFormat({ t: translate, language, zone, today, locale, cloc
     date,
     number,
     money,
+    score,
+    /** `Good (+0.8)`. */
+    emotion: (mean) => t('meanEmotion.text', { word: t(`emotions.${nearestEmotion(mean)}`), score: score(mean) }),
     /** A money entry or total, with the sign of its direction. */
     entry: ({ amountMinor, currency, direction }) =>
       (direction === 'income' ? '+' : '−') + money(amountMinor, currency),

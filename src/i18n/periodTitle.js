@@ -11,3 +11,9 @@ export function periodTitle(format, { level, first, last }) {
     year: format.date(last, 'year'),
   });
 }
+
+/** The same in little room, among its neighbours: `We`, `4 Jan`, `Jan`, `Q1` or `2027`. */
+export function periodLabel(format, { level, first }) {
+  if (level === 'quarter') return format.t('period.quarter', { quarter: quarterOf(first) });
+  return format.date(first, { day: 'weekdayLetter', week: 'short', month: 'monthName', year: 'year' }[level]);
+}

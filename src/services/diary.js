@@ -1,8 +1,9 @@
 import { selectFirstStart } from '../db/blocks';
 import { selectCategories } from '../db/categories';
-import { selectDiaryPage, selectSpansWithBlocks, upsertAddendum, upsertGeneratedText } from '../db/diary';
+import { selectDiaryPage, selectGlimpses, upsertAddendum, upsertGeneratedText } from '../db/diary';
 import { MINUTE_SEC } from '../domain/dates';
 import { composeDiary, diaryText, earlierYears } from '../domain/diary';
+import { inWords } from '../domain/diaryProse';
 import { indexById } from '../domain/ids';
 import { withoutNul } from '../domain/text';
 import { dateAt, spanOfDay } from '../domain/zones';
@@ -22,17 +23,29 @@ export async function selectComposedPage(sql, date, setting) {
   return { ...page, addendum: stored.addendum, isStored: diaryText(page) === stored.generatedText };
 }
 
-async function selectOnThisDay(sql, date, { nowSec, zone }) {
+async function selectOnThisDay(sql, date, { categories, nowSec, zone, format }) {
   const firstSec = await selectFirstStart(sql);
   if (firstSec === null) return [];
   // The live block has no end, but has not reached the days to come.
   const today = dateAt(nowSec, zone);
   const days = earlierYears(date, parseInt(dateAt(firstSec, zone), 10)).filter((day) => day.date <= today);
-  const spans = days.map((day) => spanOfDay(day.date, zone));
-  return (await selectSpansWithBlocks(sql, spans)).map((index) => days[index]);
+  if (!days.length) return [];
+  const spans = days.map((day) => ({ ...day, ...spanOfDay(day.date, zone) }));
+  const mostly = (ids) =>
+    format.t('diary.onThisDay.mostly', {
+      names: inWords(
+        ids.map((id) => categories[id].name),
+        format,
+      ),
+    });
+  return (await selectGlimpses(sql, spans, nowSec)).map(({ index, line, categoryIds, photo }) => ({
+    ...days[index],
+    line: line?.replace(/\s+/g, ' ') ?? mostly(categoryIds),
+    photo,
+  }));
 }
 
-/** The page, and as `onThisDay` the same date in those earlier years that have blocks: { date, years }. */
+/** The page, and as `onThisDay` the same date in those earlier years that have blocks: { date, years, line, photo }. */
 export const loadDiary = (env, date, format) =>
   env.db.read(async (sql) => {
     const setting = await selectDiarySetting(sql, env, format);

@@ -1,7 +1,8 @@
 import { countMetricBlocks, hasMisfitValue, selectMetricDefs, selectMetricValues } from '../db/metricDefs';
 import { selectProfile } from '../db/profile';
 import { UNIT_LIMIT } from '../domain/metrics';
-import { metricSeries, pointPeriods } from '../domain/metricSeries';
+import { metricSeries } from '../domain/metricSeries';
+import { POINT_LEVELS, splitPeriod } from '../domain/periods';
 import { Refusal, mustExist, parseFields } from '../domain/refusal';
 import { nameKey, parseFreeName, parseText } from '../domain/text';
 import { spanOfDates } from '../domain/zones';
@@ -12,7 +13,7 @@ import { deleteExisting, deletedStep, savedStep, upsertRecord } from './records'
 export const loadMetricCharts = (env, period) =>
   env.db.read(async (sql) => {
     const { weekStart } = await selectProfile(sql);
-    const periods = pointPeriods(period, weekStart);
+    const periods = splitPeriod(period, POINT_LEVELS[period.level], weekStart);
     const metrics = await selectMetricDefs(sql);
     const spans = periods.map(({ first, last }) => spanOfDates(first, last, env.clock.zone()));
     const values = new Map(metrics.map(({ id }) => [id, periods.map(() => [])]));

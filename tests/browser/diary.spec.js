@@ -39,7 +39,7 @@ test('check 6: three blocks read as three paragraphs, with a chip for Sam and th
   const { name, bytes } = await download({ app, page }, 'Export');
   const { html, pictures } = await readDocument(bytes);
   expect(name).toBe('diary-2026-06-10.docx');
-  expect(html).toMatch(/I was with Sam.*A good day/);
+  expect(html).toMatch(/A good day.*I was with Sam/);
   expect(pictures.map((png) => [png.toString('latin1', 1, 4), png.readUInt32BE(16)])).toEqual([['PNG', 40]]);
 
   await app.tap('Sam');
@@ -56,13 +56,31 @@ test('an earlier year opens from On this day, in the Ledger too, and each day ke
   });
   await expect(app.text('Nothing was recorded this day.')).toBeVisible();
   await app.field('Addendum').fill('Now');
-  await app.tap('Monday 10 June 2024, 2 years earlier');
+  await app.tap('Monday 10 June 2024, 2 years earlier, Mostly Work');
   await expect(paragraphs(page)).toHaveText(['From 09:00 to 10:00, Work.']);
   await expect(app.field('Addendum')).toHaveValue('');
   await app.tap('Ledger', 'tab');
   await expect(app.control(/^Work, 09:00 to 10:00/)).toBeVisible();
   await page.goto('/diary');
   await expect(app.field('Addendum')).toHaveValue('Now');
+});
+
+test('the keeper’s words come first in a box that grows, and Word’s periods hold the page', async ({ app, page }) => {
+  await app.launch({
+    url: '/diary',
+    seed: (ledger) => ledger.addBlock('Work', '2024-06-10 09:00', '2024-06-10 10:00', { emotion: 1 }),
+  });
+  await app.tap(/^Monday 10 June 2024/);
+  await expect(app.control('How the day felt: Good (+1), from 1 block', 'group')).toBeVisible();
+  const box = app.field('Addendum');
+  await box.fill('A line that is long enough to wrap on a phone, and then some.\n'.repeat(8));
+  expect(await box.evaluate((area) => area.scrollHeight - area.clientHeight)).toBeLessThanOrEqual(1);
+  expect((await box.boundingBox()).y).toBeLessThan((await paragraphs(page).boundingBox()).y);
+  await app.tap('Export to Word');
+  await app.tap('This week', 'radio');
+  await expect(app.field('To')).toHaveValue('2024-06-16');
+  await app.tap('This month', 'radio');
+  await expect(app.field('From')).toHaveValue('2024-06-01');
 });
 
 test('check 11: a week exports as one row per block, with start, end, category, note and money', async ({

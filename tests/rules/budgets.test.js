@@ -1,5 +1,5 @@
 import { budgetProgress, budgetToDraft } from '../../src/domain/budgets';
-import { deleteBudget, loadBudgets, saveBudgetDraft } from '../../src/services/budgets';
+import { deleteBudget, loadBudgets, loadPastPeriods, saveBudgetDraft } from '../../src/services/budgets';
 import { saveCategory } from '../../src/services/categories';
 import { saveUpkeep } from '../../src/services/items';
 import { saveOwner } from '../../src/services/profile';
@@ -35,6 +35,30 @@ test.each([
   await addBudget();
   await spend({ amountMinor });
   expect(await progress()).toMatchObject([{ state, percent }]);
+});
+
+test('a budget of at least so much is short until it is met, and never warns', async () => {
+  await addTimeBudget({ hours: '5', isAtLeast: true });
+  await ledger.addBlock('Reading', '09:00', null);
+  const [budget] = await loadBudgets(ledger.env);
+  expect(['13:59:59', '14:00', '18:00'].map((time) => budgetProgress(budget, at(time)).state)).toEqual([
+    'short',
+    'met',
+    'met',
+  ]);
+  expect(budgetToDraft(budget, typing).isAtLeast).toBe(true);
+});
+
+test('finished periods since the ledger began are met or missed, and the exact amount meets both aims', async () => {
+  const budgets = [await addTimeBudget({ hours: '2' }), await addTimeBudget({ hours: '2', isAtLeast: true })];
+  const verdicts = async ({ id }) =>
+    (await loadPastPeriods(ledger.env, id)).map((past) => [past.period.first, past.isMet]);
+  expect(await verdicts(budgets[0])).toEqual([]);
+  await ledger.addBlock('Reading', '2026-05-20 09:00', '2026-05-20 12:00');
+  await ledger.addBlock('Reading', '2026-06-07 22:00', '2026-06-08 01:00');
+  const weeks = (...areMet) => ['2026-05-18', '2026-05-25', '2026-06-01'].map((first, index) => [first, areMet[index]]);
+  expect(await verdicts(budgets[0])).toEqual(weeks(false, true, true));
+  expect(await verdicts(budgets[1])).toEqual(weeks(true, false, true));
 });
 
 test('only expenses in the budget’s own currency count, whatever the profile’s becomes', async () => {

@@ -1,6 +1,6 @@
 import { updateRecord } from '../../src/db/rows';
-import { pointPeriods } from '../../src/domain/metricSeries';
-import { periodAround } from '../../src/domain/periods';
+import { nearestKnownIndex } from '../../src/domain/metricSeries';
+import { periodAround, splitPeriod } from '../../src/domain/periods';
 import { redoSteps, undoSteps } from '../../src/services/history';
 import { splitBlock } from '../../src/services/ledgerEdits';
 import { deleteMetric, loadMetricBlockCount, loadMetricCharts, saveMetricDef } from '../../src/services/metrics';
@@ -136,8 +136,12 @@ describe('metrics', () => {
     expect((await ledger.blocks()).map((block) => block.metrics.length)).toEqual([2, 4, 2, 2]);
   });
 
+  test('a tap on a chart finds the nearest value, and 0 is one', () => {
+    expect([0, 0.45, 0.55, 1].map((place) => nearestKnownIndex([null, 0, null, 4, null], place))).toEqual([1, 1, 3, 3]);
+  });
+
   test('a quarter’s weeks are cut at its edges', () => {
-    const weeks = pointPeriods(periodAround(TODAY, 'quarter'), 1);
+    const weeks = splitPeriod(periodAround(TODAY, 'quarter'), 'week', 1);
     expect(weeks).toHaveLength(14);
     expect([weeks[0], weeks.at(-1)]).toMatchObject([
       { first: '2026-04-01', last: '2026-04-05' },

@@ -48,6 +48,7 @@ async function exportRange(first, last = first, progress) {
 test('a day has its heading, paragraphs, names, photos, addendum and reflections', async () => {
   await ledger.addBlock('Work', '09:00', '11:30', {
     note: AWKWARD,
+    emotion: -1,
     links: [await ledger.addNamed('person', 'Sam & <Co>')],
     photos: [{ path: 'photos/blue.png' }, { path: 'photos/lost.jpg' }],
   });
@@ -63,11 +64,12 @@ test('a day has its heading, paragraphs, names, photos, addendum and reflections
     '<header>Diary</header>',
     '<aside>10 Jun 2026 · exported 10 Jun 2026 18:00</aside>',
     '<h1>Wednesday 10 June 2026</h1>',
-    '<p><strong>From 09:00 to 11:30, Work.</strong> =1+1, "a" &lt;b&gt; &amp; 图<br />😀 I was with Sam &amp; &lt;Co&gt;.</p>',
-    '<p><strong>People: </strong>Sam &amp; &lt;Co&gt;</p>',
-    '<p><img alt="Photo 1 of 2" src="image/png" /> [Photo missing]</p>',
-    '<h2>Addendum</h2>',
+    '<p><strong>How the day felt: </strong>Low (−1)</p>',
     '<p>One<br />\ttwo</p>',
+    '<p><img alt="Photo 1 of 2" src="image/png" /> [Photo missing]</p>',
+    '<p><strong>From 09:00 to 11:30, Work.</strong><br />=1+1, "a" &lt;b&gt; &amp; 图<br />😀<br />' +
+      'I was with Sam &amp; &lt;Co&gt; and felt low.</p>',
+    '<p><strong>People: </strong>Sam &amp; &lt;Co&gt;</p>',
     '<h2>KISS</h2>',
     '<p><strong>Keep?</strong><br />Walks</p>',
   ]);
@@ -85,7 +87,7 @@ test('a range keeps a day with only an addendum, skips empty days, and stores a 
     'Monday 8 June 2026',
     'Tuesday 9 June 2026',
   ]);
-  expect(html).toContain('<p>Nothing was recorded this day.</p><h2>Addendum</h2><p>Long ago</p>');
+  expect(html).toContain('<p>Long ago</p><p>Nothing was recorded this day.</p>');
   expect(pictures).toHaveLength(2);
   expect(Object.keys(entries).filter((name) => name.includes('media'))).toHaveLength(1);
   await expect(exportRange('2020-01-02', '2026-06-07')).rejects.toMatchObject(refusal('export.errors.empty'));

@@ -53,7 +53,7 @@ test('an addendum that cannot be saved is kept and reported, and the page is sto
   await screen.findByText('From 09:00 to 11:30, Work.');
   await wait();
   expect(ledger.handle.raw.prepare('SELECT generated_text FROM generated_pages').pluck().all()).toEqual([
-    'From 09:00 to 11:30, Work. Plans.',
+    'From 09:00 to 11:30, Work.\nPlans',
   ]);
   const writes = [];
   phone.database.beforeStatement = (text) => {
@@ -114,7 +114,7 @@ test('the Word file goes to the share sheet, with its photo and what was just ty
   await tap('Export');
   expect(phone.shared).toMatchObject([{ mimeType: expect.stringMatching(/wordprocessingml\.document$/) }]);
   expect(exportedFiles()).toEqual(['diary-2026-06-10.docx']);
-  expect(strFromU8(sharedEntries()['word/document.xml'])).toMatch(/Plans[^]*Last words/);
+  expect(strFromU8(sharedEntries()['word/document.xml'])).toMatch(/Last words[^]*Plans/);
   expect(strFromU8(sharedEntries()['word/media/picture1.png'].subarray(1, 4))).toBe('PNG');
 });
 

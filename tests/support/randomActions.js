@@ -139,7 +139,7 @@ async function saveItem({ env, perhapsId, word, note, photo }) {
 
 function saveBudget({ env, chance, anyId, perhapsId, word }) {
   const [scopeType, table] = chance.pick(Object.entries({ category: 'categories', tag: 'tags' }));
-  const limit = { kind: 'money', period: 'week', amount: '100', currency: 'EUR' };
+  const limit = { kind: 'money', period: 'week', amount: '100', currency: 'EUR', isAtLeast: table === 'tags' };
   const draft = { id: perhapsId('budgets'), name: word(), scopeType, scopeId: anyId(table), ...limit };
   return budgets.saveBudgetDraft(env, draft, '.');
 }

@@ -28,7 +28,7 @@ const limitPart = (form, name) => ({
 
 function LimitField({ form }) {
   const { t } = useFormat();
-  const field = { label: t('budget.limit'), error: form.errors.limit };
+  const field = { label: t(form.values.isAtLeast ? 'budget.goal' : 'budget.limit'), error: form.errors.limit };
   if (form.values.kind === 'money') {
     const currency = limitPart(form, 'currency');
     return (
@@ -88,6 +88,14 @@ function BudgetSheet({ budget, close }) {
     >
       <TextField label={t('common.name')} limit={TEXT_LIMITS.name} autoFocus={!budget} {...form.field('name')} />
       {choices('kind', BUDGET_KINDS)}
+      <Choices
+        label={t('budget.aim')}
+        options={[
+          { value: false, title: t('budget.atMost') },
+          { value: true, title: t('budget.atLeast') },
+        ]}
+        {...limitPart(form, 'isAtLeast')}
+      />
       <LimitField form={form} />
       {choices('period', PERIOD_LEVELS)}
       <ScopeFields form={form} />

@@ -6,8 +6,8 @@ import { holdDay, releaseDay } from '../../store/selectedDay';
 import { useToday } from '../../store/ticker';
 import { useBrowserExits } from '../common/browserExits';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { TextField } from '../common/TextField';
+import { Field } from '../common/Field';
+import { GrowingBox } from '../common/GrowingBox';
 
 /** While it is written in, midnight does not turn the page. The page then stays until the keeper leaves it. */
 export function Addendum({ page }) {
@@ -16,26 +16,27 @@ export function Addendum({ page }) {
   const { value, isUnsaved, error, onChange, save } = useAddendum(page);
   useBrowserExits(isUnsaved);
   useFocusEffect(useCallback(() => releaseDay, []));
+  const label = t('diary.addendum.label');
   return (
-    <Card>
-      <TextField
-        multiline
-        label={t('diary.addendum.label')}
-        placeholder={t('diary.addendum.placeholder')}
-        hint={t('diary.addendum.hint')}
-        value={value}
-        error={error}
-        onFocus={() => holdDay(page.date)}
-        onChange={(text) => {
-          holdDay(page.date);
-          onChange(text);
-        }}
-        onBlur={() => {
-          if (page.date === today) releaseDay();
-          save();
-        }}
-      />
+    <>
+      <Field label={label} hint={t('diary.addendum.hint')} error={error}>
+        <GrowingBox
+          label={label}
+          placeholder={t('diary.addendum.placeholder')}
+          value={value}
+          isInvalid={Boolean(error)}
+          onFocus={() => holdDay(page.date)}
+          onChange={(text) => {
+            holdDay(page.date);
+            onChange(text);
+          }}
+          onBlur={() => {
+            if (page.date === today) releaseDay();
+            save();
+          }}
+        />
+      </Field>
       {error && <Button small kind="soft" title={t('common.retry')} onPress={save} />}
-    </Card>
+    </>
   );
 }

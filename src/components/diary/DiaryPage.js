@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useFormat } from '../../hooks/useFormat';
 import { openOverlay } from '../../store/overlays';
+import { MeanEmotion } from '../chart/MeanEmotion';
 import { Button } from '../common/Button';
+import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { FieldScroll } from '../common/keyboard';
 import { Across } from '../common/Layout';
@@ -18,9 +20,15 @@ const PHOTO_SIZE = 112;
 
 export function DiaryPage({ page }) {
   const { t } = useFormat();
-  const { date, links } = page;
+  const { date, emotion, links } = page;
   return (
     <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
+      <Card>
+        {emotion && <MeanEmotion label={t('diary.emotion')} emotion={emotion} />}
+        <Addendum page={page} />
+      </Card>
+      <PhotoStrip photos={page.photos} size={PHOTO_SIZE} />
+      <DayReflections date={date} />
       <Prose paragraphs={page.paragraphs} />
       {links.length > 0 && (
         <Across wrap>
@@ -29,9 +37,6 @@ export function DiaryPage({ page }) {
           ))}
         </Across>
       )}
-      <PhotoStrip photos={page.photos} size={PHOTO_SIZE} />
-      <Addendum page={page} />
-      <DayReflections date={date} />
       <OnThisDay days={page.onThisDay} />
       <Button
         kind="quiet"

@@ -1,14 +1,42 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { RADIUS, themedStyles, wash } from '../../theme';
 import { Blank } from '../common/Blank';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { FILL } from '../common/Layout';
+import { Down, FILL } from '../common/Layout';
 import { Txt } from '../common/Txt';
 
-/** A day's paragraphs, each beside a line in its category's colour. */
+/** Beside a line in its category's colour. What the app wrote is quiet, so that the keeper's notes stand out. */
+function Paragraph({ color, lead, notes, rest }) {
+  const styles = useStyles();
+  const told = rest ? (
+    <Txt color="muted" selectable>
+      {rest}
+    </Txt>
+  ) : null;
+  return (
+    <View role="listitem" style={styles.paragraph}>
+      <View style={[styles.line, { backgroundColor: color }]} />
+      <Down gap={6} style={FILL}>
+        <Txt selectable>
+          <Txt variant="strong">{lead}</Txt>
+          {!notes.length && told}
+        </Txt>
+        {notes.map((note, index) => (
+          <Txt key={index} variant="field" selectable style={styles.note}>
+            {note}
+          </Txt>
+        ))}
+        {notes.length > 0 && told}
+      </Down>
+    </View>
+  );
+}
+
 export function Prose({ paragraphs }) {
+  const styles = useStyles();
   const { t } = useFormat();
   if (!paragraphs.length) {
     return (
@@ -21,21 +49,22 @@ export function Prose({ paragraphs }) {
   }
   return (
     <Card role="list" aria-label={t('tabs.diary')} style={styles.page}>
-      {paragraphs.map(({ id, color, lead, rest }) => (
-        <View key={id} role="listitem" style={styles.paragraph}>
-          <View style={[styles.line, { backgroundColor: color }]} />
-          <Txt variant="field" selectable style={FILL}>
-            <Txt variant="value">{lead}</Txt>
-            {rest}
-          </Txt>
-        </View>
+      {paragraphs.map((paragraph) => (
+        <Paragraph key={paragraph.id} {...paragraph} />
       ))}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  page: { paddingVertical: 20, gap: 16 },
+const useStyles = themedStyles((colors) => ({
+  page: { paddingVertical: 20, gap: 14 },
   paragraph: { flexDirection: 'row', gap: 12 },
   line: { width: 4, borderRadius: 2, marginVertical: 2 },
-});
+  note: {
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: RADIUS.small,
+    overflow: 'hidden',
+    backgroundColor: wash(colors.plum, 0.1),
+  },
+}));

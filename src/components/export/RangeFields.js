@@ -7,14 +7,17 @@ import { DateField } from '../common/DateField';
 
 const LEVELS = ['week', 'month', 'year'];
 
-/** A form's `first` and `last` date, under shortcuts: one `day` if given, the present periods, and the whole `extent`. */
+/** A form's `first` and `last` date, under shortcuts: one `day` if given, the periods around it or today, and the whole `extent`. */
 export function RangeFields({ form, day, extent }) {
   const { t } = useFormat();
   const today = useToday();
   const { weekStart } = useOwner();
   const ranges = [
     day && { title: t('export.range.day'), ...day },
-    ...LEVELS.map((level) => ({ title: t(`period.current.${level}`), ...periodAround(today, level, weekStart) })),
+    ...LEVELS.map((level) => ({
+      title: t(`period.current.${level}`),
+      ...periodAround(day?.first ?? today, level, weekStart),
+    })),
     extent && { title: t('export.range.all'), ...extent },
   ].filter(Boolean);
   return (

@@ -1,6 +1,9 @@
+import { useState } from 'react';
+import { knownIndexes } from '../../domain/metricSeries';
 import { runAction } from '../../hooks/actions';
 import { callService } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { periodTitle } from '../../i18n/periodTitle';
 import { deleteMetric, loadMetricBlockCount } from '../../services/metrics';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
@@ -29,15 +32,58 @@ async function askAndDelete({ id, name }, t) {
   return confirmDelete(name, message, () => runAction(deleteMetric, id));
 }
 
+/** The chart, over the value of one of its points: at first the latest. */
+function Series({ metric }) {
+  const format = useFormat();
+  const { t } = format;
+  const { name, aggregate, points, periods } = metric;
+  const [picked, setPicked] = useState(null);
+  const known = knownIndexes(points);
+  const chosen = known.includes(picked) ? picked : known.at(-1);
+  const dateName = (date) => format.date(date, periods[0].level === 'month' ? 'monthName' : 'short');
+  const figureAt = (index) => figureWithUnit(metric, points[index], format);
+  const spoken = known.map((index) => `${dateName(periods[index].first)} ${figureAt(index)}`);
+  function arrow(icon, key, step) {
+    const next = known[known.indexOf(chosen) + step];
+    return (
+      <IconButton
+        repeats
+        icon={icon}
+        color="plum"
+        label={t(key, { name })}
+        disabled={next === undefined}
+        onPress={() => setPicked(next)}
+      />
+    );
+  }
+  return (
+    <>
+      <MetricPlot
+        values={points}
+        asBars={aggregate === 'sum'}
+        show={(figure) => figureText(metric, figure, format)}
+        ends={[periods[0].first, periods.at(-1).last].map(dateName)}
+        summary={t('metricChart.summary', { name, points: format.list(spoken) })}
+        chosen={chosen}
+        onChoose={setPicked}
+      />
+      <Across gap={0}>
+        <Down gap={0} accessible aria-live="polite" style={FILL}>
+          <Txt variant="label">{periodTitle(format, periods[chosen])}</Txt>
+          <Txt variant="value">{figureAt(chosen)}</Txt>
+        </Down>
+        {arrow('chevron-back', 'metricChart.earlier', -1)}
+        {arrow('chevron-forward', 'metricChart.later', 1)}
+      </Across>
+    </>
+  );
+}
+
 /** A metric with its series, from `loadMetricCharts`. */
 export function MetricCard({ metric }) {
   const format = useFormat();
   const { t } = format;
-  const { name, aggregate, overall, points, periods } = metric;
-  const dateName = (date) => format.date(date, periods[0].level === 'month' ? 'monthName' : 'short');
-  const spoken = points.flatMap((figure, index) =>
-    figure === null ? [] : `${dateName(periods[index].first)} ${figureWithUnit(metric, figure, format)}`,
-  );
+  const { name, aggregate, overall, periods } = metric;
   return (
     <Card>
       <Across>
@@ -58,15 +104,7 @@ export function MetricCard({ metric }) {
           onPress={() => editMetric(metric, { onDelete: () => askAndDelete(metric, t) })}
         />
       </Across>
-      {overall !== null && (
-        <MetricPlot
-          values={points}
-          asBars={aggregate === 'sum'}
-          show={(figure) => figureText(metric, figure, format)}
-          ends={[periods[0].first, periods.at(-1).last].map(dateName)}
-          summary={t('metricChart.summary', { name, points: format.list(spoken) })}
-        />
-      )}
+      {overall !== null && <Series key={periods[0].first + periods.at(-1).last} metric={metric} />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
-import { Fragment } from 'react';
+import { Fragment, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
-import { axisRange } from '../../domain/metricSeries';
+import { axisRange, knownIndexes, nearestKnownIndex } from '../../domain/metricSeries';
 import { useColors } from '../../theme';
 import { Across, FILL } from '../common/Layout';
 import { Txt } from '../common/Txt';
@@ -19,10 +19,13 @@ const axisText = (text) => (
 );
 
 /**
- * `values` as bars from zero or as dots on a line, which breaks where one is null. `show` words a figure of the axis,
- * and `ends` are its first and last date. Screen readers get `summary` instead of the picture.
+ * `values` as bars from zero or as dots on a line, which passes over those that are null. `show` words a figure of
+ * the axis, and `ends` are its first and last date. The `chosen` index is marked, and a tap chooses the nearest.
+ * Screen readers get `summary` instead of the picture.
  */
-export function MetricPlot({ values, asBars, show, ends, summary }) {
+export function MetricPlot({ values, asBars, show, ends, summary, chosen, onChoose }) {
+  const width = useRef(1);
+  const known = knownIndexes(values);
   const colors = useColors();
   const { low, high } = axisRange(values, asBars);
   const isFlat = low === high;
@@ -35,14 +38,14 @@ export function MetricPlot({ values, asBars, show, ends, summary }) {
     return <Rect {...place} width={x(BAR_SHARE)} height={height} rx={MIN_BAR} fill={colors.plumFill} />;
   }
   function dot(value, index) {
-    const previous = values[index - 1] ?? null;
+    const previous = known[known.indexOf(index) - 1];
     const here = { x2: x(index + 0.5), y2: y(value) };
     return (
       <>
-        {previous !== null && (
-          <Line x1={x(index - 0.5)} y1={y(previous)} {...here} stroke={colors.plumFill} strokeWidth={2} />
+        {previous !== undefined && (
+          <Line x1={x(previous + 0.5)} y1={y(values[previous])} {...here} stroke={colors.plumFill} strokeWidth={2} />
         )}
-        <Circle cx={here.x2} cy={here.y2} r={3.5} fill={colors.plumFill} />
+        <Circle cx={here.x2} cy={here.y2} r={index === chosen ? 5.5 : 3.5} fill={colors.plumFill} />
       </>
     );
   }
@@ -53,7 +56,14 @@ export function MetricPlot({ values, asBars, show, ends, summary }) {
         {axisText(show(high))}
         {!isFlat && axisText(show(low))}
       </View>
-      <View style={FILL}>
+      <View
+        style={[FILL, styles.touched]}
+        onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={({ nativeEvent }) =>
+          onChoose(nearestKnownIndex(values, nativeEvent.locationX / width.current))
+        }
+      >
         <Svg width="100%" height={HEIGHT}>
           {[...new Set([high, low, ...(low < 0 && high > 0 ? [0] : [])])].map((level) => (
             <Line
@@ -65,8 +75,16 @@ export function MetricPlot({ values, asBars, show, ends, summary }) {
               stroke={level ? colors.hairline : colors.outline}
             />
           ))}
-          {values.map((value, index) => (
-            <Fragment key={index}>{value !== null && (asBars ? bar : dot)(value, index)}</Fragment>
+          <Line
+            x1={x(chosen + 0.5)}
+            x2={x(chosen + 0.5)}
+            y1={0}
+            y2={HEIGHT}
+            stroke={colors.outline}
+            strokeDasharray="3"
+          />
+          {known.map((index) => (
+            <Fragment key={index}>{(asBars ? bar : dot)(values[index], index)}</Fragment>
           ))}
         </Svg>
         <Across style={styles.ends}>
@@ -81,6 +99,8 @@ export function MetricPlot({ values, asBars, show, ends, summary }) {
 const styles = StyleSheet.create({
   plot: { alignItems: 'flex-start' },
   axis: { height: HEIGHT, maxWidth: '35%', alignItems: 'flex-end', justifyContent: 'space-between' },
+  // So that a touch's place is measured from this view, and not from a bar.
+  touched: { pointerEvents: 'box-only' },
   flat: { justifyContent: 'center' },
   ends: { justifyContent: 'space-between' },
 });

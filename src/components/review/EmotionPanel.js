@@ -31,17 +31,12 @@ function axisLabels({ period, span, emotion }, format) {
     .map(({ at, date }) => ({ at, label: format.date(date, style) }));
 }
 
-function signed(value, format) {
-  const size = Math.round(Math.abs(value) * 10) / 10;
-  return (size ? (value > 0 ? '+' : '−') : '') + format.number(size);
-}
-
 function Marked({ side, points }) {
   const format = useFormat();
   const title = format.t(`review.${side}`);
   const lines = points.map(({ date, fromSec, category, value }) => [
     date ? format.date(date, 'weekday') : `${format.time(fromSec)} ${category}`,
-    signed(value, format),
+    format.score(value),
   ]);
   const spoken = `${title}: ${format.list(lines.map((line) => line.join(' ')))}`;
   return (
@@ -67,12 +62,12 @@ export function EmotionPanel({ review }) {
   const { t } = format;
   const { points, peaks, valleys } = review.emotion;
   const values = points.map(({ value }) => value).filter((value) => value !== null);
-  const [low, high] = [Math.min, Math.max].map((pick) => signed(pick(...values), format));
+  const [low, high] = [Math.min, Math.max].map((pick) => format.score(pick(...values)));
   return (
     <Panel title={t('block.emotion')} emptyMessage={!values.length && t('review.empty.emotion')}>
       <LineChart
         {...review.emotion}
-        ticks={SCALE.map((value) => ({ value, label: signed(value, format) }))}
+        ticks={SCALE.map((value) => ({ value, label: format.score(value) }))}
         labels={axisLabels(review, format)}
         summary={t('review.emotionRange', { low, high })}
       />

@@ -18,7 +18,14 @@ import { DOCUMENT_TYPE, addBody, addDocumentParts, paragraph, textRun } from './
 const DAYS_PER_PHOTO = 40;
 
 const plain = (text, styleId) => paragraph(textRun(text), styleId);
-const led = (lead, rest) => paragraph(textRun(lead, { bold: true }) + textRun(rest));
+const led = (lead, rest) => paragraph(textRun(lead, 'bold') + textRun(rest));
+const ownWords = (text) => textRun(text, 'shaded');
+
+function proseXml({ lead, notes, rest }) {
+  if (!notes.length) return led(lead, rest);
+  const lines = [textRun(lead, 'bold'), ...notes.map(ownWords), textRun(rest)];
+  return paragraph(lines.filter(Boolean).join(textRun('\n')));
+}
 
 /** The dates of a range that may have something to tell. None if nothing in it does. */
 async function selectDatesToTell(sql, env, range) {
@@ -42,7 +49,7 @@ function reflectionXml(reflection) {
   return plain(reflection.templateName, 'Heading2') + answers.join('');
 }
 
-function dayXml({ date, paragraphs, links, photos, ...page }, reflections, { album, format }) {
+function dayXml({ date, emotion, paragraphs, links, photos, ...page }, reflections, { album, format }) {
   const { t } = format;
   const addendum = page.addendum.trim();
   if (!paragraphs.length && !addendum && !reflections.length) return '';
@@ -51,11 +58,12 @@ function dayXml({ date, paragraphs, links, photos, ...page }, reflections, { alb
   );
   return [
     plain(format.date(date, 'long'), 'Heading1'),
-    paragraphs.length ? '' : plain(t('diary.empty')),
-    ...paragraphs.map(({ lead, rest }) => led(lead, rest)),
-    ...namesXml(links, format),
+    emotion ? led(t('export.word.emotion'), format.emotion(emotion.mean)) : '',
+    addendum ? paragraph(ownWords(addendum)) : '',
     pictures.length ? paragraph(pictures.join(textRun(' '))) : '',
-    addendum ? plain(t('diary.addendum.label'), 'Heading2') + plain(addendum) : '',
+    paragraphs.length ? '' : plain(t('diary.empty')),
+    ...paragraphs.map(proseXml),
+    ...namesXml(links, format),
     ...reflections.map(reflectionXml),
   ].join('');
 }

@@ -45,13 +45,16 @@ const CLOSING =
 
 const TEXT = '<w:t xml:space="preserve">';
 
-/** A run of text, with its line breaks and tabs. Other control characters are left out. */
-export function textRun(text, { bold = false } = {}) {
+// Shading and not italics, which Chinese type does not have.
+const LOOKS = { bold: '<w:b/>', shaded: '<w:shd w:val="clear" w:color="auto" w:fill="F4EDF1"/>' };
+
+/** A run of text, with its line breaks and tabs. Other control characters are left out. `look` is a key of LOOKS. */
+export function textRun(text, look) {
   if (!text) return '';
   const content = escapeXml(text)
     .replace(/\r\n|[\n\r\v\f\t]/g, (gap) => `</w:t>${gap === '\t' ? '<w:tab/>' : '<w:br/>'}${TEXT}`)
     .replace(UNWRITABLE, '');
-  return `<w:r>${bold ? '<w:rPr><w:b/></w:rPr>' : ''}${TEXT}${content}</w:t></w:r>`;
+  return `<w:r>${look ? `<w:rPr>${LOOKS[look]}</w:rPr>` : ''}${TEXT}${content}</w:t></w:r>`;
 }
 
 export const paragraph = (runs, styleId) =>

@@ -1,7 +1,8 @@
 export default {
   diary: {
     empty: 'Nothing was recorded this day.',
-    // A sentence gets its `stop` afterwards, since a name or a note may bring its own.
+    emotion: 'How the day felt',
+    // A sentence gets its `stop` afterwards, since a name may bring its own.
     prose: {
       stop: '.',
       space: ' ',
@@ -12,11 +13,23 @@ export default {
       ended: 'It went on until {{time}} on {{date}}',
       goesOn: 'It is still going on',
       clocksChanged: 'The clocks changed in between',
-      person: 'I was with {{names}}',
-      place: 'I was at {{names}}',
-      item: 'I used {{names}}',
-      expense: 'I spent {{amounts}}',
-      income: 'I received {{amounts}}',
+      scene: 'I {{clauses}}',
+      money: 'I {{clauses}}',
+      pause: ', ',
+      andAlso: ' and ',
+      andAtLast: ', and ',
+      with: 'was with {{people}}',
+      at: 'was at {{places}}',
+      withAt: 'was with {{people}} at {{places}}',
+      again: '{{clause}} again',
+      used: 'used {{items}}',
+      usedOwn: 'used my {{items}}',
+      felt: 'felt {{feeling}}',
+      stillFelt: 'still felt {{feeling}}',
+      then: ', then ',
+      feelings: { '-2': 'awful', '-1': 'low', 0: 'all right', 1: 'good', 2: 'great' },
+      expense: 'spent {{amounts}}',
+      income: 'received {{amounts}}',
       detailed: '{{amount}} ({{details}})',
       upkeep: 'upkeep of {{name}}',
       dated: 'dated {{date}}',
@@ -29,6 +42,7 @@ export default {
     },
     onThisDay: {
       title: 'On this day',
+      mostly: 'Mostly {{names}}',
       none: 'Earlier years appear here once they have blocks on this date.',
       years_one: '{{count}} year earlier',
       years_other: '{{count}} years earlier',
@@ -56,6 +70,7 @@ export default {
     word: {
       action: 'Export to Word',
       about: '{{dates}} · exported {{time}}',
+      emotion: 'How the day felt: ',
       person: 'People: ',
       place: 'Places: ',
       item: 'Items: ',

@@ -20,6 +20,11 @@ export default {
       blocks: 'No block of this period has it any more. Go back to the ranking.',
     },
   },
+  meanEmotion: {
+    text: '{{word}} ({{score}})',
+    blocks_one: 'from {{count, number}} block',
+    blocks_other: 'from {{count, number}} blocks',
+  },
   period: {
     current: { day: 'Today', week: 'This week', month: 'This month', quarter: 'This quarter', year: 'This year' },
     range: '{{first}} to {{last}}',
@@ -27,6 +32,7 @@ export default {
     levels: { day: 'Day', week: 'Week', month: 'Month', quarter: 'Quarter', year: 'Year' },
     previous: 'Previous period',
     next: 'Next period',
+    quarter: 'Q{{quarter}}',
     titles: {
       day: '{{day}}',
       week: '{{first}} – {{last}}',

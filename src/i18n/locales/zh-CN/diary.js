@@ -1,6 +1,7 @@
 export default {
   diary: {
     empty: '这一天没有记录。',
+    emotion: '这一天的心情',
     prose: {
       stop: '。',
       space: '',
@@ -11,9 +12,21 @@ export default {
       ended: '一直持续到{{date}} {{time}}',
       goesOn: '到现在还在继续',
       clocksChanged: '其间时钟调整过',
-      person: '与{{names}}在一起',
-      place: '地点在{{names}}',
-      item: '用了{{names}}',
+      scene: '我{{clauses}}',
+      money: '{{clauses}}',
+      pause: '，',
+      andAlso: '，',
+      andAtLast: '，',
+      with: '跟{{people}}在一起',
+      at: '在{{places}}',
+      withAt: '跟{{people}}在{{places}}',
+      again: '又{{clause}}',
+      used: '用了{{items}}',
+      usedOwn: '用了{{items}}',
+      felt: '心情{{feeling}}',
+      stillFelt: '心情依然{{feeling}}',
+      then: '，后来',
+      feelings: { '-2': '很差', '-1': '有些低落', 0: '平静', 1: '不错', 2: '很好' },
       expense: '花了 {{amounts}}',
       income: '收入 {{amounts}}',
       detailed: '{{amount}}（{{details}}）',
@@ -28,6 +41,7 @@ export default {
     },
     onThisDay: {
       title: '那年今日',
+      mostly: '主要是{{names}}',
       none: '往年的这一天有记录时，会显示在这里。',
       years: '{{count}} 年前',
     },
@@ -53,6 +67,7 @@ export default {
     word: {
       action: '导出为 Word',
       about: '{{dates}} · 导出于 {{time}}',
+      emotion: '这一天的心情：',
       person: '人物：',
       place: '地点：',
       item: '物品：',

@@ -20,6 +20,10 @@ export default {
       blocks: '这段时间已没有相关的时间块，请返回排行。',
     },
   },
+  meanEmotion: {
+    text: '{{word}}（{{score}}）',
+    blocks: '来自 {{count, number}} 个时间块',
+  },
   period: {
     current: { day: '今天', week: '本周', month: '本月', quarter: '本季度', year: '今年' },
     range: '{{first}}至{{last}}',
@@ -27,6 +31,7 @@ export default {
     levels: { day: '日', week: '周', month: '月', quarter: '季度', year: '年' },
     previous: '上一周期',
     next: '下一周期',
+    quarter: '{{quarter}}季度',
     titles: {
       day: '{{day}}',
       week: '{{first}}–{{last}}',
