@@ -15,7 +15,7 @@ export default function MetricsRoute() {
   const [choice, setChoice] = useState({ level: 'month', date: null });
   const period = usePeriod(choice);
   const query = useScreenQuery(loadMetricCharts, period);
-  const pager = <PeriodPager period={period} onChange={setChoice} levels={Object.keys(POINT_LEVELS)} />;
+  const pager = <PeriodPager choice={choice} onChange={setChoice} levels={Object.keys(POINT_LEVELS)} />;
   return (
     <ToolScreen title={t('studio.tools.metrics')} addLabel={t('block.add.metric')} onAdd={() => editMetric()}>
       <ToolList

@@ -2,6 +2,8 @@ import { TABLE_OF } from './rows';
 import { ENDED_SECONDS } from './spans';
 import { linkedTime } from './usage';
 
+const NEVER_SEC = Number.MAX_SAFE_INTEGER;
+
 /** People or places from A to Z, after the one with `searchKey` and `id`, each with its `usage`. */
 export const selectNamesAfter = (sql, kind, { searchKey, id }, limit, nowSec) =>
   sql.all(
@@ -9,6 +11,19 @@ export const selectNamesAfter = (sql, kind, { searchKey, id }, limit, nowSec) =>
        SELECT id, name, search_key FROM ${TABLE_OF[kind]} WHERE (search_key, id) > (:searchKey, :id)
        ORDER BY search_key, id LIMIT :limit) page`,
     { searchKey, id, limit, nowSec },
+  );
+
+/** The same by their last block, the latest first and those in none last, after the one with `seenSec`. */
+export const selectSeenAfter = (sql, kind, { seenSec = NEVER_SEC, searchKey, id }, limit, nowSec) =>
+  sql.all(
+    `WITH seen AS MATERIALIZED (
+       SELECT id, name, search_key,
+         coalesce((SELECT max(start_sec) FROM block_links WHERE ref_id = named.id), -${NEVER_SEC}) AS seen_sec
+       FROM ${TABLE_OF[kind]} named)
+     SELECT *, ${linkedTime('page.id')} AS usage_json FROM (
+       SELECT * FROM seen WHERE (-seen_sec, search_key, id) > (-:seenSec, :searchKey, :id)
+       ORDER BY -seen_sec, search_key, id LIMIT :limit) page`,
+    { seenSec, searchKey, id, limit, nowSec },
   );
 
 /** `endedSec`, `last` and the number of `blocks`, where a block with several of the tags counts once. */

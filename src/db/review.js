@@ -1,4 +1,5 @@
 // A period's sums. Each query walks the period's own stretch of a table, so history costs nothing.
+import { nameOf } from './blocks';
 import { WITH_SPANS, meetsSpan, secondsInSpan, spanPairs } from './spans';
 
 /** Groups as [ids, seconds], in one JSON value. `rows` selects `ids`, a JSON list, and `seconds`. */
@@ -17,15 +18,14 @@ export const selectTagGroups = selectGroups(`
     FROM block_links link WHERE ${meetsSpan('link')} AND kind = 'tag' GROUP BY start_sec)
   GROUP BY ids`);
 
-/** People and places as { kind, id, name, seconds }. */
-export const selectNamedSeconds = async (sql, span) =>
+/** The people, places and items of those `kinds`, as { kind, id, name, seconds }. */
+export const selectNamedSeconds = async (sql, kinds, span) =>
   (
     await sql.get(
-      `SELECT json_group_array(json_object('kind', kind, 'id', ref_id, 'seconds', seconds, 'name', coalesce(
-         (SELECT name FROM people WHERE id = ref_id), (SELECT name FROM places WHERE id = ref_id)))) AS named_json
+      `SELECT json_group_array(json_object('kind', kind, 'id', ref_id, 'seconds', seconds, 'name', ${nameOf('ref_id')})) AS named_json
        FROM (SELECT kind, ref_id, sum(${secondsInSpan('link')}) AS seconds FROM block_links link
-             WHERE ${meetsSpan('link')} AND kind IN ('person', 'place') GROUP BY +ref_id)`,
-      span,
+             WHERE ${meetsSpan('link')} AND instr(:kinds, kind) GROUP BY +ref_id)`,
+      { ...span, kinds },
     )
   ).named;
 
@@ -54,4 +54,17 @@ export const selectMoneyTotals = (sql, { first, last }) =>
     `SELECT currency, direction, sum(amount_minor) AS amount_minor FROM money_entries
      WHERE date BETWEEN :first AND :last GROUP BY currency, direction ORDER BY currency, direction`,
     { first, last },
+  );
+
+const sumsBy = (key) => `(SELECT json_group_array(json_array(${key}, amount)) FROM (
+  SELECT ${key}, sum(amount_minor) AS amount FROM entry GROUP BY ${key}))`;
+
+/** One of `selectMoneyTotals` as groups of [key, amountMinor]: by `categories`, `labels` and `dates`. */
+export const selectMoneyGroups = (sql, { first, last }, { currency, direction }) =>
+  sql.get(
+    `WITH entry AS MATERIALIZED (
+       SELECT amount_minor, label, date, (SELECT category_id FROM blocks WHERE id = block_id) AS category_id
+       FROM money_entries WHERE date BETWEEN :first AND :last AND currency = :currency AND direction = :direction)
+     SELECT ${sumsBy('category_id')} AS categories_json, ${sumsBy('label')} AS labels_json, ${sumsBy('date')} AS dates_json`,
+    { first, last, currency, direction },
   );

@@ -1,6 +1,6 @@
 // A day as a diary page. `format` is that of `src/i18n/format.js`.
 import { segmentDay } from './day';
-import { linkedNames, tellMoney, tellScene, tellTimes } from './diaryProse';
+import { linkedNames, tellMoney, tellScenes, tellTimes } from './diaryProse';
 import { meanEmotion } from './emotion';
 
 export const DIARY_LINK_KINDS = ['person', 'place', 'item'];
@@ -29,15 +29,16 @@ export function composeDiary(day, { categories, nowSec, format }) {
   const [stop, space] = [t('diary.prose.stop'), t('diary.prose.space')];
   const close = (sentence) => (ENDED.test(sentence.slice(-2)) ? sentence : sentence + stop);
   const runs = findRuns(segmentDay(day, nowSec));
-  const scenes = runs.map((run, index) => tellScene(run, runs[index - 1] ?? [], day, format));
+  const scenes = tellScenes(runs, day, format);
 
   function tellRun(run, index) {
     const [first, last] = [run[0], run.at(-1)];
     const { title: name, color } = categories[first.block.categoryId];
     const { from, to } = format.ends({ startSec: first.startSec, endSec: last.isGrowing ? null : last.endSec });
     const notes = run.map(({ block }) => block.note).filter(Boolean);
-    const scene = scenes[index] !== scenes[index - 1] && scenes[index];
-    const sentences = [...tellTimes(run, day, format), scene, tellMoney(run, day, format)].filter(Boolean).map(close);
+    const sentences = [...tellTimes(run, day, format), scenes[index], tellMoney(run, day, format)]
+      .filter(Boolean)
+      .map(close);
     return {
       id: first.block.id,
       color,

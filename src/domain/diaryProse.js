@@ -41,6 +41,7 @@ function sceneOf(run, names) {
   const named = (kind) => linkedNames(blocks, kind, names).map((link) => link.name);
   const felt = blocks.map((block) => block.emotion).filter((emotion) => emotion !== null);
   return {
+    categoryId: blocks[0].categoryId,
     people: named('person'),
     places: named('place'),
     items: named('item'),
@@ -66,24 +67,46 @@ function tellFeeling(emotions, earlier, { t }) {
   return t(emotions[0] === earlier.at(-1) ? 'diary.prose.stillFelt' : 'diary.prose.felt', { feeling });
 }
 
-/**
- * One sentence on who, where, with what and how it felt. It leaves out what simply goes on from the `previous` run.
- * After unrecorded time nothing goes on, so the same company is met “again”.
- */
-export function tellScene(run, previous, { names }, format) {
-  const [scene, before] = [sceneOf(run, names), sceneOf(previous, names)];
-  const goingOn = previous.at(-1)?.endSec === run[0].startSec ? before : sceneOf([], names);
-  const newOf = (list) => scene[list].filter((name) => !goingOn[list].includes(name));
+const NO_SCENE = { people: [], places: [], items: [], emotions: [] };
+
+/** What the reader takes to go on, after the `earlier` scenes of an unbroken stretch of the day. */
+function goingOn(earlier, { categoryId }) {
+  const lastWhere = (passes) => earlier.findLast(passes) ?? NO_SCENE;
+  const previous = earlier.at(-1) ?? NO_SCENE;
+  return {
+    ...previous,
+    // A paragraph that names no place does not move the keeper.
+    places: lastWhere(({ places }) => places.length).places,
+    items: [...previous.items, ...lastWhere((scene) => scene.categoryId === categoryId && scene.items.length).items],
+  };
+}
+
+function tellScene(scene, known, before, format) {
+  const newOf = (list) => scene[list].filter((name) => !known[list].includes(name));
   // Naming only the newcomers would read as if the others had left.
-  const people = dequal(scene.people, goingOn.people) ? [] : scene.people;
+  const people = dequal(scene.people, known.people) ? [] : scene.people;
   const company = tellCompany({ people, places: newOf('places') }, format);
   const isAgain = company && dequal([scene.people, scene.places], [before.people, before.places]);
   const clauses = [
     isAgain ? format.t('diary.prose.again', { clause: company }) : company,
     tellItems(newOf('items'), format),
-    tellFeeling(scene.emotions, goingOn.emotions, format),
+    tellFeeling(scene.emotions, known.emotions, format),
   ].filter(Boolean);
   return clauses.length ? format.t('diary.prose.scene', { clauses: joinClauses(clauses, format) }) : null;
+}
+
+/**
+ * For each of a day's runs, one sentence on who, where, with what and how it felt, or null if it has nothing new.
+ * After unrecorded time nothing goes on, so the same company is met “again”.
+ */
+export function tellScenes(runs, { names }, format) {
+  const scenes = runs.map((run) => sceneOf(run, names));
+  let unbrokenFrom = 0;
+  const sentences = scenes.map((scene, index) => {
+    if (runs[index - 1]?.at(-1).endSec !== runs[index][0].startSec) unbrokenFrom = index;
+    return tellScene(scene, goingOn(scenes.slice(unbrokenFrom, index), scene), scenes[index - 1] ?? NO_SCENE, format);
+  });
+  return sentences.map((sentence, index) => (sentence === sentences[index - 1] ? null : sentence));
 }
 
 /** An entry is told once: on its own date, or else on the nearest day of its block. */

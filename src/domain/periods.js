@@ -1,5 +1,5 @@
 // A period is { level, first, last }: the calendar dates from `first` to `last`, both included.
-import { addDays, addMonths, calendarDay, firstOfMonth, firstOfWeek } from './dates';
+import { addDays, addMonths, calendarDay, firstOfMonth, firstOfWeek, isCalendarDate } from './dates';
 
 export const PERIOD_LEVELS = ['day', 'week', 'month', 'quarter', 'year'];
 
@@ -33,6 +33,8 @@ export function splitPeriod({ first, last }, level, weekStart) {
   }
   return parts;
 }
+
+export const isPeriodChoice = ({ level, date }) => PERIOD_LEVELS.includes(level) && isCalendarDate(date);
 
 export const isInPeriod = (date, { first, last }) => first <= date && date <= last;
 

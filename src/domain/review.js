@@ -1,33 +1,42 @@
+import { daysApart } from './dates';
 import { indexById } from './ids';
+import { splitPeriod } from './periods';
+import { sumOf } from './spans';
 import { compareText } from './text';
+import { inTreeOrder } from './trees';
 
-export const RANKED_KINDS = ['category', 'tag', 'person', 'place'];
+export const RANKED_KINDS = ['category', 'tag', 'person', 'place', 'item'];
 
 const MARKED_POINTS = 3;
 
-/** The entries that have time, the longest first. */
-export const rankByTime = (entries) =>
-  entries.filter(({ seconds }) => seconds > 0).sort((a, b) => b.seconds - a.seconds || compareText(a.name, b.name));
+/** The entries that have any of the `measure`, the largest first, with children under their parent and a `depth`. */
+export const rankBy = (measure, entries) =>
+  inTreeOrder(
+    entries
+      .filter((entry) => entry[measure] > 0)
+      .sort((a, b) => b[measure] - a[measure] || compareText(a.name, b.name)),
+  );
 
-/**
- * Ranks a tree of `records` from `groups` of [ids, seconds]. A group counts once for each id and ancestor.
- * An entry's `ids` are those, of itself and its descendants, that brought it time.
- */
-export function rankTree(records, groups) {
+/** `records` with their `measure` from `groups` of [ids, amount]. A group counts once for each id and ancestor. */
+export function sumUpTree(measure, records, groups) {
   const byId = indexById(records);
-  const entries = new Map();
-  for (const [ids, seconds] of groups) {
+  const sums = new Map();
+  for (const [ids, amount] of groups) {
     const reached = new Set();
-    for (const id of ids) {
-      for (let record = byId[id]; record; record = byId[record.parentId]) {
-        if (!entries.has(record)) entries.set(record, { seconds: 0, ids: new Set() });
-        entries.get(record).ids.add(id);
-        reached.add(entries.get(record));
-      }
-    }
-    for (const entry of reached) entry.seconds += seconds;
+    for (const id of ids) for (let record = byId[id]; record; record = byId[record.parentId]) reached.add(record);
+    for (const record of reached) sums.set(record, (sums.get(record) ?? 0) + amount);
   }
-  return rankByTime([...entries].map(([record, { seconds, ids }]) => ({ ...record, seconds, ids: [...ids] })));
+  return [...sums].map(([record, sum]) => ({ ...record, [measure]: sum }));
+}
+
+/** One point for each week of a period's daily `points`: the mean of those of its days that have a value. */
+export function weeklyPoints(points, period, weekStart) {
+  return splitPeriod(period, 'week', weekStart).map(({ first, last }) => {
+    const days = points.slice(daysApart(period.first, first), daysApart(period.first, last) + 1);
+    const known = days.filter(({ value }) => value !== null);
+    const value = known.length ? sumOf(known, (day) => day.value) / known.length : null;
+    return { at: (days[0].at + days.at(-1).at) / 2, value };
+  });
 }
 
 /**

@@ -1,5 +1,5 @@
 // A listing is a person, a place or a tag.
-import { selectNamesAfter, selectTagBudgets, selectTagUsage } from '../db/directory';
+import { selectNamesAfter, selectSeenAfter, selectTagBudgets, selectTagUsage } from '../db/directory';
 import { selectByNameKey, selectLinkOptions } from '../db/linkChoices';
 import { TABLE_OF, deleteRecords, selectRecord, selectRecords, updateRecord } from '../db/rows';
 import { selectUsage } from '../db/usage';
@@ -19,10 +19,11 @@ const PAGE_NAMES = 20;
 const selectTagTree = async (sql) => tagsAsOptions(await selectLinkOptions(sql, 'tag'));
 const selectTagFamily = async (sql, id) => withDescendants(await selectRecords(sql, 'tags'), id);
 
-/** A page of people or places, from A to Z. `cursor` is the previous page's `next`. */
-export function loadNamePage(env, kind, cursor) {
+/** A page of people or places, by `name` or by when they were last `seen`. `cursor` is the previous page's `next`. */
+export function loadNamePage(env, kind, order = 'name', cursor) {
+  const selectAfter = order === 'seen' ? selectSeenAfter : selectNamesAfter;
   const select = (sql, lastRow, limit) =>
-    selectNamesAfter(sql, kind, lastRow ?? { searchKey: '', id: '' }, limit, env.clock.nowSec());
+    selectAfter(sql, kind, lastRow ?? { searchKey: '', id: '' }, limit, env.clock.nowSec());
   return loadPage(env, select, cursor, PAGE_NAMES);
 }
 

@@ -1,16 +1,23 @@
+import { selectFirstStart } from '../db/blocks';
 import { selectCategories } from '../db/categories';
+import { selectProfile } from '../db/profile';
 import {
   selectCategoryGroups,
   selectEmotionBlocks,
   selectMeanEmotions,
+  selectMoneyGroups,
   selectMoneyTotals,
   selectNamedSeconds,
   selectTagGroups,
 } from '../db/review';
 import { selectRecords } from '../db/rows';
+import { byCategory, byLabel, byPeriod } from '../domain/breakdown';
+import { likeForLike } from '../domain/comparison';
 import { addDays, listDates } from '../domain/dates';
 import { indexById } from '../domain/ids';
-import { peaksAndValleys, rankByTime, rankTree } from '../domain/review';
+import { POINT_LEVELS, splitPeriod } from '../domain/periods';
+import { RANKED_KINDS, peaksAndValleys, rankBy, sumUpTree, weeklyPoints } from '../domain/review';
+import { toSlices } from '../domain/slices';
 import { sumOf } from '../domain/spans';
 import { dayStartSec, spanOfDates } from '../domain/zones';
 import { momentOf } from './environment';
@@ -37,37 +44,83 @@ async function dayPoints(sql, { first, last }, { nowSec, zone }) {
   return dates.map((date, index) => ({ at: (index + 0.5) / dates.length, value: means[index], date }));
 }
 
-async function selectRankings(sql, span) {
-  const named = await selectNamedSeconds(sql, span);
-  const ofKind = (kind) => named.filter((entry) => entry.kind === kind).map((entry) => ({ ...entry, ids: [entry.id] }));
-  const categories = (await selectCategories(sql)).map((category) => ({ ...category, name: category.title }));
-  const tags = (await selectRecords(sql, 'tags')).map((tag) => ({ ...tag, name: tag.path }));
-  return {
-    category: rankTree(categories, await selectCategoryGroups(sql, span)),
-    tag: rankTree(tags, await selectTagGroups(sql, span)),
-    person: rankByTime(ofKind('person')),
-    place: rankByTime(ofKind('place')),
+/** A `name` tells an entry from all others. One under a parent also has a `shortName`. */
+async function selectRankings(sql, kinds, span) {
+  async function rankTree(records, fullName, selectGroups) {
+    const named = records.map((record) => ({ ...record, shortName: record.name, name: record[fullName] }));
+    return rankBy('seconds', sumUpTree('seconds', named, await selectGroups(sql, span)));
+  }
+  const trees = {
+    category: async () => rankTree(await selectCategories(sql), 'title', selectCategoryGroups),
+    tag: async () => rankTree(await selectRecords(sql, 'tags'), 'path', selectTagGroups),
   };
+  const flatKinds = kinds.filter((kind) => !trees[kind]);
+  const named = flatKinds.length ? await selectNamedSeconds(sql, flatKinds, span) : [];
+  const rankings = {};
+  for (const kind of kinds) {
+    rankings[kind] = trees[kind]
+      ? await trees[kind]()
+      : rankBy(
+          'seconds',
+          named.filter((entry) => entry.kind === kind),
+        );
+  }
+  return rankings;
 }
 
-/** All that Review shows of a period. The donut's `slices` are the top-level categories, so none overlap. */
+/** A quarter's or a year's days are too many for a line, which then runs through `weeks`. */
+async function selectEmotion(sql, period, span, moment) {
+  const points = await (period.level === 'day' ? blockPoints(sql, span) : dayPoints(sql, period, moment));
+  const isLong = period.level === 'quarter' || period.level === 'year';
+  const weeks = isLong ? weeklyPoints(points, period, (await selectProfile(sql)).weekStart) : null;
+  return { points, weeks, ...peaksAndValleys(points) };
+}
+
+/** What Review shows of a period at `nowSec`. The donut's `slices` are of top-level categories, so none overlap. */
 export const loadReview = (env, period) =>
   env.db.read(async (sql) => {
     const moment = momentOf(env);
+    const { nowSec } = moment;
     const span = spanOfDates(period.first, period.last, moment.zone);
-    const soFar = { ...span, nowSec: moment.nowSec };
-    const rankings = await selectRankings(sql, soFar);
-    const slices = rankings.category.filter(({ parentId }) => parentId === null);
+    const soFar = { ...span, nowSec };
+    const rankings = await selectRankings(sql, RANKED_KINDS, soFar);
+    const slices = toSlices(rankings.category.filter(({ depth }) => depth === 0));
     const recordedSec = sumOf(slices, ({ seconds }) => seconds);
-    const points = await (period.level === 'day' ? blockPoints(sql, soFar) : dayPoints(sql, period, moment));
     return {
       period,
       span,
+      nowSec,
       recordedSec,
-      unrecordedSec: Math.max(0, Math.min(span.endSec, moment.nowSec) - span.startSec - recordedSec),
+      unrecordedSec: Math.max(0, Math.min(span.endSec, nowSec) - span.startSec - recordedSec),
       slices,
       rankings,
-      emotion: { points, ...peaksAndValleys(points) },
+      stretches: likeForLike(period, await selectFirstStart(sql), moment),
+      emotion: await selectEmotion(sql, period, soFar, moment),
       money: await selectMoneyTotals(sql, period),
+    };
+  });
+
+/** The `seconds` by id of one kind in a review's earlier stretch. Null without one. */
+export const loadEarlierSeconds = (env, kind, stretch) =>
+  env.db.read(async (sql) => {
+    if (!stretch) return null;
+    const { startSec, endSec } = stretch;
+    const rankings = await selectRankings(sql, [kind], { startSec, endSec, nowSec: env.clock.nowSec() });
+    return { kind, startSec, seconds: Object.fromEntries(rankings[kind].map(({ id, seconds }) => [id, seconds])) };
+  });
+
+/** One of a review's `money` totals by `category` and by `label`, and its `trend` through a period longer than a day. */
+export const loadMoneyBreakdown = (env, period, { currency, direction }) =>
+  env.db.read(async (sql) => {
+    const { categories, labels, dates } = await selectMoneyGroups(sql, period, { currency, direction });
+    const partLevel = POINT_LEVELS[period.level];
+    const parts = partLevel ? splitPeriod(period, partLevel, (await selectProfile(sql)).weekStart) : [];
+    return {
+      period,
+      currency,
+      direction,
+      category: byCategory(categories, await selectCategories(sql)),
+      label: byLabel(labels),
+      trend: byPeriod(dates, parts),
     };
   });

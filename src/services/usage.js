@@ -1,15 +1,28 @@
-import { selectLinkedSeconds } from '../db/usage';
-import { addMonths } from '../domain/dates';
-import { dayStartSec } from '../domain/zones';
+import { selectScopeBlocks, selectScopeExtent } from '../db/scopes';
+import { addMonths, firstOfMonth } from '../domain/dates';
+import { patternOf } from '../domain/pattern';
+import { dateAt, dayStartSec } from '../domain/zones';
+import { momentOf } from './environment';
 
-/** The seconds linked to a thing in each of the twelve months up to `lastMonth`. A month is its first date. */
-export async function loadUseByMonth(env, refId, lastMonth) {
-  const zone = env.clock.zone();
-  const months = Array.from({ length: 12 }, (_, index) => addMonths(lastMonth, index - 11));
-  const spans = months.map((month) => ({
-    startSec: dayStartSec(month, zone),
-    endSec: dayStartSec(addMonths(month, 1), zone),
-  }));
-  const seconds = await env.db.read((sql) => selectLinkedSeconds(sql, refId, spans, env.clock.nowSec()));
-  return months.map((month, index) => ({ month, seconds: seconds[index] }));
-}
+/**
+ * A scope's `patternOf` twelve months, which end `yearsBack` years before the month of its last block. Each of the
+ * `months` is { month, seconds }, by its first date, and there are none if it has no block.
+ */
+export const loadPattern = (env, scope, yearsBack = 0) =>
+  env.db.read(async (sql) => {
+    const moment = momentOf(env);
+    const { nowSec, zone } = moment;
+    const extent = await selectScopeExtent(sql, scope);
+    if (!extent) return { months: [] };
+    // A block that ends at midnight counts for the day before.
+    const lastMonth = firstOfMonth(dateAt(Math.min(nowSec, (extent.endSec ?? Infinity) - 1), zone));
+    const firsts = Array.from({ length: 13 }, (_, index) => addMonths(lastMonth, index - 11 - 12 * yearsBack));
+    const edges = firsts.map((month) => dayStartSec(month, zone));
+    const blocks = await selectScopeBlocks(sql, scope, { startSec: edges[0], endSec: edges.at(-1) });
+    const pattern = patternOf(blocks, edges, moment);
+    return {
+      ...pattern,
+      months: pattern.months.map((seconds, index) => ({ month: firsts[index], seconds })),
+      hasEarlier: extent.startSec < edges[0],
+    };
+  });

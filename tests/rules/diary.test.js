@@ -80,6 +80,24 @@ test('a paragraph has one sentence on its scene, which leaves out what goes on f
   ]);
 });
 
+test('a place is told when it changes, and a category’s things once', async () => {
+  const ledger = await createLedger();
+  const [home, park] = [await ledger.addNamed('place', 'Home'), await ledger.addNamed('place', 'Park')];
+  const desk = await ledger.addNamed('item', 'Desk');
+  const day = [['Work', home, desk], ['Rest'], ['Work', home, desk], ['Exercise', park], ['Reading', home, desk]];
+  for (const [index, [category, ...links]] of day.entries()) {
+    await ledger.addBlock(category, `1${index}:00`, `1${index + 1}:00`, { links });
+  }
+  const atDesk = ' I was at Home and used my Desk.';
+  expect((await pageOf(ledger)).paragraphs.map(({ rest }) => rest)).toEqual([
+    atDesk,
+    '',
+    '',
+    ' I was at Park.',
+    atDesk,
+  ]);
+});
+
 test.each(['See https://example.org/plan', '- milk\n- eggs', '买菜'])('the note %j gets no full stop', async (note) => {
   const ledger = await createLedger();
   await ledger.addBlock('Work', '09:00', '10:00', { note });

@@ -49,7 +49,7 @@ describe.each(['person', 'place'])('a %s', (kind) => {
     const names = Array.from({ length: 21 }, (_, index) => [`Cafe ${index + 10}`, `Café ${index + 10}`]).flat();
     for (const name of ['Zoë', ...names, 'ada']) await store(name);
     async function listed(cursor) {
-      const page = await directory.loadNamePage(env, kind, cursor);
+      const page = await directory.loadNamePage(env, kind, 'name', cursor);
       return [...page.rows.map(({ name }) => name), ...(page.next ? await listed(page.next) : [])];
     }
     expect(await listed()).toEqual(['ada', ...names, 'Zoë']);

@@ -39,7 +39,7 @@ test('a parent includes its descendants and counts a block once, and slices neve
   await ledger.addBlock('Exercise', '16:00', null, { links: [await tag('workout')] });
   const { rankings, slices, period, recordedSec, unrecordedSec } = await review('day');
   expect(hours(rankings.tag)).toEqual(Object.entries({ workout: 2, work: 1, 'work/a': 1, 'work/b': 1 }));
-  expect(hours(rankings.category)).toEqual(Object.entries({ Work: 3, Exercise: 2, 'Work / Calls': 1 }));
+  expect(hours(rankings.category)).toEqual(Object.entries({ Work: 3, 'Work / Calls': 1, Exercise: 2 }));
   expect(hours(slices)).toEqual(Object.entries({ Work: 3, Exercise: 2 }));
   expect([recordedSec, unrecordedSec]).toEqual([5 * HOUR_SEC, 13 * HOUR_SEC]);
   expect((await loadBlockPage(ledger.env, { refIds: [rankings.tag[1].id], ...period })).blocks).toEqual([both]);

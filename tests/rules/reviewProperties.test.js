@@ -3,73 +3,9 @@ import { listDates } from '../../src/domain/dates';
 import { PERIOD_LEVELS, periodAround } from '../../src/domain/periods';
 import { sumOf } from '../../src/domain/spans';
 import { usageSoFar } from '../../src/domain/usage';
-import { saveCategory } from '../../src/services/categories';
-import { saveTagPath, loadListing } from '../../src/services/directory';
+import { loadListing } from '../../src/services/directory';
 import { loadReview } from '../../src/services/review';
-import { createLedger } from '../support/ledger';
-
-// Blocks start and end on quarter hours, as all these zones' days do, so the slow count can go by quarter hours.
-const STEP_SEC = 900;
-const CATEGORIES = ['Work', 'Work>Calls', 'Work>Calls>Sales', 'Sleep'];
-const LINKS = { tag: ['a', 'a/b', 'a/b/c', 'a/d', 'ab'], person: ['Sam', 'Mia'], place: ['Home'] };
-const ALL_LINKS = Object.entries(LINKS).flatMap(([kind, names]) => names.map((name) => `${kind} ${name}`));
-
-const anyBlock = fc.record({
-  gap: fc.constantFrom(0, 0, 0, 1, 30),
-  length: fc.oneof(fc.integer({ min: 1, max: 12 }), fc.integer({ min: 1, max: 130 })),
-  category: fc.constantFrom(...CATEGORIES),
-  links: fc.subarray(ALL_LINKS),
-  emotion: fc.constantFrom(null, -2, -1, 0, 1, 2),
-  spent: fc.nat(5000),
-});
-
-const calendarIn = (timeZone) => {
-  const calendar = new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short' });
-  return (sec) => calendar.format(sec * 1000);
-};
-
-/** All that a planned block counts for: its category and links, and their ancestors. */
-function keysOf({ category, links }) {
-  const lineage = (path) => path.split('/').map((_, depth, parts) => parts.slice(0, depth + 1).join('/'));
-  return new Set([...category.split('>').map((name) => `category ${name}`), ...links.flatMap(lineage)]);
-}
-
-/** Stores the plan with its last block live. Returns the ledger, the ids by key and every recorded quarter hour. */
-async function record(plan, zone, start) {
-  const ledger = await createLedger({ zone });
-  const { env } = ledger;
-  const ids = { ...ledger.category };
-  ids.Calls = (await saveCategory(env, { name: 'Calls', parentId: ids.Work })).id;
-  ids.Sales = (await saveCategory(env, { name: 'Sales', parentId: ids.Calls })).id;
-  for (const key of ALL_LINKS) {
-    const [kind, name] = key.split(' ');
-    ids[key] = kind === 'tag' ? (await saveTagPath(env, name)).id : (await ledger.addNamed(kind, name)).refId;
-  }
-  const dateOf = calendarIn(zone);
-  const quarters = [];
-  let sec = Date.parse(start) / 1000;
-  for (const block of plan) {
-    const startSec = (sec += block.gap * STEP_SEC);
-    for (let step = 0; step < block.length; step++, sec += STEP_SEC) {
-      quarters.push({ sec, date: dateOf(sec), keys: keysOf(block), ...block, spent: step ? 0 : block.spent });
-    }
-    await ledger.addBlock(ids[block.category.split('>').at(-1)], '00:00', null, {
-      startSec,
-      endSec: block === plan.at(-1) ? null : sec,
-      emotion: block.emotion,
-      links: block.links.map((key) => ({ kind: key.split(' ')[0], refId: ids[key] })),
-      entries: [{ amountMinor: block.spent, date: dateOf(startSec) }],
-    });
-  }
-  ledger.time.nowSec = sec;
-  return { env, ids, quarters };
-}
-
-function countSlowly(quarters) {
-  const seconds = {};
-  for (const { keys } of quarters) for (const key of keys) seconds[key] = (seconds[key] ?? 0) + STEP_SEC;
-  return seconds;
-}
+import { ALL_LINKS, STEP_SEC, ZONE_STARTS, anyPlan, countSlowly, record } from '../support/quarterHours';
 
 const secondsByKey = ({ rankings }) =>
   Object.fromEntries(
@@ -102,14 +38,7 @@ async function checkListings({ env, ids, quarters }) {
   }
 }
 
-test.each([
-  ['Europe/Berlin', '2025-10-24T20:00Z'],
-  ['Asia/Beirut', '2026-03-27T20:00Z'],
-  ['America/Havana', '2025-10-31T00:00Z'],
-  ['Australia/Lord_Howe', '2026-03-31T00:00Z'],
-  ['Asia/Kathmandu', '2025-12-29T00:00Z'],
-])('in %s, totals equal a slow count and days add up to their period', async (zone, start) => {
-  const anyPlan = fc.array(anyBlock, { minLength: 8, maxLength: 30 });
+test.each(ZONE_STARTS)('in %s, totals equal a slow count and days add up to their period', async (zone, start) => {
   const property = fc.asyncProperty(anyPlan, fc.nat(6), fc.nat(), async (plan, weekStart, pick) => {
     const recorded = await record(plan, zone, start);
     const { date } = recorded.quarters[pick % recorded.quarters.length];

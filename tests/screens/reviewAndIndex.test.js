@@ -12,11 +12,22 @@ test('Review draws its charts and opens a ranked entry on a phone', async () => 
   await tap('Day', 'tab');
   expect(screen.getByRole('img', { name: 'Shares of recorded time: Work 67%, Lunch 33%' })).toBeOnTheScreen();
   fireEvent(screen.getByRole('img', { name: /^Emotion line/ }), 'layout', { nativeEvent: { layout: { width: 320 } } });
-  expect(screen.getByLabelText('Valleys: 12:00 Lunch −1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('12:00 Lunch, −1')).toBeOnTheScreen();
   expect(screen.getByLabelText('Spent in EUR: €12.50')).toBeOnTheScreen();
   await tap('People', 'tab');
-  await tap('Sam, 2 h');
+  await tap(/^Sam, 2 h/);
   expect(await screen.findByRole('button', { name: /^Work, 10 Jun 2026, 09:00–11:00/ })).toBeOnTheScreen();
+});
+
+test('money opens its entries, and a category its charts, on a phone', async () => {
+  await launchApp({ url: '/review', seed });
+  await tap('Work, €12.50');
+  expect(await screen.findByRole('button', { name: /^Work, 10 Jun 2026, 09:00–11:00/ })).toBeOnTheScreen();
+  await tap('Back');
+  await tap(/^Work, 2 h/);
+  await tap('All time');
+  expect(await screen.findByRole('img', { name: 'Hours of the day: 09:00 1 h, 10:00 1 h' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Mean emotion in these months: Great (+2), from 1 block')).toBeOnTheScreen();
 });
 
 test('a person is renamed and deleted, and a note is found, on a phone', async () => {

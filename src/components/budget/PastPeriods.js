@@ -9,7 +9,7 @@ import { Txt } from '../common/Txt';
 export function PastPeriods({ past }) {
   const format = useFormat();
   return (
-    <Across wrap gap={0} style={styles.row}>
+    <Across wrap style={styles.row}>
       {past.map(({ period, isMet }) => (
         <Down key={period.first} gap={0} style={styles.period}>
           <Icon name={isMet ? 'checkmark-circle' : 'close-circle-outline'} color={isMet ? 'slabGreen' : 'slabRed'} />
@@ -23,6 +23,6 @@ export function PastPeriods({ past }) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: 4, rowGap: 4, columnGap: 8 },
+  row: { marginTop: 4 },
   period: { minWidth: 26, alignItems: 'center' },
 });

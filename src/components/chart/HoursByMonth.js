@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { HOUR_SEC, addMonths, firstOfMonth } from '../../domain/dates';
+import { HOUR_SEC } from '../../domain/dates';
 import { sumOf } from '../../domain/spans';
 import { useScreenQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
-import { loadUseByMonth } from '../../services/usage';
+import { loadPattern } from '../../services/usage';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Across, Down, FILL } from '../common/Layout';
@@ -16,14 +16,16 @@ function hoursCaption(seconds, format) {
   return hours < 0.05 ? '' : format.number(hours, hours < 10 ? 1 : 0);
 }
 
-/** The hours linked to a thing, twelve months at a time, paging from `lastDate` back to `firstDate`. */
-export function HoursByMonth({ refId, firstDate, lastDate }) {
+/**
+ * The hours of a category, person, place, item or tag, twelve months at a time, back from its last block. `children`
+ * draws more of the same months' `loadPattern`. Nothing while it has no block.
+ */
+export function HoursByMonth({ kind, id, children }) {
   const format = useFormat();
   const { t } = format;
   const [yearsBack, setYearsBack] = useState(0);
-  const lastMonth = addMonths(firstOfMonth(lastDate), -12 * yearsBack);
-  const hasEarlier = firstDate < addMonths(lastMonth, -11);
-  const query = useScreenQuery(loadUseByMonth, refId, lastMonth);
+  const query = useScreenQuery(loadPattern, { kind, id }, yearsBack);
+  if (query.data?.months.length === 0) return null;
   const pager = (icon, key, years, disabled) => (
     <IconButton
       repeats
@@ -35,7 +37,8 @@ export function HoursByMonth({ refId, firstDate, lastDate }) {
     />
   );
 
-  function chart(months) {
+  function chart(pattern) {
+    const { months, hasEarlier } = pattern;
     const range = t('period.range', {
       first: format.date(months[0].month, 'month'),
       last: format.date(months.at(-1).month, 'month'),
@@ -68,6 +71,7 @@ export function HoursByMonth({ refId, firstDate, lastDate }) {
             caption: hoursCaption(seconds, format),
           }))}
         />
+        {children?.(pattern)}
       </>
     );
   }

@@ -15,9 +15,10 @@ const isKnown = (point) => Boolean(point) && point.value !== null;
 
 /**
  * A line through `points` ({ at, value }), where `at` runs from 0 to 1 and a null value leaves a hole. It spans
- * the `ticks` ({ value, label }), lowest first, over `labels` ({ at, label }). `peaks` and `valleys` are marked.
+ * the `ticks` ({ value, label }), lowest first, over `labels` ({ at, label }). `peaks` and `valleys` are marked, and
+ * `specks`, the points that a smoothed line stands for, lie faintly behind it.
  */
-export function LineChart({ points, ticks, labels, peaks, valleys, summary }) {
+export function LineChart({ points, specks, ticks, labels, peaks, valleys, summary }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const [low, high] = [ticks[0].value, ticks.at(-1).value];
@@ -25,6 +26,7 @@ export function LineChart({ points, ticks, labels, peaks, valleys, summary }) {
   const xOf = (at) => axisWidth + at * (width - axisWidth - INSET);
   const yOf = (value) => INSET + ((high - value) / (high - low)) * PLOT_HEIGHT;
   const place = ({ at, value }) => `${xOf(at).toFixed(1)} ${yOf(value).toFixed(1)}`;
+  const dot = (point) => `M${place(point)}h0.1`;
   const trace = (step) => points.map((point, index) => (isKnown(point) ? step(point, index) : '')).join('');
   const hasFew = points.length <= FEW_POINTS;
   const hasDot = (index) => hasFew || !(isKnown(points[index - 1]) || isKnown(points[index + 1]));
@@ -55,16 +57,13 @@ export function LineChart({ points, ticks, labels, peaks, valleys, summary }) {
               {label}
             </Text>
           ))}
+          {specks && <Path {...pen} strokeWidth={2.5} opacity={0.3} d={specks.filter(isKnown).map(dot).join('')} />}
           <Path
             {...pen}
-            strokeWidth={hasFew ? 2.5 : 1.2}
+            strokeWidth={hasFew ? 2.5 : 2}
             d={trace((point, index) => (isKnown(points[index - 1]) ? 'L' : 'M') + place(point))}
           />
-          <Path
-            {...pen}
-            strokeWidth={hasFew ? 6 : 3}
-            d={trace((point, index) => (hasDot(index) ? `M${place(point)}h0.1` : ''))}
-          />
+          <Path {...pen} strokeWidth={hasFew ? 6 : 4} d={trace((point, index) => (hasDot(index) ? dot(point) : ''))} />
           <Path d={arrows(peaks, 1)} fill={colors.green} stroke={colors.card} />
           <Path d={arrows(valleys, -1)} fill={colors.coral} stroke={colors.card} />
         </Svg>

@@ -10,7 +10,7 @@ import { CONTENT } from '../common/Screen';
 import { LINK_ICONS } from '../link/linkIcons';
 
 /** The frame that the lists of people, places and tags share. `children` draws one of the query's `rows`. */
-export function ListingList({ kind, query, rows, onAdd, onEndReached, children }) {
+export function ListingList({ kind, query, rows, header, onAdd, onEndReached, children }) {
   const { t } = useFormat();
   const empty = (
     <Blank icon={LINK_ICONS[kind]} title={t(`directory.${kind}.emptyTitle`)} message={t(`directory.${kind}.empty`)} />
@@ -29,6 +29,7 @@ export function ListingList({ kind, query, rows, onAdd, onEndReached, children }
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[CONTENT, styles.content]}
+        ListHeaderComponent={header}
         ListFooterComponent={<Loaded query={query}>{() => (rows.length ? null : empty)}</Loaded>}
       />
       <AddButton label={t(`directory.${kind}.add`)} onPress={onAdd} />

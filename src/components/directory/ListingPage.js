@@ -7,6 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { deleteListing, loadListing } from '../../services/directory';
 import { useCoarseNow } from '../../store/ticker';
 import { BlockList } from '../blockList/BlockList';
+import { Patterns } from '../chart/Patterns';
 import { Card } from '../common/Card';
 import { askToDelete } from '../common/Dialog';
 import { FactTiles } from '../common/FactTiles';
@@ -33,7 +34,7 @@ function deletionQuestion({ name, path, refIds, usage, budgets }, format) {
   };
 }
 
-function Overview({ listing: { kind, name, path, note, refIds, usage } }) {
+function Overview({ listing: { kind, id, name, path, note, refIds, usage } }) {
   const format = useFormat();
   const { t } = format;
   const { seconds } = usageSoFar(usage, useCoarseNow());
@@ -55,6 +56,7 @@ function Overview({ listing: { kind, name, path, note, refIds, usage } }) {
           </Field>
         </Card>
       ) : null}
+      <Patterns kind={kind} id={id} />
       <Txt variant="heading" role="heading" aria-level={2}>
         {t('usage.blocks')}
       </Txt>

@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { listConcerns } from '../../domain/itemAttention';
 import { itemFigures } from '../../domain/itemFigures';
-import { usageSoFar } from '../../domain/usage';
-import { dateAt } from '../../domain/zones';
 import { useScreenQuery } from '../../hooks/data';
 import { usePresent } from '../../hooks/items';
 import { useFormat } from '../../hooks/useFormat';
@@ -34,7 +32,7 @@ import { editTallies } from './Tallies';
 import { UpkeepPlans } from './UpkeepPlans';
 import { editUpkeep } from './UpkeepSheet';
 import { Warranty } from './Warranty';
-import { concernText, lastUseOf, statusBadge } from './wording';
+import { concernText, statusBadge } from './wording';
 
 function Section({ title, children }) {
   return (
@@ -69,9 +67,8 @@ function Title({ item, figures, present }) {
 
 function Overview({ item, figures, present }) {
   const format = useFormat();
-  const { t, zone } = format;
+  const { t } = format;
   const { id, usage, predecessor, successor } = item;
-  const lastBlockOn = lastUseOf(usageSoFar(usage, present.nowSec), zone);
   return (
     <Down gap={14}>
       <Title item={item} figures={figures} present={present} />
@@ -122,7 +119,7 @@ function Overview({ item, figures, present }) {
           onPress={() => editTallies(item)}
         />
       </Card>
-      {lastBlockOn && <HoursByMonth refId={id} firstDate={dateAt(usage.firstSec, zone)} lastDate={lastBlockOn} />}
+      {usage.blocks > 0 && <HoursByMonth kind="item" id={id} />}
     </Down>
   );
 }

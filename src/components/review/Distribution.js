@@ -25,7 +25,8 @@ export function Distribution({ slices, recordedSec, unrecordedSec }) {
     const percent = (seconds / recordedSec) * 100;
     return percent < 1 ? '<1%' : `${Math.round(percent)}%`;
   };
-  const spoken = format.list(slices.map((slice) => `${slice.name} ${shareOf(slice)}`));
+  const nameOf = ({ name, restCount }) => name ?? t('review.others', { count: restCount });
+  const spoken = format.list(slices.map((slice) => `${nameOf(slice)} ${shareOf(slice)}`));
   return (
     <Panel title={t('review.distribution')}>
       <Across gap={20}>
@@ -44,7 +45,7 @@ export function Distribution({ slices, recordedSec, unrecordedSec }) {
             <Across key={slice.id} gap={6} style={styles.key}>
               <Dot color={slice.color} />
               <Txt variant="small" lines={1} style={styles.name}>
-                {slice.name}
+                {nameOf(slice)}
               </Txt>
               <Txt variant="label">{shareOf(slice)}</Txt>
             </Across>

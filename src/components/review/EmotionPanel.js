@@ -1,9 +1,13 @@
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { instantsAt } from '../../domain/zones';
+import { dateAt, instantsAt } from '../../domain/zones';
 import { useFormat } from '../../hooks/useFormat';
+import { chooseDay } from '../../store/selectedDay';
+import { TARGET } from '../../theme';
 import { LineChart } from '../chart/LineChart';
 import { Icon } from '../common/Icon';
 import { Across, Down, FILL } from '../common/Layout';
+import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
 import { Panel } from './Panel';
 
@@ -31,28 +35,40 @@ function axisLabels({ period, span, emotion }, format) {
     .map(({ at, date }) => ({ at, label: format.date(date, style) }));
 }
 
+/** A day opens in the Diary, which tells why it felt so. A block opens where it lies in the Ledger. */
+function openPoint({ date, fromSec }, zone) {
+  chooseDay(date ?? dateAt(fromSec, zone), fromSec);
+  router.navigate(date ? '/diary' : '/');
+}
+
 function Marked({ side, points }) {
   const format = useFormat();
   const title = format.t(`review.${side}`);
-  const lines = points.map(({ date, fromSec, category, value }) => [
-    date ? format.date(date, 'weekday') : `${format.time(fromSec)} ${category}`,
-    format.score(value),
-  ]);
-  const spoken = `${title}: ${format.list(lines.map((line) => line.join(' ')))}`;
+  function line(point) {
+    const { date, fromSec, category, value } = point;
+    const when = date ? format.date(date, 'weekday') : `${format.time(fromSec)} ${category}`;
+    return (
+      <Touch
+        key={point.at}
+        label={`${when}, ${format.score(value)}`}
+        onPress={() => openPoint(point, format.zone)}
+        style={styles.point}
+      >
+        <Txt variant="small" lines={2} style={FILL}>
+          {when}
+        </Txt>
+        <Txt variant="label">{format.score(value)}</Txt>
+        <Icon name="chevron-forward" size={12} color="muted" />
+      </Touch>
+    );
+  }
   return (
-    <Down gap={4} accessible role="group" aria-label={spoken} style={FILL}>
+    <Down gap={0} role="group" aria-label={title} style={FILL}>
       <Across gap={4}>
         <Icon {...MARKS[side]} size={16} />
         <Txt variant="strong">{title}</Txt>
       </Across>
-      {lines.map(([when, score], index) => (
-        <Across key={index}>
-          <Txt variant="small" lines={2} style={FILL}>
-            {when}
-          </Txt>
-          <Txt variant="label">{score}</Txt>
-        </Across>
-      ))}
+      {points.map(line)}
     </Down>
   );
 }
@@ -60,17 +76,25 @@ function Marked({ side, points }) {
 export function EmotionPanel({ review }) {
   const format = useFormat();
   const { t } = format;
-  const { points, peaks, valleys } = review.emotion;
+  const { points, weeks, peaks, valleys } = review.emotion;
   const values = points.map(({ value }) => value).filter((value) => value !== null);
   const [low, high] = [Math.min, Math.max].map((pick) => format.score(pick(...values)));
   return (
     <Panel title={t('block.emotion')} emptyMessage={!values.length && t('review.empty.emotion')}>
       <LineChart
-        {...review.emotion}
+        points={weeks ?? points}
+        specks={weeks && points}
+        peaks={peaks}
+        valleys={valleys}
         ticks={SCALE.map((value) => ({ value, label: format.score(value) }))}
         labels={axisLabels(review, format)}
         summary={t('review.emotionRange', { low, high })}
       />
+      {weeks && (
+        <Txt variant="small" color="muted">
+          {t('review.weeklyLine')}
+        </Txt>
+      )}
       {peaks.length > 0 && (
         <Across gap={24} style={styles.marked}>
           <Marked side="peaks" points={peaks} />
@@ -81,4 +105,7 @@ export function EmotionPanel({ review }) {
   );
 }
 
-const styles = StyleSheet.create({ marked: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  marked: { alignItems: 'flex-start' },
+  point: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

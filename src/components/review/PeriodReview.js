@@ -1,8 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useScreenQuery } from '../../hooks/data';
-import { usePeriod } from '../../hooks/period';
-import { loadReview } from '../../services/review';
+import { usePeriod, useReview } from '../../hooks/period';
 import { useReviewed } from '../../store/reviewed';
 import { GUTTER } from '../../theme';
 import { Loaded } from '../common/Loaded';
@@ -18,20 +16,20 @@ const Panels = memo(function Panels({ review }) {
   return (
     <>
       <Distribution {...review} />
-      <Ranking rankings={review.rankings} period={review.period} />
+      <Ranking review={review} />
       <EmotionPanel review={review} />
-      <MoneyPanel totals={review.money} />
+      <MoneyPanel totals={review.money} period={review.period} />
     </>
   );
 });
 
 export function PeriodReview() {
-  const period = usePeriod(useReviewed());
-  const query = useScreenQuery(loadReview, period);
+  const choice = useReviewed();
+  const query = useReview(usePeriod(choice));
   return (
     <>
       <View style={styles.pager}>
-        <PeriodPager period={period} onChange={useReviewed.setState} />
+        <PeriodPager choice={choice} onChange={useReviewed.setState} />
       </View>
       <Scrolling>
         <Loaded query={query}>{(review) => <Panels review={review} />}</Loaded>
