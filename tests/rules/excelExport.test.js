@@ -217,6 +217,7 @@ test('every item is a row with its figures, also where the range holds no block'
       'Net cost': 669,
       Uses: 2,
       'Hours of use': 300,
+      'Uses outside blocks': 1,
       'Days owned': 730,
       'Cost per use': 334.5,
       'Cost per hour': 2.23,

@@ -1,7 +1,11 @@
+import { kindNamed, reasonNamed } from '../../src/domain/import/itemWords';
 import { createTimeParser, parseDurationText } from '../../src/domain/import/timeText';
 import { ZONE_NAMES } from '../../src/domain/import/zoneNames';
+import { RETIRE_REASONS } from '../../src/domain/itemDraft';
+import { ITEM_KINDS } from '../../src/domain/itemKinds';
 import { offsetAt } from '../../src/domain/zones';
 import { archiveCategory, loadCategories } from '../../src/services/categories';
+import { formatIn } from '../support/format';
 import { setUpImports } from '../support/importScene';
 import { TODAY } from '../support/ledger';
 
@@ -254,6 +258,13 @@ test('an unclear sign or mark is asked about', async () => {
 test('a mood on another scale is not taken for an emotion', async () => {
   const { sheets } = (await scene.preview('Date,Start,End,Mood\n2026-03-14,1:00,2:00,1\n2026-03-14,2:00,3:00,5')).plan;
   expect(sheets[0].roles[3]).toBeNull();
+});
+
+test('every kind and reason is read in the words that the export has for it', () => {
+  for (const { t } of [formatIn('en'), formatIn('zh-CN')]) {
+    expect(ITEM_KINDS.map((kind) => kindNamed(t(`item.kinds.${kind}`)))).toEqual(ITEM_KINDS);
+    expect(RETIRE_REASONS.map((reason) => reasonNamed(t(`item.reasons.${reason}`)))).toEqual(RETIRE_REASONS);
+  }
 });
 
 test('things keep what makes sense of their rows, and two of a kind stay two', async () => {

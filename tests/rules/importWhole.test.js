@@ -148,6 +148,10 @@ test('suggestions learn from an import', async () => {
 });
 
 const CARRIED = {
+  items: `SELECT name, kind, note, purchased_on, price_minor, currency, lifespan_months, retired_on, retire_reason, resale_minor,
+    coalesce(warranty_ends_on, date(purchased_on, warranty_months || ' months')), earlier_use_sec,
+    earlier_uses + (SELECT total(uses) FROM item_tallies WHERE item_id = i.id),
+    (SELECT name FROM items WHERE id = i.predecessor_id) FROM items i`,
   blocks: `SELECT start_sec, end_sec, c.name, p.name, note, emotion FROM blocks JOIN categories c ON c.id = category_id
     LEFT JOIN categories p ON p.id = c.parent_id WHERE end_sec`,
   links: `SELECT start_sec, kind, coalesce((SELECT name FROM people WHERE id = ref_id), (SELECT name FROM places WHERE id = ref_id),
@@ -169,6 +173,11 @@ test.each(['en', 'zh-CN'])('the Excel export in %s comes back whole, in another 
   handle.raw.exec(
     `UPDATE people SET name = 'Lee, "Jo"' WHERE id = (SELECT min(ref_id) FROM block_links WHERE kind = 'person')`,
   );
+  handle.raw
+    .exec(`UPDATE items SET earlier_use_sec = 5400, retired_on = '2025-11-09', status = 'retired', retire_reason = 'givenAway'
+    WHERE id = (SELECT id FROM items WHERE purchased_on < '2025' ORDER BY purchased_on);
+    UPDATE items SET predecessor_id = (SELECT id FROM items WHERE retired_on = '2025-11-09')
+    WHERE purchased_on = (SELECT max(purchased_on) FROM items)`);
   const { write } = await planLedgerExport(env, await loadExtent(env), formatIn(language));
   const workbook = sourceAt(join(scene.directory, await write()));
 

@@ -9,11 +9,11 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
 // Hermes has no Buffer. Where there is one, this library takes Expo's TextDecoder for Node's and not its own.
-jest.mock('@exodus/bytes/encoding-browser.js', () => {
+jest.mock('@exodus/bytes/encoding.js', () => {
   const { Buffer } = global;
   global.Buffer = undefined;
   try {
-    return jest.requireActual('@exodus/bytes/encoding-browser.js');
+    return jest.requireActual('@exodus/bytes/encoding.js');
   } finally {
     global.Buffer = Buffer;
   }

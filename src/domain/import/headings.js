@@ -55,9 +55,10 @@ const WORDS = {
     resale:
       'sold for, sold price, sale price, selling price, resale, resale amount, 转卖金额, 出售价格, 卖出价, 转售价, verkauft fur, verkaufspreis, цена продажи',
     reason: 'reason, 原因',
+    predecessor: 'replaces, 替换了',
     status: 'status, 状态',
     lifespan: 'lifespan in months, lifespan, expected lifespan, 预期寿命',
-    earlierHours: 'hours outside blocks, earlier hours, 时间块外的使用时长',
+    earlierHours: 'hours outside blocks, earlier hours of use, earlier hours, 时间块外的使用时长',
     earlierUses: 'uses outside blocks, earlier uses, 时间块外的使用次数',
     kind: 'kind, category, type, 种类, 类别, 分类, kategorie',
     currency: CURRENCY,

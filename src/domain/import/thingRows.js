@@ -1,11 +1,11 @@
-// The rows of a sheet of things. Each gets its `item`, as the columns of one, or the reason why not.
+// The rows of a sheet of things. Each gets its `item`, as the columns of one and its `predecessorKey`, or the reason why not.
 import { HOUR_SEC, wallSecToDate } from '../dates';
 import { NOT_RETIRED } from '../itemDraft';
 import { suggestKind } from '../itemKinds';
 import { isCurrency } from '../money';
 import { parseQuantity } from '../numbers';
 import { Refusal } from '../refusal';
-import { nameColumns } from '../text';
+import { nameColumns, nameKey } from '../text';
 import { createAmountReader } from './amounts';
 import { gatherDates, settleOrder } from './calendar';
 import { createCellReader, fitName, isTotalRow, listRows, remark } from './cells';
@@ -77,6 +77,7 @@ function createItemReader(sheet, cells, { parseDay, order }, context) {
     return {
       ...nameColumns(name),
       note: cells.note(row),
+      predecessorKey: nameKey(cells.text(row, 'predecessor')),
       kind: kindNamed(cells.text(row, 'kind')) ?? (sheet.source.isExact ? null : suggestKind(name)),
       purchasedOn,
       priceMinor: price?.amountMinor ?? null,

@@ -16,6 +16,7 @@ function columnsFor({ texts, zone, format }, stored) {
   const text = ifKnown(texts.cell);
   const word = ifKnown(texts.repeatedCell);
   const number = ifKnown(numberCell);
+  const hours = ifKnown((seconds) => numberCell(Math.round((seconds / HOUR_SEC) * 100) / 100));
   const date = ifKnown((value) => dateCell(dateToWallSec(value)));
   const amount = ifKnown((value, { item }) => amountCell(value, item.currency));
   const apart = (item) => foreignUpkeep(item).map(({ amountMinor, currency }) => format.money(amountMinor, currency));
@@ -30,11 +31,9 @@ function columnsFor({ texts, zone, format }, stored) {
     ['item.resale', 15, amount(({ item }) => item.resaleMinor)],
     ['item.cost.net', 12, amount(({ figures }) => figures.netMinor)],
     ['item.uses', 8, number(({ figures }) => figures.uses)],
-    [
-      'item.sorts.hours',
-      13,
-      number(({ figures: { usedSec } }) => usedSec && Math.round((usedSec / HOUR_SEC) * 100) / 100),
-    ],
+    ['item.sorts.hours', 13, hours(({ figures }) => figures.usedSec)],
+    ['item.sheet.usesApart', 19, number(({ item }) => item.earlierUses + item.talliedUses || null)],
+    ['item.sheet.hoursApart', 19, hours(({ item }) => item.earlierUseSec || null)],
     ['item.daysOwned', 12, number(({ figures }) => figures.daysOwned)],
     ...RATES.map((rate) => [`item.cost.${rate}`, 14, amount(({ figures }) => rateOf(figures, rate))]),
     ['item.sorts.lastUsed', 12, date(({ figures: { lastSec } }) => lastSec && dateAt(lastSec, zone))],

@@ -1,4 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { ENCODINGS } from '../../domain/import/questions';
 import { withoutNul } from '../../domain/text';
 

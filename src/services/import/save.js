@@ -1,5 +1,5 @@
-import { insertBlockRows, selectLedgerMark } from '../../db/imports';
-import { insertRecords } from '../../db/rows';
+import { insertBlockRows, selectItemNames, selectLedgerMark } from '../../db/imports';
+import { insertRecords, updateRecord } from '../../db/rows';
 import { linkOf } from '../../domain/import/cells';
 import { Refusal } from '../../domain/refusal';
 import { searchKey } from '../../domain/text';
@@ -18,6 +18,26 @@ async function inPages(list, { pace, advance }, write) {
     await write(page);
     advance(page.length);
     await pace();
+  }
+}
+
+/** An item replaces the last one of that name that was bought before it, so that no chain is a ring. */
+async function insertItems(sql, { newId, nowSec }, planned, work) {
+  const items = planned.map((item) => ({ id: newId(), createdSec: nowSec, ...item }));
+  await inPages(items, work, (page) =>
+    insertRecords(
+      sql,
+      'items',
+      page.map(({ predecessorKey, ...columns }) => columns),
+    ),
+  );
+  const stored = await selectItemNames(sql);
+  for (const { id, purchasedOn, predecessorKey } of items.filter((item) => item.predecessorKey)) {
+    const earlier = stored.filter(
+      (other) => other.nameKey === predecessorKey && other.purchasedOn && other.purchasedOn < purchasedOn,
+    );
+    if (earlier.length) await updateRecord(sql, 'items', id, { predecessorId: earlier.at(-1).id });
+    await work.pace();
   }
 }
 
@@ -76,15 +96,8 @@ export function writeImport(env, plan, { pointed, fallbackName, signal, onProgre
     advance: trackProgress(onProgress, pieces.length + items.length + upkeep.length),
   };
   return writeStep(env, async (sql, moment) => {
-    const { newId, nowSec } = moment;
     if ((await selectLedgerMark(sql, plan.plannedSec)) !== plan.mark) throw new Refusal('import.errors.ledgerChanged');
-    await inPages(items, work, (page) =>
-      insertRecords(
-        sql,
-        'items',
-        page.map((item) => ({ id: newId(), createdSec: nowSec, ...item })),
-      ),
-    );
+    await insertItems(sql, moment, items, work);
     const names = {
       ...moment,
       zone,

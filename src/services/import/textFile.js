@@ -1,5 +1,5 @@
 // Files of text: CSV with any separator, and Timewarrior's two kinds.
-import { getBOMEncoding } from '@exodus/bytes/encoding-browser.js';
+import { getBOMEncoding } from '@exodus/bytes/encoding.js';
 import { forEachPaced } from '../../domain/import/paced';
 import * as timewarrior from '../../domain/import/timewarrior';
 import { Refusal } from '../../domain/refusal';

@@ -1,5 +1,5 @@
 // An xlsx workbook's visible sheets as tables of text. Its parts are parsed as they unpack.
-import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { Parser } from 'saxen';
 import { IMPORT_LIMITS, tooLarge } from '../../domain/import/limits';
 import { columnIndexOf, decodeCellText, formatKind, textOfNumber } from '../../domain/import/sheetValues';

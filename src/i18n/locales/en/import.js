@@ -128,6 +128,7 @@ export default {
         retiredOn: 'Retired',
         resale: 'Sold for',
         reason: 'Why it was retired',
+        predecessor: 'Replaces',
         status: 'Status',
         lifespan: 'Expected lifespan',
         earlierHours: 'Earlier hours of use',

@@ -304,6 +304,8 @@ export default {
       lifespan: 'Lifespan in months',
       reason: 'Reason',
       predecessor: 'Replaces',
+      usesApart: 'Uses outside blocks',
+      hoursApart: 'Hours outside blocks',
       apart: 'Upkeep in other currencies',
     },
     errors: {

@@ -42,7 +42,7 @@ export default {
     reopened: '重新打开“{{name}}”',
     importedBlocks: '导入了 {{count, number}} 个时间块',
     importedItems: '导入了 {{count, number}} 件物品',
-    importedUpkeep: '导入了养护记录',
+    importedUpkeep: '导入了维护记录',
     nouns: {
       budget: '预算',
       category: '类别',

@@ -260,7 +260,14 @@ export default {
       photos: '它的 {{count, number}} 张照片和票据将被删除。',
       retireInstead: '改为退役可以保留它的记录。',
     },
-    sheet: { lifespan: '预期寿命（月）', reason: '原因', predecessor: '替换了', apart: '其他币种的维护' },
+    sheet: {
+      lifespan: '预期寿命（月）',
+      reason: '原因',
+      predecessor: '替换了',
+      usesApart: '时间块外的使用次数',
+      hoursApart: '时间块外的使用时长',
+      apart: '其他币种的维护',
+    },
     errors: {
       boughtAfterRetired: '它已于{{calendarDate}}退役，购买日期不能更晚。',
       retiredBeforeBought: '它购于{{calendarDate}}，退役日期不能更早。',
