@@ -101,7 +101,11 @@ export async function connect(handle, onDamage) {
 
   function enqueue(work) {
     const outcome = queue.then(work).catch((error) => Promise.reject(explained(error)));
-    queue = outcome.catch((error) => isDamage(error) && onDamage?.());
+    // The result is dropped here, or the queue would hold on to a whole snapshot until its next turn.
+    queue = outcome.then(
+      () => {},
+      (error) => isDamage(error) && onDamage?.(),
+    );
     return outcome;
   }
 

@@ -44,7 +44,7 @@ export function createDiskDevices(directory) {
   };
   const databases = {
     open: async (name) => openSqliteHandle(inNewFolder(name)),
-    openBytes: async (bytes) => openSqliteHandle(Buffer.from(bytes)),
+    openBytes: async (bytes) => openSqliteHandle(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)),
     readFile: async (name) => (fs.existsSync(at(name)) ? new Uint8Array(fs.readFileSync(at(name))) : new Uint8Array()),
     remove: (name) => remove(name).then(() => remove(`${name}-journal`)),
   };

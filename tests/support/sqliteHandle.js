@@ -39,7 +39,10 @@ export function openSqliteHandle(file = ':memory:') {
         finalizeAsync: async () => {},
       };
     },
-    serializeAsync: async () => new Uint8Array(raw.serialize()),
+    async serializeAsync() {
+      const { buffer, byteOffset, length } = raw.serialize();
+      return new Uint8Array(buffer, byteOffset, length);
+    },
     closeAsync: async () => void raw.close(),
   };
   return handle;
