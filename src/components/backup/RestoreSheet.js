@@ -45,12 +45,15 @@ export function RestoreSheet({ staged, present, close }) {
   return (
     <Sheet title={t('backup.restoreTitle')} close={close} footer={footer}>
       {isPartial && <LostPhotos staged={staged} />}
-      <Fact variant="field" label={t('backup.holds', { made: format.dateTime(staged.createdSec, 'medium') })}>
-        {describeContents(format, staged.contents)}
-      </Fact>
-      <Fact variant="field" label={t('backup.replaces')}>
-        {typeof present === 'string' ? t(`backup.present.${present}`) : describeContents(format, present)}
-      </Fact>
+      {/* A stop for the keyboard, which could not otherwise scroll a long count. */}
+      <Down gap={16} tabIndex={0}>
+        <Fact variant="field" label={t('backup.holds', { made: format.dateTime(staged.createdSec, 'medium') })}>
+          {describeContents(format, staged.contents)}
+        </Fact>
+        <Fact variant="field" label={t('backup.replaces')}>
+          {typeof present === 'string' ? t(`backup.present.${present}`) : describeContents(format, present)}
+        </Fact>
+      </Down>
       {replaces && <Txt color="muted">{t('backup.replaceWarning')}</Txt>}
       {staged.isFolderOff && <Txt color="muted">{t('backupFolder.staysOff')}</Txt>}
     </Sheet>
