@@ -10,7 +10,7 @@ export const BUDGET_KINDS = ['money', 'time'];
 export const BUDGET_SCOPES = ['all', 'category', 'tag'];
 
 /** How many finished periods a budget shows. */
-export const PAST_PERIODS = { day: 7, week: 6, month: 6, quarter: 4, year: 2 };
+export const PAST_PERIODS = { day: 7, week: 5, month: 6, quarter: 4, year: 2 };
 
 const NEAR_PERCENT = 80;
 const HOUR_MINUTES = 60;
@@ -65,7 +65,7 @@ export function parseBudget(draft, { decimalMark, hasScope }) {
       const value = currency
         ? parseAmount(draft.amount, { currency, decimalMark })
         : parseTimeLimit(draft, decimalMark);
-      if (!value) throw new Refusal('budget.errors.limitZero');
+      if (!value) throw new Refusal(draft.isAtLeast ? 'budget.errors.goalZero' : 'budget.errors.limitZero');
       return value;
     },
     scopeId: () => {

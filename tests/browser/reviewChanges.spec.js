@@ -73,7 +73,7 @@ test('people sort by when they were last seen, and a person’s page says when a
   await expect(page.getByRole('button', { name: /^(Amy|Sam),/ })).toHaveText([/Sam10 Jun 2026/, /Amy1 Jun 2026/]);
   await app.tap(/^Sam,/);
   await expect(app.control('Hours by month: June 2026 1 h', 'img')).toBeVisible();
-  await expect(app.text('Most of all 12:00–13:00')).toBeVisible();
+  await expect(app.text('Most often 12:00–13:00')).toBeVisible();
   await expect(app.control('Mean emotion in these months: Great (+2), from 1 block', 'group')).toBeVisible();
 });
 

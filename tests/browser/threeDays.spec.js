@@ -169,12 +169,14 @@ test('three days kept from a fresh install add up in the review and both exports
 
   await test.step('the week in review, cut in Lisbon, where Monday’s first hour was Sunday’s', async () => {
     await app.tap('Review', 'tab');
-    await expectFigures('Recorded: 70 h', 'Spent in GBP: £514.50', 'Peaks: Mon 8 Jun +2', 'Valleys: Tue 9 Jun −1');
+    await expectFigures('Recorded: 70 h', 'Spent in GBP: £514.50');
+    await expect(app.control('Peaks', 'group').getByRole('button')).toHaveAccessibleName('Mon 8 Jun, +2');
+    await expect(app.control('Valleys', 'group').getByRole('button')).toHaveAccessibleName('Tue 9 Jun, −1');
     for (const ranked of ['Sleep, 22 h 30 min', 'Work, 8 h 30 min', 'Chores, 8 h 30 min', 'Exercise, 4 h']) {
       await expect(app.control(new RegExp(`^${ranked}`))).toBeVisible();
     }
     await app.tap('People', 'tab');
-    await expect(app.control('Noor, 3 h 30 min')).toBeVisible();
+    await expect(app.control(/^Noor, 3 h 30 min/)).toBeVisible();
   });
 
   await test.step('both exports', async () => {

@@ -155,6 +155,7 @@ test.each([
 test.each([
   [{ name: ' ' }, 'name', 'errors.nameRequired'],
   [{ amount: '0.00' }, 'limit', 'budget.errors.limitZero'],
+  [{ amount: '0', isAtLeast: true }, 'limit', 'budget.errors.goalZero'],
   [{ amount: '-5' }, 'limit', 'errors.amountNegative'],
   [{ kind: 'time' }, 'limit', 'budget.errors.limitZero'],
   [{ kind: 'time', hours: '-1' }, 'limit', 'budget.errors.hoursInvalid'],

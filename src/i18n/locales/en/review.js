@@ -37,7 +37,7 @@ export default {
   pattern: {
     category: 'Category',
     byHour: 'Hours of the day',
-    busiest: 'Most of all {{span}}',
+    busiest: 'Most often {{span}}',
     emotion: 'Mean emotion in these months',
     noBlocks: 'No block has this category yet.',
   },

@@ -77,6 +77,7 @@ export default {
     leftOut: 'Not counted: {{amounts}}. Only {{currency}} counts here, and nothing is converted.',
     deleting: 'Your blocks and expenses stay as they are.',
     errors: {
+      goalZero: 'The goal must be more than 0.',
       limitZero: 'The limit must be more than 0.',
       hoursInvalid: 'Type the hours in digits, like 8, 7.5 or 7:30.',
       minutesInvalid: 'Type the minutes as a whole number, like 30.',

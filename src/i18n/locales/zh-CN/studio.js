@@ -70,6 +70,7 @@ export default {
     leftOut: '未计入：{{amounts}}。这里只统计 {{currency}}，不做汇率换算。',
     deleting: '时间块和支出不受影响。',
     errors: {
+      goalZero: '目标必须大于 0。',
       limitZero: '上限必须大于 0。',
       hoursInvalid: '请用数字输入小时，例如 8、7.5 或 7:30。',
       minutesInvalid: '请用整数输入分钟，例如 30。',
