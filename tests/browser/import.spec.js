@@ -129,11 +129,12 @@ test('a long import can be cancelled, and a reload in the middle of one keeps no
   await app.launch(started);
   await choose({ app, page }, file);
   await app.control('40,000 blocks', 'heading').waitFor();
-  // Hundreds of statements, each a little late, leave time for the taps.
+  // Once blocks are being written, each statement is late, which leaves time for the taps.
   await page.evaluate(() => {
     const post = Worker.prototype.postMessage;
     Worker.prototype.postMessage = function delayed(...message) {
-      setTimeout(() => post.apply(this, message), 30);
+      const isWriting = document.querySelector('[role=progressbar][aria-label=Importing]')?.ariaValueNow > 0;
+      setTimeout(() => post.apply(this, message), isWriting ? 200 : 0);
     };
   });
   await app.tap('Import');

@@ -33,7 +33,7 @@ export default function Importer() {
   const canImport = plan && !plan.problem && addsAnything(plan);
   return (
     <>
-      <Scrolling key={question?.key ?? Boolean(plan)}>
+      <Scrolling key={question?.key ?? Boolean(plan)} tabIndex={files ? undefined : 0}>
         {!files && <Sources />}
         {question && <Question question={question} onAnswer={(value) => draft.answer(question.key, value)} />}
         {plan && <Preview draft={draft} />}

@@ -1,6 +1,6 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { ENCODINGS } from '../../domain/import/questions';
 import { withoutNul } from '../../domain/text';
+import { TextDecoder } from './textDecoder';
 
 const SLICE_BYTES = 128 * 1024;
 const SHOWN = { lines: 2, bytes: 120 };

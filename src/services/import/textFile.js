@@ -1,10 +1,10 @@
 // Files of text: CSV with any separator, and Timewarrior's two kinds.
-import { getBOMEncoding } from '@exodus/bytes/encoding.js';
 import { forEachPaced } from '../../domain/import/paced';
 import * as timewarrior from '../../domain/import/timewarrior';
 import { Refusal } from '../../domain/refusal';
 import { readCsv } from './csv';
 import { decode, encodingQuestion } from './encodings';
+import { getBOMEncoding } from './textDecoder';
 
 const HEAD_LENGTH = 16 * 1024;
 

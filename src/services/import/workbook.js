@@ -1,5 +1,4 @@
 // An xlsx workbook's visible sheets as tables of text. Its parts are parsed as they unpack.
-import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { Parser } from 'saxen';
 import { IMPORT_LIMITS, tooLarge } from '../../domain/import/limits';
 import { columnIndexOf, decodeCellText, formatKind, textOfNumber } from '../../domain/import/sheetValues';
@@ -7,6 +6,7 @@ import { Refusal } from '../../domain/refusal';
 import { remembering } from '../../domain/remembering';
 import { sumOf } from '../../domain/spans';
 import { streamEntry } from '../transfer/zipReader';
+import { TextDecoder } from './textDecoder';
 
 const SLICE_BYTES = 32 * 1024;
 const NO_CELLS = [];

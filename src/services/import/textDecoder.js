@@ -1,0 +1,2 @@
+// Expo's own TextDecoder knows only UTF-8.
+export { TextDecoder, getBOMEncoding } from '@exodus/bytes/encoding.js';
