@@ -3,7 +3,7 @@ import { placeOfStep } from '../domain/steps';
 import { describeStep } from '../i18n/steps';
 import { redoSteps, undoSteps } from '../services/history';
 import { useDrafts } from '../store/drafts';
-import { showNotice } from '../store/notice';
+import { hideNotice, showNotice, useNotice } from '../store/notice';
 import { chooseDay } from '../store/selectedDay';
 import { callService } from './data';
 import { refreshQueries } from './queryClient';
@@ -36,16 +36,30 @@ function showOutcome(key, { step, stepIds }, wayBack) {
   showNotice(format.t(stepIds.length > 1 ? `history.${key}Many` : `history.${key}`, words), wayBack);
 }
 
+const LONG_REPLAY_MS = 1000;
+
+/** Undoing years of imported blocks takes seconds, so a long wait is explained for as long as it lasts. */
+async function runReplay(service, stepId, message) {
+  const isShown = () => useNotice.getState().notice?.message === message;
+  const timer = setInterval(() => isShown() || showNotice(message), LONG_REPLAY_MS);
+  try {
+    return await runAction(service, stepId);
+  } finally {
+    clearInterval(timer);
+    if (isShown()) hideNotice();
+  }
+}
+
 /** Takes back a step and all later ones. */
 export async function undo({ stepId }) {
-  const outcome = await runAction(undoSteps, stepId);
+  const outcome = await runReplay(undoSteps, stepId, currentFormat().t('history.undoing'));
   const last = { stepId: Math.max(stepId, ...outcome.stepIds) };
   showOutcome('undone', outcome, { label: currentFormat().t('history.redo'), onPress: () => redo(last) });
 }
 
 /** Takes an undone step again, after all earlier ones. */
 export async function redo({ stepId }) {
-  const outcome = await runAction(redoSteps, stepId);
+  const outcome = await runReplay(redoSteps, stepId, currentFormat().t('history.redoing'));
   const first = { stepId: Math.min(stepId, ...outcome.stepIds) };
   showOutcome('redone', outcome, { label: currentFormat().t('history.undo'), onPress: () => undo(first) });
 }

@@ -108,6 +108,23 @@ test('a refusal says why, an answer can be changed, and items open on the Index'
   await expect(app.control(/^Tent/)).toBeVisible();
 });
 
+test('an Undo that takes long says that it is at work', async ({ app, page }) => {
+  await app.launch(started);
+  await choose({ app, page }, samplePath('toggl-new.csv'));
+  await importAndExpect({ app, page });
+  await page.evaluate(() => {
+    const post = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function held(...message) {
+      Worker.prototype.postMessage = post;
+      window.release = () => post.apply(this, message);
+    };
+  });
+  await app.tap('Undo');
+  await expect(app.text('Undoing…')).toBeVisible();
+  await page.evaluate(() => window.release());
+  await expect(app.text('Undone: Imported 6 blocks')).toBeVisible();
+});
+
 test('a backup is sent on to Restore', async ({ app, page }) => {
   await app.launch(started);
   await choose({ app, page }, 'tests/fixtures/version-1/backup.zip');
@@ -140,7 +157,11 @@ test('a long import can be cancelled, and a reload in the middle of one keeps no
   await app.tap('Import');
   await underWay.waitFor();
   await app.tap('Cancel');
-  await app.tap('Import');
+  // The button rests until the cancelled import has been rolled back.
+  await expect(async () => {
+    await app.tap('Import');
+    await page.getByRole('dialog', { name: 'Importing' }).waitFor({ timeout: 3000 });
+  }).toPass();
   await underWay.waitFor();
   await page.reload();
   await choose({ app, page }, file);

@@ -79,6 +79,8 @@ export default {
     undoOthers_other: 'The {{count, number}} steps after it are undone too.',
     redoOthers_one: 'The step before it is redone too.',
     redoOthers_other: 'The {{count, number}} steps before it are redone too.',
+    undoing: 'Undoing…',
+    redoing: 'Redoing…',
     undone: 'Undone: {{step}}',
     redone: 'Redone: {{step}}',
     undoneMany: '{{count, number}} steps undone, from: {{step}}',

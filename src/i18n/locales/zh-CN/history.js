@@ -70,6 +70,8 @@ export default {
     taken: '操作于 {{when}}。',
     undoOthers: '之后的 {{count, number}} 步也会一并撤销。',
     redoOthers: '之前的 {{count, number}} 步也会一并重做。',
+    undoing: '正在撤销…',
+    redoing: '正在重做…',
     undone: '撤销了：{{step}}',
     redone: '重做了：{{step}}',
     undoneMany: '撤销了 {{count, number}} 步，起自：{{step}}',
