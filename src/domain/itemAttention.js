@@ -6,6 +6,7 @@ import { dateAt, dayStartSec } from './zones';
 
 const WARRANTY_NOTICE_DAYS = 30;
 const IDLE_DAYS = 90;
+const MEAN_MONTH_DAYS = 365.2425 / 12;
 
 const REASONS_BY_URGENCY = ['warranty', 'upkeep', 'lifespan', 'unused'];
 
@@ -17,6 +18,10 @@ const BEGINNINGS = {
   lifespan: ({ endsOn }) => endsOn,
   unused: ({ lastSec }, zone) => addDays(dateAt(lastSec, zone), IDLE_DAYS),
 };
+
+/** Calendar arithmetic is slow, and a thousand items' warranties are nearly all far from their ends. */
+const isFarFromWarrantyEnd = ({ warrantyMonths }, { daysOwned }) =>
+  warrantyMonths && Math.abs(warrantyMonths * MEAN_MONTH_DAYS - daysOwned) > 2 * WARRANTY_NOTICE_DAYS;
 
 /** Upkeep that is due is done, not dismissed. */
 export const isDismissible = ({ reason }) => reason in BEGINNINGS;
@@ -38,7 +43,7 @@ export function listConcerns(rows, present) {
       const isDismissed = item.dismissedOn && BEGINNINGS[reason]?.(facts, zone) <= item.dismissedOn;
       if (!isDismissed) byReason[reason].push({ item, reason, ...facts });
     };
-    const endsOn = warrantyEndOf(item);
+    const endsOn = !isFarFromWarrantyEnd(item, figures) && warrantyEndOf(item);
     if (endsOn && endsOn >= today && endsOn <= noticeEndsOn) raise('warranty', { endsOn });
     for (const plan of item.plans) {
       const standing = planStanding(plan, item, present);

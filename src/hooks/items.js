@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { itemFigures } from '../domain/itemFigures';
 import { loadItemCards } from '../services/items';
 import { useCoarseNow } from '../store/ticker';
-import { useScreenQuery } from './data';
+import { prefetchLiveQuery, useScreenQuery } from './data';
 import { useFormat } from './useFormat';
 
 /** { today, nowSec, zone }, which an item's figures follow. */
@@ -23,3 +23,6 @@ export function useItemRows(countsUses) {
   const query = useScreenQuery(loadItemCards, countsUses);
   return { query, rows: useRowsOf(query.data) };
 }
+
+/** For when a finger lands on the Index tab, so that its first list has been read by the time the finger lifts. */
+export const expectItems = () => prefetchLiveQuery(loadItemCards, false);

@@ -1,5 +1,5 @@
 import { costCurve } from '../../src/domain/costCurve';
-import { HOUR_SEC } from '../../src/domain/dates';
+import { HOUR_SEC, addMonths } from '../../src/domain/dates';
 import { warrantyEndOf } from '../../src/domain/itemFigures';
 import { planStanding, planToDraft } from '../../src/domain/upkeepPlans';
 import { undoSteps } from '../../src/services/history';
@@ -32,6 +32,18 @@ describe('a warranty', () => {
     expect(await concernsOn('2026-02-13')).toEqual(['Bike warranty']);
     expect(await concernsOn('2026-03-15')).toEqual(['Bike warranty']);
     expect(await concernsOn('2026-03-16')).toEqual([]);
+  });
+
+  test('of any length is listed on the same days as one given by its date', async () => {
+    ledger.setNow('2026-07-31 00:00');
+    await add({ name: 'Dated', warrantyUnit: 'date', warrantyEndsOn: '2026-08-31' });
+    const lengths = [1, 5, 13, 1200];
+    for (const months of lengths) {
+      await add({ purchasedOn: addMonths('2026-08-31', -months), warranty: `${months}`, warrantyUnit: 'months' });
+    }
+    const counts = [];
+    for (const date of ['07-31', '08-01', '08-31', '09-01']) counts.push((await concernsOn(`2026-${date}`)).length);
+    expect(counts).toEqual([0, 5, 5, 0]);
   });
 
   test('given as a length waits for the purchase date, and follows it', async () => {

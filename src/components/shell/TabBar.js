@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { expectItems } from '../../hooks/items';
 import { useFormat } from '../../hooks/useFormat';
 import { themedStyles } from '../../theme';
 import { Icon } from '../common/Icon';
@@ -13,7 +14,7 @@ export const TABS = {
   index: { key: 'ledger', icon: 'time' },
   diary: { key: 'diary', icon: 'book' },
   review: { key: 'review', icon: 'pie-chart' },
-  directory: { key: 'index', icon: 'albums' },
+  directory: { key: 'index', icon: 'albums', expect: expectItems },
   studio: { key: 'studio', icon: 'construct' },
 };
 
@@ -23,7 +24,7 @@ export function TabBar({ state, navigation }) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       {state.routes.map((route, index) => {
-        const { key, icon } = TABS[route.name];
+        const { key, icon, expect } = TABS[route.name];
         const isCurrent = index === state.index;
         const color = isCurrent ? 'plum' : 'muted';
         return (
@@ -32,6 +33,7 @@ export function TabBar({ state, navigation }) {
             role="tab"
             label={t(`tabs.${key}`)}
             aria-selected={isCurrent}
+            onTouchStart={isCurrent ? undefined : expect}
             onPress={() => navigation.navigate(route.name)}
             style={styles.tab}
           >
