@@ -186,6 +186,11 @@ test('with no header, the first row is an entry however few its cells', async ()
   expect(items.map(({ name }) => name)).toEqual(['Bike', 'Tent']);
 });
 
+test('a total is no entry, also where its figure comes first', async () => {
+  const { reasons } = await scene.bringIn('Activity,To,From,Date\nWork,10:00,9:00,2026-03-14\n1:00,,,Total');
+  expect(reasons).toEqual({ aside: [3] });
+});
+
 test('columns can be changed', async () => {
   const text = 'Start,End,Activity,Buddy\n2026-03-14 09:00,2026-03-14 10:00,Long chat,"Sam, Kim"';
   const [{ key }] = (await scene.preview(text)).plan.sheets;

@@ -19,7 +19,8 @@ export function remark(row, reason, text) {
   (row.remarks ??= []).push({ reason, text });
 }
 
-export const isTotalRow = ({ cells }) => TOTAL.test(cells.find(isFilled).trim());
+/** By its first word, wherever that stands. */
+export const isTotalRow = ({ cells }) => TOTAL.test(cells.find((cell) => /^\s*\p{L}/u.test(cell ?? ''))?.trim() ?? '');
 
 /** The rows that hold anything. A title and a repeated header already have their reason, and the header is not there. */
 export async function listRows(sheet, pace) {
