@@ -34,14 +34,18 @@ export async function selectCountedIds(sql, wanted, blocks) {
   return ids;
 }
 
-/** The `count` of the blocks, their `endedSec` inside the span, and `liveStartSec` if the live block is among them. */
-export const selectListedTime = (sql, wanted, nowSec) =>
+/**
+ * The `count` of the blocks, their `endedSec` inside the span, and `liveStartSec` if the live block is among them.
+ * One that starts before `countedFromSec` brings only its time.
+ */
+export const selectListedTime = (sql, wanted, nowSec, countedFromSec = Number.MIN_SAFE_INTEGER) =>
   runBound(
     sql.get,
-    (bind) => `SELECT count(*) AS count, max(b.start_sec) FILTER (WHERE b.end_sec IS NULL) AS live_start_sec,
+    (bind) => `SELECT count(*) FILTER (WHERE b.start_sec >= :countedFromSec) AS count,
+        max(b.start_sec) FILTER (WHERE b.end_sec IS NULL) AS live_start_sec,
         total(${secondsInSpan('b')}) FILTER (WHERE b.end_sec IS NOT NULL) AS ended_sec
       FROM blocks b WHERE ${blockCondition(wanted, bind)}`,
-    { ...wanted.span, nowSec },
+    { ...wanted.span, nowSec, countedFromSec },
   );
 
 /** The sums of the entries that count, by currency and direction. */

@@ -1,7 +1,7 @@
 // All that the keeper has written outside a block's note, in one shape.
 import { jsonObject } from './rows';
 
-const joined = (list) => `(SELECT group_concat(value, ' · ') FROM json_each(${list}) WHERE value <> '')`;
+const joined = (list) => `(SELECT coalesce(group_concat(value, ' · '), '') FROM json_each(${list}) WHERE value <> '')`;
 
 // Each gives id, name, text, date and item_id, in the order in which search lists them.
 const SOURCES = {

@@ -28,3 +28,11 @@ export const partWithin = (block, span, nowSec) => ({
   startSec: Math.max(block.startSec, span.startSec),
   endSec: endSoFar(block, nowSec) > span.endSec ? span.endSec : block.endSec,
 });
+
+/** A span cut at every `stepSec` after `fromSec` and before `toSec`, wherever that lies inside it. */
+export function cutSpan(span, { fromSec, toSec, stepSec }) {
+  const edges = [span.startSec];
+  for (let sec = Math.max(fromSec, span.startSec) + stepSec; sec < Math.min(toSec, span.endSec); sec += stepSec)
+    edges.push(sec);
+  return edges.map((startSec, index) => ({ startSec, endSec: edges[index + 1] ?? span.endSec }));
+}

@@ -6,13 +6,17 @@ import {
   selectListedTime,
   selectLooseEntries,
 } from '../db/blockList';
-import { selectLinkedNames } from '../db/blocks';
+import { selectFirstStart, selectLinkedNames } from '../db/blocks';
 import { selectMetricDefs } from '../db/metricDefs';
+import { DAY_SEC } from '../domain/dates';
 import { totalEntries } from '../domain/money';
+import { cutSpan, sumOf } from '../domain/spans';
 import { selectWanted } from './blockFilter';
 import { momentOf } from './environment';
 
 const PAGE_BLOCKS = 20;
+// Some five thousand blocks.
+const STRETCH_SEC = 180 * DAY_SEC;
 
 async function selectNames(sql, blocks) {
   const metrics = blocks.some((block) => block.metrics.length) ? await selectMetricDefs(sql) : [];
@@ -42,16 +46,29 @@ export const loadBlockPage = (env, filter, cursor = null) =>
     };
   });
 
+/** Walking every block of a long ledger takes many turns of the queue, so that a tap meanwhile need not wait for it. */
+async function loadListedTime(env, wanted, nowSec) {
+  const fromSec = wanted.rarest ? nowSec : ((await env.db.read(selectFirstStart)) ?? nowSec);
+  const stretches = [];
+  for (const span of cutSpan(wanted.span, { fromSec, toSec: nowSec, stepSec: STRETCH_SEC })) {
+    const countedFromSec = stretches.length ? span.startSec : undefined;
+    stretches.push(await env.db.read((sql) => selectListedTime(sql, { ...wanted, span }, nowSec, countedFromSec)));
+  }
+  return {
+    count: sumOf(stretches, ({ count }) => count),
+    endedSec: sumOf(stretches, ({ endedSec }) => endedSec),
+    liveStartSec: stretches.at(-1).liveStartSec,
+  };
+}
+
 /** The whole list's `count`, its time (see `listedSeconds`) and its `money`, which includes any `looseEntries`. */
-export const loadListTotals = (env, filter) =>
-  env.db.read(async (sql) => {
-    const moment = momentOf(env);
-    const wanted = await selectWanted(sql, filter, moment);
+export async function loadListTotals(env, filter) {
+  const moment = momentOf(env);
+  const wanted = await env.db.read((sql) => selectWanted(sql, filter, moment));
+  const time = await loadListedTime(env, wanted, moment.nowSec);
+  return env.db.read(async (sql) => {
     const looseEntries = wanted.listsLooseEntries ? await selectLooseEntries(sql, wanted.entries) : [];
-    return {
-      ...(await selectListedTime(sql, wanted, moment.nowSec)),
-      span: wanted.span,
-      money: totalEntries([...(await selectListedMoney(sql, wanted)), ...looseEntries]),
-      looseEntries,
-    };
+    const money = totalEntries([...(await selectListedMoney(sql, wanted)), ...looseEntries]);
+    return { ...time, span: wanted.span, money, looseEntries };
   });
+}

@@ -133,6 +133,15 @@ test('under a period a block counts its part inside, and an entry on its own dat
   expect(await loadListTotals(env, { ...day, hasMoney: true })).toMatchObject({ count: 0 });
 });
 
+test('totals over years count a block once, however they are added up', async () => {
+  await ledger.addBlock('Rest', '2022-01-01 00:00', '2024-01-01 00:00');
+  await ledger.addBlock('Work', '2024-01-01 00:00', '2024-01-02 00:00');
+  const live = await ledger.addBlock('Rest', '2025-01-01 00:00', null);
+  const totals = (days) => ({ count: 3, endedSec: days * 24 * HOUR_SEC, liveStartSec: live.startSec });
+  expect(await loadListTotals(env, {})).toMatchObject(totals(731));
+  expect(await loadListTotals(env, { first: '2023-01-01', last: '2025-12-31' })).toMatchObject(totals(366));
+});
+
 test('all else that the keeper wrote is found, with its date as a word and as a filter', async () => {
   const { refId: itemId } = await ledger.addNamed('item', 'Bike', {
     status: 'retired',
@@ -153,6 +162,7 @@ test('all else that the keeper wrote is found, with its date as a word and as a 
   await ledger.addRow('upkeep_plans', { itemId, label: 'Łódź check', everyMonths: 1, doneOn: TODAY, doneSec: 0 });
   await ledger.addRow('budgets', { ...limit, name: 'Łódź trip' });
   await ledger.addRow('templates', { name: 'Trips', promptsJson: '["Back to Łódź?"]' });
+  await ledger.addRow('reflections', { templateName: 'KISS', date: TODAY, promptsJson: '[]', answersJson: '[""]' });
   const kindsOf = (writings) => writings.map(({ kind }) => kind);
   const found = await loadWritings(env, 'lodz');
   expect(kindsOf(found)).toEqual([

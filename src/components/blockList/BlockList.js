@@ -15,7 +15,7 @@
  *                 with `categoryIds: []` it is listed alone
  *   and           further filters of categories, links, dates, emotion, money and photos
  */
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { narrowedBy } from '../../domain/narrowing';
 import { useBlockList } from '../../hooks/blockList';
@@ -36,7 +36,7 @@ import { useTicks } from './useTicks';
 /** The keeper's `narrowers` and sort, for a screen that keeps them while its list is away. */
 export function useListView() {
   const [view, setView] = useState({ narrowers: [], isOldestFirst: false });
-  return { ...view, change: (fields) => setView((current) => ({ ...current, ...fields })) };
+  return useMemo(() => ({ ...view, change: (fields) => setView({ ...view, ...fields }) }), [view]);
 }
 
 /**
@@ -70,7 +70,8 @@ export function BlockList({ filter: ownFilter, view: keptView, header, lead, foo
         keyExtractor={(row) => row.block.id}
         renderItem={renderRow}
         initialNumToRender={6}
-        windowSize={7}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[CONTENT, styles.content]}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { withNarrower } from '../../domain/narrowing';
 import { useFormat } from '../../hooks/useFormat';
 import { Chip } from '../common/Chip';
@@ -6,7 +7,7 @@ import { Across } from '../common/Layout';
 import { NARROWINGS } from './narrowings';
 
 /** The ways to narrow a list, over those in force. A tap on one of the latter lifts it. */
-export function NarrowingChips({ view: { narrowers, change } }) {
+export const NarrowingChips = memo(function NarrowingChips({ view: { narrowers, change } }) {
   const format = useFormat();
   const { t } = format;
   async function narrow(way) {
@@ -47,4 +48,4 @@ export function NarrowingChips({ view: { narrowers, change } }) {
       )}
     </>
   );
-}
+});

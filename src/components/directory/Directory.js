@@ -1,6 +1,8 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { callService } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
+import { loadWritings } from '../../services/writings';
 import { GUTTER } from '../../theme';
 import { useListView } from '../blockList/BlockList';
 import { Chip } from '../common/Chip';
@@ -13,6 +15,9 @@ import { NameList } from './NameList';
 import { TagTree } from './TagTree';
 
 const LISTS = { person: NameList, place: NameList, item: ItemShelf, tag: TagTree };
+
+// Folds all names and texts while the keyboard comes up. A failure is left for the search to meet and show.
+const expectSearch = () => callService(loadWritings, '').catch(() => {});
 
 const Lists = memo(function Lists() {
   const { t } = useFormat();
@@ -44,7 +49,14 @@ export function Directory() {
   return (
     <>
       <Across style={styles.controls}>
-        <SearchBox label={t('directory.search')} enterKeyHint="search" value={typed} onChange={setTyped} style={FILL} />
+        <SearchBox
+          label={t('directory.search')}
+          enterKeyHint="search"
+          value={typed}
+          onChange={setTyped}
+          onFocus={expectSearch}
+          style={FILL}
+        />
         {!wanted && (
           <Chip
             role="checkbox"
