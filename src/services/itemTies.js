@@ -69,18 +69,19 @@ export async function insertInheritance(sql, moment, predecessorId, itemId) {
   );
 }
 
-/** Gives a listed item the expense's amount as its price, and its date if the item has none. */
-export const tiePurchase = (env, { itemId, entryId }, { isConfirmed } = {}) =>
+/** Gives a listed item the expense's amount as its price, and if it has no date, `purchasedOn` or else the expense's. */
+export const tiePurchase = (env, { itemId, entryId, purchasedOn: given }, { isConfirmed } = {}) =>
   writeStep(env, async (sql, moment) => {
     const { name, kind, purchasedOn, retiredOn } = await selectExisting(sql, 'items', itemId);
     const entry = await selectExisting(sql, 'money_entries', entryId);
     await checkUntracked(sql, entry);
+    const date = given ?? entry.date;
     const columns = {
       purchaseEntryId: entryId,
       kind: kind ?? suggestKind(name),
       priceMinor: entry.amountMinor,
       currency: entry.currency,
-      purchasedOn: purchasedOn ?? (entry.date > retiredOn ? null : entry.date),
+      purchasedOn: purchasedOn ?? (date > retiredOn ? null : date),
     };
     await unlessConflicting(sql, moment, { itemIds: [itemId], isConfirmed }, () =>
       updateRecord(sql, 'items', itemId, columns),

@@ -100,3 +100,21 @@ test('retired while in use, its figures stop, and Replace starts the one that it
   await expect(compared).toBeVisible();
   await expect(app.text('14 more days, and the new one is down to the old one’s €60.00 a day.')).toBeVisible();
 });
+
+test('a Tent that was used before its expense can take the earlier date, or be left alone', async ({ app, page }) => {
+  async function seed(ledger) {
+    const links = [await ledger.addNamed('item', 'Tent')];
+    await ledger.addBlock('Rest', '2026-06-01 09:00', '2026-06-01 11:00', { links });
+    await seedBlock(ledger, { entries: [{ amountMinor: 25000, label: 'Tent' }] });
+  }
+  await app.launch({ url: '/block/shop', seed });
+  await app.tap(/€250.00, Tent/);
+  for (const answer of ['Keep editing', 'Bought on 1 Jun 2026']) {
+    await app.tap('Track as item');
+    await app.tap('Give Tent this price');
+    await app.tap(answer);
+    await expect(page.getByRole('alertdialog')).toHaveCount(0);
+  }
+  await app.tap('Purchase of Tent');
+  await expectFigures(app, { 'Purchase date': '1 Jun 2026', 'Cost per day': '€25.00' });
+});

@@ -33,6 +33,15 @@ function askWhichItem({ entry, candidates }) {
   });
 }
 
+async function tieListed(tie) {
+  try {
+    announceItem(await askAboutConflicts(tie, (draft, options) => runAction(tiePurchase, draft, options)));
+  } catch (error) {
+    // The keeper has read the conflict and gone back, and there is no form to show it on.
+    if (!error.offer?.conflicts) throw error;
+  }
+}
+
 /** Makes a stored expense the purchase of a listed item, if one fits and the keeper says so, or else of a new one. */
 export async function trackAsItem(entryId) {
   const offer = await callService(loadPurchaseOffer, entryId);
@@ -41,6 +50,6 @@ export async function trackAsItem(entryId) {
   if (itemId === NEW_ITEM) {
     openItemForm({ entryId, ...(isAsked && { isAnother: 'yes' }) });
   } else if (itemId) {
-    announceItem(await askAboutConflicts({ itemId, entryId }, (tie, options) => runAction(tiePurchase, tie, options)));
+    await tieListed({ itemId, entryId, purchasedOn: offer.entry.date });
   }
 }
