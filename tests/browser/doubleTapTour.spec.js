@@ -15,6 +15,9 @@ const SAVE = 'common.save';
 const AFTER_DOUBLE_TAP_MS = 450;
 const LEG_STOPS = 12;
 
+/** In so short a life, nothing would need attention. */
+const makeUpkeepDue = (raw) => raw.exec("UPDATE upkeep_plans SET every_use_sec = 3600 WHERE label = 'Chain oil'");
+
 /** So that Save has something to write. */
 async function fillEmptyFields(page) {
   const fields = page.locator(
@@ -117,7 +120,7 @@ legsOf(stopsOf(() => '')).forEach((stops, leg) => {
     test.setTimeout(1_200_000);
     // While something listens, no system picker opens.
     page.on('filechooser', () => {});
-    const raw = await installLivedLedger(page, 0.1);
+    const raw = await installLivedLedger(page, 0.1, makeUpkeepDue);
     const sweep = { page, trail: createTrail({ app, page, language: 'en' }), tried: new Set() };
     const writers = [];
     for (const [name, ...steps] of legsOf(stopsOf(idsIn(raw)))[leg]) {

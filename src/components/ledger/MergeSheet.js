@@ -33,8 +33,8 @@ function MergeSheet({ pair, conflicts, linksDiffer, named, close }) {
       {conflicts.map((key) => (
         <Choices
           key={key}
-          label={t(`ledger.merge.${key}`)}
-          options={pair.map((block) => ({ value: block[key], title: titleOf[key](block[key]) }))}
+          label={t('ledger.merge.which', { field: t(`block.fields.${key}`) })}
+          options={pair.map((block) => ({ value: block[key], title: (titleOf[key] ?? String)(block[key]) }))}
           {...form.field(key)}
         />
       ))}

@@ -169,8 +169,7 @@ export default {
       withPrevious: 'Merge with previous',
       withNext: 'Merge with next',
       title: 'Merge into {{span}}',
-      emotion: 'Which emotion stays?',
-      todoId: 'Which todo stays?',
+      which: 'Which {{field}} stays?',
       links: 'Their people, places, items and tags differ. All of them will now cover the whole span.',
     },
     errors: {

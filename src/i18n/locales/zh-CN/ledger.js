@@ -164,8 +164,7 @@ export default {
       withPrevious: '与上一块合并',
       withNext: '与下一块合并',
       title: '合并为 {{span}}',
-      emotion: '保留哪种心情？',
-      todoId: '保留哪条待办？',
+      which: '保留哪个{{field}}？',
       links: '两者的人物、地点、物品或标签不同，合并后它们都会覆盖整段时间。',
     },
     errors: {
