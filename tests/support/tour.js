@@ -79,7 +79,7 @@ export const stopsOf = (idOf) => [
   ['tallies', CLOSE, 'item.tallies.title'],
   ['leading cost', CLOSE, 'item.changeLeading'],
   ['item form', `/item/form?id=${idOf('items')}`],
-  ['item kind', 'item.shownKind'],
+  ['item kind', 'item.kind'],
   ['todos', '/studio/todos'],
   ['todo', 'todo.add'],
   ['budgets', '/studio/budgets'],
