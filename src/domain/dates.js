@@ -17,7 +17,7 @@ export const dateToWallSec = (date) => Date.parse(`${date}T00:00:00Z`) / 1000;
 export const wallSecToDate = (wallSec) => new Date(wallSec * 1000).toISOString().slice(0, 10);
 
 export const addDays = (date, days) => wallSecToDate(dateToWallSec(date) + days * DAY_SEC);
-export const addMonths = (date, months) => calendarDay(date).add(months, 'month').format('YYYY-MM-DD');
+export const addMonths = (date, months) => wallSecToDate(calendarDay(date).add(months, 'month').unix());
 export const daysApart = (from, to) => (dateToWallSec(to) - dateToWallSec(from)) / DAY_SEC;
 export const firstOfMonth = (date) => `${date.slice(0, 8)}01`;
 

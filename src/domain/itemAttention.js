@@ -19,9 +19,11 @@ const BEGINNINGS = {
   unused: ({ lastSec }, zone) => addDays(dateAt(lastSec, zone), IDLE_DAYS),
 };
 
-/** Calendar arithmetic is slow, and a thousand items' warranties are nearly all far from their ends. */
-const isFarFromWarrantyEnd = ({ warrantyMonths }, { daysOwned }) =>
-  warrantyMonths && Math.abs(warrantyMonths * MEAN_MONTH_DAYS - daysOwned) > 2 * WARRANTY_NOTICE_DAYS;
+/** Roughly how many days are left of so many months. Calendar arithmetic is slow, and most items are far from any end. */
+const daysLeftOf = (months, { daysOwned }) => months * MEAN_MONTH_DAYS - daysOwned;
+
+const isFarFromWarrantyEnd = ({ warrantyMonths }, figures) =>
+  warrantyMonths && Math.abs(daysLeftOf(warrantyMonths, figures)) > 2 * WARRANTY_NOTICE_DAYS;
 
 /** Upkeep that is due is done, not dismissed. */
 export const isDismissible = ({ reason }) => reason in BEGINNINGS;
@@ -49,7 +51,8 @@ export function listConcerns(rows, present) {
       const standing = planStanding(plan, item, present);
       if (standing.isDue) raise('upkeep', { plan, standing });
     }
-    const lifespan = lifespanProgress(item, figures);
+    const lifespan =
+      daysLeftOf(item.lifespanMonths, figures) > MEAN_MONTH_DAYS ? null : lifespanProgress(item, figures);
     if (lifespan?.share > 1) raise('lifespan', { endsOn: lifespan.endsOn });
     if (figures.lastSec !== null && figures.lastSec < idleBeforeSec) raise('unused', { lastSec: figures.lastSec });
   }
