@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { launchApp, tap, typeInto } from '../support/phoneApp';
+import { killAndLaunch, launchApp, tap, typeInto } from '../support/phoneApp';
 import { liveUsualDays } from '../support/usualDays';
 
 test('a forgotten block is caught up, the rest is drafted and corrected, and the live block takes a note', async () => {
@@ -31,4 +31,16 @@ test('a forgotten block is caught up, the rest is drafted and corrected, and the
   ]);
   expect((await ledger.blocks()).at(-1).note).toBe('Round the park');
   expect(screen.getByText('No gaps')).toBeTruthy();
+});
+
+test('a waiting draft lets go of a category that is gone', async () => {
+  const ledger = await launchApp({ now: '07:30', seed: (seeded) => liveUsualDays(seeded, { days: 2 }) });
+  await tap(/^Unrecorded, /);
+  await tap('Fill as usual');
+  const { Breakfast, Lunch } = ledger.category;
+  ledger.handle.raw.prepare('UPDATE blocks SET category_id = ? WHERE category_id = ?').run(Lunch, Breakfast);
+  ledger.handle.raw.prepare('DELETE FROM categories WHERE id = ?').run(Breakfast);
+  await killAndLaunch();
+  await tap('Save');
+  expect((await ledger.outline()).slice(-2)).toEqual(['Sleep 22:30-06:45', 'Chores 07:15-live']);
 });

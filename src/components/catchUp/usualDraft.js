@@ -5,8 +5,11 @@ import { changeDraft } from '../../domain/edits/usualDraft';
 import { Refusal } from '../../domain/refusal';
 import { isLive } from '../../domain/spans';
 import { runAction } from '../../hooks/actions';
-import { callService } from '../../hooks/data';
+import { useCategories } from '../../hooks/categories';
+import { callService, queryKeyOf } from '../../hooks/data';
 import { endDraft, keepDraft, whileSaving } from '../../hooks/drafts';
+import { queryClient } from '../../hooks/queryClient';
+import { loadCategories } from '../../services/categories';
 import { momentOf } from '../../services/environment';
 import { loadUsualDraft, saveUsualDraft } from '../../services/usualDraft';
 import { useDrafts } from '../../store/drafts';
@@ -21,9 +24,17 @@ export const USUAL_DRAFT_KEY = draftKey(SUBJECT);
 const draftIn = ({ byKey }) => byKey[USUAL_DRAFT_KEY]?.values;
 const keep = (draft) => keepDraft(makeDraft(SUBJECT, {}, draft));
 
-export const currentUsualDraft = () => draftIn(useDrafts.getState());
+/** A category can be merged away, or its making undone, while the draft waits. */
+const withKnownCategories = (draft, categories = []) =>
+  draft && {
+    ...draft,
+    blocks: draft.blocks.filter(({ categoryId }) => categories.some(({ id }) => id === categoryId)),
+  };
 
-export const useUsualDraft = () => useDrafts(draftIn);
+export const currentUsualDraft = () =>
+  withKnownCategories(draftIn(useDrafts.getState()), queryClient.getQueryData(queryKeyOf(loadCategories)));
+
+export const useUsualDraft = () => withKnownCategories(useDrafts(draftIn), useCategories().all);
 
 export const discardUsualDraft = () => endDraft(USUAL_DRAFT_KEY);
 
