@@ -144,6 +144,8 @@ test('a flick scrolls and writes nothing, whether it starts on a time in the mar
     const before = await handle.boundingBox();
     await touchAndHold(page, point, { byY: -160 });
     await expect.poll(async () => (await handle.boundingBox()).y).toBeLessThan(before.y - 100);
+    // A finger that lands while the day still glides only stops it.
+    await page.waitForTimeout(1000);
   }
   await comeToRest(page);
   await expect(page.getByRole('dialog')).toHaveCount(0);
