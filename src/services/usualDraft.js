@@ -9,26 +9,25 @@ import { changeDraft, planUsualDraft } from '../domain/edits/usualDraft';
 import { chooseUsualDate } from '../domain/habits/usualDate';
 import { draftLike, gapsWithin, joinPieces } from '../domain/habits/usualDay';
 import { indexById } from '../domain/ids';
-import { dateAt, spanOfDay, wallSecAt } from '../domain/zones';
+import { dateAt, wallSecAt } from '../domain/zones';
 import { momentOf } from './environment';
 import { writeMakingStep } from './ledgerEdits';
+import { selectWholeDay } from './ledgerReads';
 
 /** More than this could not be looked over before Save. */
 export const MOST_DRAFTED_DAYS = 3;
 
-async function selectDay(sql, date, zone) {
-  const span = spanOfDay(date, zone);
-  return { date, zone, ...span, blocks: await selectBlocksInSpan(sql, span) };
-}
-
 async function selectPieces(sql, { nowSec, zone }, { date, span, episodes, pickedDate }) {
-  const day = await selectDay(sql, date, zone);
+  const day = await selectWholeDay(sql, date, zone);
   const gaps = gapsWithin(day, span, nowSec);
   if (!gaps.length) return { pieces: [] };
   const onClock = (sec) => wallSecAt(sec, zone) - dateToWallSec(date);
   const hours = { startSec: onClock(gaps[0].startSec), endSec: onClock(gaps.at(-1).endSec) };
   const sourceDate = pickedDate ?? chooseUsualDate(episodes, date, hours);
-  return { sourceDate, pieces: sourceDate ? draftLike(await selectDay(sql, sourceDate, zone), day, gaps, nowSec) : [] };
+  return {
+    sourceDate,
+    pieces: sourceDate ? draftLike(await selectWholeDay(sql, sourceDate, zone), day, gaps, nowSec) : [],
+  };
 }
 
 /**

@@ -1,5 +1,6 @@
 // One day of an import, as the Ledger will show it.
 import { emptyFields } from '../blockFields';
+import { inTimeOrder } from '../spans';
 import { dateAt } from '../zones';
 
 const CONSIDERED_PIECES = 200;
@@ -35,7 +36,7 @@ export function withPieces(day, pieces) {
   return {
     ...day,
     firstSec: added.find(({ startSec }) => startSec >= day.startSec).startSec,
-    blocks: [...day.blocks, ...added].sort((a, b) => a.startSec - b.startSec),
+    blocks: inTimeOrder([...day.blocks, ...added]),
     names: { ...day.names, ...Object.fromEntries(names) },
   };
 }
