@@ -1,33 +1,42 @@
 // A period's sums. Each query walks the period's own stretch of a table, so history costs nothing.
 import { nameOf } from './blocks';
+import { jsonObject } from './rows';
 import { WITH_SPANS, meetsSpan, secondsInSpan, spanPairs } from './spans';
 
 /** Groups as [ids, seconds], in one JSON value. `rows` selects `ids`, a JSON list, and `seconds`. */
-const selectGroups = (rows) => async (sql, span) =>
-  (await sql.get(`SELECT json_group_array(json_array(json(ids), seconds)) AS groups_json FROM (${rows})`, span)).groups;
+const groupsOf = (rows) => `SELECT json_group_array(json_array(json(ids), seconds)) FROM (${rows})`;
 
-// The plus keeps SQLite from grouping through an index, which it would read from end to end.
-export const selectCategoryGroups = selectGroups(`
-  SELECT json_array(category_id) AS ids, sum(${secondsInSpan('b')}) AS seconds
-  FROM blocks b WHERE ${meetsSpan('b')} GROUP BY +category_id`);
+const SUMS = {
+  // The plus keeps SQLite from grouping through an index, which it would read from end to end.
+  categories: groupsOf(`
+    SELECT json_array(category_id) AS ids, sum(${secondsInSpan('b')}) AS seconds
+    FROM blocks b WHERE ${meetsSpan('b')} GROUP BY +category_id`),
 
-/** Time by the set of tags that a block has, so that a shared parent can count the block once. */
-export const selectTagGroups = selectGroups(`
-  SELECT ids, sum(seconds) AS seconds FROM (
-    SELECT json_group_array(ref_id) AS ids, ${secondsInSpan('link')} AS seconds
-    FROM block_links link WHERE ${meetsSpan('link')} AND kind = 'tag' GROUP BY start_sec)
-  GROUP BY ids`);
+  // By the set of tags that a block has, so that a shared parent can count the block once.
+  tagged: groupsOf(`
+    SELECT ids, sum(seconds) AS seconds FROM (
+      SELECT json_group_array(ref_id) AS ids, ${secondsInSpan('link')} AS seconds
+      FROM block_links link WHERE ${meetsSpan('link')} AND kind = 'tag' GROUP BY start_sec)
+    GROUP BY ids`),
 
-/** The people, places and items of those `kinds`, as { kind, id, name, seconds }. */
-export const selectNamedSeconds = async (sql, kinds, span) =>
-  (
-    await sql.get(
-      `SELECT json_group_array(json_object('kind', kind, 'id', ref_id, 'seconds', seconds, 'name', ${nameOf('ref_id')})) AS named_json
-       FROM (SELECT kind, ref_id, sum(${secondsInSpan('link')}) AS seconds FROM block_links link
-             WHERE ${meetsSpan('link')} AND instr(:kinds, kind) GROUP BY +ref_id)`,
-      { ...span, kinds },
-    )
-  ).named;
+  tags: `SELECT json_group_array(${jsonObject(['id', 'parentId', 'name', 'path'])}) FROM tags`,
+
+  // The people, places and items of the `:kinds`.
+  named: `
+    SELECT json_group_array(json_object('kind', kind, 'id', ref_id, 'seconds', seconds, 'name', ${nameOf('ref_id')}))
+    FROM (SELECT kind, ref_id, sum(${secondsInSpan('link')}) AS seconds FROM block_links link
+          WHERE ${meetsSpan('link')} AND instr(:kinds, kind) GROUP BY +ref_id)`,
+
+  // From the date `:first` to `:last`.
+  money: `
+    SELECT json_group_array(${jsonObject(['currency', 'direction', 'amountMinor'])} ORDER BY currency, direction)
+    FROM (SELECT currency, direction, sum(amount_minor) AS amount_minor FROM money_entries
+          WHERE date BETWEEN :first AND :last GROUP BY currency, direction)`,
+};
+
+/** Those of `SUMS` that are named, in one statement, since each statement costs several trips to SQLite's thread. */
+export const selectSums = (sql, names, params) =>
+  sql.get(`SELECT ${names.map((name) => `(${SUMS[name]}) AS ${name}_json`)}`, params);
 
 /** The duration-weighted mean emotion of each span, or null where no block has one. */
 export async function selectMeanEmotions(sql, spans, nowSec) {
@@ -47,13 +56,6 @@ export const selectEmotionBlocks = (sql, span) =>
     `SELECT max(start_sec, :startSec) AS from_sec, ${secondsInSpan('b')} AS seconds, emotion, category_id
      FROM blocks b WHERE ${meetsSpan('b')} AND emotion IS NOT NULL ORDER BY start_sec`,
     span,
-  );
-
-export const selectMoneyTotals = (sql, { first, last }) =>
-  sql.all(
-    `SELECT currency, direction, sum(amount_minor) AS amount_minor FROM money_entries
-     WHERE date BETWEEN :first AND :last GROUP BY currency, direction ORDER BY currency, direction`,
-    { first, last },
   );
 
 const sumsBy = (key) => `(SELECT json_group_array(json_array(${key}, amount)) FROM (

@@ -1,5 +1,7 @@
 import { OWNED_LISTS, emptyFields, fieldsWhere, mapFields } from './blockFields';
 import { linksAsCategory, startingLinks } from './habits/usualLinks';
+import { idsOf } from './ids';
+import { inTimeOrder } from './spans';
 import { compareText } from './text';
 
 /*
@@ -53,3 +55,9 @@ export const linkedIds = (block, kind) => block.links.filter((link) => link.kind
 
 /** What a plan returns: the blocks that it read, and those that take their place. */
 export const replaceBlocks = (before, after) => ({ before, after });
+
+/** Blocks in time order, once such a change is made. Making it again changes nothing. */
+export function blocksAfter(blocks, { before, after }) {
+  const replacedIds = idsOf([...before, ...after]);
+  return inTimeOrder([...blocks.filter(({ id }) => !replacedIds.includes(id)), ...after]);
+}

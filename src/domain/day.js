@@ -47,3 +47,27 @@ export function summariseDay(segments, nowSec) {
     gaps: withoutFreshGap(gaps, nowSec),
   };
 }
+
+// Fewer slivers in a row than this are a few slips, which are better seen as they are.
+const LEAST_CROWD = 8;
+
+/**
+ * Gathers runs of segments shorter than `sliverSec` into pieces of up to `crowdSec`. Such a piece has no block, and
+ * its segments as its `crowd`.
+ */
+export function withCrowds(segments, { sliverSec, crowdSec }) {
+  const pieces = [];
+  let run = [];
+  function endRun() {
+    if (run.length < LEAST_CROWD) pieces.push(...run);
+    else pieces.push({ startSec: run[0].startSec, endSec: run.at(-1).endSec, crowd: run });
+    run = [];
+  }
+  for (const segment of segments) {
+    const isSliver = segmentLength(segment) < sliverSec && !segment.isGrowing && !segment.block?.isDraft;
+    if (!isSliver || segment.endSec - run[0]?.startSec > crowdSec) endRun();
+    (isSliver ? run : pieces).push(segment);
+  }
+  endRun();
+  return pieces;
+}

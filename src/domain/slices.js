@@ -30,7 +30,11 @@ function withDistinctColors(entries) {
     return color;
   }
   const kept = entries.map(({ color }) => (room(color) >= TOLD_APART ? take(color) : null));
-  const spare = () => Object.values(CATEGORY_COLORS).sort((a, b) => room(b) - room(a))[0];
+  function spare() {
+    const colors = Object.values(CATEGORY_COLORS);
+    const rooms = colors.map(room);
+    return colors[rooms.indexOf(Math.max(...rooms))];
+  }
   return entries.map((entry, index) => ({ ...entry, color: kept[index] ?? take(spare()) }));
 }
 

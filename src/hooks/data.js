@@ -1,12 +1,9 @@
 // How screens reach a service, which is a function of (env, ...args). For those that write, see `actions.js`.
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { dequal } from 'dequal/lite';
+import { hashKey, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 import { useSession } from '../store/session';
-import { queryClient } from './queryClient';
-
-// As long as a tap takes. A press that turns into a scroll must not leave old data waiting.
-const PRELOAD_LIFE_MS = 500;
+import { queryClient, togetherWithOthers } from './queryClient';
 
 /** Calls a service outside the cache. */
 export const callService = (service, ...args) => service(useSession.getState().env, ...args);
@@ -21,7 +18,10 @@ export function queryKeyOf(service, ...args) {
 
 const queryOf = (service, args) => ({
   queryKey: queryKeyOf(service, ...args),
-  queryFn: () => callService(service, ...args),
+  queryFn({ queryKey }) {
+    const reading = Promise.resolve(callService(service, ...args));
+    return queryClient.getQueryState(queryKey)?.isInvalidated ? togetherWithOthers(reading) : reading;
+  },
 });
 
 const liveQueryOf = (service, args) => ({ ...queryOf(service, args), meta: { live: true } });
@@ -30,8 +30,8 @@ const liveQueryOf = (service, args) => ({ ...queryOf(service, args), meta: { liv
 export const useLiveQuery = (service, ...args) =>
   useQuery({ ...liveQueryOf(service, args), placeholderData: keepPreviousData });
 
-/** Loads what `useLiveQuery` is likely to be asked for next. */
-export const prefetchLiveQuery = (service, ...args) => queryClient.prefetchQuery(liveQueryOf(service, args));
+/** Starts a load that `useLiveQuery` or `useScreenQuery` is about to ask for. A failure is left for them to show. */
+export const expectQuery = (service, ...args) => queryClient.prefetchQuery(liveQueryOf(service, args));
 
 /** A heavier load, which rests while its screen is out of sight. */
 export const useScreenQuery = (service, ...args) =>
@@ -52,39 +52,27 @@ export const usePagedQuery = (service, ...args) =>
     subscribed: useIsFocused(),
   });
 
-let preloaded;
+const onceQueryOf = (service, args) => ({
+  ...queryOf(service, args),
+  queryKey: [...queryKeyOf(service, ...args), 'once'],
+  meta: { once: true },
+});
 
-function takePreloaded(queryKey) {
-  if (!dequal(preloaded?.queryKey, queryKey)) return undefined;
-  const { data } = preloaded;
-  preloaded = undefined;
-  return data;
-}
-
-/** What a form starts from: never from the cache, and never replaced under the user's hands. */
+/** What a form starts from: read since the last write, and never replaced under the user's hands. */
 export function useOnceQuery(service, ...args) {
-  const query = queryOf(service, args);
-  return useQuery({
-    ...query,
-    queryKey: [...query.queryKey, 'once'],
-    initialData: () => takePreloaded(query.queryKey),
-    gcTime: 0,
-    staleTime: Infinity,
-    meta: { once: true },
-  });
+  const query = onceQueryOf(service, args);
+  const hash = hashKey(query.queryKey);
+  // It has missed the writes since it was read, so the next form must not find it.
+  useEffect(
+    () => () => {
+      const cache = queryClient.getQueryCache();
+      const read = cache.get(hash);
+      if (read?.getObserversCount() <= 1) cache.remove(read);
+    },
+    [hash],
+  );
+  return useQuery({ ...query, staleTime: Infinity });
 }
 
 /** Loads for `useOnceQuery` just before its screen opens, which saves drawing that screen twice. */
-export function preloadOnceQuery(service, ...args) {
-  const { queryKey, queryFn } = queryOf(service, args);
-  if (dequal(preloaded?.queryKey, queryKey)) return preloaded.loading;
-  const entry = { queryKey };
-  // A failure is left for the hook to meet and show.
-  entry.loading = queryFn().then(
-    (data) => void (entry.data = data),
-    () => {},
-  );
-  setTimeout(() => preloaded === entry && (preloaded = undefined), PRELOAD_LIFE_MS);
-  preloaded = entry;
-  return entry.loading;
-}
+export const expectOnceQuery = (service, ...args) => queryClient.prefetchQuery(onceQueryOf(service, args));

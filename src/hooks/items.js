@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { itemFigures } from '../domain/itemFigures';
 import { loadItemCards } from '../services/items';
 import { useCoarseNow } from '../store/ticker';
-import { prefetchLiveQuery, useScreenQuery } from './data';
+import { expectQuery, useScreenQuery } from './data';
 import { useFormat } from './useFormat';
 
 /** { today, nowSec, zone }, which an item's figures follow. */
@@ -24,5 +24,5 @@ export function useItemRows(countsUses) {
   return { query, rows: useRowsOf(query.data) };
 }
 
-/** For when a finger lands on the Index tab, so that its first list has been read by the time the finger lifts. */
-export const expectItems = () => prefetchLiveQuery(loadItemCards, false);
+/** Reads what the Index tab shows first. */
+export const expectItems = () => expectQuery(loadItemCards, false);

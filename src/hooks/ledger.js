@@ -1,19 +1,53 @@
-import { useEffect } from 'react';
-import { addDays } from '../domain/dates';
+// What the Ledger shows: the stored records, with a switch that is on its way to them.
+import { create } from 'zustand';
+import { blocksAfter } from '../domain/block';
+import { latestEdge, planStart } from '../domain/edits/live';
+import { overlaps } from '../domain/spans';
+import { loadCategories } from '../services/categories';
+import { momentOf } from '../services/environment';
+import { loadNextSteps } from '../services/history';
 import { loadDay } from '../services/ledgerReads';
-import { prefetchLiveQuery, useLiveQuery } from './data';
+import { loadPresent } from '../services/present';
+import { useTicker } from '../store/ticker';
+import { callService, expectQuery, useLiveQuery } from './data';
+import { syncTicker } from './ticking';
 
-const READ_AHEAD_MS = 150;
+const useUnstored = create(() => ({ change: null }));
 
-/** A day, with the days on either side read ahead once it has been drawn. */
+/** Reads what a launch shows first. */
+export const expectLedger = () =>
+  Promise.all([
+    expectQuery(loadCategories),
+    expectQuery(loadPresent),
+    expectQuery(loadDay, useTicker.getState().today),
+    expectQuery(loadNextSteps),
+  ]);
+
+/** The query of a day. */
 export function useDay(date) {
-  const query = useLiveQuery(loadDay, date);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => [-1, 1].forEach((step) => prefetchLiveQuery(loadDay, addDays(date, step))),
-      READ_AHEAD_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [date, query.dataUpdatedAt]);
-  return query;
+  const { data: day, error, refetch } = useLiveQuery(loadDay, date);
+  const { change } = useUnstored();
+  const blocks = day && change && blocksAfter(day.blocks, change).filter((block) => overlaps(block, day));
+  return { data: blocks ? { ...day, blocks } : day, error, refetch };
+}
+
+/** The block that a switch has begun and is still storing, or undefined. */
+export const useUnstoredLive = () => useUnstored(({ change }) => change?.after.at(-1));
+
+/**
+ * Shows a switch from the `last` block at once, for as long as `store(options)` takes. If that fails, the Ledger is
+ * back as it was. The options hold the new block's id, so that a tap on it finds it.
+ */
+export async function showSwitchAhead(last, categoryId, store) {
+  const moment = callService(momentOf);
+  // The first is planned on blocks that are changing, and the second will be refused.
+  if (useUnstored.getState().change || moment.nowSec < latestEdge(last)) return store({ categoryId });
+  const options = { categoryId, startedId: moment.newId() };
+  useUnstored.setState({ change: planStart(moment, last ? [last] : [], options) });
+  syncTicker({ coarse: true });
+  try {
+    return await store(options);
+  } finally {
+    useUnstored.setState({ change: null });
+  }
 }

@@ -13,10 +13,16 @@ export const queryClient = new QueryClient({
   },
 });
 
-let refreshes = 0;
-const heldBack = [];
+const rereads = new Set();
 
-notifyManager.setScheduler((notify) => (refreshes ? heldBack.push(notify) : Promise.resolve().then(notify)));
+/** Resolves as `reading` does, once every other read given here is in too, so that screens never mix old with new. */
+export async function togetherWithOthers(reading) {
+  const forget = () => rereads.delete(settled);
+  const settled = reading.then(forget, forget);
+  rereads.add(settled);
+  while (rereads.size) await Promise.all(rereads);
+  return reading;
+}
 
 const followers = new Set();
 
@@ -28,19 +34,14 @@ export function followRefreshes(follower) {
 
 const followsWrites = { predicate: (query) => !query.meta?.once };
 
-/**
- * Reads again all that is on screen. The results are held back until the last is in and then shown together with
- * whatever `alongside` changes, so the screen is drawn once and never mixes old records with new.
- */
+/** Reads again all that is on screen, and resolves once the screens have it. What `alongside` changes is drawn with it. */
 export async function refreshQueries(alongside) {
-  refreshes += 1;
   // A read that began before the write would otherwise be kept as fresh.
   await queryClient.cancelQueries(followsWrites);
   // Cheap to read again, and shown stale it could name a category that is gone.
-  queryClient.removeQueries({ type: 'inactive', predicate: (query) => query.meta?.live });
+  queryClient.removeQueries({ type: 'inactive', predicate: ({ meta }) => meta?.live || meta?.once });
   await queryClient.invalidateQueries(followsWrites);
-  refreshes -= 1;
   alongside?.();
-  if (!refreshes) for (const notify of heldBack.splice(0)) notify();
   followers.forEach((follower) => follower());
+  await new Promise(notifyManager.schedule);
 }

@@ -18,6 +18,7 @@ import { useSession } from '../store/session';
 import { runAction } from './actions';
 import { callService } from './data';
 import { openDrafts, storeDrafts } from './drafts';
+import { expectLedger } from './ledger';
 import { queryClient } from './queryClient';
 import { syncTicker } from './ticking';
 
@@ -30,14 +31,16 @@ const SWITCH_NOTICES = { restore: 'backup.restored', recovery: 'recovery.recover
 
 export const noteDamage = () => useSession.setState({ isDamaged: true });
 
-export async function openSession() {
+async function openLedger() {
   adoptProfile(null, { status: 'opening', error: null, isDamaged: false });
   syncTicker({ coarse: true });
   try {
     await claimSoleAccess(() => useSession.setState({ status: 'otherTab' }));
     const { env, profile, switchedFor, problem } = await openCurrentLedger({ ...devices, onDamage: noteDamage });
     await openDrafts(env);
-    adoptProfile(profile, { status: 'open', env });
+    adoptProfile(profile, { env });
+    if (profile) await expectLedger();
+    useSession.setState({ status: 'open' });
     if (problem) showProblem(problem);
     else if (SWITCH_NOTICES[switchedFor]) showNotice(i18n.t(SWITCH_NOTICES[switchedFor]));
     stayOnDevice();
@@ -48,9 +51,15 @@ export async function openSession() {
   }
 }
 
+let opening = null;
+
+/** Opens the ledger, unless that has been begun. */
+export const openSession = () => (opening ??= openLedger());
+
 /** Closes the database and forgets all that was read from it. */
 export async function closeSession() {
   const { env } = useSession.getState();
+  opening = null;
   storeDrafts();
   useSession.setState({ status: 'opening', env: null });
   closeOverlays();

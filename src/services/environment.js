@@ -4,6 +4,17 @@ import { migrate } from '../db/migrate';
 import { createIdSource } from '../domain/ids';
 import { dateAt } from '../domain/zones';
 
+/** The journal's triggers are slow to make, so they wait for the first write. Without them nothing is written. */
+function withJournal(db) {
+  let triggers;
+  function write(work) {
+    triggers ??= db.read(createJournalTriggers);
+    const writing = db.write((sql) => triggers.then(() => work(sql)));
+    return triggers.catch(() => {}).then(() => writing);
+  }
+  return { ...db, write };
+}
+
 /**
  * What every service takes first, as `env`: the migrated database, an id source, the Clock ({ nowSec(), zone() })
  * and the device's other services. On failure the file is closed and left as it was.
@@ -13,12 +24,11 @@ export async function openEnvironment(handle, { clock, onDamage, ...devices }, b
   try {
     db = await connect(handle, onDamage);
     await bringUpToDate(db);
-    await db.read(createJournalTriggers);
   } catch (error) {
     await (db ? db.close() : handle.closeAsync()).catch(() => {});
     throw error;
   }
-  return { db, clock, newId: createIdSource(clock.nowSec), ...devices };
+  return { db: withJournal(db), clock, newId: createIdSource(clock.nowSec), ...devices };
 }
 
 /** One reading of the clock, for the pure rules. */

@@ -1,16 +1,7 @@
 import { selectFirstStart } from '../db/blocks';
 import { selectCategories } from '../db/categories';
 import { selectProfile } from '../db/profile';
-import {
-  selectCategoryGroups,
-  selectEmotionBlocks,
-  selectMeanEmotions,
-  selectMoneyGroups,
-  selectMoneyTotals,
-  selectNamedSeconds,
-  selectTagGroups,
-} from '../db/review';
-import { selectRecords } from '../db/rows';
+import { selectEmotionBlocks, selectMeanEmotions, selectMoneyGroups, selectSums } from '../db/review';
 import { byCategory, byLabel, byPeriod } from '../domain/breakdown';
 import { likeForLike } from '../domain/comparison';
 import { addDays, listDates } from '../domain/dates';
@@ -44,28 +35,20 @@ async function dayPoints(sql, { first, last }, { nowSec, zone }) {
   return dates.map((date, index) => ({ at: (index + 0.5) / dates.length, value: means[index], date }));
 }
 
+const SUMS_OF_KIND = { category: ['categories'], tag: ['tagged', 'tags'] };
+
 /** A `name` tells an entry from all others. One under a parent also has a `shortName`. */
-async function selectRankings(sql, kinds, span) {
-  async function rankTree(records, fullName, selectGroups) {
+async function selectRanking(sql, kind, sums) {
+  function rankTree(records, fullName, groups) {
     const named = records.map((record) => ({ ...record, shortName: record.name, name: record[fullName] }));
-    return rankBy('seconds', sumUpTree('seconds', named, await selectGroups(sql, span)));
+    return rankBy('seconds', sumUpTree('seconds', named, groups));
   }
-  const trees = {
-    category: async () => rankTree(await selectCategories(sql), 'title', selectCategoryGroups),
-    tag: async () => rankTree(await selectRecords(sql, 'tags'), 'path', selectTagGroups),
-  };
-  const flatKinds = kinds.filter((kind) => !trees[kind]);
-  const named = flatKinds.length ? await selectNamedSeconds(sql, flatKinds, span) : [];
-  const rankings = {};
-  for (const kind of kinds) {
-    rankings[kind] = trees[kind]
-      ? await trees[kind]()
-      : rankBy(
-          'seconds',
-          named.filter((entry) => entry.kind === kind),
-        );
-  }
-  return rankings;
+  if (kind === 'category') return rankTree(await selectCategories(sql), 'title', sums.categories);
+  if (kind === 'tag') return rankTree(sums.tags, 'path', sums.tagged);
+  return rankBy(
+    'seconds',
+    sums.named.filter((entry) => entry.kind === kind),
+  );
 }
 
 /** A quarter's or a year's days are too many for a line, which then runs through `weeks`. */
@@ -83,7 +66,10 @@ export const loadReview = (env, period) =>
     const { nowSec } = moment;
     const span = spanOfDates(period.first, period.last, moment.zone);
     const soFar = { ...span, nowSec };
-    const rankings = await selectRankings(sql, RANKED_KINDS, soFar);
+    const params = { ...soFar, ...period, kinds: ['person', 'place', 'item'] };
+    const sums = await selectSums(sql, ['categories', 'tagged', 'tags', 'named', 'money'], params);
+    const rankings = {};
+    for (const kind of RANKED_KINDS) rankings[kind] = await selectRanking(sql, kind, sums);
     const slices = toSlices(rankings.category.filter(({ depth }) => depth === 0));
     const recordedSec = sumOf(slices, ({ seconds }) => seconds);
     return {
@@ -96,7 +82,7 @@ export const loadReview = (env, period) =>
       rankings,
       stretches: likeForLike(period, await selectFirstStart(sql), moment),
       emotion: await selectEmotion(sql, period, soFar, moment),
-      money: await selectMoneyTotals(sql, period),
+      money: sums.money,
     };
   });
 
@@ -105,8 +91,9 @@ export const loadEarlierSeconds = (env, kind, stretch) =>
   env.db.read(async (sql) => {
     if (!stretch) return null;
     const { startSec, endSec } = stretch;
-    const rankings = await selectRankings(sql, [kind], { startSec, endSec, nowSec: env.clock.nowSec() });
-    return { kind, startSec, seconds: Object.fromEntries(rankings[kind].map(({ id, seconds }) => [id, seconds])) };
+    const params = { startSec, endSec, nowSec: env.clock.nowSec(), kinds: [kind] };
+    const ranking = await selectRanking(sql, kind, await selectSums(sql, SUMS_OF_KIND[kind] ?? ['named'], params));
+    return { kind, startSec, seconds: Object.fromEntries(ranking.map(({ id, seconds }) => [id, seconds])) };
   });
 
 /** One of a review's `money` totals by `category` and by `label`, and its `trend` through a period longer than a day. */

@@ -1,11 +1,8 @@
 import { router } from 'expo-router';
-import { preloadOnceQuery } from '../../hooks/data';
+import { expectOnceQuery } from '../../hooks/data';
 import { loadBlockToEdit } from '../../services/blockEditor';
 
-/** For when a finger lands on a block, so that it has been read by the time the finger lifts. */
-export const expectBlock = (id) => preloadOnceQuery(loadBlockToEdit, id);
-
 export async function openBlock({ id }) {
-  await expectBlock(id);
+  await expectOnceQuery(loadBlockToEdit, id);
   router.navigate(`/block/${id}`);
 }

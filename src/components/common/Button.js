@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { RADIUS, TARGET, themedStyles, wash } from '../../theme';
 import { Icon } from './Icon';
 import { Touch } from './Touch';
@@ -6,7 +7,7 @@ import { Txt } from './Txt';
 const INK = { primary: 'onStrong', quiet: 'text', soft: 'plum', link: 'plum', danger: 'coral', onSlab: 'onSlab' };
 
 /** A capsule. `kind` is a key of INK. `label` is spoken in place of `title` where that alone would be unclear. */
-export function Button({ title, label = title, icon, kind = 'primary', small, style, ...props }) {
+export const Button = memo(function Button({ title, label = title, icon, kind = 'primary', small, style, ...props }) {
   const styles = useStyles();
   return (
     <Touch label={label} style={[styles.button, small && styles.small, styles[kind], style]} {...props}>
@@ -16,7 +17,7 @@ export function Button({ title, label = title, icon, kind = 'primary', small, st
       </Txt>
     </Touch>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   button: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { TYPE, themedStyles, useInks } from '../../theme';
 
@@ -5,7 +6,13 @@ import { TYPE, themedStyles, useInks } from '../../theme';
 const MAX_FONT_SCALE = 2;
 
 /** `variant` is a key of TYPE and `color` a key of the palette. `lines` cuts longer text short. */
-export function Txt({ variant = 'body', color = variant === 'label' ? 'muted' : 'text', lines, style, ...props }) {
+export const Txt = memo(function Txt({
+  variant = 'body',
+  color = variant === 'label' ? 'muted' : 'text',
+  lines,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const inks = useInks();
   return (
@@ -16,6 +23,6 @@ export function Txt({ variant = 'body', color = variant === 'label' ? 'muted' : 
       {...props}
     />
   );
-}
+});
 
 const useStyles = themedStyles(() => TYPE);

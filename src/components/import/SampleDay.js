@@ -24,12 +24,11 @@ export function SampleDay({ plan, pointed }) {
   if (!isLoaded) return null;
   const day = plan.sampleDay;
   const scale = timelineScale(day, POINTS_PER_HOUR);
-  const segments = segmentDay(day, plan.plannedSec);
-  const bands = segments.map((segment) => describeSegment(segment, day, categories, format));
+  const segments = scale.piecesOf(segmentDay(day, plan.plannedSec));
 
-  function tell(index) {
-    const { name, times, duration, details, note } = bands[index];
-    const { block } = segments[index];
+  function tell(segment) {
+    const { name, times, duration, details, note } = describeSegment(segment, day.names, categories, format);
+    const { block } = segment;
     const origin = block?.entry
       ? `${t('import.row', { row: rowNumberOf(block.entry) })} · ${sheetTitle(block.entry.sheet)}`
       : block && t('import.reasons.recorded');
@@ -42,13 +41,14 @@ export function SampleDay({ plan, pointed }) {
       <View style={[styles.canvas, { height: scale.height }]}>
         <HourRules marks={scale.marks()} takenYs={[]} />
         <View style={styles.bands}>
-          {segments.map(({ startSec, endSec }, index) => (
+          {segments.map((segment) => (
             <Band
-              key={startSec}
-              {...bands[index]}
-              index={index}
-              top={scale.yOf(startSec)}
-              height={scale.yOf(endSec) - scale.yOf(startSec)}
+              key={segment.startSec}
+              segment={segment}
+              names={day.names}
+              categories={categories}
+              top={scale.yOf(segment.startSec)}
+              height={scale.yOf(segment.endSec) - scale.yOf(segment.startSec)}
               onPress={tell}
             />
           ))}

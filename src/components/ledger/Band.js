@@ -1,9 +1,11 @@
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { useFormat } from '../../hooks/useFormat';
 import { themedStyles, useColors, wash } from '../../theme';
-import { expectBlock } from '../block/openBlock';
 import { Touch } from '../common/Touch';
 import { BandWords, LINE_HEIGHT, SQUEEZED_LINE_HEIGHT } from './BandWords';
+import { describeSegment } from './describeSegment';
 import { hatched } from './hatch';
 import { StickyWords } from './StickyWords';
 
@@ -13,34 +15,38 @@ export const CANVAS_TOP = 18;
 const TALL_LINES = 4;
 const PADDING = 6;
 
+/** Segments are cut anew at each drawing, mostly from the same blocks. */
+const isSameBand = ({ segment, ...props }, { segment: next, ...nextProps }) =>
+  shallow(segment, next) && shallow(props, nextProps);
+
 /**
- * A block or gap, `height` tall. `isSelected` is defined only while blocks are being selected.
- * One that `isGrowing` and still too short for its name carries the name below the now line.
+ * A segment of a day, `height` tall. `isSelected` is defined only while blocks are being selected.
+ * One that is growing and still too short for its name carries the name below the now line.
  */
 export const Band = memo(function Band({
-  index,
-  blockId,
+  segment,
+  names,
+  categories,
   top,
   height,
-  isGrowing,
   isSelected,
   isMarked,
   onPress,
   onHold,
-  ...words
 }) {
   const styles = useStyles();
   const { isDark } = useColors();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const words = describeSegment(segment, names, categories, useFormat());
   const { color, label, hint, isDraft } = words;
   const line = LINE_HEIGHT * fontScale;
-  const isYoung = isGrowing && height < line + PADDING;
+  const isYoung = segment.isGrowing && height < line + PADDING;
   const room = isYoung ? 1 : Math.floor((height - 1) / line);
   const shape = isYoung
     ? { top, height: height + line + 2 * PADDING, paddingTop: height }
     : { top, height: Math.max(height - 1, 1) };
   const content = shape.height >= SQUEEZED_LINE_HEIGHT * fontScale && (
-    <BandWords words={words} room={room} isSelected={isSelected} />
+    <BandWords words={words} room={room} isSelected={isSelected} screenWidth={width} fontScale={fontScale} />
   );
 
   return (
@@ -49,9 +55,8 @@ export const Band = memo(function Band({
       accessibilityHint={hint}
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
-      onTouchStart={blockId && !isDraft ? () => expectBlock(blockId) : undefined}
-      onPress={() => onPress(index)}
-      onLongPress={color ? () => onHold?.(index) : undefined}
+      onPress={() => onPress(segment)}
+      onLongPress={color ? () => onHold?.(segment) : undefined}
       delayLongPress={HOLD_MS}
       style={[
         styles.band,
@@ -71,7 +76,7 @@ export const Band = memo(function Band({
       )}
     </Touch>
   );
-});
+}, isSameBand);
 
 const useStyles = themedStyles((colors) => ({
   band: {

@@ -1,4 +1,4 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TYPE } from '../../theme';
 import { Icon } from '../common/Icon';
 import { Txt } from '../common/Txt';
@@ -14,18 +14,18 @@ const NAME_CLAIM = 84;
 /** A guess, since measuring would draw every band twice. Chinese characters are square. */
 const widthOf = (text, size) => (text.length + text.replace(/[^\u4e00-\u9fff]/g, '').length) * size * 0.52;
 
-function fitsHeading({ name, face }, times, { width, fontScale }) {
-  const free = (width - BESIDE_WORDS) / fontScale;
+function fitsHeading({ name, face }, times, { screenWidth, fontScale }) {
+  const free = (screenWidth - BESIDE_WORDS) / fontScale;
   const claim = Math.min(widthOf(`${name} ${face ?? ''}`, TYPE.strong.fontSize), NAME_CLAIM);
   return widthOf(times, TYPE.small.fontSize) <= Math.min(free * TIMES_SHARE, free - claim);
 }
 
 /** As many of `describeSegment`'s words as fit in `room` lines. With no room for one, a line of small print. */
-export function BandWords({ words, room, isSelected }) {
+export function BandWords({ words, room, isSelected, ...screen }) {
   const { name, color, times, duration, continues, note, details, face, photoCount } = words;
   const whole = `${times} · ${duration}`;
   // On a narrow screen the length moves down a line, so that the times are never cut.
-  const fits = fitsHeading(words, whole, useWindowDimensions());
+  const fits = fitsHeading(words, whole, screen);
   const extras = [!fits && duration, continues, details, note].filter(Boolean);
   const lines = room > extras.length ? extras : [extras.join(' · ')].slice(0, Math.max(0, room - 1));
   const squeezed = !room && styles.squeezed;

@@ -1,12 +1,14 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useFormat } from '../../hooks/useFormat';
 import { HOLD_MS } from './Band';
 import { MarginButton, marginPlace } from './MarginButton';
 import { useScrollStop } from './scrollStop';
 
 /** The time between two touching blocks. A hold and then a drag moves it; a tap opens the sheet that does the same. */
-export const BoundaryHandle = memo(function BoundaryHandle({ index, top, time, label, isHeld, actions }) {
+export const BoundaryHandle = memo(function BoundaryHandle({ index, top, sec, storedSec, category, isHeld, actions }) {
+  const { t, time, marginTime } = useFormat();
   // A finger that moves before the hold is over fails the gesture, and scrolls.
   const drag = Gesture.Pan()
     .withTestId(`boundary-${index}`)
@@ -18,7 +20,12 @@ export const BoundaryHandle = memo(function BoundaryHandle({ index, top, time, l
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
       <View ref={useScrollStop(isHeld)} collapsable={false} style={marginPlace(top, isHeld)}>
-        <MarginButton text={time} label={label} look={isHeld ? 'held' : 'plain'} onPress={() => actions.open(index)} />
+        <MarginButton
+          text={marginTime(sec)}
+          label={t('ledger.boundary.with', { category, time: time(storedSec) })}
+          look={isHeld ? 'held' : 'plain'}
+          onPress={() => actions.open(index)}
+        />
       </View>
     </GestureDetector>
   );

@@ -10,26 +10,30 @@ const PADDING = 12;
 const FOOT = 60;
 
 /** The day's bands at one height each, so that the shortest is as easy to read and tap as the longest. */
-export function DayList({ day, segments, bands, target, setTarget, onPress, onHold }) {
+export function DayList({ day, segments, bandProps, target, setTarget, onHold }) {
   const pitch = ROW_HEIGHT * useWindowDimensions().fontScale + GAP;
   const indexAt = (sec) => Math.max(0, segments.filter((segment) => segment.startSec <= sec).length - 1);
+  const offsetOf = (index) => PADDING + index * pitch;
   return (
     <>
-      <StripRow day={day} segments={segments} bands={bands} setTarget={setTarget} />
-      <DayScroll target={target} offsetOf={(sec) => PADDING + indexAt(sec) * pitch}>
-        <View style={{ height: bands.length * pitch + FOOT, margin: PADDING }}>
-          {bands.map((band, index) => (
-            <Band
-              key={index}
-              {...band}
-              index={index}
-              top={index * pitch}
-              height={pitch - GAP}
-              onPress={onPress}
-              onHold={onHold}
-            />
-          ))}
-        </View>
+      <StripRow day={day} segments={segments} setTarget={setTarget} />
+      <DayScroll
+        date={day.date}
+        bandCount={segments.length}
+        contentHeight={offsetOf(segments.length) + PADDING + FOOT}
+        target={target}
+        offsetOf={(sec) => offsetOf(indexAt(sec))}
+      >
+        {(isDrawn) => (
+          <View style={{ flex: 1, margin: PADDING }}>
+            {segments.map(
+              (segment, index) =>
+                isDrawn(offsetOf(index), offsetOf(index + 1)) && (
+                  <Band key={index} {...bandProps(segment)} top={index * pitch} height={pitch - GAP} onHold={onHold} />
+                ),
+            )}
+          </View>
+        )}
       </DayScroll>
     </>
   );

@@ -1,8 +1,9 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { clampTo } from '../../domain/spans';
 import { instantsAt, timeAt } from '../../domain/zones';
+import { useCategories } from '../../hooks/categories';
 import { useFormat } from '../../hooks/useFormat';
 import { TARGET, themedStyles, useColors, wash } from '../../theme';
 import { Touch } from '../common/Touch';
@@ -15,27 +16,33 @@ const LABELLED_TIMES = ['06:00', '12:00', '18:00'];
 
 const shareOf = (day, sec) => (sec - day.startSec) / (day.endSec - day.startSec);
 
-const stripColor = ({ color, isDraft }, colors) => (isDraft ? wash(color, 0.4) : (color ?? colors.edge));
-
 /** One outline for each colour, so that a day of a thousand blocks is still a handful of shapes. */
 function shapesOf(day, segments, colorOf) {
-  const xOf = (sec) => shareOf(day, sec) * UNITS;
+  const xOf = (sec) => Math.round(shareOf(day, sec) * UNITS);
   const shapes = new Map();
-  segments.forEach(({ startSec, endSec }, index) => {
-    const color = colorOf(index);
-    shapes.set(color, `${shapes.get(color) ?? ''}M${xOf(startSec).toFixed(1)} 0V1H${xOf(endSec).toFixed(1)}V0Z`);
-  });
+  for (const { startSec, endSec, block } of segments) {
+    const color = colorOf(block);
+    shapes.set(color, `${shapes.get(color) ?? ''}M${xOf(startSec)} 0V1H${xOf(endSec)}V0Z`);
+  }
   return [...shapes];
 }
 
+const Shape = memo(Path);
+
 /** The whole day in a thin bar. A tap on it goes to that time; a press at no spot goes on by a quarter of the day. */
-export function DayStrip({ day, segments, bands, onJump }) {
+export function DayStrip({ day, segments, onJump }) {
   const styles = useStyles();
   const colors = useColors();
   const format = useFormat();
+  const { byId } = useCategories();
   const frame = useRef(null);
   const lastShare = useRef(0);
 
+  function colorOf(block) {
+    if (!block) return colors.edge;
+    const { color } = byId[block.categoryId];
+    return block.isDraft ? wash(color, 0.4) : color;
+  }
   function jumpTo(share) {
     lastShare.current = share;
     onJump(day.startSec + share * (day.endSec - day.startSec));
@@ -49,8 +56,8 @@ export function DayStrip({ day, segments, bands, onJump }) {
     <Touch ref={frame} repeats label={format.t('ledger.strip')} onPress={press} style={styles.strip}>
       <View style={styles.bar}>
         <Svg width="100%" height={BAR_HEIGHT} viewBox={`0 0 ${UNITS} 1`} preserveAspectRatio="none">
-          {shapesOf(day, segments, (index) => stripColor(bands[index], colors)).map(([color, outline]) => (
-            <Path key={color} d={outline} fill={color} />
+          {shapesOf(day, segments, colorOf).map(([color, outline]) => (
+            <Shape key={color} d={outline} fill={color} />
           ))}
         </Svg>
       </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { isOverlong } from '../../domain/habits/lengths';
 import { overlaps } from '../../domain/spans';
@@ -67,11 +68,10 @@ function DayTotals({ day, summary: { recordedSec, unrecordedSec, gaps }, onNextG
 }
 
 /** While a draft is shown, what edits the stored ledger steps aside. */
-export function DayToolbar({ isList, isDrafting, onToggleList, onSelect, ...totals }) {
+const Tools = memo(function Tools({ isList, isDrafting, onToggleList, onSelect }) {
   const { t } = useFormat();
   return (
-    <Across gap={0} style={styles.bar}>
-      <DayTotals {...totals} />
+    <>
       {!isDrafting && (
         <>
           <UndoButtons />
@@ -88,6 +88,15 @@ export function DayToolbar({ isList, isDrafting, onToggleList, onSelect, ...tota
         label={t(isList ? 'ledger.showTimeline' : 'ledger.showList')}
         onPress={onToggleList}
       />
+    </>
+  );
+});
+
+export function DayToolbar({ day, summary, onNextGap, ...tools }) {
+  return (
+    <Across gap={0} style={styles.bar}>
+      <DayTotals day={day} summary={summary} onNextGap={onNextGap} />
+      <Tools {...tools} />
     </Across>
   );
 }

@@ -1,9 +1,11 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { quickRow } from '../../domain/categories';
 import { useCategories } from '../../hooks/categories';
 import { useLiveQuery } from '../../hooks/data';
+import { showSwitchAhead, useUnstoredLive } from '../../hooks/ledger';
 import { useFormat } from '../../hooks/useFormat';
+import { useStable } from '../../hooks/useStable';
 import { loadPresent } from '../../services/present';
 import { useCoarseNow } from '../../store/ticker';
 import { Loaded } from '../common/Loaded';
@@ -18,33 +20,39 @@ import { switchActivity } from './switchActivity';
 // On a shorter screen a prompt takes the place of the live block's chips, and not of the timeline.
 const ROOMY_HEIGHT = 760;
 
-/** What is running now, and the ways to start what comes next. */
-export const Dock = memo(function Dock({ onStarted }) {
+function Present({ present, onStarted }) {
   const { all, byId } = useCategories();
   const format = useFormat();
   const nowSec = useCoarseNow();
   const { height, fontScale } = useWindowDimensions();
-  const query = useLiveQuery(loadPresent);
+  const unstored = useUnstoredLive();
+  const live = unstored ?? present.live;
+  const category = byId[live?.categoryId];
+  const prompt = !unstored && promptFor({ ...present, nowSec, category: category?.title }, format);
+  // The row waits for the stored switch, so that it is dealt anew once.
+  const places = useMemo(() => quickRow(all, present.habits, present.live?.categoryId), [all, present]);
+  const { start, switchTo } = useStable({
+    start: async () => (await openStart()) && onStarted(),
+    switchTo: (categoryId) => showSwitchAhead(present.last, categoryId, switchActivity).then(onStarted),
+  });
   return (
-    <Loaded query={query}>
-      {(present) => {
-        const category = byId[present.live?.categoryId];
-        const prompt = promptFor({ ...present, nowSec, category: category?.title }, format);
-        const start = async () => (await openStart()) && onStarted();
-        return (
-          <>
-            {prompt && <LivePrompt prompt={prompt} />}
-            <LiveSlab present={present} category={category} onStart={start}>
-              {present.live && (!prompt || height / fontScale >= ROOMY_HEIGHT) && <LiveChips present={present} />}
-            </LiveSlab>
-            <QuickRow
-              places={quickRow(all, present.habits, present.live?.categoryId)}
-              byId={byId}
-              onSwitch={(categoryId) => switchActivity({ categoryId }).then(onStarted)}
-            />
-          </>
-        );
-      }}
+    <>
+      {prompt && <LivePrompt prompt={prompt} />}
+      <LiveSlab live={live} last={present.last} category={category} onStart={start}>
+        {live && (!prompt || height / fontScale >= ROOMY_HEIGHT) && (
+          <LiveChips live={live} companions={present.companions} />
+        )}
+      </LiveSlab>
+      <QuickRow places={places} byId={byId} onSwitch={switchTo} />
+    </>
+  );
+}
+
+/** What is running now, and the ways to start what comes next. */
+export const Dock = memo(function Dock({ onStarted }) {
+  return (
+    <Loaded query={useLiveQuery(loadPresent)}>
+      {(present) => <Present present={present} onStarted={onStarted} />}
     </Loaded>
   );
 });

@@ -1,21 +1,25 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { segmentDay, summariseDay, withoutFreshGap } from '../../domain/day';
 import { withDraft } from '../../domain/edits/usualDraft';
 import { covers, inTimeOrder, overlaps } from '../../domain/spans';
 import { useCategories } from '../../hooks/categories';
+import { useLiveQuery } from '../../hooks/data';
+import { useDay } from '../../hooks/ledger';
 import { savePreferences } from '../../hooks/session';
 import { useFormat } from '../../hooks/useFormat';
 import { useStable } from '../../hooks/useStable';
-import { chooseDay } from '../../store/selectedDay';
+import { loadPresent } from '../../services/present';
+import { chooseDay, useSelectedDay } from '../../store/selectedDay';
 import { useOwner } from '../../store/session';
 import { useCoarseNow, useToday } from '../../store/ticker';
-import { GUTTER, themedStyles } from '../../theme';
+import { GUTTER } from '../../theme';
 import { DraftBar } from '../catchUp/DraftBar';
 import { openDrafted } from '../catchUp/DraftBlockSheet';
 import { useUsualDraft } from '../catchUp/usualDraft';
 import { Blank } from '../common/Blank';
 import { Card } from '../common/Card';
+import { Loaded } from '../common/Loaded';
 import { useNoticeAbove } from '../common/noticeClearance';
 import { openBlock } from '../block/openBlock';
 import { TAB_BAR_HEIGHT } from '../shell/TabBar';
@@ -23,7 +27,6 @@ import { openBackfill } from './BackfillSheet';
 import { middleOf, rangeInside } from './cuts';
 import { DayList } from './DayList';
 import { DayToolbar } from './DayToolbar';
-import { describeSegment } from './describeSegment';
 import { Dock } from './Dock';
 import { SelectionBar } from './SelectionBar';
 import { openSplit } from './SplitSheet';
@@ -31,15 +34,21 @@ import { Timeline } from './Timeline';
 import { useDayTarget } from './useDayTarget';
 import { useSelection } from './useSelection';
 
-export const LedgerDay = memo(function LedgerDay({ day }) {
-  const styles = useStyles();
+function Foot({ children }) {
+  return (
+    <View style={styles.dock} onLayout={useNoticeAbove(TAB_BAR_HEIGHT)}>
+      {children}
+    </View>
+  );
+}
+
+const LedgerDay = memo(function LedgerDay({ day }) {
   const format = useFormat();
   const nowSec = useCoarseNow();
   const today = useToday();
   const { byId } = useCategories();
   const isList = useOwner().ledgerView === 'list';
   const { target, setTarget, reset } = useDayTarget(day, day.date === today);
-  const measureDock = useNoticeAbove(TAB_BAR_HEIGHT);
   const { selected, isSelected, toggleMode, toggle } = useSelection();
   const draft = useUsualDraft();
   const isDrafting = Boolean(draft) && !selected && overlaps(draft.span, day);
@@ -47,22 +56,18 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
   const recorded = segmentDay(day, nowSec);
   const summary = summariseDay(recorded, nowSec);
   const segments = withoutFreshGap(isDrafting ? segmentDay(withDraft(day, draft.blocks), nowSec) : recorded, nowSec);
-  const bands = segments.map((segment) => ({
-    ...describeSegment(segment, day, byId, format),
-    blockId: segment.block?.id,
-    isSelected: selected && segment.block ? isSelected(segment.block) : undefined,
-    isMarked: !segment.block && target.isGap === true && target.sec === segment.startSec,
-  }));
 
-  const { press, hold, showNow } = useStable({
-    press(index) {
-      const { block, ...gap } = segments[index];
-      if (isDrafting && (!block || block.isDraft)) return openDrafted(segments[index]);
-      if (!block) return openBackfill(gap, day);
+  const { press, hold, showNow, toggleList, select } = useStable({
+    press(segment) {
+      const { block, startSec, endSec } = segment;
+      if (isDrafting && (!block || block.isDraft)) return openDrafted(segment);
+      if (!block) return openBackfill({ startSec, endSec }, day);
       return selected ? toggle(block) : openBlock(block);
     },
+    hold: (segment) => !selected && openSplit(segment.block, middleOf(rangeInside(segment, nowSec))),
     showNow: () => (day.date === today ? reset() : chooseDay(today)),
-    hold: (index) => !selected && openSplit(segments[index].block, middleOf(rangeInside(segments[index], nowSec))),
+    toggleList: () => savePreferences({ ledgerView: isList ? 'timeline' : 'list' }).then(reset),
+    select: toggleMode,
   });
 
   function goToNextGap() {
@@ -70,7 +75,16 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
     setTarget({ sec: gap.startSec, share: 0.2, animated: true, isGap: true });
   }
 
-  const view = { day, segments, bands, target, setTarget, onPress: press };
+  const isMarked = ({ block, startSec }) => !block && target.isGap === true && target.sec === startSec;
+  const bandProps = (segment) => ({
+    segment,
+    names: day.names,
+    categories: byId,
+    isSelected: selected && segment.block ? isSelected(segment.block) : undefined,
+    isMarked: (segment.crowd ?? [segment]).some(isMarked),
+    onPress: press,
+  });
+  const view = { day, segments, bandProps, target, setTarget };
   return (
     <>
       <DayToolbar
@@ -78,8 +92,8 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
         summary={summary}
         onNextGap={goToNextGap}
         isList={isList}
-        onToggleList={() => savePreferences({ ledgerView: isList ? 'timeline' : 'list' }).then(reset)}
-        onSelect={toggleMode}
+        onToggleList={toggleList}
+        onSelect={select}
         isDrafting={isDrafting}
       />
       <Card flush style={styles.day}>
@@ -91,7 +105,7 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
           <Timeline {...view} nowSec={nowSec} onSplit={selected ? null : openSplit} />
         )}
       </Card>
-      <View style={styles.dock} onLayout={measureDock}>
+      <Foot>
         {selected ? (
           <SelectionBar blocks={inTimeOrder(selected)} onDone={toggleMode} />
         ) : isDrafting ? (
@@ -99,12 +113,20 @@ export const LedgerDay = memo(function LedgerDay({ day }) {
         ) : (
           <Dock onStarted={showNow} />
         )}
-      </View>
+      </Foot>
     </>
   );
 });
 
-const useStyles = themedStyles(() => ({
+export function SelectedDay() {
+  const { isLoaded } = useCategories();
+  // Asked for here too, so that the day and the dock appear together.
+  const { isPending } = useLiveQuery(loadPresent);
+  const query = useDay(useSelectedDay());
+  return <Loaded query={query}>{(day) => isLoaded && !isPending && <LedgerDay day={day} />}</Loaded>;
+}
+
+const styles = StyleSheet.create({
   day: { flex: 1, marginHorizontal: GUTTER - 4, paddingVertical: 0 },
   dock: { paddingHorizontal: GUTTER - 4, paddingVertical: 8, gap: 8 },
-}));
+});

@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { stopBlock } from '../../services/ledgerEdits';
 import { useTicker } from '../../store/ticker';
 import { TYPE } from '../../theme';
-import { expectBlock, openBlock } from '../block/openBlock';
+import { openBlock } from '../block/openBlock';
 import { CategoryIcon } from '../category/CategoryIcon';
 import { Button } from '../common/Button';
 import { Slab } from '../common/Card';
@@ -32,7 +32,9 @@ function Stopwatch({ live }) {
   );
 }
 
-export function LiveSlab({ present: { live, last }, category, onStart, children }) {
+const stop = () => runAction(stopBlock);
+
+export function LiveSlab({ live, last, category, onStart, children }) {
   const { t, when } = useFormat();
   const words = live && { category: category.title, time: when(live.startSec) };
   return (
@@ -40,12 +42,7 @@ export function LiveSlab({ present: { live, last }, category, onStart, children 
       <Across gap={2} style={styles.head}>
         {live ? (
           <>
-            <Touch
-              label={t('ledger.openLive', words)}
-              onTouchStart={() => expectBlock(live.id)}
-              onPress={() => openBlock(live)}
-              style={styles.readout}
-            >
+            <Touch label={t('ledger.openLive', words)} onPress={() => openBlock(live)} style={styles.readout}>
               <Across gap={6}>
                 <CategoryIcon category={category} size={20} ink="onSlab" />
                 <Txt variant="title" color="onSlab" lines={1} style={styles.caption}>
@@ -59,7 +56,7 @@ export function LiveSlab({ present: { live, last }, category, onStart, children 
               size={26}
               color="onSlabMuted"
               label={t('ledger.stop')}
-              onPress={() => runAction(stopBlock)}
+              onPress={stop}
             />
           </>
         ) : (

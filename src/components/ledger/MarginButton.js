@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
 import { RADIUS, TARGET, themedStyles } from '../../theme';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
@@ -27,6 +28,21 @@ export function MarginButton({ text, look, ...props }) {
         </Txt>
       </View>
     </Touch>
+  );
+}
+
+/** Stands for a gap that is too short to be tapped. */
+export function GapButton({ segment, top, onPress }) {
+  const { t, length, span } = useFormat();
+  return (
+    <View style={marginPlace(top)}>
+      <MarginButton
+        text={length(segment)}
+        label={t('ledger.backfill.title', { span: span(segment) })}
+        look="gap"
+        onPress={() => onPress(segment)}
+      />
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { RADIUS, themedStyles } from '../../theme';
@@ -10,7 +10,7 @@ import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
 
-export function QuickRow({ places, byId, onSwitch }) {
+export const QuickRow = memo(function QuickRow({ places, byId, onSwitch }) {
   const styles = useStyles();
   const { t } = useFormat();
   // The last switch may reshuffle the row under a finger, which means what it saw as it landed.
@@ -52,7 +52,7 @@ export function QuickRow({ places, byId, onSwitch }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', gap: 5 },

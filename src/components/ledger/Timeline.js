@@ -1,15 +1,16 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clampTo } from '../../domain/spans';
+import { useCategories } from '../../hooks/categories';
 import { useFormat } from '../../hooks/useFormat';
 import { useStable } from '../../hooks/useStable';
+import { TARGET } from '../../theme';
 import { IconButton } from '../common/IconButton';
-import { FILL } from '../common/Layout';
 import { Band, CANVAS_TOP, HOLD_MS } from './Band';
 import { BoundaryHandle } from './BoundaryHandle';
 import { DayScroll } from './DayScroll';
-import { GUTTER_WIDTH, MarginButton, marginPlace } from './MarginButton';
+import { GUTTER_WIDTH, GapButton } from './MarginButton';
 import { StripRow } from './StripRow';
 import { HourRules, MarkerLine } from './TimelineRules';
 import { DEFAULT_ZOOM, ZOOM_LEVELS, marginIndexes, timelineScale } from './timelineScale';
@@ -18,10 +19,31 @@ import { useBoundaryDrag } from './useBoundaryDrag';
 // Room for the end of the day to scroll clear of a notice.
 const FOOT = 64;
 const PINCH_PER_LEVEL = 1.5;
+const CLOSEST_ZOOM = ZOOM_LEVELS.length - 1;
+
+const ZoomButtons = memo(function ZoomButtons({ zoom, onZoom }) {
+  const { t } = useFormat();
+  const button = (icon, key, level) => (
+    <IconButton
+      repeats
+      icon={icon}
+      color="muted"
+      label={t(key)}
+      disabled={!ZOOM_LEVELS[level]}
+      onPress={() => onZoom(level)}
+    />
+  );
+  return (
+    <>
+      {button('remove', 'ledger.zoomOut', zoom - 1)}
+      {button('add', 'ledger.zoomIn', zoom + 1)}
+    </>
+  );
+});
 
 /** The day to scale. `onSplit(block, sec)` follows a long press; without it, bands are being selected. */
-export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPress, onSplit }) {
-  const { t, time, marginTime } = useFormat();
+export function Timeline({ day, segments, bandProps, nowSec, target, setTarget, onSplit }) {
+  const { byId } = useCategories();
   const scroller = useRef(null);
   const pinchedFrom = useRef(DEFAULT_ZOOM);
   const [zoom, setZoom] = useState(DEFAULT_ZOOM);
@@ -29,12 +51,12 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
   // The press and the lift can arrive together, before the state has been drawn.
   const holding = useRef(null);
   const scale = timelineScale(day, ZOOM_LEVELS[zoom]);
-  const { dragged, actions } = useBoundaryDrag(segments, scale, nowSec);
+  const pieces = scale.piecesOf(segments);
+  const { dragged, actions } = useBoundaryDrag(pieces, scale, nowSec);
 
-  function zoomTo(level) {
-    const next = clampTo(level, 0, ZOOM_LEVELS.length - 1);
+  function zoomTo(level, middleSec = scale.secOf(scroller.current.middle() - CANVAS_TOP)) {
+    const next = clampTo(level, 0, CLOSEST_ZOOM);
     if (next === zoom) return;
-    const middleSec = scale.secOf(scroller.current.middle() - CANVAS_TOP);
     setZoom(next);
     setTarget({ sec: Math.min(middleSec, segments.at(-1)?.endSec ?? middleSec), share: 0.5 });
   }
@@ -54,6 +76,8 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
       holding.current = null;
       setHeld(null);
     },
+    zoomTo,
+    openCrowd: ({ startSec, endSec }) => zoomTo(CLOSEST_ZOOM, (startSec + endSec) / 2),
     beginPinch: () => (pinchedFrom.current = zoom),
     pinch: (event) => zoomTo(pinchedFrom.current + Math.trunc(Math.log(event.scale) / Math.log(PINCH_PER_LEVEL))),
   });
@@ -69,87 +93,77 @@ export function Timeline({ day, segments, bands, nowSec, target, setTarget, onPr
     ),
   );
 
-  const startOf = (index) => (dragged?.index === index ? dragged.sec : segments[index].startSec);
-  const endOf = (index) => (dragged?.index === index + 1 ? dragged.sec : segments[index].endSec);
-  const { gaps, boundaries } = marginIndexes(onSplit ? segments : [], scale.yOf);
+  const startOf = (index) => (dragged?.index === index ? dragged.sec : pieces[index].startSec);
+  const topOf = (index) => scale.yOf(startOf(index));
+  const bottomOf = (index) => scale.yOf(dragged?.index === index + 1 ? dragged.sec : pieces[index].endSec);
+  const { gaps, boundaries } = marginIndexes(onSplit ? pieces : [], scale.yOf);
+
+  const band = (piece, index) => (
+    <Band
+      key={index}
+      {...bandProps(piece)}
+      {...(piece.crowd && { onPress: touches.openCrowd })}
+      top={topOf(index)}
+      height={bottomOf(index) - topOf(index)}
+    />
+  );
+  const gapButton = (index) => <GapButton key={index} {...bandProps(pieces[index])} top={topOf(index)} />;
+  const handle = (index, position) => (
+    <BoundaryHandle
+      key={position}
+      index={index}
+      top={topOf(index)}
+      sec={startOf(index)}
+      storedSec={pieces[index].startSec}
+      category={byId[pieces[index].block.categoryId].title}
+      isHeld={dragged?.index === index}
+      actions={actions}
+    />
+  );
+
+  function canvas(isDrawn) {
+    // What stands in the margin reaches half a target above and below its line.
+    const shows = (top, bottom = top) => isDrawn(CANVAS_TOP + top - TARGET / 2, CANVAS_TOP + bottom + TARGET / 2);
+    return (
+      <View style={[styles.canvas, { height: scale.height }]}>
+        <HourRules marks={scale.marks().filter(({ y }) => shows(y))} takenYs={[...gaps, ...boundaries].map(topOf)} />
+        <GestureDetector gesture={gestures} touchAction="pan-y">
+          <View collapsable={false} style={styles.bands}>
+            {pieces.map((piece, index) => shows(topOf(index), bottomOf(index)) && band(piece, index))}
+          </View>
+        </GestureDetector>
+        {nowSec >= day.startSec && nowSec < day.endSec && <MarkerLine y={scale.yOf(nowSec)} color="coral" />}
+        {gaps.filter((index) => shows(topOf(index))).map(gapButton)}
+        {dragged && <MarkerLine y={scale.yOf(dragged.sec)} color="plum" />}
+        {boundaries.map(
+          (index, position) => (dragged?.index === index || shows(topOf(index))) && handle(index, position),
+        )}
+        {held && <MarkerLine y={scale.yOf(held.atSec)} sec={held.atSec} color="plum" />}
+      </View>
+    );
+  }
 
   return (
-    <View style={FILL}>
-      <StripRow day={day} segments={segments} bands={bands} setTarget={setTarget}>
-        <IconButton
-          repeats
-          icon="remove"
-          color="muted"
-          label={t('ledger.zoomOut')}
-          disabled={zoom === 0}
-          onPress={() => zoomTo(zoom - 1)}
-        />
-        <IconButton
-          repeats
-          icon="add"
-          color="muted"
-          label={t('ledger.zoomIn')}
-          disabled={zoom === ZOOM_LEVELS.length - 1}
-          onPress={() => zoomTo(zoom + 1)}
-        />
+    <>
+      <StripRow day={day} segments={segments} setTarget={setTarget}>
+        <ZoomButtons zoom={zoom} onZoom={touches.zoomTo} />
       </StripRow>
       <DayScroll
         ref={scroller}
+        date={day.date}
+        bandCount={pieces.length}
+        contentHeight={CANVAS_TOP + scale.height + FOOT}
         target={target}
         offsetOf={(sec) => CANVAS_TOP + scale.yOf(sec)}
         scrollEnabled={!dragged}
       >
-        <View style={[styles.canvas, { height: scale.height }]}>
-          <HourRules
-            marks={scale.marks()}
-            takenYs={[...gaps, ...boundaries].map((index) => scale.yOf(startOf(index)))}
-          />
-          <GestureDetector gesture={gestures} touchAction="pan-y">
-            <View collapsable={false} style={styles.bands}>
-              {bands.map((band, index) => (
-                <Band
-                  key={index}
-                  {...band}
-                  index={index}
-                  top={scale.yOf(startOf(index))}
-                  height={scale.yOf(endOf(index)) - scale.yOf(startOf(index))}
-                  isGrowing={segments[index].isGrowing}
-                  onPress={onPress}
-                />
-              ))}
-            </View>
-          </GestureDetector>
-          {nowSec >= day.startSec && nowSec < day.endSec && <MarkerLine y={scale.yOf(nowSec)} color="coral" />}
-          {gaps.map((index) => (
-            <View key={index} style={marginPlace(scale.yOf(startOf(index)))}>
-              <MarginButton
-                text={bands[index].duration}
-                label={t('ledger.backfill.title', { span: bands[index].times })}
-                look="gap"
-                onPress={() => onPress(index)}
-              />
-            </View>
-          ))}
-          {dragged && <MarkerLine y={scale.yOf(dragged.sec)} color="plum" />}
-          {boundaries.map((index, position) => (
-            <BoundaryHandle
-              key={position}
-              index={index}
-              top={scale.yOf(startOf(index))}
-              time={marginTime(startOf(index))}
-              label={t('ledger.boundary.with', { category: bands[index].name, time: time(segments[index].startSec) })}
-              isHeld={dragged?.index === index}
-              actions={actions}
-            />
-          ))}
-          {held && <MarkerLine y={scale.yOf(held.atSec)} time={marginTime(held.atSec)} color="plum" />}
-        </View>
+        {canvas}
       </DayScroll>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: { marginTop: CANVAS_TOP, marginBottom: FOOT },
+  canvas: { marginTop: CANVAS_TOP },
   bands: { position: 'absolute', top: 0, bottom: 0, left: GUTTER_WIDTH, right: 10 },
 });

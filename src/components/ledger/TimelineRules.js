@@ -26,22 +26,23 @@ export function HourRules({ marks, takenYs }) {
   const isTaken = (y) => takenYs.some((taken) => Math.abs(taken - y) < LABEL_CLEARANCE);
   return (
     <View aria-hidden style={styles.untouchable}>
-      {marks.map(({ y, time }, index) => (
-        <HourRule key={index} y={y} time={isTaken(y) ? '' : axisTime(time)} />
+      {marks.map(({ y, time }) => (
+        <HourRule key={y} y={y} time={isTaken(y) ? '' : axisTime(time)} />
       ))}
     </View>
   );
 }
 
-/** A line across the bands, for now or for where a split will fall, with its `time` if given. */
-export function MarkerLine({ y, time, color }) {
+/** A line across the bands, for now or for where a split will fall, with its time if `sec` is given. */
+export function MarkerLine({ y, sec, color }) {
+  const { marginTime } = useFormat();
   const styles = useStyles();
   const backgroundColor = useColors()[color];
   return (
     <View aria-hidden style={[styles.rule, styles.untouchable, { top: y - 8 }]}>
-      {time ? (
+      {sec ? (
         <Txt variant="meta" color="onAccent" style={[styles.time, styles.flag, { backgroundColor }]}>
-          {time}
+          {marginTime(sec)}
         </Txt>
       ) : (
         <View style={[styles.knob, { backgroundColor }]} />

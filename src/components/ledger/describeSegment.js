@@ -1,8 +1,28 @@
 import { EMOTION_FACES } from '../../domain/block';
+import { CATEGORY_COLORS } from '../../domain/categories';
 import { summariseBlock } from '../../i18n/blockSummary';
 
-/** The words for a segment of a day, as plain values, so that a band is drawn again only when they change. */
-export function describeSegment(segment, day, categories, format) {
+function describeCrowd(segment, categories, format) {
+  const { t } = format;
+  const name = t('ledger.crowd', { count: segment.crowd.filter(({ block }) => block).length });
+  const titles = segment.crowd.map(({ block }) =>
+    block ? categories[block.categoryId].title : t('ledger.unrecorded'),
+  );
+  const duration = format.length(segment);
+  return {
+    name,
+    color: CATEGORY_COLORS.slate,
+    times: format.span(segment),
+    duration,
+    details: format.list([...new Set(titles)]),
+    label: t('ledger.spoken', { name, ...format.ends(segment), duration }),
+    hint: t('ledger.zoomIn'),
+  };
+}
+
+/** The words for a segment of a day. `names` are those that its block refers to. */
+export function describeSegment(segment, names, categories, format) {
+  if (segment.crowd) return describeCrowd(segment, categories, format);
   const { t } = format;
   const { block, fromEarlierDay, intoLaterDay, isGrowing } = segment;
   const category = block && categories[block.categoryId];
@@ -11,7 +31,7 @@ export function describeSegment(segment, day, categories, format) {
   const { from, to } = format.ends(shown);
   const duration = format.length(shown, segment.endSec);
   const { note, details } = block
-    ? summariseBlock({ ...block, emotion: null }, day.names, format)
+    ? summariseBlock({ ...block, emotion: null }, names, format)
     : { note: '', details: '' };
   const until = () => (block.endSec === null ? t('common.now') : format.dateTime(block.endSec));
   return {

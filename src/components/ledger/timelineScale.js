@@ -1,4 +1,5 @@
 import { HOUR_SEC, MINUTE_SEC } from '../../domain/dates';
+import { withCrowds } from '../../domain/day';
 import { clampTo } from '../../domain/spans';
 import { timeAt } from '../../domain/zones';
 import { TARGET } from '../../theme';
@@ -9,6 +10,9 @@ export const DEFAULT_ZOOM = 2;
 
 const MIN_MARK_SPACING = 44;
 const MIN_TAPPED_HEIGHT = 12;
+// A band thinner than the first can be neither read nor tapped. Many in a row are drawn as one, up to the second.
+const SLIVER_HEIGHT = 8;
+const CROWD_HEIGHT = 80;
 // At this scale a finger can tell one minute from the next.
 const FINE_SCALE = 140;
 
@@ -21,6 +25,12 @@ export function timelineScale(day, pointsPerHour) {
     yOf,
     secOf,
     height: yOf(day.endSec),
+    /** What gets a band. At the closest zoom every segment does. */
+    piecesOf(segments) {
+      if (pointsPerHour === ZOOM_LEVELS.at(-1)) return segments;
+      const [sliverSec, crowdSec] = [SLIVER_HEIGHT, CROWD_HEIGHT].map((height) => secOf(height) - day.startSec);
+      return withCrowds(segments, { sliverSec, crowdSec });
+    },
     /** The round time under a finger, kept strictly between two instants. */
     pointedBetween(y, afterSec, beforeSec) {
       const sec = secOf(y);
@@ -59,7 +69,7 @@ export function marginIndexes(segments, yOf) {
     }
     return indexes;
   }
-  const gaps = pick(({ block, startSec, endSec }) => !block && yOf(endSec) - yOf(startSec) < MIN_TAPPED_HEIGHT);
+  const gaps = pick(({ block, startSec, endSec }) => block === null && yOf(endSec) - yOf(startSec) < MIN_TAPPED_HEIGHT);
   const boundaries = pick(
     ({ block, startSec }, before) =>
       block && before?.block?.endSec === startSec && before.block.isDraft === block.isDraft,

@@ -1,6 +1,8 @@
+import { memo } from 'react';
 import { EMOTION_FACES } from '../../domain/block';
 import { runAction } from '../../hooks/actions';
 import { useFormat } from '../../hooks/useFormat';
+import { useStable } from '../../hooks/useStable';
 import { addCompanion } from '../../services/habits';
 import { RADIUS, TARGET, themedStyles } from '../../theme';
 import { ChipRail } from '../common/ChipRail';
@@ -31,27 +33,26 @@ function SlabChip({ icon, title, ...props }) {
 const describe = ({ entry, links }, format) =>
   entry ? `${entry.label} ${format.entry(entry)}`.trim() : format.list(links.map(({ name }) => name));
 
-/** A note, an emotion and what usually goes with the live block, each stored at once. */
-export function LiveChips({ present: { live, companions } }) {
+const Chips = memo(function Chips({ hasNote, emotion, companions, actions }) {
   const format = useFormat();
   const { t } = format;
-  const face = EMOTION_FACES[live.emotion];
+  const face = EMOTION_FACES[emotion];
   // With suggestions beside them, these two give up their words.
   const titled = (key) => (companions.length ? '' : t(key));
   return (
     <ChipRail gutter={14} style={useStyles().rail}>
       <SlabChip
-        icon={live.note ? 'document-text' : 'create-outline'}
+        icon={hasNote ? 'document-text' : 'create-outline'}
         title={titled('common.note')}
         label={t('live.note')}
-        onPress={() => editNote(live)}
+        onPress={actions.editNote}
       />
       <SlabChip
         icon={face ? null : 'happy-outline'}
         title={face ?? titled('block.emotion')}
         label={t('live.emotion')}
-        accessibilityHint={face && t(`emotions.${live.emotion}`)}
-        onPress={() => editEmotion(live)}
+        accessibilityHint={face && t(`emotions.${emotion}`)}
+        onPress={actions.editEmotion}
       />
       {companions.map((companion) => {
         const words = describe(companion, format);
@@ -61,12 +62,22 @@ export function LiveChips({ present: { live, companions } }) {
             icon={companion.entry ? 'wallet-outline' : LINK_ICONS[companion.links[0].kind]}
             title={words}
             label={t('live.add', { words })}
-            onPress={() => runAction(addCompanion, live.id, companion, words)}
+            onPress={() => actions.add(companion, words)}
           />
         );
       })}
     </ChipRail>
   );
+});
+
+/** A note, an emotion and what usually goes with the live block, each stored at once. */
+export function LiveChips({ live, companions }) {
+  const actions = useStable({
+    editNote: () => editNote(live),
+    editEmotion: () => editEmotion(live),
+    add: (companion, words) => runAction(addCompanion, live.id, companion, words),
+  });
+  return <Chips hasNote={Boolean(live.note)} emotion={live.emotion} companions={companions} actions={actions} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePeriod, useReview } from '../../hooks/period';
 import { useReviewed } from '../../store/reviewed';
@@ -12,16 +12,34 @@ import { PeriodPager } from './PeriodPager';
 import { Ranking } from './Ranking';
 
 // The last period stays on screen while the next loads, and need not be drawn again.
-const Panels = memo(function Panels({ review }) {
+const TimePanels = memo(function TimePanels({ review }) {
   return (
     <>
       <Distribution {...review} />
       <Ranking review={review} />
+    </>
+  );
+});
+
+const LowerPanels = memo(function LowerPanels({ review }) {
+  return (
+    <>
       <EmotionPanel review={review} />
       <MoneyPanel totals={review.money} period={review.period} />
     </>
   );
 });
+
+/** The first two fill the screen, so the others follow them. */
+function Panels({ review }) {
+  const lower = useDeferredValue(review, null);
+  return (
+    <>
+      <TimePanels review={review} />
+      {lower && <LowerPanels review={lower} />}
+    </>
+  );
+}
 
 export function PeriodReview() {
   const choice = useReviewed();

@@ -1,30 +1,19 @@
-import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Refusal } from '../../domain/refusal';
 import { isDamage } from '../../domain/safety';
 import { reopenSession, restartSession } from '../../hooks/session';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../store/session';
-import { useColors } from '../../theme';
 import { RestoreButton } from '../backup/restore';
 import { Blank } from '../common/Blank';
 import { Button } from '../common/Button';
+import { Waiting } from '../common/Waiting';
 import { recover } from '../safety/recover';
 import { Welcome } from './Welcome';
 
 // An ordinary launch is over by then. The first one after a restore also moves its photos in.
 const SLOW_OPENING_MS = 800;
-
-function Opening() {
-  const { t } = useFormat();
-  const colors = useColors();
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SLOW_OPENING_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isSlow && <ActivityIndicator aria-label={t('common.loading')} color={colors.plum} style={styles.centred} />;
-}
 
 function Failure({ error }) {
   const format = useFormat();
@@ -53,7 +42,7 @@ export function SessionGate({ children }) {
   useEffect(() => {
     if (status === 'closed') reopenSession();
   }, [status]);
-  if (status === 'opening' || status === 'closed') return <Opening />;
+  if (status === 'opening' || status === 'closed') return <Waiting afterMs={SLOW_OPENING_MS} style={styles.centred} />;
   if (status === 'open') return profile ? children : <Welcome />;
   return (
     <View style={styles.centred}>

@@ -1,6 +1,8 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { expectItems } from '../../hooks/items';
+import { expectReview } from '../../hooks/period';
 import { useFormat } from '../../hooks/useFormat';
 import { themedStyles } from '../../theme';
 import { Icon } from '../common/Icon';
@@ -13,37 +15,47 @@ export const TAB_BAR_HEIGHT = 58;
 export const TABS = {
   index: { key: 'ledger', icon: 'time' },
   diary: { key: 'diary', icon: 'book' },
-  review: { key: 'review', icon: 'pie-chart' },
+  review: { key: 'review', icon: 'pie-chart', expect: expectReview },
   directory: { key: 'index', icon: 'albums', expect: expectItems },
   studio: { key: 'studio', icon: 'construct' },
 };
 
-export function TabBar({ state, navigation }) {
+// A tab waits this long for what it `expect`s, so as to be drawn once and whole.
+const PATIENCE_MS = 80;
+
+const Tab = memo(function Tab({ name, isCurrent, navigate }) {
   const styles = useStyles();
   const { t } = useFormat();
+  const { key, icon, expect } = TABS[name];
+  const color = isCurrent ? 'plum' : 'muted';
+  async function open() {
+    if (expect) await Promise.race([expect(), new Promise((resolve) => setTimeout(resolve, PATIENCE_MS))]);
+    navigate(name);
+  }
+  return (
+    <Touch
+      role="tab"
+      label={t(`tabs.${key}`)}
+      aria-selected={isCurrent}
+      onTouchStart={expect}
+      onPress={open}
+      style={styles.tab}
+    >
+      <Icon name={isCurrent ? icon : `${icon}-outline`} size={22} color={color} />
+      <Txt variant="meta" color={color} lines={1} maxFontSizeMultiplier={1.3}>
+        {t(`tabs.${key}`)}
+      </Txt>
+    </Touch>
+  );
+});
+
+export function TabBar({ state, navigation }) {
+  const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
-      {state.routes.map((route, index) => {
-        const { key, icon, expect } = TABS[route.name];
-        const isCurrent = index === state.index;
-        const color = isCurrent ? 'plum' : 'muted';
-        return (
-          <Touch
-            key={route.key}
-            role="tab"
-            label={t(`tabs.${key}`)}
-            aria-selected={isCurrent}
-            onTouchStart={isCurrent ? undefined : expect}
-            onPress={() => navigation.navigate(route.name)}
-            style={styles.tab}
-          >
-            <Icon name={isCurrent ? icon : `${icon}-outline`} size={22} color={color} />
-            <Txt variant="meta" color={color} lines={1} maxFontSizeMultiplier={1.3}>
-              {t(`tabs.${key}`)}
-            </Txt>
-          </Touch>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <Tab key={key} name={name} isCurrent={index === state.index} navigate={navigation.navigate} />
+      ))}
     </View>
   );
 }

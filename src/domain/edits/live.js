@@ -53,13 +53,15 @@ export function inspectStart(latest, { categoryId, atSec }, nowSec) {
   };
 }
 
-/** Blocks that hold details are replaced only with `replacesDetails`. */
-export function planStart(moment, latest, { categoryId, atSec, links = [], todoId, replacesDetails = false }) {
+/** Blocks that hold details are replaced only with `replacesDetails`. A new block takes `startedId`, if that is given. */
+export function planStart(moment, latest, { categoryId, atSec, links = [], todoId, replacesDetails, startedId }) {
   const { startSec, shortened, replaced, becomesNew } = inspectStart(latest, { categoryId, atSec }, moment.nowSec);
   if (!replacesDetails && replaced.some(holdsDetails)) throw new Refusal('ledger.errors.replacesDetails');
 
   const fields = { startSec, categoryId, ...(todoId && { todoId }) };
-  const started = becomesNew ? reviseBlock(moment, becomesNew, fields) : makeBlock(moment, fields);
+  const started = becomesNew
+    ? reviseBlock(moment, becomesNew, fields)
+    : makeBlock(moment, { ...fields, ...(startedId && { id: startedId }) });
   const ended = shortened ? [reviseBlock(moment, shortened, { endSec: startSec })] : [];
   return replaceBlocks([shortened, ...replaced, becomesNew].filter(Boolean), [
     ...ended,

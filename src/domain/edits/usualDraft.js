@@ -1,15 +1,12 @@
 // A draft is a list of whole blocks, in time order, that are marked `isDraft` and not yet stored.
-import { makeBlock, replaceBlocks, reviseBlock } from '../block';
-import { idsOf } from '../ids';
+import { blocksAfter, makeBlock, replaceBlocks, reviseBlock } from '../block';
 import { Refusal } from '../refusal';
 import { inTimeOrder, overlaps } from '../spans';
 import { dateAt } from '../zones';
 
 /** The draft after any plan's change. */
-export function changeDraft(blocks, { before, after }) {
-  const kept = blocks.filter(({ id }) => !idsOf(before).includes(id));
-  return inTimeOrder([...kept, ...after.map((block) => ({ ...block, isDraft: true }))]);
-}
+export const changeDraft = (blocks, { before, after }) =>
+  blocksAfter(blocks, { before, after: after.map((block) => ({ ...block, isDraft: true })) });
 
 /** Stretches a drafted `neighbour` over the span beside it, and over the `block` that is there, if one is. */
 export function planTakeOver(moment, neighbour, span, block) {

@@ -85,6 +85,7 @@ export default {
     showList: 'Show as a list',
     showTimeline: 'Show as a timeline',
     strip: 'The whole day: go to a time',
+    crowd: '{{count}} short blocks',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     from: 'From',

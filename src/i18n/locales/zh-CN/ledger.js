@@ -84,6 +84,7 @@ export default {
     showList: '以列表显示',
     showTimeline: '以时间轴显示',
     strip: '全天一览：跳到某个时间',
+    crowd: '{{count}} 个短时间块',
     zoomIn: '放大',
     zoomOut: '缩小',
     from: '开始',
