@@ -1,4 +1,5 @@
-import { segmentDay, segmentLength, summariseDay } from '../../src/domain/day';
+import fc from 'fast-check';
+import { segmentDay, segmentLength, summariseDay, withCrowds } from '../../src/domain/day';
 import { lengthSoFar } from '../../src/domain/spans';
 import { timeAt } from '../../src/domain/zones';
 import { loadExtent } from '../../src/services/export/extent';
@@ -117,4 +118,24 @@ test('a day’s blocks come back whole, with the names that they refer to', asyn
   const { blocks, names } = await loadDay(ledger.env, TODAY);
   expect(blocks).toEqual([block]);
   expect(Object.values(names).sort()).toEqual(['Bike', 'Office', 'Sam', 'Write the report', 'work']);
+});
+
+test('gathering slivers keeps every segment in its order, and leaves longer ones alone', () => {
+  const lengths = fc.array(
+    fc.oneof({ weight: 12, arbitrary: fc.integer({ min: 1, max: 359 }) }, fc.integer({ min: 360, max: 7200 })),
+    { size: 'large' },
+  );
+  const keepsAll = (seconds) => {
+    let sec = 0;
+    const segments = seconds.map((length) => ({ startSec: sec, endSec: (sec += length), block: {} }));
+    const pieces = withCrowds(segments, { sliverSec: 360, crowdSec: 3600 });
+    expect(pieces.flatMap((piece) => piece.crowd ?? piece)).toEqual(segments);
+    for (const { startSec, endSec, crowd } of pieces.filter((piece) => piece.crowd)) {
+      expect([startSec, endSec]).toEqual([crowd[0].startSec, crowd.at(-1).endSec]);
+      expect(endSec - startSec).toBeLessThanOrEqual(3600);
+      expect(crowd.length).toBeGreaterThanOrEqual(8);
+      expect(Math.max(...crowd.map(segmentLength))).toBeLessThan(360);
+    }
+  };
+  fc.assert(fc.property(lengths, keepsAll), { seed: 7, numRuns: 60 });
 });

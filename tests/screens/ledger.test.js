@@ -1,6 +1,7 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { seedMinuteBlocks } from '../support/minuteBlocks';
 import { launchApp, setNow, tap, wait } from '../support/phoneApp';
 import { phone } from '../support/phoneDevice';
 
@@ -38,6 +39,16 @@ test('a long press splits, a drag moves the boundary, and a pinch zooms', async 
   const before = height();
   await gesture('pinch', [{ scale: 1 }, { scale: 1 }, { scale: 1.6 }]);
   expect(height()).toBeGreaterThan(before * 1.5);
+});
+
+test('a crowded day draws the hours that are scrolled to', async () => {
+  await launchApp({ seed: seedMinuteBlocks });
+  const crowd = band('60 short blocks, 09:00 to 10:00, 1 h');
+  fireEvent(crowd, 'layout', { nativeEvent: { layout: { height: 500 } } });
+  await tap('60 short blocks, 09:00 to 10:00, 1 h');
+  expect(screen.queryByRole('button', { name: /^Work, 00:00/ })).toBeNull();
+  fireEvent.scroll(band('Work, 09:30 to 09:31, 1 min'), { nativeEvent: { contentOffset: { y: 0 } } });
+  expect(band('Work, 00:00 to 00:01, 1 min')).toBeOnTheScreen();
 });
 
 test('days are cut again when the app comes back in another zone', async () => {
