@@ -100,7 +100,7 @@ test('in a browser without a folder picker, the reminder is one tap from a downl
   await expect(page.getByText(/Automatic backup|from a folder/)).toHaveCount(0);
   await app.tap('Back');
   await app.tap(/^(Switch to|Start) Reading/);
-  await expect(app.control('Stop')).toBeVisible();
+  await expect(app.control(/^Undo: Started/)).toBeVisible();
   await comeBackOn({ app, page }, '2026-06-17 18:05');
   const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Not backed up for 7 days, Back up')]);
   expect(download.suggestedFilename()).toBe('time-ledger-backup-2026-06-17.zip');

@@ -1,5 +1,6 @@
 import { findSeriousViolations } from '../support/accessibility';
 import { expect, test } from '../support/browserApp';
+import { comeToRest } from '../support/browserRest';
 import { seedMinuteBlocks } from '../support/minuteBlocks';
 
 test('a run of slivers is one band, which a tap opens up', async ({ app, page }) => {
@@ -18,6 +19,7 @@ test('a list of a thousand blocks draws the rows that are scrolled to, and few o
   await app.tap('Show as a list');
   const last = app.control('Reading, 17:59 to 18:00, 1 min');
   await expect(last).toBeInViewport();
+  await comeToRest(page);
   await last.hover();
   await page.mouse.wheel(0, -100_000);
   await expect(app.control('Work, 00:00 to 00:01, 1 min')).toBeInViewport();

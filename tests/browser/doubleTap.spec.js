@@ -39,11 +39,11 @@ test('a double tap beside a sheet closes it, and presses nothing that it covered
 
 test('a quick tap elsewhere works', async ({ app, page }) => {
   await app.launch({ seed: working });
-  const [first, second] = [await pointOn(app.control('Stop')), await pointOn(app.control('Start block'))];
+  const [first, second] = [await pointOn(app.control('Switch to Reading')), await pointOn(app.control('Start block'))];
   await tapTwice(page, first, { gapMs: 120, offset: { x: second.x - first.x, y: second.y - first.y } });
   await expect(page.getByRole('dialog', { name: 'Start block' })).toBeVisible();
   await app.tap('Close');
-  await expect(app.text('Nothing running')).toBeVisible();
+  await expect(app.control(/^Open the live block: Reading/)).toBeVisible();
 });
 
 test('arrows and steppers count both taps', async ({ app }) => {

@@ -72,6 +72,7 @@ test('a block’s note, money and photo come back, outlast the sweep, and are sa
   await expect(app.control('Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 40);
   await app.tap('Save');
   await expect(page.getByText(/^Saved Work/)).toBeVisible();
+  await expect(page).toHaveURL('/');
   await page.goto('/block/work');
   await expect(app.control(/€4\.50.*Tea/)).toBeVisible();
   await expect(app.field('Note')).toHaveValue(WORDS);

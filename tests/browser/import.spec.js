@@ -114,9 +114,13 @@ test('an Undo that takes long says that it is at work', async ({ app, page }) =>
   await importAndExpect({ app, page });
   await page.evaluate(() => {
     const post = Worker.prototype.postMessage;
-    Worker.prototype.postMessage = function held(...message) {
+    const held = [];
+    Worker.prototype.postMessage = function hold(...message) {
+      held.push(() => post.apply(this, message));
+    };
+    window.release = () => {
       Worker.prototype.postMessage = post;
-      window.release = () => post.apply(this, message);
+      for (const send of held) send();
     };
   });
   await app.tap('Undo');

@@ -40,7 +40,7 @@ test('the app opens and saves with its server stopped, and asks for lasting stor
   await page.goto(`${site.url}/review`);
   await page.getByRole('tab', { name: 'Ledger' }).tap();
   await button(page, 'Switch to Work').tap();
-  await expect(button(page, 'Stop')).toBeVisible();
+  await expect(button(page, /^Undo: Started/)).toBeVisible();
   await page.reload();
   await expect(button(page, /^Open the live block: Work/)).toBeVisible();
   expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
@@ -79,8 +79,8 @@ test('an update leaves the open app whole, and takes over once it has been close
   await install(page, site);
   const index = join(site.folder, 'index.html');
   const html = readFileSync(index, 'utf8');
-  const [oldBundle] = html.match(/_expo\/static\/js\/web\/entry-\w+\.js/);
-  const newBundle = oldBundle.replace('entry-', 'entry-next');
+  const [oldBundle] = html.match(/_expo\/static\/js\/web\/index-\w+\.js/);
+  const newBundle = oldBundle.replace('index-', 'index-next');
   renameSync(join(site.folder, oldBundle), join(site.folder, newBundle));
   writeFileSync(index, html.replaceAll(oldBundle, newBundle));
   await addServiceWorker(site.folder);

@@ -158,7 +158,7 @@ test('with the quota full, a switch gives the storage message, and works once th
 
   await setQuota(undefined);
   await app.tap('Switch to Work');
-  await expect(app.control(/^Work, 18:00 to now/)).toBeVisible();
+  await expect(app.control(/^Undo: Started Work/)).toBeVisible();
   await page.reload();
   await expect(app.control(/^Work, 18:00 to now/)).toBeVisible();
 });
