@@ -6,6 +6,7 @@ export { DARK, LIGHT, blend, wash } from './palette';
 
 export const GUTTER = 16;
 export const TARGET = 44;
+export const TAB_BAR_HEIGHT = 58;
 export const RADIUS = { small: 12, field: 16, tile: 20, panel: 24, slab: 28, card: 32, capsule: 999 };
 export const SHADOW = { card: '0 1px 2px rgba(0,0,0,0.05)', deep: '0 10px 12px rgba(0,0,0,0.1)' };
 export const FONT = { regular: 'WorkSans_400Regular', semibold: 'WorkSans_600SemiBold', bold: 'WorkSans_700Bold' };

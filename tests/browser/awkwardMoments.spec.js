@@ -83,3 +83,13 @@ test('a block of a few seconds splits in its middle', async ({ app, page }) => {
   await app.tap('Split');
   await expect(page.getByRole('dialog')).toContainText(/10:00:05–10:00:09 · 4 s.*10:00:09–10:00:13 · 4 s/);
 });
+
+test('a notice keeps clear of the add button', async ({ app }) => {
+  await app.launch({ url: '/directory', seed() {} });
+  await app.tap('People', 'tab');
+  await app.tap(/^Add (a )?person/);
+  await app.field('Name').fill('Sam');
+  await app.tap('Save');
+  const [undo, add] = [await app.control(/^Undo: /).boundingBox(), await app.control(/^Add (a )?person/).boundingBox()];
+  expect(undo.y + undo.height).toBeLessThan(add.y);
+});

@@ -94,7 +94,7 @@ export const stopsOf = (idOf) => [
   ['delete all', 'backup.deleteAll'],
   ['categories', '/settings/categories'],
   ['import', '/settings/import'],
-  ['import question', { name: 'import.choose', files: IMPORTED_FILES }],
+  ['import question', { name: 'import.choose', files: IMPORTED_FILES }, { says: 'import.questions.order' }],
   ['import preview', 'import.answers.order.dmy'],
   ['import answers', 'import.topics.order'],
   ['import columns', CLOSE, { row: /^times\.csv/ }],

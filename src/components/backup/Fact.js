@@ -1,13 +1,13 @@
 import { Down } from '../common/Layout';
 import { Txt } from '../common/Txt';
 
-export function Fact({ label, variant = 'value', children }) {
+export function Fact({ label, children }) {
   return (
     <Down gap={4}>
       <Txt variant="label" color="muted">
         {label}
       </Txt>
-      <Txt variant={variant}>{children}</Txt>
+      <Txt variant="value">{children}</Txt>
     </Down>
   );
 }

@@ -5,7 +5,7 @@ import { Down } from '../common/Layout';
 import { Sheet } from '../common/Sheet';
 import { Txt } from '../common/Txt';
 import { Fact } from './Fact';
-import { describeContents } from './wording';
+import { describeFurther, describeHoldings } from './wording';
 
 function LostPhotos({ staged: { lostPhotos, lacksFolder } }) {
   const { t, dateTime } = useFormat();
@@ -19,6 +19,18 @@ function LostPhotos({ staged: { lostPhotos, lacksFolder } }) {
           <Txt key={id}>{startSec === null ? name : `${name} · ${dateTime(startSec, 'medium')}`}</Txt>
         )}
       </FirstFew>
+    </Down>
+  );
+}
+
+function Contents({ label, counts, ...span }) {
+  const format = useFormat();
+  return (
+    <Down gap={4}>
+      <Fact label={label}>{describeHoldings(format, { ...counts, ...span })}</Fact>
+      <Txt variant="small" color="muted">
+        {describeFurther(format, counts)}
+      </Txt>
     </Down>
   );
 }
@@ -47,12 +59,15 @@ export function RestoreSheet({ staged, present, close }) {
       {isPartial && <LostPhotos staged={staged} />}
       {/* A stop for the keyboard, which could not otherwise scroll a long count. */}
       <Down gap={16} tabIndex={0}>
-        <Fact variant="field" label={t('backup.holds', { made: format.dateTime(staged.createdSec, 'medium') })}>
-          {describeContents(format, staged.contents)}
-        </Fact>
-        <Fact variant="field" label={t('backup.replaces')}>
-          {typeof present === 'string' ? t(`backup.present.${present}`) : describeContents(format, present)}
-        </Fact>
+        <Contents
+          label={t('backup.holds', { made: format.dateTime(staged.createdSec, 'medium') })}
+          {...staged.contents}
+        />
+        {typeof present === 'string' ? (
+          <Fact label={t('backup.replaces')}>{t(`backup.present.${present}`)}</Fact>
+        ) : (
+          <Contents label={t('backup.replaces')} {...present} />
+        )}
       </Down>
       {replaces && <Txt color="muted">{t('backup.replaceWarning')}</Txt>}
       {staged.isFolderOff && <Txt color="muted">{t('backupFolder.staysOff')}</Txt>}

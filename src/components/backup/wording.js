@@ -16,23 +16,25 @@ ${first === last ? first : format.t('period.range', { first, last })}`;
 
 const describeCount = ({ t }, table, count) => t(`backup.counts.${table}`, { count });
 
+const MAIN_TABLES = ['blocks', 'photos', 'items'];
+
 /** `12 blocks, 3 photos, 1 item`, over the days that the blocks span. */
 export function describeHoldings(format, holdings) {
-  const counts = ['blocks', 'photos', 'items'].map((table) => describeCount(format, table, holdings[table]));
+  const counts = MAIN_TABLES.map((table) => describeCount(format, table, holdings[table]));
   return overTheirDays(format, format.list(counts), holdings.blocks ? holdings : { firstSec: null });
 }
 
-const NAMED_TABLES = [
-  ...['blocks', 'photos', 'items', 'diary_pages', 'reflections', 'todos', 'money_entries', 'metric_values'],
+const FURTHER_TABLES = [
+  ...['diary_pages', 'reflections', 'todos', 'money_entries', 'metric_values'],
   ...['people', 'places', 'tags', 'budgets', 'metric_defs', 'templates', 'categories'],
 ];
 
-/** The same for every kind of record that there is any of. */
-export function describeContents(format, { counts, ...span }) {
-  const others = sumOf(Object.keys(counts), (table) => (NAMED_TABLES.includes(table) ? 0 : counts[table]));
-  const all = [...NAMED_TABLES.map((table) => [table, counts[table]]), ['others', others]];
-  const words = all.filter(([, count]) => count).map(([table, count]) => describeCount(format, table, count));
-  return overTheirDays(format, format.list(words) || describeCount(format, 'blocks', 0), span);
+/** Every further kind of record that there is any of. */
+export function describeFurther(format, counts) {
+  const isNamed = (table) => MAIN_TABLES.includes(table) || FURTHER_TABLES.includes(table);
+  const others = sumOf(Object.keys(counts), (table) => (isNamed(table) ? 0 : counts[table]));
+  const all = [...FURTHER_TABLES.map((table) => [table, counts[table]]), ['others', others]];
+  return format.list(all.filter(([, count]) => count).map(([table, count]) => describeCount(format, table, count)));
 }
 
 /** Not every drive tells a folder's name. */

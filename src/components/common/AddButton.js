@@ -1,11 +1,14 @@
-import { GUTTER, SHADOW, themedStyles } from '../../theme';
+import { GUTTER, SHADOW, TAB_BAR_HEIGHT, themedStyles } from '../../theme';
 import { IconButton } from './IconButton';
+import { useNoticeAbove } from './noticeClearance';
 
 /** The bottom padding that lets a list's last entry scroll clear of the button. */
 export const ADD_BUTTON_CLEARANCE = 96;
 
 export function AddButton(props) {
-  return <IconButton icon="add" size={30} color="onStrong" style={useStyles().button} {...props} />;
+  // Or a notice's Undo would lie on it.
+  const onLayout = useNoticeAbove(TAB_BAR_HEIGHT + GUTTER);
+  return <IconButton onLayout={onLayout} icon="add" size={30} color="onStrong" style={useStyles().button} {...props} />;
 }
 
 const useStyles = themedStyles((colors) => ({

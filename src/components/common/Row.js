@@ -4,6 +4,7 @@ import { Icon } from './Icon';
 import { FILL } from './Layout';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
+import { useIsTight } from './useIsTight';
 
 /**
  * A line of a list or of a flush card: an `icon` or `leading` element, a title over a detail, then a value.
@@ -13,6 +14,12 @@ import { Txt } from './Txt';
 export function Row({ title, detail, value, icon, leading, isChosen, isUncut, action, indent = 0, ...props }) {
   const styles = useStyles();
   const isChoice = isChosen !== undefined;
+  const isTight = useIsTight();
+  const shownValue = value ? (
+    <Txt color="muted" lines={2} style={!isTight && styles.value}>
+      {value}
+    </Txt>
+  ) : null;
   const content = (
     <>
       {leading}
@@ -26,12 +33,9 @@ export function Row({ title, detail, value, icon, leading, isChosen, isUncut, ac
             {detail}
           </Txt>
         ) : null}
+        {isTight && shownValue}
       </View>
-      {value ? (
-        <Txt color="muted" lines={2} style={styles.value}>
-          {value}
-        </Txt>
-      ) : null}
+      {!isTight && shownValue}
       {isChoice && (
         <Icon
           name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}

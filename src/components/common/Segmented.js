@@ -30,10 +30,11 @@ export function Segmented({ label, options, value, onChange }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: RADIUS.capsule, backgroundColor: colors.well },
+  // Large text goes on to a second line, since a cut name says nothing.
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: TARGET / 2, backgroundColor: colors.well },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     minHeight: TARGET,
     minWidth: TARGET,
     paddingHorizontal: 6,

@@ -13,6 +13,7 @@ import { IconButton } from '../common/IconButton';
 import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
+import { useIsTight } from '../common/useIsTight';
 
 /** The only part of the app that is drawn every second. */
 function Stopwatch({ live }) {
@@ -36,6 +37,7 @@ const stop = () => runAction(stopBlock);
 
 export function LiveSlab({ live, last, category, onStart, children }) {
   const { t, when } = useFormat();
+  const isTight = useIsTight();
   const words = live && { category: category.title, time: when(live.startSec) };
   return (
     <Slab style={styles.slab}>
@@ -69,7 +71,11 @@ export function LiveSlab({ live, last, category, onStart, children }) {
             </Txt>
           </View>
         )}
-        <Button small kind="onSlab" title={t('ledger.startBlock')} onPress={onStart} style={styles.start} />
+        {isTight ? (
+          <IconButton icon="add-circle" size={32} color="onSlab" label={t('ledger.startBlock')} onPress={onStart} />
+        ) : (
+          <Button small kind="onSlab" title={t('ledger.startBlock')} onPress={onStart} style={styles.start} />
+        )}
       </Across>
       {children}
     </Slab>

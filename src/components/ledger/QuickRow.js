@@ -1,5 +1,5 @@
 import { memo, useRef } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { RADIUS, themedStyles } from '../../theme';
 import { CategoryIcon } from '../category/CategoryIcon';
@@ -10,9 +10,15 @@ import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
 
+// On a narrower screen, a name such as Commute would be cut.
+const ROOM_FOR_NAMES = 360;
+// On phones a name shrinks a little before it is cut.
+const FITTED = { maxFontSizeMultiplier: 1.4, adjustsFontSizeToFit: true, minimumFontScale: 0.8 };
+
 export const QuickRow = memo(function QuickRow({ places, byId, onSwitch }) {
   const styles = useStyles();
   const { t } = useFormat();
+  const nameStyle = useWindowDimensions().width < ROOM_FOR_NAMES ? styles.narrowName : styles.name;
   // The last switch may reshuffle the row under a finger, which means what it saw as it landed.
   const seen = useRef(places);
   function land() {
@@ -37,11 +43,11 @@ export const QuickRow = memo(function QuickRow({ places, byId, onSwitch }) {
             </Across>
             <View style={styles.names}>
               {category.parentId && (
-                <Txt variant="meta" color="muted" lines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
+                <Txt variant="meta" color="muted" lines={1} {...FITTED} style={nameStyle}>
                   {byId[category.parentId].name}
                 </Txt>
               )}
-              <Txt variant="meta" lines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
+              <Txt variant="meta" lines={1} {...FITTED} style={nameStyle}>
                 {category.name}
               </Txt>
             </View>
@@ -70,4 +76,5 @@ const useStyles = themedStyles((colors) => ({
   },
   names: { maxWidth: '100%' },
   name: { letterSpacing: 0, lineHeight: 14, textAlign: 'center' },
+  narrowName: { fontSize: 10, letterSpacing: -0.2, lineHeight: 14, textAlign: 'center' },
 }));

@@ -4,12 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { expectItems } from '../../hooks/items';
 import { expectReview } from '../../hooks/period';
 import { useFormat } from '../../hooks/useFormat';
-import { themedStyles } from '../../theme';
+import { TAB_BAR_HEIGHT, themedStyles } from '../../theme';
 import { Icon } from '../common/Icon';
 import { Touch } from '../common/Touch';
 import { Txt } from '../common/Txt';
-
-export const TAB_BAR_HEIGHT = 58;
 
 /** By route name. The Index tab's route is `directory`, since `index` means the first tab to the router. */
 export const TABS = {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useScreenQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
 import { loadToolCounts } from '../../services/records';
@@ -19,9 +19,13 @@ const TOOL_ICONS = {
   export: 'share-outline',
 };
 
+const BESIDE_WORDS = 66;
+const WORDS_WIDTH = 84;
+
 export function ToolTiles() {
   const { t } = useFormat();
   const { data: counts } = useScreenQuery(loadToolCounts);
+  const flexBasis = BESIDE_WORDS + WORDS_WIDTH * useWindowDimensions().fontScale;
   return (
     <Across wrap gap={10} style={styles.tiles}>
       {Object.entries(TOOL_ICONS).map(([tool, icon]) => {
@@ -32,7 +36,7 @@ export function ToolTiles() {
             key={tool}
             label={[title, detail].filter(Boolean).join(', ')}
             onPress={() => router.navigate(`/studio/${tool}`)}
-            style={styles.tile}
+            style={[styles.tile, { flexBasis }]}
           >
             <IconDisc name={icon} size={36} />
             <Down gap={0} style={FILL}>
@@ -52,7 +56,6 @@ const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    flexBasis: 150,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -79,7 +79,7 @@ export default {
     excel: {
       action: 'Export to Excel',
       about:
-        'The file has a row for each block, and a second sheet with each money entry. To export the diary to Word, go to the end of any Diary page.',
+        'The file has a sheet each for blocks, money and items. To export the diary to Word, go to the end of any Diary page.',
     },
     sheets: { blocks: 'Blocks', money: 'Money' },
     columns: {

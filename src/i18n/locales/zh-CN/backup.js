@@ -39,7 +39,7 @@ export default {
       budgets: '{{count, number}} 项预算',
       metric_defs: '{{count, number}} 个指标',
       templates: '{{count, number}} 个模板',
-      categories: '{{count, number}} 个分类',
+      categories: '{{count, number}} 个类别',
       others: '{{count, number}} 条其他记录',
     },
     present: { nothing: '无：这里还没有账本', unreadable: '无法打开的账本' },

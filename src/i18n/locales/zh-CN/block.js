@@ -20,7 +20,7 @@ export default {
     remove: '移除{{name}}',
     saveFirst: '先保存，才能拆分、插入、合并或移动分界。',
     deleteTitle: '删除这个时间块？',
-    deleteMessage: '这段时间会变为未记录，其中的内容一并删除。养护费用仍留在对应物品下。',
+    deleteMessage: '这段时间会变为未记录，其中的内容一并删除。维护费用仍留在对应物品下。',
     fields: {
       startSec: '开始时间',
       endSec: '结束时间',
@@ -48,9 +48,9 @@ export default {
       labelPrompt: '这笔钱是做什么的？',
       remove: '移除这笔收支',
       track: '记为物品',
-      upkeep: '物品养护',
+      upkeep: '物品维护',
       purchaseOf: '购买{{name}}',
-      upkeepOf: '{{name}}的养护',
+      upkeepOf: '{{name}}的维护',
     },
     errors: {
       overlap: '这会与“{{name}}”（{{span}}）重叠。',

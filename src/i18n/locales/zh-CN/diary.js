@@ -30,7 +30,7 @@ export default {
       expense: '花了 {{amounts}}',
       income: '收入 {{amounts}}',
       detailed: '{{amount}}（{{details}}）',
-      upkeep: '养护{{name}}',
+      upkeep: '维护{{name}}',
       dated: '记在{{date}}',
     },
     addendum: {
@@ -75,7 +75,7 @@ export default {
     },
     excel: {
       action: '导出为 Excel',
-      about: '文件中每个时间块占一行，第二张表列出每笔收支。要把日记导出为 Word，请到任意一页日记的末尾。',
+      about: '文件里时间块、收支和物品各占一张表。要把日记导出为 Word，请到任意一页日记的末尾。',
     },
     sheets: { blocks: '时间块', money: '收支' },
     columns: {
