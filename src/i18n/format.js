@@ -3,6 +3,7 @@ import { calendarDay } from '../domain/dates';
 import { nearestEmotion } from '../domain/emotion';
 import { decimalsOf, toMajorUnits } from '../domain/money';
 import { Refusal } from '../domain/refusal';
+import { i18n } from './index';
 import { createTimeFormat } from './timeFormat';
 
 const REMEMBERED_TEXTS = 2000;
@@ -32,8 +33,9 @@ const monthFirst = (pattern) =>
  * How values are shown. Words follow the app's `language`, and times its `clockHours`; numbers and the order of dates
  * follow the device's `locale`.
  */
-export function createFormat({ t: translate, language, zone, today, locale, clockHours = 24 }) {
-  const t = remembering(translate);
+export function createFormat({ language, zone, today, locale, clockHours = 24 }) {
+  // Not `getFixedT`, which copies all of i18next's options for each text.
+  const t = remembering((key, params) => i18n.t(key, { lng: language, ...params }));
   const isMonthFirst = MONTH_FIRST_REGIONS.includes(locale.region);
   const numberFormats = new Map();
   function formatNumber(key, options, value) {
@@ -78,7 +80,7 @@ export function createFormat({ t: translate, language, zone, today, locale, cloc
     zone,
     today,
     /** The same formats, for words that will be read on another day. */
-    onDay: (day) => createFormat({ t: translate, language, zone, today: day, locale, clockHours }),
+    onDay: (day) => createFormat({ language, zone, today: day, locale, clockHours }),
     clockHours,
     isMonthFirst,
     decimalMark: locale.decimalMark,

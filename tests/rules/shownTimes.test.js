@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { DAY_SEC } from '../../src/domain/dates';
 import { periodAround } from '../../src/domain/periods';
 import { sumOf } from '../../src/domain/spans';
-import { i18n } from '../../src/i18n';
 import { createFormat } from '../../src/i18n/format';
 import { saveCategory } from '../../src/services/categories';
 import { loadDiary } from '../../src/services/diary';
@@ -79,7 +78,7 @@ test.each([
 });
 
 test.each(['ar-EG', 'fa-IR', 'bn-BD'])('a device set to %s shows one kind of digits', (tag) => {
-  const setting = { t: i18n.getFixedT('en'), language: 'en', zone: ZONE, today: TODAY };
+  const setting = { language: 'en', zone: ZONE, today: TODAY };
   const local = createFormat({ ...setting, locale: { tag, decimalMark: '٫' } });
   expect(local.duration(4500)).toBe('1 h 15 min');
   expect((local.number(12.5) + local.money(1250, 'EUR')).match(/\p{Nd}/gu).join('')).toBe('1251250');
