@@ -53,7 +53,7 @@ export async function planLedgerExport(env, picked, format) {
         Object.entries(widths).map(([key, width]) => ({ title: format.t(`export.columns.${key}`), width })),
       advance: trackProgress(onProgress, rowCount),
     };
-    const sheets = [blockSheet(env, setting), moneySheet(env, setting), await itemSheet(env, setting)];
+    const sheets = [blockSheet(env, setting), moneySheet(env, setting), itemSheet(env, setting)];
     return saveZip(env, { name: `ledger-${rangeStamp(range)}.xlsx`, signal }, (zip) =>
       addWorkbook(env, zip, sheets, { texts, clockHours: format.clockHours }),
     );

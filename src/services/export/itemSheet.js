@@ -10,7 +10,7 @@ import { loadItemCards } from '../items';
 import { amountCell, dateCell, numberCell } from './sheetCells';
 
 /** [the key of its heading, its width, its cell]. A figure whose input is missing has no cell. */
-function columnsFor({ texts, zone, format }, stored) {
+function columnsFor({ texts, zone, format }) {
   const { t } = format;
   const ifKnown = (cellOf) => (valueOf) => (row) => (valueOf(row) === null ? '' : cellOf(valueOf(row), row));
   const text = ifKnown(texts.cell);
@@ -41,26 +41,27 @@ function columnsFor({ texts, zone, format }, stored) {
     ['item.sheet.lifespan', 18, number(({ item }) => item.lifespanMonths)],
     ['item.retiredOn', 12, date(({ item }) => item.retiredOn)],
     ['item.sheet.reason', 12, word(({ item }) => item.retireReason && t(`item.reasons.${item.retireReason}`))],
-    ['item.sheet.predecessor', 20, text(({ item }) => stored[stored[item.id]?.predecessorId]?.name)],
+    ['item.sheet.predecessor', 20, text(({ item, stored }) => stored[stored[item.id]?.predecessorId]?.name)],
     ['item.sheet.apart', 26, text(({ item }) => format.list(apart(item)))],
-    ['common.note', 40, text(({ item }) => stored[item.id]?.note)],
+    ['common.note', 40, text(({ item, stored }) => stored[item.id]?.note)],
   ];
 }
 
 /** One row for every item, from A to Z, with its figures as they stand. The range does not cut them. */
-export async function itemSheet(env, setting) {
+export function itemSheet(env, setting) {
   const { limit, advance, format } = setting;
-  const items = await loadItemCards(env, true);
-  const stored = indexById(await env.db.read((sql) => selectRecords(sql, 'items')));
-  const columns = columnsFor(setting, stored);
+  const columns = columnsFor(setting);
   const present = presentAt(setting);
-  items.sort((a, b) => compareText(stored[a.id]?.searchKey, stored[b.id]?.searchKey));
   return {
     name: format.t('kinds.item'),
     columns: columns.map(([key, width]) => ({ title: format.t(key), width })),
     async fill(putRows) {
+      const items = await loadItemCards(env, true);
+      const stored = indexById(await env.db.read((sql) => selectRecords(sql, 'items')));
+      const rowOf = (item) => ({ item, stored, figures: itemFigures(item, present) });
+      items.sort((a, b) => compareText(stored[a.id]?.searchKey, stored[b.id]?.searchKey));
       for (let first = 0; first < items.length; first += limit) {
-        const rows = items.slice(first, first + limit).map((item) => ({ item, figures: itemFigures(item, present) }));
+        const rows = items.slice(first, first + limit).map(rowOf);
         await putRows(rows.map((row) => columns.map(([, , cellOf]) => cellOf(row))));
         advance(rows.length);
       }
