@@ -25,10 +25,14 @@ export async function selectPage(sql, table, from, limit = PAGE_ROWS) {
 export const prepareToInsert = (sql, tables) =>
   sql.exec(`PRAGMA defer_foreign_keys = ON; ${tables.map(({ name }) => `DELETE FROM ${name};`).join('')}`);
 
+/** SQLite is handed the page's bytes, since a phone's TextDecoder is written in JavaScript. */
 export const insertPage = (sql, table, rows) =>
-  sql.run(`INSERT INTO ${table.name} (${table.columns}) SELECT ${valuesInJson(table, 'value')} FROM json_each(:rows)`, {
-    rows,
-  });
+  sql.run(
+    `INSERT INTO ${table.name} (${table.columns}) SELECT ${valuesInJson(table, 'value')} FROM json_each(CAST(:rows AS TEXT))`,
+    {
+      rows,
+    },
+  );
 
 export const selectPhotoPaths = async (sql) =>
   (await sql.get('SELECT json_group_array(path) AS paths_json FROM (SELECT DISTINCT path FROM photos ORDER BY path)'))

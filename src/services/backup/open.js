@@ -1,3 +1,4 @@
+import { strFromU8 } from 'fflate';
 import { MIGRATIONS } from '../../db/migrate';
 import {
   BACKUP_FORMAT,
@@ -13,7 +14,7 @@ import {
   tableOfPage,
 } from '../../domain/backup';
 import { Refusal } from '../../domain/refusal';
-import { listEntries, unpackText } from '../transfer/zipReader';
+import { listEntries, unpackWhole } from '../transfer/zipReader';
 
 const baseName = (name) => name.slice(name.lastIndexOf('/') + 1);
 
@@ -57,7 +58,7 @@ async function findParts(source, pace) {
   const byName = new Map(entries.map((entry) => [entry.name, entry]));
   const parts = [];
   for (const entry of entries.filter(({ name }) => baseName(name) === MANIFEST_NAME)) {
-    const manifest = parseManifest(await unpackText(entry, pace));
+    const manifest = parseManifest(strFromU8(await unpackWhole(entry, pace)));
     if (!manifest) continue;
     checkManifest(manifest, MIGRATIONS.length);
     parts.push({ manifest, ...findListed(manifest, entry.name.slice(0, -MANIFEST_NAME.length), byName) });

@@ -10,7 +10,7 @@ import { Refusal } from '../../domain/refusal';
 import { withDatabase } from '../safety/snapshot';
 import { createPace } from '../transfer/pace';
 import { trackProgress } from '../transfer/progress';
-import { unpackText } from '../transfer/zipReader';
+import { unpackWhole } from '../transfer/zipReader';
 import { openBackup } from './open';
 import { stagePhotos } from './restorePhotos';
 import { selectContents } from './status';
@@ -25,17 +25,26 @@ function blameRows(error) {
   return Promise.reject(isAboutRows ? damaged(error) : error);
 }
 
-async function insertTables(sql, { manifest, pages }, { pace, advance }) {
-  const tables = await selectRecordTables(sql);
-  if (Object.keys(manifest.tables).length !== tables.length) throw damaged();
+async function insertTables(sql, tables, { manifest, pages }, { pace, advance }) {
   await prepareToInsert(sql, tables);
   for (const table of tables) {
     let rows = 0;
     for (const page of pages.filter(({ name }) => tableOfPage(name) === table.name)) {
-      rows += await insertPage(sql, table, await unpackText(page, pace));
+      rows += await insertPage(sql, table, await unpackWhole(page, pace));
       advance(page.size * RECORD_WEIGHT);
     }
     if (!dequal(manifest.tables[table.name], { columns: table.columns, rows })) throw damaged();
+  }
+}
+
+/** The links are half of the rows and nothing refers to them. A commit of their own halves the wait for the disk. */
+async function insertRows(db, backup, work) {
+  const tables = await db.read(selectRecordTables);
+  if (Object.keys(backup.manifest.tables).length !== tables.length) throw damaged();
+  const isLinks = ({ name }) => name === 'block_links';
+  for (const group of [tables.filter((table) => !isLinks(table)), tables.filter(isLinks)]) {
+    await db.write((sql) => insertTables(sql, group, backup, work));
+    await work.pace();
   }
 }
 
@@ -51,7 +60,7 @@ async function adoptRestoredProfile(sql, { createdSec }, isLockEnabled) {
 /** The rows go into the tables of their own version, under all its constraints, and are migrated from there. */
 async function stageRecords(db, backup, { isLockEnabled = false, ...work }) {
   await migrate(db, MIGRATIONS.slice(0, backup.manifest.databaseVersion));
-  await db.write((sql) => insertTables(sql, backup, work)).catch(blameRows);
+  await insertRows(db, backup, work).catch(blameRows);
   await migrate(db);
   await db.write((sql) => adoptRestoredProfile(sql, backup.manifest, isLockEnabled));
 }

@@ -150,7 +150,8 @@ export async function streamEntry(entry, pace, take) {
   if (size !== entry.size || crc >>> 0 !== entry.crc32) throw damaged();
 }
 
-export async function unpackText(entry, pace) {
+/** The bytes of a text that is read whole. */
+export async function unpackWhole(entry, pace) {
   refusePast(UNPACK_LIMITS.textBytes, entry.size);
   const bytes = new Uint8Array(entry.size);
   let filled = 0;
@@ -158,5 +159,5 @@ export async function unpackText(entry, pace) {
     bytes.set(chunk, filled);
     filled += chunk.length;
   });
-  return strFromU8(bytes);
+  return bytes;
 }
