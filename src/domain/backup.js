@@ -24,6 +24,9 @@ export const PART_LIMITS = { bytes: 2000 * MEGABYTE, photos: 30_000 };
 /** A byte of records, which is packed and passes through SQLite, takes about this many times a photo's. */
 export const RECORD_WEIGHT = 10;
 
+/** Packing the records saves about half their database's size, and is slow. It must take a tenth off the backup. */
+export const isWorthPacking = (databaseBytes, photoBytes) => databaseBytes / 2 > photoBytes / 10;
+
 export const BACKUP_PREFIX = 'time-ledger-backup-';
 
 const PHOTO_PATH = new RegExp(`^${PHOTO_FOLDER}/\\w[\\w.-]*$`);

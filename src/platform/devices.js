@@ -1,5 +1,6 @@
 import { deviceClock } from './clock';
 import { deviceDatabases } from './database';
+import { deviceDigest } from './digest';
 import { deviceDocumentPicker } from './documentPicker';
 import { createExporter } from './exporter';
 import { deviceFiles } from './files';
@@ -14,6 +15,7 @@ import { shareFile } from './share';
 export const devices = {
   clock: deviceClock,
   databases: deviceDatabases,
+  digest: deviceDigest,
   documentPicker: deviceDocumentPicker,
   exporter: createExporter(deviceFiles, shareFile),
   files: deviceFiles,

@@ -1,4 +1,5 @@
-import { rmSync } from 'node:fs';
+import { randomBytes } from 'node:crypto';
+import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { strToU8, zipSync } from 'fflate';
 import { MIGRATIONS } from '../../src/db/migrate';
@@ -48,6 +49,17 @@ describe('a backup', () => {
       SELECT i - 500, i - 499, i, '${ledger.category.Work}', 'UTC', 0, 0, printf('%.*c', (i < 300) * 5000, '图') FROM n;
       INSERT INTO block_links SELECT start_sec, tags.id, end_sec, 'tag', blocks.id FROM blocks, tags WHERE start_sec < 333`);
     const { files, contents } = await backUp(ledger);
+    expect(await restoreInto(newDirectory(), files.map(sourceAt))).toEqual(contents);
+  });
+
+  test.each([
+    ['packs its records', 1000, false],
+    ['leaves its records unpacked where photos far outweigh them', 5e6, true],
+  ])('%s, and restores whole', async (_, photoBytes, isLegible) => {
+    const ledger = await startLedger(['one']);
+    writePhoto(ledger.directory, 'photos/one.jpg', randomBytes(photoBytes));
+    const { files, contents } = await backUp(ledger);
+    expect(readFileSync(files[0]).includes('DROP TABLE blocks')).toBe(isLegible);
     expect(await restoreInto(newDirectory(), files.map(sourceAt))).toEqual(contents);
   });
 

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { createExporter } from '../../src/platform/exporter';
@@ -53,6 +54,7 @@ export function createDiskDevices(directory) {
   return {
     files,
     databases,
+    digest: async (bytes) => createHash('sha256').update(bytes).digest(),
     exporter,
     folders: forgetful,
     lock: forgetful,

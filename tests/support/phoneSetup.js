@@ -27,6 +27,13 @@ for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialT
   }));
 }
 
+// The preset's stand-in gives all bytes the same digest.
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  digest: async (algorithm, bytes) =>
+    Uint8Array.from(require('node:crypto').createHash(algorithm).update(bytes).digest()).buffer,
+}));
+
 jest.mock('expo-localization', () => {
   const { phone } = require('./phoneDevice');
   return {

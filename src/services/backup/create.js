@@ -1,4 +1,12 @@
-import { MANIFEST_NAME, PART_LIMITS, RECORD_WEIGHT, partName, splitIntoParts, sumSizes } from '../../domain/backup';
+import {
+  MANIFEST_NAME,
+  PART_LIMITS,
+  RECORD_WEIGHT,
+  isWorthPacking,
+  partName,
+  splitIntoParts,
+  sumSizes,
+} from '../../domain/backup';
 import { Refusal } from '../../domain/refusal';
 import { dateAt } from '../../domain/zones';
 import { isSameContent, sourceOfFile } from '../transfer/bytes';
@@ -21,16 +29,17 @@ async function measurePhotos({ files }, paths, pace) {
 /** Adds each part to `parts` once it is whole, and resolves to how many photos they hold. */
 async function writeParts(env, ledger, parts, { signal, onProgress, limits = PART_LIMITS }) {
   const photos = await measurePhotos(env, ledger.photoPaths, createPace(signal));
-  // Packed, the records take far less than their database does.
+  // Even unpacked, the records take less than their database does, with its indexes.
   const dealt = splitIntoParts(photos, ledger.size, limits);
-  const recordWork = ledger.size * RECORD_WEIGHT;
+  const stored = !isWorthPacking(ledger.size, sumSizes(photos));
+  const recordWork = ledger.size * (stored ? 1 : RECORD_WEIGHT);
   const advance = trackProgress(onProgress, recordWork + sumSizes(photos), [0, WRITING_SHARE]);
   let photoCount = 0;
   for (const [index, partPhotos] of dealt.entries()) {
     const numbering = { part: index + 1, parts: dealt.length };
     const name = partName(dateAt(ledger.manifest.createdSec, env.clock.zone()), numbering.part, numbering.parts);
     const path = await saveZip(env, { name, signal }, async (zip) => {
-      const pages = index ? [] : await ledger.addRecords(zip, (share) => advance(share * recordWork));
+      const pages = index ? [] : await ledger.addRecords(zip, (share) => advance(share * recordWork), { stored });
       const added = [];
       for (const photo of partPhotos) {
         added.push(await zip.addFile(photo.path, photo.path));
@@ -46,14 +55,14 @@ async function writeParts(env, ledger, parts, { signal, onProgress, limits = PAR
 }
 
 /** Reads a backup's `sources` back: the records as a restore would, and each photo against its file. */
-export async function checkBackup({ files }, sources, { signal, onProgress }) {
+export async function checkBackup(env, sources, { signal, onProgress }) {
   const pace = createPace(signal);
   try {
     const { pages, photos } = await openBackup(sources, pace);
     const advance = trackProgress(onProgress, sumSizes(pages) * RECORD_WEIGHT + sumSizes(photos), [WRITING_SHARE, 1]);
     for (const page of pages) await streamEntry(page, pace, (chunk) => advance(chunk.length * RECORD_WEIGHT));
     for (const { name, size, entry } of photos) {
-      const isWhole = await isSameContent(await packedDataOf(entry), await sourceOfFile(files, name), pace);
+      const isWhole = await isSameContent(env, await packedDataOf(entry), await sourceOfFile(env.files, name), pace);
       if (!isWhole) throw new Error(`${name} differs from its file`);
       advance(size);
     }

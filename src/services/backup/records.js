@@ -23,7 +23,7 @@ async function describe(sql, env, pace) {
   return { tables, manifest, size: await measureDatabase(sql), changeCount: await selectState(sql, 'changeCount') };
 }
 
-async function addRecords(zip, db, tables, onShare) {
+async function addRecords(zip, db, tables, onShare, packing) {
   const files = [];
   const total = tables.reduce((sum, { rows }) => sum + rows, 0);
   for (const table of tables.filter(({ rows }) => rows)) {
@@ -31,7 +31,7 @@ async function addRecords(zip, db, tables, onShare) {
     let number = 0;
     do {
       page = await db.read((sql) => selectPage(sql, table, page.next));
-      files.push(await zip.add(pageName(table.name, ++number), page.rows));
+      files.push(await zip.add(pageName(table.name, ++number), page.rows, packing));
       onShare(page.count / total);
     } while (page.next);
   }
@@ -48,7 +48,7 @@ async function openSnapshot(env, pace) {
 /**
  * Resolves to what `work(ledger)` does with the ledger as it is now, while recording goes on. It gets the `manifest`
  * that all parts share, the database's `size`, its `changeCount`, the `photoPaths`, whose files stay until the work
- * ends, and `addRecords(zip, onShare)`, which resolves to the entries that it added and frees the snapshot's memory.
+ * ends, and `addRecords(zip, onShare, { stored })`, which resolves to its entries and frees the snapshot's memory.
  */
 export async function withLedgerAsOfNow(env, pace, work) {
   const createdSec = env.clock.nowSec();
@@ -69,7 +69,7 @@ export async function withLedgerAsOfNow(env, pace, work) {
       ...facts,
       manifest: { ...manifest, createdSec },
       photoPaths,
-      addRecords: (zip, onShare) => addRecords(zip, snapshot, tables, onShare).finally(closeSnapshot),
+      addRecords: (zip, onShare, packing) => addRecords(zip, snapshot, tables, onShare, packing).finally(closeSnapshot),
     });
   } finally {
     releasePhotos?.();

@@ -51,7 +51,7 @@ export async function addToSeries(env, folder, { parent, name, bytes, run }, pac
     await env.db.write((sql) => upsertFolderFile(sql, file));
     await folder.write(address, sourceOfBytes(bytes));
     await pace();
-    const isWhole = await isSameContent(sourceOfBytes(bytes), sourceOfBytes(await folder.read(address)), pace);
+    const isWhole = await isSameContent(env, sourceOfBytes(bytes), sourceOfBytes(await folder.read(address)), pace);
     if (!isWhole) throw new Refusal('backupFolder.errors.unwritable');
     return file;
   } catch (error) {

@@ -2,7 +2,6 @@ import { buf as crc32 } from 'crc-32';
 
 // What a phone, which has no JIT, gets through in a frame or two.
 const SLICE_BYTES = 256 * 1024;
-const WORD_BYTES = 4;
 
 /** Bytes in memory as a source: { size, read(offset, length) }. */
 export const sourceOfBytes = (bytes) => ({
@@ -34,24 +33,12 @@ export function joinBytes(chunks) {
   return joined;
 }
 
-function wordsOf(bytes) {
-  const padded = new Uint8Array(Math.ceil(bytes.length / WORD_BYTES) * WORD_BYTES);
-  padded.set(bytes);
-  return new Int32Array(padded.buffer);
-}
-
-function isSameBytes(one, other) {
-  const [words, otherWords] = [wordsOf(one), wordsOf(other)];
-  for (let at = words.length; at--;) if (words[at] !== otherWords[at]) return false;
-  return one.length === other.length;
-}
-
-/** Without a JIT this takes under a third of the time of a checksum. */
-export async function isSameContent(source, other, pace) {
+/** By the device's digests of each slice. Without a JIT, even a loop that only compares is many times slower. */
+export async function isSameContent({ digest }, source, other, pace) {
   if (source.size !== other?.size) return false;
   let isSame = true;
   await forEachSlice(source, pace, async (bytes, at) => {
-    isSame &&= isSameBytes(bytes, await other.read(at, bytes.length));
+    isSame &&= (await digest(bytes)).join() === (await digest(await other.read(at, bytes.length))).join();
   });
   return isSame;
 }

@@ -9,6 +9,9 @@ const DEFLATED_SLICE = 16 * 1024;
 // A stored entry's checksum comes before its data, so a file too large to hold is read twice.
 const HELD_BYTES = 8 * 1024 * 1024;
 
+// fflate's own choice is a table of 2 MB for each entry. This one is 128 kB, and packs as well.
+const TABLE_SIZE = 4;
+
 const toBytes = (chunk) => (typeof chunk === 'string' ? strToU8(chunk) : chunk);
 
 function createZipWriter(files, write, pace) {
@@ -37,7 +40,7 @@ function createZipWriter(files, write, pace) {
   async function addDeflated(name, content) {
     const entry = { name, method: DEFLATED, crc32: 0, packedSize: 0, size: 0, offset: writtenBytes };
     const packed = [];
-    const deflate = new Deflate({ level: 1 }, (bytes) => packed.push(bytes));
+    const deflate = new Deflate({ level: 1, mem: TABLE_SIZE }, (bytes) => packed.push(bytes));
     async function pack(bytes, isLast = false) {
       entry.size += bytes.length;
       entry.crc32 = crc32(bytes, entry.crc32);
