@@ -29,9 +29,7 @@ export const prepareToInsert = (sql, tables) =>
 export const insertPage = (sql, table, rows) =>
   sql.run(
     `INSERT INTO ${table.name} (${table.columns}) SELECT ${valuesInJson(table, 'value')} FROM json_each(CAST(:rows AS TEXT))`,
-    {
-      rows,
-    },
+    { rows },
   );
 
 export const selectPhotoPaths = async (sql) =>

@@ -1,4 +1,4 @@
-// The journal's triggers. They are temporary and made from the schema at each opening, so they cover every table and
+// The journal's triggers. They are temporary and made from the schema for each connection, so they cover every table and
 // column, and they see what cascades do.
 import { NOTE_REMNANTS_TRIGGER } from './remnants';
 import { rowAsJson, selectRecordTables, valuesInJson } from './schema';

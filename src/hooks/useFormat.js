@@ -19,7 +19,7 @@ export function currentFormat() {
     latest.today !== today ||
     latest.clockHours !== clockHours
   ) {
-    latest = createFormat({ t: i18n.getFixedT(language), language, zone, today, clockHours, locale: deviceLocale() });
+    latest = createFormat({ language, zone, today, clockHours, locale: deviceLocale() });
   }
   return latest;
 }
