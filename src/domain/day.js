@@ -52,14 +52,14 @@ export function summariseDay(segments, nowSec) {
 const LEAST_CROWD = 8;
 
 /**
- * Gathers runs of segments shorter than `sliverSec` into pieces of up to `crowdSec`. Such a piece has no block, and
- * its segments as its `crowd`.
+ * Gathers runs of segments shorter than `sliverSec` into pieces of a quarter to a whole `crowdSec`. Such a piece has no
+ * block, and its segments as its `crowd`.
  */
 export function withCrowds(segments, { sliverSec, crowdSec }) {
   const pieces = [];
   let run = [];
   function endRun() {
-    if (run.length < LEAST_CROWD) pieces.push(...run);
+    if (run.length < LEAST_CROWD || sumOf(run, segmentLength) < crowdSec / 4) pieces.push(...run);
     else pieces.push({ startSec: run[0].startSec, endSec: run.at(-1).endSec, crowd: run });
     run = [];
   }

@@ -18,10 +18,7 @@ export function queryKeyOf(service, ...args) {
 
 const queryOf = (service, args) => ({
   queryKey: queryKeyOf(service, ...args),
-  queryFn({ queryKey }) {
-    const reading = Promise.resolve(callService(service, ...args));
-    return queryClient.getQueryState(queryKey)?.isInvalidated ? togetherWithOthers(reading) : reading;
-  },
+  queryFn: ({ queryKey }) => togetherWithOthers(queryKey, Promise.resolve(callService(service, ...args))),
 });
 
 const liveQueryOf = (service, args) => ({ ...queryOf(service, args), meta: { live: true } });

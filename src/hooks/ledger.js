@@ -8,6 +8,7 @@ import { momentOf } from '../services/environment';
 import { loadNextSteps } from '../services/history';
 import { loadDay } from '../services/ledgerReads';
 import { loadPresent } from '../services/present';
+import { hideNotice } from '../store/notice';
 import { useTicker } from '../store/ticker';
 import { callService, expectQuery, useLiveQuery } from './data';
 import { syncTicker } from './ticking';
@@ -40,11 +41,13 @@ export const useUnstoredLive = () => useUnstored(({ change }) => change?.after.a
  */
 export async function showSwitchAhead(last, categoryId, store) {
   const moment = callService(momentOf);
-  // The first is planned on blocks that are changing, and the second will be refused.
+  // Behind another switch, `last` is out of date. With the clock behind, this one will be refused.
   if (useUnstored.getState().change || moment.nowSec < latestEdge(last)) return store({ categoryId });
   const options = { categoryId, startedId: moment.newId() };
   useUnstored.setState({ change: planStart(moment, last ? [last] : [], options) });
   syncTicker({ coarse: true });
+  // Its Undo is of the step before.
+  hideNotice();
   try {
     return await store(options);
   } finally {

@@ -15,8 +15,12 @@ export const queryClient = new QueryClient({
 
 const rereads = new Set();
 
-/** Resolves as `reading` does, once every other read given here is in too, so that screens never mix old with new. */
-export async function togetherWithOthers(reading) {
+/**
+ * Resolves as a query's `reading` does. After a write, it also waits for all other reads, those begun meanwhile too, so
+ * that screens never mix old records with new.
+ */
+export async function togetherWithOthers(queryKey, reading) {
+  if (!rereads.size && !queryClient.getQueryState(queryKey)?.isInvalidated) return reading;
   const forget = () => rereads.delete(settled);
   const settled = reading.then(forget, forget);
   rereads.add(settled);

@@ -40,6 +40,8 @@ async function openLedger() {
     await openDrafts(env);
     adoptProfile(profile, { env });
     if (profile) await expectLedger();
+    // Android can close the screen meanwhile.
+    if (useSession.getState().env !== env) return;
     useSession.setState({ status: 'open' });
     if (problem) showProblem(problem);
     else if (SWITCH_NOTICES[switchedFor]) showNotice(i18n.t(SWITCH_NOTICES[switchedFor]));

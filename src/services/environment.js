@@ -6,11 +6,11 @@ import { dateAt } from '../domain/zones';
 
 /** The journal's triggers are slow to make, so they wait for the first write. Without them nothing is written. */
 function withJournal(db) {
-  let triggers;
+  let triggers = null;
   function write(work) {
-    triggers ??= db.read(createJournalTriggers);
-    const writing = db.write((sql) => triggers.then(() => work(sql)));
-    return triggers.catch(() => {}).then(() => writing);
+    const made = (triggers ??= db.write(createJournalTriggers));
+    made.catch(() => (triggers = null));
+    return db.write((sql) => made.then(() => work(sql)));
   }
   return { ...db, write };
 }

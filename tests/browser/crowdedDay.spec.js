@@ -25,3 +25,14 @@ test('a list of a thousand blocks draws the rows that are scrolled to, and few o
   await expect(app.control('Work, 00:00 to 00:01, 1 min')).toBeInViewport();
   expect(await page.getByRole('button', { name: /, 1 min$/ }).count()).toBeLessThan(60);
 });
+
+test('an Undo made on another page leaves its hour in view', async ({ app, page }) => {
+  await app.launch({ seed: seedMinuteBlocks });
+  await app.tap('Show as a list');
+  await app.tap('Switch to Lunch');
+  await comeToRest(page);
+  await app.control(/^The whole day/).tap({ position: { x: 4, y: 20 } });
+  await expect(app.control(/^Work, 00:\d\d to/)).toBeAttached();
+  for (const name of ['Settings', /^History/, /^Started Lunch/, 'Undo', 'Back', 'Back']) await app.tap(name);
+  await expect(app.control('Reading, 17:59 to 18:00, 1 min')).toBeInViewport();
+});

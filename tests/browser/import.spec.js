@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browserApp';
+import { comeToRest } from '../support/browserRest';
 import { samplePath } from '../support/importing';
 
 const SAMPLE_DAY = [
@@ -127,6 +128,27 @@ test('an Undo that takes long says that it is at work', async ({ app, page }) =>
   await expect(app.text('Undoing…')).toBeVisible();
   await page.evaluate(() => window.release());
   await expect(app.text('Undone: Imported 6 blocks')).toBeVisible();
+});
+
+test('days can be paged while an Undo takes their categories away', async ({ app, page }) => {
+  await app.launch(started);
+  const days = Array.from({ length: 30 }, (_, index) => `2026-05-${index + 1},9:00,10:00,Gym`);
+  const buffer = Buffer.from(['Date,Start,End,Activity', ...days].join('\n'));
+  await choose({ app, page }, { name: 'gym.csv', mimeType: 'text/csv', buffer });
+  await app.tap('Import');
+  await expect(app.control(/^Gym, /)).toBeAttached();
+  await comeToRest(page);
+  await app.control('Previous day').evaluate((arrow) => {
+    const post = Worker.prototype.postMessage;
+    let statements = 0;
+    Worker.prototype.postMessage = function paging(message) {
+      if (message.type === 'run' && ++statements < 20) setTimeout(() => arrow.click());
+      post.call(this, message);
+    };
+  });
+  await app.tap('Undo');
+  await expect(app.text('Undone: Imported 30 blocks')).toBeVisible();
+  await expect(app.control(/^Unrecorded, 00:00 to 24:00/)).toBeVisible();
 });
 
 test('a backup is sent on to Restore', async ({ app, page }) => {

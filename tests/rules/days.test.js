@@ -133,6 +133,7 @@ test('gathering slivers keeps every segment in its order, and leaves longer ones
     for (const { startSec, endSec, crowd } of pieces.filter((piece) => piece.crowd)) {
       expect([startSec, endSec]).toEqual([crowd[0].startSec, crowd.at(-1).endSec]);
       expect(endSec - startSec).toBeLessThanOrEqual(3600);
+      expect(endSec - startSec).toBeGreaterThanOrEqual(900);
       expect(crowd.length).toBeGreaterThanOrEqual(8);
       expect(Math.max(...crowd.map(segmentLength))).toBeLessThan(360);
     }

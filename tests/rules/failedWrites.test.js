@@ -11,7 +11,7 @@ import { createOwner, saveOwner } from '../../src/services/profile';
 import * as reflections from '../../src/services/reflections';
 import * as todos from '../../src/services/todos';
 import { openDraft, typedEntries, typedName } from '../support/blockDraft';
-import { TODAY, at, createLedger, dumpTables, refusal } from '../support/ledger';
+import { TODAY, at, createLedger, dumpTables, refusal, restartLedger } from '../support/ledger';
 import { addReferences } from '../support/ledgerDetails';
 
 const PHOTO = { id: 'photo', path: 'photos/new.jpg', width: 4, height: 3, takenSec: null };
@@ -164,4 +164,21 @@ test('Start: a failure at any statement is reported and changes nothing', async 
   handle.raw.exec('DELETE FROM profile; DELETE FROM categories; DELETE FROM templates');
   const owner = { displayName: '', currency: 'EUR', weekStart: 1, categoryNames: ['Work'] };
   await expectAllOrNothing(handle, () => createOwner(env, owner));
+});
+
+test('a first write whose journal cannot be set up stores nothing, and the next can be undone', async () => {
+  const ledger = await createLedger();
+  await restartLedger(ledger);
+  const start = () => edits.startBlock(ledger.env, { categoryId: ledger.category.Work });
+  ledger.handle.beforeStatement = (text) => {
+    if (text !== 'COMMIT') return;
+    ledger.handle.beforeStatement = null;
+    throw new Error('disk I/O error');
+  };
+  await expect(start()).rejects.toMatchObject(refusal('recovery.errors.io'));
+  expect(await ledger.outline()).toEqual([]);
+  const { stepId } = await start();
+  expect(await ledger.outline()).toEqual(['Work 18:00-live']);
+  await undoSteps(ledger.env, stepId);
+  expect(await ledger.outline()).toEqual([]);
 });

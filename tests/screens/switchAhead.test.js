@@ -71,3 +71,14 @@ test('two switches behind a busy database are both stored, at the times of their
   expect(await ledger.outline()).toEqual(['Work 09:00-10:15', 'Reading 10:15-10:17', 'Lunch 10:17-live']);
   expect(control(/^Open the live block: Lunch/)).toBeOnTheScreen();
 });
+
+test('Undo behind a switch that is still being stored takes back that switch alone', async () => {
+  const ledger = await launchAtWork();
+  await tap('Switch to Reading');
+  await wait(120_000);
+  const release = holdQueue();
+  await tap('Switch to Lunch');
+  await tap('Undo');
+  await release();
+  expect(await ledger.outline()).toEqual(['Work 09:00-10:15', 'Reading 10:15-live']);
+});

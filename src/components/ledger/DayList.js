@@ -10,13 +10,13 @@ const PADDING = 12;
 const FOOT = 60;
 
 /** The day's bands at one height each, so that the shortest is as easy to read and tap as the longest. */
-export function DayList({ day, segments, bandProps, target, setTarget, onHold }) {
+export function DayList({ day, segments, categories, bandProps, target, setTarget, onHold }) {
   const pitch = ROW_HEIGHT * useWindowDimensions().fontScale + GAP;
   const indexAt = (sec) => Math.max(0, segments.filter((segment) => segment.startSec <= sec).length - 1);
   const offsetOf = (index) => PADDING + index * pitch;
   return (
     <>
-      <StripRow day={day} segments={segments} setTarget={setTarget} />
+      <StripRow day={day} segments={segments} categories={categories} setTarget={setTarget} />
       <DayScroll
         date={day.date}
         bandCount={segments.length}

@@ -24,13 +24,16 @@ export function DayScroll({ date, bandCount, contentHeight, target, offsetOf, re
   // `onLayout` comes only after a first frame, which would show the wrong hours.
   useLayoutEffect(() => setHeight(scroller.current.offsetHeight ?? 0), []);
 
+  const revealed = useRef(null);
   const reveal = useEffectEvent(() => {
     const y = clampTo(offsetOf(target.sec) - height * target.share, 0, Math.max(0, contentHeight - height));
     if (!target.animated) scrolled.setState(y);
     scroller.current.scrollTo({ y, animated: Boolean(target.animated) });
   });
   useLayoutEffect(() => {
-    if (!isMeasured) return undefined;
+    // A covered screen measures zero on web, and cannot scroll. Coming back is no reason to scroll again.
+    if (!isMeasured || revealed.current === target) return undefined;
+    revealed.current = target;
     // Android scrolls before it applies a new layout, so at once it would stop at the old content's end.
     reveal();
     const frame = requestAnimationFrame(() => reveal());
@@ -48,8 +51,7 @@ export function DayScroll({ date, bandCount, contentHeight, target, offsetOf, re
   return (
     <StickyScroll
       ref={scroller}
-      // A covered screen measures zero on web; coming back must not count as a first showing.
-      onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(Math.round(nativeEvent.layout.height))}
+      onLayout={({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height))}
       onScroll={({ nativeEvent }) => scrolled.setState(nativeEvent.contentOffset.y)}
       scrollEventThrottle={16}
       showsVerticalScrollIndicator={false}

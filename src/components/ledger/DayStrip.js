@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { clampTo } from '../../domain/spans';
 import { instantsAt, timeAt } from '../../domain/zones';
-import { useCategories } from '../../hooks/categories';
 import { useFormat } from '../../hooks/useFormat';
 import { TARGET, themedStyles, useColors, wash } from '../../theme';
 import { Touch } from '../common/Touch';
@@ -30,17 +29,16 @@ function shapesOf(day, segments, colorOf) {
 const Shape = memo(Path);
 
 /** The whole day in a thin bar. A tap on it goes to that time; a press at no spot goes on by a quarter of the day. */
-export function DayStrip({ day, segments, onJump }) {
+export function DayStrip({ day, segments, categories, onJump }) {
   const styles = useStyles();
   const colors = useColors();
   const format = useFormat();
-  const { byId } = useCategories();
   const frame = useRef(null);
   const lastShare = useRef(0);
 
   function colorOf(block) {
     if (!block) return colors.edge;
-    const { color } = byId[block.categoryId];
+    const { color } = categories[block.categoryId];
     return block.isDraft ? wash(color, 0.4) : color;
   }
   function jumpTo(share) {

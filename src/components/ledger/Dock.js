@@ -20,8 +20,7 @@ import { switchActivity } from './switchActivity';
 // On a shorter screen a prompt takes the place of the live block's chips, and not of the timeline.
 const ROOMY_HEIGHT = 760;
 
-function Present({ present, onStarted }) {
-  const { all, byId } = useCategories();
+function Present({ present, categories: { all, byId }, onStarted }) {
   const format = useFormat();
   const nowSec = useCoarseNow();
   const { height, fontScale } = useWindowDimensions();
@@ -39,9 +38,7 @@ function Present({ present, onStarted }) {
     <>
       {prompt && <LivePrompt prompt={prompt} />}
       <LiveSlab live={live} last={present.last} category={category} onStart={start}>
-        {live && (!prompt || height / fontScale >= ROOMY_HEIGHT) && (
-          <LiveChips live={live} companions={present.companions} />
-        )}
+        {live && (!prompt || height / fontScale >= ROOMY_HEIGHT) && <LiveChips live={live} present={present} />}
       </LiveSlab>
       <QuickRow places={places} byId={byId} onSwitch={switchTo} />
     </>
@@ -50,9 +47,10 @@ function Present({ present, onStarted }) {
 
 /** What is running now, and the ways to start what comes next. */
 export const Dock = memo(function Dock({ onStarted }) {
+  const categories = useCategories();
   return (
     <Loaded query={useLiveQuery(loadPresent)}>
-      {(present) => <Present present={present} onStarted={onStarted} />}
+      {(present) => <Present present={present} categories={categories} onStarted={onStarted} />}
     </Loaded>
   );
 });

@@ -41,11 +41,10 @@ function Foot({ children }) {
   );
 }
 
-const LedgerDay = memo(function LedgerDay({ day }) {
+const LedgerDay = memo(function LedgerDay({ day, categories }) {
   const format = useFormat();
   const nowSec = useCoarseNow();
   const today = useToday();
-  const { byId } = useCategories();
   const isList = useOwner().ledgerView === 'list';
   const { target, setTarget, reset } = useDayTarget(day, day.date === today);
   const { selected, isSelected, toggleMode, toggle } = useSelection();
@@ -78,12 +77,12 @@ const LedgerDay = memo(function LedgerDay({ day }) {
   const bandProps = (segment) => ({
     segment,
     names: day.names,
-    categories: byId,
+    categories,
     isSelected: selected && segment.block ? isSelected(segment.block) : undefined,
     isMarked: (segment.crowd ?? [segment]).some(isMarked),
     onPress: press,
   });
-  const view = { day, segments, bandProps, target, setTarget };
+  const view = { day, segments, categories, bandProps, target, setTarget };
   return (
     <>
       <DayToolbar
@@ -118,11 +117,12 @@ const LedgerDay = memo(function LedgerDay({ day }) {
 });
 
 export function SelectedDay() {
-  const { isLoaded } = useCategories();
+  // Read beside the day and handed down with it, so that neither is ever newer than the other.
+  const { isLoaded, byId } = useCategories();
   // Asked for here too, so that the day and the dock appear together.
   const { isPending } = useLiveQuery(loadPresent);
   const query = useDay(useSelectedDay());
-  return <Loaded query={query}>{(day) => isLoaded && !isPending && <LedgerDay day={day} />}</Loaded>;
+  return <Loaded query={query}>{(day) => isLoaded && !isPending && <LedgerDay day={day} categories={byId} />}</Loaded>;
 }
 
 const styles = StyleSheet.create({

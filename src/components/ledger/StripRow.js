@@ -3,11 +3,11 @@ import { Across } from '../common/Layout';
 import { DayStrip } from './DayStrip';
 
 /** The head of the day's card: its strip, and any buttons beside that. */
-export function StripRow({ day, segments, setTarget, children }) {
+export function StripRow({ setTarget, children, ...strip }) {
   const styles = useStyles();
   return (
     <Across gap={0} style={[styles.row, !children && styles.alone]}>
-      <DayStrip day={day} segments={segments} onJump={(sec) => setTarget({ sec, share: 0.4, animated: true })} />
+      <DayStrip {...strip} onJump={(sec) => setTarget({ sec, share: 0.4, animated: true })} />
       {children}
     </Across>
   );

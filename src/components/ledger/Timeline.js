@@ -2,7 +2,6 @@ import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clampTo } from '../../domain/spans';
-import { useCategories } from '../../hooks/categories';
 import { useFormat } from '../../hooks/useFormat';
 import { useStable } from '../../hooks/useStable';
 import { TARGET } from '../../theme';
@@ -42,8 +41,7 @@ const ZoomButtons = memo(function ZoomButtons({ zoom, onZoom }) {
 });
 
 /** The day to scale. `onSplit(block, sec)` follows a long press; without it, bands are being selected. */
-export function Timeline({ day, segments, bandProps, nowSec, target, setTarget, onSplit }) {
-  const { byId } = useCategories();
+export function Timeline({ day, segments, categories, bandProps, nowSec, target, setTarget, onSplit }) {
   const scroller = useRef(null);
   const pinchedFrom = useRef(DEFAULT_ZOOM);
   const [zoom, setZoom] = useState(DEFAULT_ZOOM);
@@ -115,7 +113,7 @@ export function Timeline({ day, segments, bandProps, nowSec, target, setTarget, 
       top={topOf(index)}
       sec={startOf(index)}
       storedSec={pieces[index].startSec}
-      category={byId[pieces[index].block.categoryId].title}
+      category={categories[pieces[index].block.categoryId].title}
       isHeld={dragged?.index === index}
       actions={actions}
     />
@@ -145,7 +143,7 @@ export function Timeline({ day, segments, bandProps, nowSec, target, setTarget, 
 
   return (
     <>
-      <StripRow day={day} segments={segments} setTarget={setTarget}>
+      <StripRow day={day} segments={segments} categories={categories} setTarget={setTarget}>
         <ZoomButtons zoom={zoom} onZoom={touches.zoomTo} />
       </StripRow>
       <DayScroll

@@ -48,8 +48,9 @@ function gapBefore({ live, beforeLive, nowSec }, { t, length, when }) {
   };
 }
 
-function newHabit({ live, newHabits: links, category }, { t, list }) {
-  if (!links.length) return null;
+function newHabit({ live, newHabits: links, category, nowSec }, { t, list }) {
+  // Not on top of a switch's notice, nor for a wrong tap.
+  if (!links.length || nowSec - live.startSec < MINUTE_SEC) return null;
   const names = list(links.map(({ name }) => name));
   const answer = (isDeclined) => () => runAction(answerHabit, live.id, { links, isDeclined }, names);
   return {

@@ -70,14 +70,19 @@ const Chips = memo(function Chips({ hasNote, emotion, companions, actions }) {
   );
 });
 
-/** A note, an emotion and what usually goes with the live block, each stored at once. */
-export function LiveChips({ live, companions }) {
+/**
+ * A note, an emotion and what usually goes with the live block, each stored at once. Until a switch is stored, the
+ * suggestions still belong to the block before it.
+ */
+export function LiveChips({ live, present }) {
   const actions = useStable({
     editNote: () => editNote(live),
     editEmotion: () => editEmotion(live),
-    add: (companion, words) => runAction(addCompanion, live.id, companion, words),
+    add: (companion, words) => runAction(addCompanion, present.live.id, companion, words),
   });
-  return <Chips hasNote={Boolean(live.note)} emotion={live.emotion} companions={companions} actions={actions} />;
+  return (
+    <Chips hasNote={Boolean(live.note)} emotion={live.emotion} companions={present.companions} actions={actions} />
+  );
 }
 
 const useStyles = themedStyles((colors) => ({
