@@ -12,6 +12,8 @@ import { entryToDraft } from './entries';
 import { idsOf } from './ids';
 import { metricToText } from './metrics';
 
+export const TIME_FIELDS = ['startSec', 'endSec', 'unreadTimes'];
+
 export const blockToDraft = (block, names, decimalMark) => ({
   startSec: block.startSec,
   endSec: block.endSec,

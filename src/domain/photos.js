@@ -2,6 +2,7 @@ import { HOUR_SEC, MINUTE_SEC, dateToWallSec, isCalendarDate } from './dates';
 import { instantsAt } from './zones';
 
 export const PHOTO_FOLDER = 'photos';
+export const THUMBNAIL_FOLDER = 'thumbnails';
 export const PHOTO_KEYS = ['id', 'path', 'width', 'height', 'takenSec'];
 
 const EXIF_TIME = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T]([01]\d|2[0-3]):([0-5]\d):([0-5]\d)/;
@@ -10,6 +11,8 @@ const EXIF_OFFSET = /^([+-])(\d\d):(\d\d)/;
 /** Two ledgers' photos can lie side by side, while a safety copy keeps the one that was replaced. */
 export const photoPath = (profileId, photoId, extension) =>
   `${PHOTO_FOLDER}/${profileId}-${photoId}.${/^\w+$/.test(extension ?? '') ? extension.toLowerCase() : 'jpg'}`;
+
+export const thumbnailPath = (path) => `${THUMBNAIL_FOLDER}/${path.split('/').at(-1)}`;
 
 const toSeconds = (hours, minutes) => hours * HOUR_SEC + minutes * MINUTE_SEC;
 

@@ -2,16 +2,17 @@ import { dequal } from 'dequal/lite';
 import { useRef, useState } from 'react';
 import { useArrivals } from './useArrivals';
 import { useFormDraft } from './useFormDraft';
+import { useStable } from './useStable';
 
 const WHOLE_FORM = '';
 
 /**
  * A draft and its errors. Rules live in the service that saves it: its refusal is put at the field that it names,
  * and stays until that field changes. An error of no field is `form.error`.
- * With a `subject`, such as { kind: 'todo', id }, the draft outlives the app; its kind needs a line in `draftForms.js`.
+ * With a subject, such as { kind: 'todo', id }, the draft outlives the app; its kind needs a line in `draftForms.js`.
  */
-export function useForm(initial, subject) {
-  const [start] = useState(initial);
+export function useForm(initial, firstSubject) {
+  const [{ start, subject }] = useState({ start: initial, subject: firstSubject });
   const draft = useFormDraft(subject, start);
   const { arrivals, expect, haveArrived, giveUpAll } = useArrivals();
   const [values, setValues] = useState(draft.resumed?.values ?? start);
@@ -51,7 +52,12 @@ export function useForm(initial, subject) {
     draft.end();
   }
 
+  const isDirty = arrivals.length > 0 || !dequal(values, start);
+  // These reach a `formPart`, which a new function would draw again.
+  const actions = useStable({ set, clear, expect, hasChanges: () => isDirty });
+
   return {
+    ...actions,
     subject,
     start,
     values,
@@ -59,12 +65,10 @@ export function useForm(initial, subject) {
     error: errors[WHOLE_FORM],
     /** How often it has been refused. */
     failures,
-    isDirty: arrivals.length > 0 || !dequal(values, start),
+    isDirty,
     resumed: draft.resumed,
     arrivals,
-    expect,
-    set,
-    clear,
+    giveUpArrivals: giveUpAll,
     /** The props of a field's control. */
     field: (name) => ({ value: values[name], onChange: (value) => set({ [name]: value }), error: errors[name] }),
     submit,

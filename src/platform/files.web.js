@@ -31,10 +31,14 @@ const findFile = async (path) => (await openFile(path).catch(nullIfMissing))?.ge
 export const readSlice = async (blob, offset, length) =>
   new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
 
-async function remove(path) {
-  await inFolderOf(path, (folder, name) => folder.removeEntry(name, { recursive: true })).catch(nullIfMissing);
+function revokeAddress(path) {
   URL.revokeObjectURL(addresses.get(path));
   addresses.delete(path);
+}
+
+async function remove(path) {
+  await inFolderOf(path, (folder, name) => folder.removeEntry(name, { recursive: true })).catch(nullIfMissing);
+  revokeAddress(path);
 }
 
 /** The interface of `files.js`. What a picker hands over is a Blob here. */
@@ -42,7 +46,10 @@ export const deviceFiles = {
   async adopt(source, path) {
     try {
       const file = await openFile(path, { create: true });
-      await source.stream().pipeTo(await file.createWritable());
+      const stream = await file.createWritable();
+      // Whole, so that the browser copies it and none of it passes through the page.
+      await stream.write(source);
+      await stream.close();
     } catch (error) {
       await remove(path);
       throw error;
@@ -96,5 +103,8 @@ export const deviceFiles = {
 
   remove,
 
-  removeFolder: (folder) => remove(folder).finally(() => folders.clear()),
+  async removeFolder(folder) {
+    await remove(folder).finally(() => folders.clear());
+    for (const path of addresses.keys()) if (path.startsWith(`${folder}/`)) revokeAddress(path);
+  },
 };

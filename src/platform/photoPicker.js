@@ -59,7 +59,7 @@ async function lend(launch, source, keep) {
   openPicks.add(keep);
   try {
     assets = (await launch().catch((error) => Promise.reject(explained(error, source))))?.assets ?? [];
-    return await keep(assets.map(toPicture));
+    return await keep(assets.map((asset) => () => toPicture(asset)));
   } finally {
     // What Android could not read keeps its content: address, and is not a copy.
     for (const { uri } of assets) if (uri.startsWith('file:')) discard(new File(uri));
@@ -71,7 +71,7 @@ async function lend(launch, source, keep) {
 
 export const devicePhotoPicker = {
   /**
-   * Opens the 'camera' or the 'library', and resolves to what `keep(pictures)` does. A picture is
+   * Opens the 'camera' or the 'library', and resolves to what `keep(readers)` does. Each reader gives one picture:
    * { source, extension, width, height, exif }, with no width if it is unreadable. Cancelling gives none.
    */
   async pick(source, owner, keep) {
@@ -80,14 +80,14 @@ export const devicePhotoPicker = {
     return lend(SOURCES[source].launch, source, keep);
   },
 
-  /** Finishes a pick during which the app was closed, with `keep(pictures, owner)`. Null if there was none. */
+  /** Finishes a pick during which the app was closed, with `keep(readers, owner)`. Null if there was none. */
   async resume(keep) {
     // The script can outlive the screen that Android closed, and with it a pick that will never end.
     openPicks.clear();
     const note = ownerNote();
     if (!note.exists) return null;
-    return lend(ImagePicker.getPendingResultAsync, 'camera', async (pictures) =>
-      pictures.length ? keep(pictures, await note.json()) : null,
+    return lend(ImagePicker.getPendingResultAsync, 'camera', async (readers) =>
+      readers.length ? keep(readers, await note.json()) : null,
     );
   },
 

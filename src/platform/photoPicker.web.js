@@ -1,3 +1,5 @@
+import { withPixels } from './pictures.web';
+
 // Not expo-image-picker's input, which drops every file when one of them is no picture.
 function chooseFiles(source) {
   const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*', hidden: true });
@@ -18,27 +20,14 @@ async function readExif(file) {
 }
 
 async function toPicture(file) {
-  const bitmap = await createImageBitmap(file).catch(() => null);
-  if (!bitmap) return { source: file };
-  const { width, height } = bitmap;
-  bitmap.close();
-  return {
-    source: file,
-    extension: file.type.split('/')[1],
-    width,
-    height,
-    exif: await readExif(file).catch(() => null),
-  };
+  const size = await withPixels(file, ({ width, height }) => ({ width, height }));
+  if (!size) return { source: file };
+  return { source: file, extension: file.type.split('/')[1], ...size, exif: await readExif(file).catch(() => null) };
 }
 
 /** The interface of `photoPicker.js`. A browser asks for no permission, and hands nothing over after a reload. */
 export const devicePhotoPicker = {
-  async pick(source, owner, keep) {
-    const pictures = [];
-    // One at a time, since a decoded photo takes some 50 MB.
-    for (const file of await chooseFiles(source)) pictures.push(await toPicture(file));
-    return keep(pictures);
-  },
+  pick: async (source, owner, keep) => keep((await chooseFiles(source)).map((file) => () => toPicture(file))),
   resume: async () => null,
   forget() {},
 };

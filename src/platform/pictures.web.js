@@ -1,4 +1,20 @@
+import { THUMBNAIL_FOLDER } from '../domain/photos';
 import { fitWithin } from '../domain/pictures';
+import { takingTurns } from '../domain/turns';
+import { deviceFiles } from './files';
+
+const inTurn = takingTurns();
+
+/** Lends a file's pixels to `work`, or resolves to null if it is no picture. One at a time, since a photo's take 50 MB. */
+export const withPixels = (blob, work) =>
+  inTurn(async () => {
+    const bitmap = await createImageBitmap(blob).catch(() => null);
+    try {
+      return bitmap && (await work(bitmap));
+    } finally {
+      bitmap?.close();
+    }
+  });
 
 /**
  * The interface of `pictures.js`. In a browser expo-image-manipulator scales in script, which stalls the page, and
@@ -7,17 +23,18 @@ import { fitWithin } from '../domain/pictures';
 export const devicePictures = {
   async redraw(address, { maxSide, format, quality }) {
     // From the file and not an Image, which would be decoded twice.
-    const original = await fetch(address)
+    const file = await fetch(address)
       .then((response) => response.blob())
-      .then(createImageBitmap)
       .catch(() => null);
-    if (!original) return null;
-    const { width, height } = fitWithin(original, maxSide);
-    const canvas = new OffscreenCanvas(width, height);
-    Object.assign(canvas.getContext('2d'), { imageSmoothingQuality: 'high' }).drawImage(original, 0, 0, width, height);
-    original.close();
-    const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
-    return { bytes: new Uint8Array(await blob.arrayBuffer()), width, height };
+    return withPixels(file, async (original) => {
+      const { width, height } = fitWithin(original, maxSide);
+      const canvas = new OffscreenCanvas(width, height);
+      const context = Object.assign(canvas.getContext('2d'), { imageSmoothingQuality: 'high' });
+      context.drawImage(original, 0, 0, width, height);
+      const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
+      return { bytes: new Uint8Array(await blob.arrayBuffer()), width, height };
+    });
   },
-  forget() {},
+  // The next sweep deletes those that a failure leaves.
+  forget: () => deviceFiles.removeFolder(THUMBNAIL_FOLDER).catch(() => {}),
 };

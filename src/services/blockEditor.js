@@ -1,3 +1,4 @@
+import { selectBlockAmongNeighbours, selectPurchases } from '../db/blockEditor';
 import {
   selectBlock,
   selectBlocksInSpan,
@@ -17,15 +18,18 @@ import { mustExist } from '../domain/refusal';
 import { writeStep } from './history';
 import { unlessConflicting } from './itemConflicts';
 import { applyEdit } from './ledgerEdits';
-import { insertMissingNames } from './linkChoices';
+import { insertMissingNames, selectPreviousChoices } from './linkChoices';
 
-/** A block with its `previous` and `next`, and the `names` that it refers to, or null if it is gone. */
+/** A `block` with its `previous` and `next`, the `names` that it refers to and its `previousChoices`. Null if it is gone. */
 export const loadBlockToEdit = (env, id) =>
   env.db.read(async (sql) => {
-    const block = await selectBlock(sql, id);
-    if (!block) return null;
-    return { block, names: await selectLinkedNames(sql, [block]), ...(await selectNeighbours(sql, block)) };
+    const found = await selectBlockAmongNeighbours(sql, id);
+    if (!found) return null;
+    const names = await selectLinkedNames(sql, [found.block]);
+    return { ...found, names, previousChoices: await selectPreviousChoices(sql, found.block) };
   });
+
+export const loadPurchases = (env, blockId) => env.db.read((sql) => selectPurchases(sql, blockId));
 
 /** The times that the draft changed, snapped to the blocks that are there, on whichever day that is. */
 async function selectSnappedTimes(sql, { stored, base, draft }) {

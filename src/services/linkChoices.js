@@ -28,8 +28,10 @@ export const loadLinkOptions = (env, kind, categoryId) =>
   });
 
 /** What "Same as before" would fill in. */
+export const selectPreviousChoices = async (sql, block) => linksAsBefore(await selectPrecedents(sql, block));
+
 export const loadPreviousChoices = (env, categoryId, startSec) =>
-  env.db.read(async (sql) => linksAsBefore(await selectPrecedents(sql, { categoryId, startSec })));
+  env.db.read((sql) => selectPreviousChoices(sql, { categoryId, startSec }));
 
 async function insertNamed(sql, moment, table, name, fields) {
   const row = { id: moment.newId(), ...nameColumns(name), ...fields };

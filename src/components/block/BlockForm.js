@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { blockToDraft, savedEntryId } from '../../domain/blockDraft';
 import { holdsDetails } from '../../domain/blockFields';
 import { TEXT_LIMITS } from '../../domain/text';
@@ -11,6 +11,7 @@ import { hideNotice } from '../../store/notice';
 import { showProblem } from '../../store/problem';
 import { askToDelete } from '../common/Dialog';
 import { FormBody } from '../common/FormBody';
+import { formPart } from '../common/formPart';
 import { goBack } from '../common/Screen';
 import { TextField } from '../common/TextField';
 import { Txt } from '../common/Txt';
@@ -26,17 +27,19 @@ import { LinkedNames, SameAsBefore } from './LinkedNames';
 import { MetricList } from './MetricList';
 import { TimesCard } from './TimesCard';
 
+const Emotion = formPart(['emotion'], function Emotion({ form }) {
+  return <EmotionField value={form.values.emotion} onChange={(emotion) => form.set({ emotion })} />;
+});
+
 /** `reopen` starts the form afresh from the stored block. */
-export function BlockForm({ block, names, previous, next, reopen }) {
+export function BlockForm({ block, names, previous, next, previousChoices, reopen }) {
   const { t, decimalMark } = useFormat();
   const [base] = useState(() => blockToDraft(block, names, decimalMark));
   const form = useForm(base, { kind: 'block', id: block.id });
   // Each tap on the photo tile mounts the field afresh, which opens its choice of library or camera.
-  const [photoRequests, setPhotoRequests] = useState(0);
+  const [photoRequests, requestPhoto] = useReducer((count) => count + 1, 0);
   // A notice's Undo could take away the very block being edited.
   useEffect(() => void hideNotice(), []);
-  // What lies below the first screenful waits for the first drawing.
-  const isDrawn = useDeferredValue(true, false);
 
   /** Resolves to the stored id of the entry that is to be tracked as an item, if one is. */
   async function save(values, { trackedRowId, ...options } = {}) {
@@ -62,15 +65,15 @@ export function BlockForm({ block, names, previous, next, reopen }) {
     <FormBody form={form} onSave={save} onDelete={remove} onDone={leave}>
       <BlockSlab form={form} block={block} names={names} />
       <TimesCard form={form} block={block} previous={previous} next={next} />
-      <DetailTiles form={form} block={block} onAddPhoto={() => setPhotoRequests(photoRequests + 1)} />
-      <SameAsBefore form={form} block={block} />
+      <DetailTiles form={form} block={block} onAddPhoto={requestPhoto} />
+      <SameAsBefore form={form} block={block} choices={previousChoices} />
       <LinkedNames form={form} />
       {(photoRequests > 0 || base.photos.length > 0 || form.values.photos.length > 0) && (
         <PhotoField key={photoRequests} form={form} label={t('kinds.photo')} startsOpen={photoRequests > 0} />
       )}
-      <EntryList form={form} block={block} />
-      <MetricList form={form} block={block} />
-      <EmotionField {...form.field('emotion')} />
+      {form.values.entries.length > 0 && <EntryList form={form} block={block} />}
+      {form.values.metrics.length > 0 && <MetricList form={form} block={block} />}
+      <Emotion form={form} />
       <TextField
         label={t('common.note')}
         placeholder={t('block.notePrompt')}
@@ -83,7 +86,7 @@ export function BlockForm({ block, names, previous, next, reopen }) {
           {t('block.saveFirst')}
         </Txt>
       ) : (
-        isDrawn && <BlockActions block={block} previous={previous} next={next} onDone={goBack} />
+        <BlockActions block={block} previous={previous} next={next} onDone={goBack} />
       )}
     </FormBody>
   );

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { TIME_FIELDS } from '../../domain/blockDraft';
 import { linksAsCategory } from '../../domain/habits/usualLinks';
 import { isLive, lengthSoFar } from '../../domain/spans';
 import { timeAt } from '../../domain/zones';
@@ -10,6 +11,7 @@ import { useCoarseNow } from '../../store/ticker';
 import { pickCategory } from '../category/CategoryField';
 import { CategoryIcon } from '../category/CategoryIcon';
 import { Slab } from '../common/Card';
+import { formPart } from '../common/formPart';
 import { Icon } from '../common/Icon';
 import { Across, FILL } from '../common/Layout';
 import { Txt } from '../common/Txt';
@@ -26,7 +28,7 @@ function Aside({ icon, children }) {
 }
 
 /** The draft's category and length. A tap changes the category. */
-export function BlockSlab({ form, block, names }) {
+export const BlockSlab = formPart(['categoryId', ...TIME_FIELDS], function BlockSlab({ form, block, names }) {
   const recordedZone = block.zone;
   const format = useFormat();
   const { t } = format;
@@ -78,7 +80,7 @@ export function BlockSlab({ form, block, names }) {
       {elsewhere && <Aside icon="globe-outline">{elsewhere}</Aside>}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   slab: { paddingVertical: 14, gap: 2 },

@@ -1,12 +1,13 @@
 import { LINK_KINDS } from '../../domain/block';
 import { withNewEntry, withNewMetric } from '../../domain/blockDraft';
 import { defaultEntryDate } from '../../domain/blockTimes';
-import { useLiveQuery } from '../../hooks/data';
+import { callService } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
 import { loadMetricDefs } from '../../services/metrics';
 import { useOwner } from '../../store/session';
 import { useToday } from '../../store/ticker';
 import { RADIUS, themedStyles } from '../../theme';
+import { formPart } from '../common/formPart';
 import { Icon } from '../common/Icon';
 import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
@@ -29,14 +30,13 @@ function Tile({ kind, icon, color = 'plum', onPress }) {
 }
 
 /** Each kind of detail in a fixed place, one tap away. */
-export function DetailTiles({ form, block, onAddPhoto }) {
+export const DetailTiles = formPart(['categoryId', 'links'], function DetailTiles({ form, block, onAddPhoto }) {
   const date = defaultEntryDate(block, { zone: useFormat().zone, today: useToday() });
   const { currency } = useOwner();
-  const { data: definitions = [] } = useLiveQuery(loadMetricDefs);
   const addEntry = (direction) =>
     form.set(({ entries }) => ({ entries: withNewEntry(entries, { direction, currency, date }) }));
   async function addMetric() {
-    const metric = await pickMetric(definitions);
+    const metric = await pickMetric(await callService(loadMetricDefs));
     if (metric) form.set(({ metrics }) => ({ metrics: withNewMetric(metrics, metric) }));
   }
   return (
@@ -51,7 +51,7 @@ export function DetailTiles({ form, block, onAddPhoto }) {
       <Tile kind="metric" icon="speedometer-outline" onPress={addMetric} />
     </Across>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   tile: {

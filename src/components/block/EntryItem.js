@@ -35,7 +35,7 @@ function Purchase({ item }) {
 }
 
 /** An expense can be the purchase of an item, which is `bought`, or the upkeep of one, but never both. */
-export function EntryItem({ entry, bought, row, isSaved }) {
+export function EntryItem({ entry, bought, row, hasChanges }) {
   const { t } = useFormat();
   const save = useFormSave();
   if (bought) return <Purchase item={bought} />;
@@ -60,7 +60,7 @@ export function EntryItem({ entry, bought, row, isSaved }) {
     if (item) row.change({ itemId: item.refId, itemName: item.name });
   }
   // Only a stored expense can be tied to an item, so a changed block is saved on the way.
-  const track = () => (isSaved ? trackAsItem(entry.id) : save({ trackedRowId: entry.id }));
+  const track = () => (hasChanges() ? save({ trackedRowId: entry.id }) : trackAsItem(entry.id));
   return (
     <Across wrap>
       <Chip icon="cube-outline" title={t('block.entry.track')} onPress={track} />

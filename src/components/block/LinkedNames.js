@@ -1,14 +1,18 @@
 import { LINK_KINDS } from '../../domain/block';
-import { isAmong, withChoices, withoutChoice } from '../../domain/links';
+import { choiceKey, isAmong, withChoices, withoutChoice } from '../../domain/links';
 import { useLiveQuery } from '../../hooks/data';
 import { useFormat } from '../../hooks/useFormat';
 import { loadPreviousChoices } from '../../services/linkChoices';
 import { Card } from '../common/Card';
 import { Field } from '../common/Field';
+import { FirstFew } from '../common/FirstFew';
+import { formPart } from '../common/formPart';
 import { Across } from '../common/Layout';
 import { Row } from '../common/Row';
-import { ChoiceChips } from '../link/ChoiceChips';
+import { ChoiceChip } from '../link/ChoiceChips';
 import { pickLinks } from '../link/LinkPicker';
+
+const FIRST_LINKS = 24;
 
 const ofKind = (links, kind) => links.filter((link) => link.kind === kind);
 
@@ -22,12 +26,10 @@ export const editLinks = (form, kind, categoryId = form.values.categoryId) =>
       form.set(({ links }) => ({ links: [...links.filter((link) => link.kind !== kind), ...chosen] })),
   });
 
-/** Offers what the category's last few blocks linked to and the draft does not. */
-export function SameAsBefore({ form, block }) {
+function Offer({ form, choices }) {
   const { t, list } = useFormat();
-  const { categoryId, links } = form.values;
-  const { data = [] } = useLiveQuery(loadPreviousChoices, categoryId, block.startSec);
-  const missing = data.filter((choice) => !isAmong(links, choice));
+  const { links } = form.values;
+  const missing = choices.filter((choice) => !isAmong(links, choice));
   if (!missing.length) return null;
   return (
     <Card flush>
@@ -42,7 +44,18 @@ export function SameAsBefore({ form, block }) {
   );
 }
 
-export function LinkedNames({ form }) {
+function OfferOfOtherCategory({ form, block }) {
+  const { data = [] } = useLiveQuery(loadPreviousChoices, form.values.categoryId, block.startSec);
+  return <Offer form={form} choices={data} />;
+}
+
+/** Offers what the category's last few blocks linked to and the draft does not. `choices` are the stored category's. */
+export const SameAsBefore = formPart(['categoryId', 'links'], function SameAsBefore({ form, block, choices }) {
+  if (form.values.categoryId === block.categoryId) return <Offer form={form} choices={choices} />;
+  return <OfferOfOtherCategory form={form} block={block} />;
+});
+
+export const LinkedNames = formPart(['links'], function LinkedNames({ form }) {
   const { t } = useFormat();
   const { links } = form.values;
   const remove = (choice) => form.set({ links: withoutChoice(links, choice) });
@@ -50,8 +63,14 @@ export function LinkedNames({ form }) {
   return (
     <Field label={t('block.linked')}>
       <Across wrap>
-        <ChoiceChips choices={LINK_KINDS.flatMap((kind) => ofKind(links, kind))} onRemove={remove} />
+        <FirstFew
+          entries={LINK_KINDS.flatMap((kind) => ofKind(links, kind))}
+          first={FIRST_LINKS}
+          mustShow={(choice) => !isAmong(form.start.links, choice)}
+        >
+          {(choice) => <ChoiceChip key={choiceKey(choice)} choice={choice} onRemove={remove} />}
+        </FirstFew>
       </Across>
     </Field>
   );
-}
+});

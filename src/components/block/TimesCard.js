@@ -1,3 +1,4 @@
+import { TIME_FIELDS } from '../../domain/blockDraft';
 import { endAfterStartPick, endRange, startRange, suggestedEnd } from '../../domain/blockTimes';
 import { boundariesOf, leftBehind } from '../../domain/edits/neighbours';
 import { isLive } from '../../domain/spans';
@@ -7,12 +8,13 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Field } from '../common/Field';
 import { useFormSave } from '../common/FormBody';
+import { formPart } from '../common/formPart';
 import { InstantField } from '../common/InstantField';
 import { Across, FILL } from '../common/Layout';
 import { Txt } from '../common/Txt';
 
 /** The draft's start and end, and the boundary move that an overlap or a new gap calls for. Only the last block can be left running. */
-export function TimesCard({ form, block, previous, next }) {
+export const TimesCard = formPart(TIME_FIELDS, function TimesCard({ form, block, previous, next }) {
   const format = useFormat();
   const { t, zone } = format;
   const save = useFormSave();
@@ -87,4 +89,4 @@ export function TimesCard({ form, block, previous, next }) {
       )}
     </Card>
   );
-}
+});

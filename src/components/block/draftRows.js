@@ -1,5 +1,8 @@
 import { rowField } from '../../domain/blockDraft';
-import { parseFields } from '../../domain/refusal';
+import { useSame } from '../common/formPart';
+
+/** A list's form without its values, for its rows: a key in one of them then draws no other. */
+export const useRowsForm = ({ values, ...form }) => useSame(form);
 
 /** Changing and removing one row of a draft's `list`, whose errors are kept under the given `fields`. */
 export function draftRow(form, list, id, fields) {
@@ -11,11 +14,12 @@ export function draftRow(form, list, id, fields) {
       form.set((draft) => ({ [list]: draft[list].map((row) => (row.id === id ? { ...row, ...changes } : row)) }));
       form.clear(...keys([mended]));
     },
-    /** Runs `action`, and shows its refusal at `field`. */
-    attempt: (field, action) => form.submit(() => parseFields({ [rowField(list, id, field)]: action })),
     remove() {
       form.set((draft) => ({ [list]: draft[list].filter((row) => row.id !== id) }));
       form.clear(...keys(fields));
     },
   };
 }
+
+export const hasRowError = (form, list, id) =>
+  Object.keys(form.errors).some((key) => key.startsWith(rowField(list, id, '')));

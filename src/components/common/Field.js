@@ -48,7 +48,7 @@ export function Field({ label, hint, error, children, style }) {
           {hint}
         </Txt>
       ) : null}
-      <ErrorLine error={error} />
+      {error ? <ErrorLine error={error} /> : null}
     </Down>
   );
 }
@@ -68,5 +68,6 @@ export const useBoxStyles = themedStyles((colors) => ({
   // No line height: on iOS it pushes an input's text off centre.
   text: { fontSize: TYPE.field.fontSize, fontFamily: TYPE.field.fontFamily, color: colors.text },
   multiline: { minHeight: 112, paddingVertical: 12, textAlignVertical: 'top' },
+  scrolling: { height: 240 },
   invalid: { borderColor: colors.coral, borderWidth: 2 },
 }));

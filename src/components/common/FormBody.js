@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { createContext, useContext, useRef } from 'react';
+import { useStable } from '../../hooks/useStable';
 import { useBrowserExits } from './browserExits';
 import { askToDiscard } from './Dialog';
 import { ErrorScroll } from './ErrorScroll';
@@ -14,6 +15,9 @@ const SaveContext = createContext(null);
 /** `save(options)`, for a second way to save from inside a FormBody. Its `onSave` gets the options too. */
 export const useFormSave = () => useContext(SaveContext);
 
+// Apart, so that learning its height does not draw the form again.
+const FormFooter = (props) => <Footer onLayout={useNoticeAbove()} {...props} />;
+
 /**
  * The body of a `Screen` that is a form (`useForm`): scrolling fields and a save footer above the keyboard.
  * It leaves through `onDone` once `onSave(values)` has succeeded or `onDelete` has resolved to true.
@@ -22,7 +26,6 @@ export const useFormSave = () => useContext(SaveContext);
 export function FormBody({ form, onSave, onDelete, onDone = goBack, saveTitle, children }) {
   const navigation = useNavigation();
   const isDone = useRef(false);
-  const onFooterLayout = useNoticeAbove();
   useBrowserExits(form.isDirty);
   usePreventRemove(form.isDirty, async ({ data }) => {
     if (!isDone.current && !(await askToDiscard())) return;
@@ -35,7 +38,7 @@ export function FormBody({ form, onSave, onDelete, onDone = goBack, saveTitle, c
     form.end();
     onDone(result);
   }
-  const save = (options) => form.save(async (values) => leave(await onSave(values, options)));
+  const { save } = useStable({ save: (options) => form.save(async (values) => leave(await onSave(values, options))) });
   const remove = onDelete && (() => form.submit(async () => (await onDelete()) && leave()));
 
   return (
@@ -44,9 +47,9 @@ export function FormBody({ form, onSave, onDelete, onDone = goBack, saveTitle, c
         {children}
       </ErrorScroll>
       <AboveKeyboard>
-        <Footer onLayout={onFooterLayout}>
+        <FormFooter>
           <SaveBar form={form} title={saveTitle} onSave={() => save()} onDelete={remove} />
-        </Footer>
+        </FormFooter>
       </AboveKeyboard>
     </SaveContext>
   );

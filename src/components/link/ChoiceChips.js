@@ -3,12 +3,11 @@ import { useFormat } from '../../hooks/useFormat';
 import { Chip } from '../common/Chip';
 import { LINK_ICONS } from './linkIcons';
 
-/** A chip for each choice, which a tap removes. The caller lays them out. */
-export function ChoiceChips({ choices, onRemove, style }) {
+/** A choice, which a tap removes. */
+export function ChoiceChip({ choice, onRemove, style }) {
   const { t } = useFormat();
-  return choices.map((choice) => (
+  return (
     <Chip
-      key={choiceKey(choice)}
       icon={LINK_ICONS[choice.kind]}
       trailingIcon="close"
       title={choice.kind === 'tag' ? shortTagPath(choice.name) : choice.name}
@@ -17,5 +16,9 @@ export function ChoiceChips({ choices, onRemove, style }) {
       label={t('block.remove', { name: choice.name })}
       onPress={() => onRemove(choice)}
     />
-  ));
+  );
 }
+
+/** The caller lays them out. */
+export const ChoiceChips = ({ choices, ...props }) =>
+  choices.map((choice) => <ChoiceChip key={choiceKey(choice)} choice={choice} {...props} />);

@@ -7,6 +7,8 @@ import { showProblem } from '../../store/problem';
 import { RADIUS, TARGET, themedStyles, useColors } from '../../theme';
 import { ask } from '../common/Dialog';
 import { Field } from '../common/Field';
+import { FirstFew } from '../common/FirstFew';
+import { formPart } from '../common/formPart';
 import { Icon } from '../common/Icon';
 import { Across } from '../common/Layout';
 import { Touch } from '../common/Touch';
@@ -14,6 +16,9 @@ import { Txt } from '../common/Txt';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { PhotoTile } from './PhotoTile';
 import { THUMBNAIL_SIZE } from './Thumbnail';
+
+const FIRST_PHOTOS = 12;
+const MORE_PHOTOS = 24;
 
 async function explainDenial(refusal, format) {
   const wantsSettings = await ask({
@@ -47,7 +52,7 @@ function Cross(props) {
 }
 
 /** Holds the place of photos that are on their way. */
-function ArrivalTile({ giveUp }) {
+function ArrivalTile() {
   const styles = useStyles();
   const { t } = useFormat();
   return (
@@ -56,23 +61,28 @@ function ArrivalTile({ giveUp }) {
       <Txt variant="meta" color="muted" style={styles.addTitle}>
         {t('photo.adding')}
       </Txt>
-      <Cross label={t('photo.stopAdding')} onPress={giveUp} />
     </View>
   );
 }
 
+const fieldsOf = ({ field = 'photos' }) => [field];
+
 /** The photos in one `field` of a form that keeps its draft. `startsOpen` shows the choice of library or camera at once. */
-export function PhotoField({ form, field = 'photos', label, startsOpen }) {
+export const PhotoField = formPart(fieldsOf, function PhotoField({ form, field = 'photos', label, startsOpen }) {
   const styles = useStyles();
   const format = useFormat();
   const { t } = format;
-  const { value, onChange, error } = form.field(field);
+  const value = form.values[field];
+  const isNew = (photo) => !form.start[field].some(({ id }) => id === photo.id);
+  const change = (edit) => form.set((values) => ({ [field]: edit(values[field]) }));
 
-  async function pick(source, signal) {
+  async function pick(source, { signal, onCount }) {
+    // Each joins the draft as it comes, so that a kill takes none that was counted.
+    const onKept = (photo) => change((photos) => [...photos, photo]);
+    const owner = { subject: form.subject, field };
     try {
-      const { photos, problems } = await pickPhotos(source, { subject: form.subject, field });
+      const { problems } = await pickPhotos({ source, owner, signal, onCount, onKept });
       if (signal.aborted) return false;
-      form.set((values) => ({ [field]: [...values[field], ...photos] }));
       if (problems.length) explainProblems(problems, format);
       return !problems.length;
     } catch (failure) {
@@ -83,26 +93,26 @@ export function PhotoField({ form, field = 'photos', label, startsOpen }) {
   }
 
   const addTitle = t(field === 'receipts' ? 'photo.addReceipt' : 'photo.add');
-  const onSource = (source) => form.expect(field, (signal) => pick(source, signal));
+  const onSource = (source) => form.expect(field, (arrival) => pick(source, arrival));
   const add = () => openOverlay(PhotoSourceSheet, { title: addTitle, onSource });
   const start = useEffectEvent(() => void (startsOpen && add()));
   useEffect(() => start(), []);
 
   return (
-    <Field label={label} error={error}>
+    <Field label={label} error={form.errors[field]}>
       <Across wrap>
-        {value.map((photo, index) => (
-          <View key={photo.id}>
-            <PhotoTile photos={value} index={index} />
-            <Cross
-              label={t('photo.remove', { number: index + 1 })}
-              onPress={() => onChange(value.filter(({ id }) => id !== photo.id))}
-            />
-          </View>
-        ))}
-        {form.arrivals.map(
-          (arrival, index) => arrival.field === field && <ArrivalTile key={index} giveUp={arrival.giveUp} />,
-        )}
+        <FirstFew entries={value} first={FIRST_PHOTOS} more={MORE_PHOTOS} mustShow={isNew}>
+          {(photo, index) => (
+            <View key={photo.id}>
+              <PhotoTile photos={value} index={index} />
+              <Cross
+                label={t('photo.remove', { number: index + 1 })}
+                onPress={() => change((photos) => photos.filter(({ id }) => id !== photo.id))}
+              />
+            </View>
+          )}
+        </FirstFew>
+        {form.arrivals.length > 0 && <ArrivalTile />}
         <Touch label={addTitle} onPress={add} style={styles.add}>
           <Icon name="camera-outline" size={24} color="plum" />
           <Txt variant="meta" color="plum" style={styles.addTitle}>
@@ -112,7 +122,7 @@ export function PhotoField({ form, field = 'photos', label, startsOpen }) {
       </Across>
     </Field>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   remove: { position: 'absolute', top: 0, right: 0, width: TARGET, height: TARGET, padding: 4, alignItems: 'flex-end' },

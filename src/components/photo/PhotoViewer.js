@@ -50,7 +50,7 @@ function PhotoViewer({ photos, first, close }) {
           <IconButton icon="close" label={t('common.close')} onPress={() => close()} />
         </Across>
         <ZoomArea key={photo.id} onSwipe={turn}>
-          <Picture photo={photo} fit="contain" placeholder={placeholder} />
+          <Picture photo={photo} isWhole placeholder={placeholder} />
         </ZoomArea>
         <Across style={styles.bar}>
           {pager(-1, 'chevron-back', t('photo.previous'))}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { RADIUS, themedStyles } from '../../theme';
@@ -10,7 +11,7 @@ export const THUMBNAIL_SIZE = 104;
 const ROOM_FOR_WORDS = 80;
 
 /** A square of a photo. It is no control: wrap it in one. */
-export function Thumbnail({ photo, size = THUMBNAIL_SIZE, style }) {
+export const Thumbnail = memo(function Thumbnail({ photo, size = THUMBNAIL_SIZE, style }) {
   const styles = useStyles();
   const { t } = useFormat();
   const isLarge = size >= ROOM_FOR_WORDS;
@@ -26,10 +27,10 @@ export function Thumbnail({ photo, size = THUMBNAIL_SIZE, style }) {
   );
   return (
     <View style={[styles.frame, { width: size, height: size }, isLarge && styles.large, style]}>
-      <Picture photo={photo} fit="cover" placeholder={placeholder} />
+      <Picture photo={photo} placeholder={placeholder} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   frame: { borderRadius: RADIUS.small, overflow: 'hidden', backgroundColor: colors.well },

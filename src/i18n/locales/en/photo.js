@@ -3,6 +3,7 @@ export default {
     add: 'Add photo',
     addReceipt: 'Add receipt',
     adding: 'Adding photos…',
+    addingCount: 'Adding photo {{number}} of {{total}}',
     sources: { library: 'Choose from library', camera: 'Take a photo' },
     position: 'Photo {{number}} of {{total}}',
     remove: 'Remove photo {{number}}',
@@ -13,6 +14,7 @@ export default {
     missing: 'Photo missing',
     missingShort: 'Missing',
     missingHint: 'Its file is damaged or no longer on this device. You can remove it and add it again.',
+    stop: 'Stop',
     stopAdding: 'Stop adding photos',
     denied: {
       title: 'Access is turned off',

@@ -3,6 +3,7 @@ export default {
     add: '添加照片',
     addReceipt: '添加票据',
     adding: '正在添加照片…',
+    addingCount: '正在添加第 {{number}} 张，共 {{total}} 张',
     sources: { library: '从相册选择', camera: '拍照' },
     position: '第 {{number}} 张，共 {{total}} 张',
     remove: '移除第 {{number}} 张照片',
@@ -13,6 +14,7 @@ export default {
     missing: '照片已丢失',
     missingShort: '已丢失',
     missingHint: '文件已损坏或已不在本机。可以移除后重新添加。',
+    stop: '停止',
     stopAdding: '停止添加照片',
     denied: {
       title: '权限未开启',
