@@ -2,6 +2,8 @@
 import { segmentDay } from './day';
 import { linkedNames, tellMoney, tellScenes, tellTimes } from './diaryProse';
 import { meanEmotion } from './emotion';
+import { Refusal } from './refusal';
+import { TEXT_LIMITS, exceedsLimit } from './text';
 
 export const DIARY_LINK_KINDS = ['person', 'place', 'item'];
 
@@ -68,6 +70,13 @@ export const paragraphText = ({ lead, notes, rest }) =>
   notes.length ? [lead, ...notes, rest].filter(Boolean).join('\n') : lead + rest;
 
 export const diaryText = ({ paragraphs }) => paragraphs.map(paragraphText).join('\n\n');
+
+/** An addendum that is already `stored` past the limit, as release 1.0.0 allowed, may change but not grow. */
+export function checkAddendum(text, stored) {
+  const limit = TEXT_LIMITS.addendum;
+  if (!exceedsLimit(text, limit) || (text.length <= stored.length && exceedsLimit(stored, limit))) return;
+  throw new Refusal('diary.addendum.tooLong', { limit });
+}
 
 const isLeapYear = (year) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
 

@@ -69,15 +69,18 @@ function tellFeeling(emotions, earlier, { t }) {
 
 const NO_SCENE = { people: [], places: [], items: [], emotions: [] };
 
-/** What the reader takes to go on, after the `earlier` scenes of an unbroken stretch of the day. */
-function goingOn(earlier, { categoryId }) {
-  const lastWhere = (passes) => earlier.findLast(passes) ?? NO_SCENE;
-  const previous = earlier.at(-1) ?? NO_SCENE;
-  return {
-    ...previous,
+/** Follows an unbroken stretch of the day. Called with each scene, it returns what the reader takes to go on until then. */
+function followStretch() {
+  let previous = NO_SCENE;
+  let places = [];
+  const itemsByCategory = {};
+  return function goingOn(scene) {
+    const known = { ...previous, places, items: [...previous.items, ...(itemsByCategory[scene.categoryId] ?? [])] };
+    previous = scene;
     // A paragraph that names no place does not move the keeper.
-    places: lastWhere(({ places }) => places.length).places,
-    items: [...previous.items, ...lastWhere((scene) => scene.categoryId === categoryId && scene.items.length).items],
+    if (scene.places.length) places = scene.places;
+    if (scene.items.length) itemsByCategory[scene.categoryId] = scene.items;
+    return known;
   };
 }
 
@@ -101,10 +104,10 @@ function tellScene(scene, known, before, format) {
  */
 export function tellScenes(runs, { names }, format) {
   const scenes = runs.map((run) => sceneOf(run, names));
-  let unbrokenFrom = 0;
+  let goingOn;
   const sentences = scenes.map((scene, index) => {
-    if (runs[index - 1]?.at(-1).endSec !== runs[index][0].startSec) unbrokenFrom = index;
-    return tellScene(scene, goingOn(scenes.slice(unbrokenFrom, index), scene), scenes[index - 1] ?? NO_SCENE, format);
+    if (runs[index - 1]?.at(-1).endSec !== runs[index][0].startSec) goingOn = followStretch();
+    return tellScene(scene, goingOn(scene), scenes[index - 1] ?? NO_SCENE, format);
   });
   return sentences.map((sentence, index) => (sentence === sentences[index - 1] ? null : sentence));
 }

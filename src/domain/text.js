@@ -2,7 +2,7 @@ import removeAccents from 'remove-accents';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { Refusal } from './refusal';
 
-export const TEXT_LIMITS = { category: 40, name: 80, title: 200, note: 5000 };
+export const TEXT_LIMITS = { category: 40, name: 80, title: 200, note: 5000, addendum: 50_000 };
 
 // The longest emoji takes 15 code units, so far longer text is past the limit without being counted.
 const MAX_UNITS_PER_CHARACTER = 32;
@@ -10,7 +10,10 @@ const MAX_UNITS_PER_CHARACTER = 32;
 /** Characters count as people count them: an emoji is one. */
 export function exceedsLimit(text, limit) {
   if (text.length <= limit) return false;
-  return text.length > limit * MAX_UNITS_PER_CHARACTER || countGraphemes(text) > limit;
+  if (text.length > limit * MAX_UNITS_PER_CHARACTER) return true;
+  // The start of a long text mostly settles it. The cut can make two characters of one.
+  const isPastByItsStart = text.length > 2 * limit && countGraphemes(text.slice(0, 2 * limit)) > limit + 1;
+  return isPastByItsStart || countGraphemes(text) > limit;
 }
 
 /** SQLite's bindings end a string at NUL. */

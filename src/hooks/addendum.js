@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
+import { checkAddendum } from '../domain/diary';
 import { draftKey, makeDraft } from '../domain/drafts';
-import { Refusal } from '../domain/refusal';
+import { Refusal, refusalOf } from '../domain/refusal';
 import { saveAddendum } from '../services/diary';
 import { loadNextSteps } from '../services/history';
 import { markOpen, useDrafts } from '../store/drafts';
@@ -44,13 +45,19 @@ export async function saveAddenda() {
   }
 }
 
-/** A page's addendum. It saves on a pause, on `save`, on leaving the day and on leaving the app. */
+/**
+ * A page's addendum. It saves on a pause, on `save`, on leaving the day and on leaving the app. A text with a
+ * `refusal` stays a draft, as does one whose saving met an `error`.
+ */
 export function useAddendum({ date, addendum }) {
   const typed = useDrafts((drafts) => typedOn(date, drafts));
   const [error, setError] = useState(null);
+  const refusal = useMemo(() => (typed ? refusalOf(() => checkAddendum(typed, addendum)) : null), [typed, addendum]);
 
   // While the keeper types, the line under the field is warning enough.
-  const saveQuietly = useEffectEvent(() => void saveTyped(date).then(() => setError(null), setError));
+  const saveQuietly = useEffectEvent(() => {
+    if (!refusal) saveTyped(date).then(() => setError(null), setError);
+  });
 
   useEffect(() => {
     if (typed === undefined) return undefined;
@@ -72,13 +79,14 @@ export function useAddendum({ date, addendum }) {
   return {
     value: typed ?? addendum,
     isUnsaved: typed !== undefined,
+    refusal,
     error,
     onChange: (text) => keepDraft(makeDraft(subjectOf(date), { addendum }, { addendum: text })),
     save: () =>
       saveTyped(date).then(
         () => setError(null),
         (failure) => {
-          setError(failure);
+          if (!refusal) setError(failure);
           showProblem(unsaved(date, failure));
         },
       ),

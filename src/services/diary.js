@@ -2,7 +2,7 @@ import { selectFirstStart } from '../db/blocks';
 import { selectCategories } from '../db/categories';
 import { selectDiaryPage, selectGlimpses, upsertAddendum, upsertGeneratedText } from '../db/diary';
 import { MINUTE_SEC } from '../domain/dates';
-import { composeDiary, diaryText, earlierYears } from '../domain/diary';
+import { checkAddendum, composeDiary, diaryText, earlierYears } from '../domain/diary';
 import { inWords } from '../domain/diaryProse';
 import { indexById } from '../domain/ids';
 import { withoutNul } from '../domain/text';
@@ -64,7 +64,7 @@ const SITTING_SEC = 10 * MINUTE_SEC;
 // More than a corrected word or two.
 const LARGE_CUT = 20;
 
-/** Resolves to the step, with the `addendum` as stored: untrimmed and unlimited, since it is saved in mid-sentence. */
+/** Resolves to the step, with the `addendum` as stored: untrimmed, since it is saved in mid-sentence. */
 export function saveAddendum(env, date, typed) {
   const addendum = withoutNul(typed);
   // A sitting's many saves are one step. A large cut begins another, so that Undo brings the words back.
@@ -73,6 +73,7 @@ export function saveAddendum(env, date, typed) {
     return addendum.length > (await selectDiaryPage(sql, date)).addendum.length - LARGE_CUT;
   }
   async function write(sql) {
+    checkAddendum(addendum, (await selectDiaryPage(sql, date)).addendum);
     await upsertAddendum(sql, { date, addendum });
     return { kind: 'addendum', about: { date }, addendum };
   }

@@ -3,14 +3,16 @@ import { useBoxStyles } from './Field';
 import { TextBox } from './TextField';
 
 /** A browser's text area keeps its height, so it lies over an unseen copy of its text, which gives the height. */
-export function GrowingBox(props) {
-  const { box, text, multiline, invalid } = useBoxStyles();
+export function GrowingBox({ scrolls, ...props }) {
+  const { box, text, multiline, invalid, scrolling } = useBoxStyles();
   return (
-    <View>
-      <Text aria-hidden style={[box, text, multiline, props.isInvalid && invalid, styles.lines, styles.copy]}>
-        {`${props.value || props.placeholder}\u200b`}
-      </Text>
-      <TextBox multiline style={[StyleSheet.absoluteFill, styles.lines, styles.area]} {...props} />
+    <View style={scrolls && scrolling}>
+      {!scrolls && (
+        <Text aria-hidden style={[box, text, multiline, props.isInvalid && invalid, styles.lines, styles.copy]}>
+          {`${props.value || props.placeholder}\u200b`}
+        </Text>
+      )}
+      <TextBox multiline style={[StyleSheet.absoluteFill, styles.lines, !scrolls && styles.area]} {...props} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+import { TEXT_LIMITS } from '../../domain/text';
 import { useAddendum } from '../../hooks/addendum';
 import { useFormat } from '../../hooks/useFormat';
 import { holdDay, releaseDay } from '../../store/selectedDay';
@@ -13,18 +14,20 @@ import { GrowingBox } from '../common/GrowingBox';
 export function Addendum({ page }) {
   const { t } = useFormat();
   const today = useToday();
-  const { value, isUnsaved, error, onChange, save } = useAddendum(page);
+  const { value, isUnsaved, refusal, error, onChange, save } = useAddendum(page);
   useBrowserExits(isUnsaved);
   useFocusEffect(useCallback(() => releaseDay, []));
   const label = t('diary.addendum.label');
   return (
     <>
-      <Field label={label} hint={t('diary.addendum.hint')} error={error}>
+      <Field label={label} hint={t('diary.addendum.hint')} error={refusal ?? error}>
         <GrowingBox
           label={label}
           placeholder={t('diary.addendum.placeholder')}
           value={value}
-          isInvalid={Boolean(error)}
+          isInvalid={Boolean(refusal ?? error)}
+          // So that the refusal under it, and the rest of the page, are within reach.
+          scrolls={value.length > TEXT_LIMITS.addendum}
           onFocus={() => holdDay(page.date)}
           onChange={(text) => {
             holdDay(page.date);
@@ -36,7 +39,7 @@ export function Addendum({ page }) {
           }}
         />
       </Field>
-      {error && <Button small kind="soft" title={t('common.retry')} onPress={save} />}
+      {error && !refusal && <Button small kind="soft" title={t('common.retry')} onPress={save} />}
     </>
   );
 }

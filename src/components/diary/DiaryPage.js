@@ -5,6 +5,7 @@ import { MeanEmotion } from '../chart/MeanEmotion';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
+import { FirstFew } from '../common/FirstFew';
 import { FieldScroll } from '../common/keyboard';
 import { Across } from '../common/Layout';
 import { CONTENT } from '../common/Screen';
@@ -17,6 +18,7 @@ import { Prose } from './Prose';
 import { WordSheet } from './WordSheet';
 
 const PHOTO_SIZE = 112;
+const FIRST_LINKS = 24;
 
 export function DiaryPage({ page }) {
   const { t } = useFormat();
@@ -32,9 +34,11 @@ export function DiaryPage({ page }) {
       <Prose paragraphs={page.paragraphs} />
       {links.length > 0 && (
         <Across wrap>
-          {links.map(({ kind, id, name }) => (
-            <Chip key={id} icon={LINK_ICONS[kind]} title={name} onPress={() => router.navigate(`/${kind}/${id}`)} />
-          ))}
+          <FirstFew entries={links} first={FIRST_LINKS}>
+            {({ kind, id, name }) => (
+              <Chip key={id} icon={LINK_ICONS[kind]} title={name} onPress={() => router.navigate(`/${kind}/${id}`)} />
+            )}
+          </FirstFew>
         </Across>
       )}
       <OnThisDay days={page.onThisDay} />

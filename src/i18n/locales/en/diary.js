@@ -38,6 +38,8 @@ export default {
       label: 'Addendum',
       placeholder: 'Anything to add about this day?',
       hint: 'Saved as you type, and never rewritten.',
+      tooLong:
+        'An addendum holds up to {{limit, number}} characters. All of this text is kept as a draft until you shorten it.',
       notSaved: 'Your addendum for {{calendarDate}} is not saved yet. It is still on that day’s page. {{cause}}',
     },
     onThisDay: {

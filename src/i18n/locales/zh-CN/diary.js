@@ -37,6 +37,7 @@ export default {
       label: '补记',
       placeholder: '这一天还有什么想写的？',
       hint: '边写边保存，不会被改写。',
+      tooLong: '补记最多 {{limit, number}} 个字。删短之前，全文会作为草稿保留。',
       notSaved: '{{calendarDate}}的补记还没有保存，文字仍留在那天的页面上。{{cause}}',
     },
     onThisDay: {
