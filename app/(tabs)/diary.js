@@ -6,10 +6,10 @@ import { useDiary } from '../../src/hooks/diary';
 import { useSelectedDay } from '../../src/store/selectedDay';
 
 export default function DiaryTab() {
-  const diary = useDiary(useSelectedDay());
+  const { query, unfold } = useDiary(useSelectedDay());
   return (
     <TabScreen header={<DaySwitcher />}>
-      <Loaded query={diary}>{(page) => <DiaryPage key={page.date} page={page} />}</Loaded>
+      <Loaded query={query}>{(page) => <DiaryPage key={page.date} page={page} onUnfold={unfold} />}</Loaded>
     </TabScreen>
   );
 }

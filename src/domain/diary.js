@@ -10,6 +10,12 @@ export const DIARY_LINK_KINDS = ['person', 'place', 'item'];
 // A closing mark, perhaps inside a quotation, or an emoji.
 const ENDED = /(?:[.!?…。！？]["”’)）]?|[\u2600-\u27bf\udc00-\udfff\ufe0f])$/;
 
+// A day kept by hand is shown whole. One from an automatic tracker can have a paragraph a minute.
+const PARAGRAPHS = { mostShownWhole: 80, first: 20, more: 200 };
+
+const shownOf = (runs, unfoldings) =>
+  runs.length > PARAGRAPHS.mostShownWhole ? runs.slice(0, PARAGRAPHS.first + unfoldings * PARAGRAPHS.more) : runs;
+
 /** Touching blocks of one category, as lists of a day's segments. */
 function findRuns(segments) {
   const runs = [];
@@ -24,14 +30,16 @@ function findRuns(segments) {
 
 /**
  * A day (see `loadDay`) as a page, with its mean `emotion`. A paragraph is its `lead`, which says when and what, the
- * keeper's `notes` exactly as typed, and the `rest`. `categories` are by id.
+ * keeper's `notes` exactly as typed, and the `rest`. `categories` are by id. With `unfoldings`, the times that the
+ * reader has asked for more, a crowded day is told only so far, and `untold` counts the paragraphs that are left.
  */
-export function composeDiary(day, { categories, nowSec, format }) {
+export function composeDiary(day, { categories, nowSec, format, unfoldings = Infinity }) {
   const { t } = format;
   const [stop, space] = [t('diary.prose.stop'), t('diary.prose.space')];
   const close = (sentence) => (ENDED.test(sentence.slice(-2)) ? sentence : sentence + stop);
   const runs = findRuns(segmentDay(day, nowSec));
-  const scenes = tellScenes(runs, day, format);
+  const shownRuns = shownOf(runs, unfoldings);
+  const scenes = tellScenes(shownRuns, day, format);
 
   function tellRun(run, index) {
     const [first, last] = [run[0], run.at(-1)];
@@ -60,7 +68,8 @@ export function composeDiary(day, { categories, nowSec, format }) {
   return {
     date: day.date,
     emotion: meanEmotion(felt),
-    paragraphs: runs.map(tellRun),
+    paragraphs: shownRuns.map(tellRun),
+    untold: runs.length - shownRuns.length,
     links: DIARY_LINK_KINDS.flatMap((kind) => linkedNames(blocks, kind, day.names)),
     photos: blocks.flatMap((block) => block.photos),
   };

@@ -39,10 +39,13 @@ const unsaved = (date, error) =>
 
 /** Saves what is typed and not yet stored, for whichever days, so that an export or a backup holds it. */
 export async function saveAddenda() {
+  let failure;
   for (const { subject } of Object.values(useDrafts.getState().byKey)) {
     if (subject.kind !== 'addendum') continue;
-    await saveTyped(subject.date).catch((error) => Promise.reject(unsaved(subject.date, error)));
+    // One that is too long fails each time, and must not hold up the others.
+    await saveTyped(subject.date).catch((error) => (failure ??= unsaved(subject.date, error)));
   }
+  if (failure) throw failure;
 }
 
 /**

@@ -19,8 +19,9 @@ export async function selectDiarySetting(sql, env, format) {
 /** A page composed from the current records, with its `addendum`. `isStored` says that the stored text matches. */
 export async function selectComposedPage(sql, date, setting) {
   const page = composeDiary(await selectWholeDay(sql, date, setting.zone), setting);
-  const stored = await selectDiaryPage(sql, date);
-  return { ...page, addendum: stored.addendum, isStored: diaryText(page) === stored.generatedText };
+  const { addendum, generatedText } = await selectDiaryPage(sql, date);
+  const text = diaryText(page);
+  return { ...page, addendum, isStored: page.untold ? generatedText.startsWith(text) : generatedText === text };
 }
 
 async function selectOnThisDay(sql, date, { categories, nowSec, zone, format }) {
@@ -46,9 +47,9 @@ async function selectOnThisDay(sql, date, { categories, nowSec, zone, format }) 
 }
 
 /** The page, and as `onThisDay` the same date in those earlier years that have blocks: { date, years, line, photo }. */
-export const loadDiary = (env, date, format) =>
+export const loadDiary = (env, date, format, unfoldings) =>
   env.db.read(async (sql) => {
-    const setting = await selectDiarySetting(sql, env, format);
+    const setting = { ...(await selectDiarySetting(sql, env, format)), unfoldings };
     return { ...(await selectComposedPage(sql, date, setting)), onThisDay: await selectOnThisDay(sql, date, setting) };
   });
 

@@ -130,3 +130,16 @@ test('a long export shows its progress, and cancelling it leaves no file', async
   });
   expect(left).toEqual([]);
 });
+
+test('a pasted addendum past the limit stays whole, with its refusal in sight', async ({ app, page }) => {
+  await app.launch({ url: '/diary', seed() {} });
+  const box = app.field('Addendum');
+  const full = 'word '.repeat(10_000);
+  await box.fill(full);
+  await box.press('Control+End');
+  await box.press('x');
+  await expect(page.getByText(/^An addendum holds up to 50,000 characters/)).toBeInViewport();
+  await expect(box).toHaveValue(`${full}x`);
+  await box.press('Backspace');
+  await expect(page.getByRole('alert')).toBeHidden();
+});

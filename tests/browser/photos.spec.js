@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { encode } from 'jpeg-js';
 import { findViolations } from '../support/accessibility';
 import { expect, test } from '../support/browserApp';
 
@@ -33,11 +34,12 @@ const look = (control) =>
     return `${image.naturalWidth}x${image.naturalHeight} ${red > 150 ? 'red' : blue > 150 && 'blue'}`;
   });
 
-const countFiles = (page) =>
-  page.evaluate(async () => {
+const countFiles = (page, folder = 'photos') =>
+  page.evaluate(async (name) => {
     const documents = await (await navigator.storage.getDirectory()).getDirectoryHandle('documents');
-    return (await Array.fromAsync((await documents.getDirectoryHandle('photos')).keys())).length;
-  });
+    const directory = await documents.getDirectoryHandle(name).catch(() => null);
+    return (await Array.fromAsync(directory?.keys() ?? [])).length;
+  }, folder);
 
 test('photos keep their pixels and time over a reload, and unreadable files are left out', async ({ app, page }) => {
   await editBlock(app);
@@ -112,4 +114,26 @@ test('a missing file shows a placeholder, in the viewer too', async ({ app }) =>
   await expect(app.text('Missing')).toBeVisible();
   await app.tap('Photo 1 of 1');
   await expect(app.control('Photo missing', 'heading')).toBeVisible();
+});
+
+test('sixty photos are counted as they come and drawn small, and no thumbnail outlives the ledger', async ({
+  app,
+  page,
+}) => {
+  await editBlock(app);
+  const { data: buffer } = encode({ width: 1600, height: 1200, data: Buffer.alloc(1600 * 1200 * 4) });
+  await choose({ app, page }, Array(60).fill({ ...RED, buffer }));
+  await expect(page.getByText(/^Adding photo \d+ of 60$/)).toBeVisible();
+  await app.control('Photo 60 of 60').scrollIntoViewIfNeeded();
+  await expect(app.control('Photo 60 of 60').locator('img')).toHaveJSProperty('naturalWidth', 448);
+  await saveAndReload({ app, page });
+  await app.tap('Photo 1 of 60');
+  await expect(app.control('Photo viewer', 'dialog').locator('img')).toHaveJSProperty('naturalWidth', 1600);
+  expect(await countFiles(page, 'thumbnails')).toBe(60);
+
+  await page.goto('/settings');
+  await app.tap('Delete all data');
+  await app.field('Type DELETE to confirm').fill('DELETE');
+  await app.tap('Delete everything');
+  await expect.poll(() => countFiles(page, 'thumbnails')).toBe(0);
 });

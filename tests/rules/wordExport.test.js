@@ -150,3 +150,10 @@ test.each([
   await expect(exportRange('2026-06-01', TODAY, progress)).rejects.toMatchObject(refusal('export.cancelled'));
   expect(await leftBehind()).toEqual([]);
 });
+
+test('an addendum past the limit cannot be saved, but one that is stored is exported whole', async () => {
+  const addendum = 'x'.repeat(120_000);
+  await expect(saveAddendum(ledger.env, TODAY, addendum)).rejects.toMatchObject(refusal('diary.addendum.tooLong'));
+  ledger.handle.raw.prepare('INSERT INTO diary_pages VALUES (?, ?)').run(TODAY, addendum);
+  expect((await exportRange(TODAY)).html).toContain(addendum);
+});

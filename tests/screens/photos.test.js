@@ -149,6 +149,48 @@ describe('while photos are on their way', () => {
   });
 });
 
+describe('halfway through three photos', () => {
+  afterEach(() => deviceFiles.adopt.mockRestore());
+
+  async function addFirst() {
+    const stored = await editBlock();
+    const { adopt } = deviceFiles;
+    let goOn;
+    const held = new Promise((resolve) => (goOn = resolve));
+    jest
+      .spyOn(deviceFiles, 'adopt')
+      .mockImplementationOnce(adopt)
+      .mockImplementationOnce((...args) => held.then(() => adopt(...args)));
+    await addFrom('Choose from library', [{ width: 1 }, { width: 2 }, { width: 3 }]);
+    expect(screen.getByText('Adding photo 2 of 3')).toBeOnTheScreen();
+    return { goOn, savedWidths: async () => (await stored()).photos.map((photo) => photo.width) };
+  }
+
+  test('Save takes all of them', async () => {
+    const { goOn, savedWidths } = await addFirst();
+    await tap('Save');
+    goOn();
+    await wait();
+    expect(await savedWidths()).toEqual([1, 2, 3]);
+  });
+
+  test('Stop keeps the one that has come', async () => {
+    const { goOn, savedWidths } = await addFirst();
+    await tap('Stop adding photos');
+    goOn();
+    await wait();
+    await tap('Save');
+    expect(await savedWidths()).toEqual([1]);
+  });
+
+  test('so does a kill', async () => {
+    const { savedWidths } = await addFirst();
+    await killAndLaunch();
+    await tap('Save');
+    expect(await savedWidths()).toEqual([1]);
+  });
+});
+
 describe('after Android closed the app behind the camera', () => {
   async function shootAndDie(button) {
     phone.picker.chosen = new Promise(() => {});

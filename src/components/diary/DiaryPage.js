@@ -20,9 +20,9 @@ import { WordSheet } from './WordSheet';
 const PHOTO_SIZE = 112;
 const FIRST_LINKS = 24;
 
-export function DiaryPage({ page }) {
+export function DiaryPage({ page, onUnfold }) {
   const { t } = useFormat();
-  const { date, emotion, links } = page;
+  const { date, emotion, links, untold } = page;
   return (
     <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
       <Card>
@@ -32,6 +32,7 @@ export function DiaryPage({ page }) {
       <PhotoStrip photos={page.photos} size={PHOTO_SIZE} />
       <DayReflections date={date} />
       <Prose paragraphs={page.paragraphs} />
+      {untold > 0 && <Button small kind="link" title={t('common.showMore', { left: untold })} onPress={onUnfold} />}
       {links.length > 0 && (
         <Across wrap>
           <FirstFew entries={links} first={FIRST_LINKS}>

@@ -6,14 +6,8 @@ import { RADIUS, themedStyles, wash } from '../../theme';
 import { Blank } from '../common/Blank';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { FirstFew } from '../common/FirstFew';
 import { Down, FILL } from '../common/Layout';
 import { Txt } from '../common/Txt';
-
-// A day kept by hand is shown whole. One from an automatic tracker can have a paragraph a minute.
-const MOST_SHOWN_WHOLE = 80;
-const FIRST_PARAGRAPHS = 20;
-const MORE_PARAGRAPHS = 200;
 
 /** Beside a line in its category's colour. What the app wrote is quiet, so that the keeper's notes stand out. */
 const Paragraph = memo(function Paragraph({ color, lead, notes, rest }) {
@@ -42,12 +36,8 @@ const Paragraph = memo(function Paragraph({ color, lead, notes, rest }) {
   );
 });
 
-function Page(props) {
-  const { t } = useFormat();
-  return <Card role="list" aria-label={t('tabs.diary')} style={useStyles().page} {...props} />;
-}
-
 export function Prose({ paragraphs }) {
+  const styles = useStyles();
   const { t } = useFormat();
   if (!paragraphs.length) {
     return (
@@ -59,14 +49,11 @@ export function Prose({ paragraphs }) {
     );
   }
   return (
-    <FirstFew
-      entries={paragraphs}
-      first={paragraphs.length > MOST_SHOWN_WHOLE ? FIRST_PARAGRAPHS : MOST_SHOWN_WHOLE}
-      more={MORE_PARAGRAPHS}
-      Frame={Page}
-    >
-      {(paragraph) => <Paragraph key={paragraph.id} {...paragraph} />}
-    </FirstFew>
+    <Card role="list" aria-label={t('tabs.diary')} style={styles.page}>
+      {paragraphs.map((paragraph) => (
+        <Paragraph key={paragraph.id} {...paragraph} />
+      ))}
+    </Card>
   );
 }
 
