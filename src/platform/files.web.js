@@ -5,6 +5,7 @@ const ROOT = 'documents';
 const GATHERED_BYTES = 1024 * 1024;
 
 const addresses = new Map();
+const filesByAddress = new Map();
 const folders = new Map();
 
 const nullIfMissing = (error) => (error.name === 'NotFoundError' ? null : Promise.reject(error));
@@ -31,8 +32,12 @@ const findFile = async (path) => (await openFile(path).catch(nullIfMissing))?.ge
 export const readSlice = async (blob, offset, length) =>
   new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
 
+/** The file behind an address from `locate`. Fetching the address would copy it into memory. */
+export const fileAt = (address) => filesByAddress.get(address);
+
 function revokeAddress(path) {
   URL.revokeObjectURL(addresses.get(path));
+  filesByAddress.delete(addresses.get(path));
   addresses.delete(path);
 }
 
@@ -60,6 +65,7 @@ export const deviceFiles = {
     const file = await findFile(path);
     if (!file) return null;
     if (!addresses.has(path)) addresses.set(path, URL.createObjectURL(file));
+    filesByAddress.set(addresses.get(path), file);
     return addresses.get(path);
   },
 

@@ -1,7 +1,7 @@
 import { THUMBNAIL_FOLDER } from '../domain/photos';
 import { fitWithin } from '../domain/pictures';
 import { takingTurns } from '../domain/turns';
-import { deviceFiles } from './files';
+import { deviceFiles, fileAt } from './files.web';
 
 const inTurn = takingTurns();
 
@@ -23,15 +23,14 @@ export const withPixels = (blob, work) =>
 export const devicePictures = {
   async redraw(address, { maxSide, format, quality }) {
     // From the file and not an Image, which would be decoded twice.
-    const file = await fetch(address)
-      .then((response) => response.blob())
-      .catch(() => null);
-    return withPixels(file, async (original) => {
+    return withPixels(fileAt(address), async (original) => {
       const { width, height } = fitWithin(original, maxSide);
       const canvas = new OffscreenCanvas(width, height);
       const context = Object.assign(canvas.getContext('2d'), { imageSmoothingQuality: 'high' });
       context.drawImage(original, 0, 0, width, height);
       const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
+      // Its pixels would otherwise wait for the collector.
+      canvas.width = 0;
       return { bytes: new Uint8Array(await blob.arrayBuffer()), width, height };
     });
   },

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { memo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { TIME_FIELDS, entryDateOf } from '../../domain/blockDraft';
 import { indexById } from '../../domain/ids';
 import { useLiveQuery } from '../../hooks/data';
@@ -54,7 +54,7 @@ export const EntryList = formPart(['entries', ...TIME_FIELDS], function EntryLis
   const { entries, startSec, endSec } = form.values;
   const shared = { form: useRowsForm(form), block, times: useSame({ startSec, endSec }) };
   const purchases = useLiveQuery(loadPurchases, block.id).data;
-  const saved = indexById(form.start.entries);
+  const saved = useMemo(() => indexById(form.start.entries), [form.start]);
   const needsLook = (entry) => !dequal(entry, saved[entry.id]) || hasRowError(form, 'entries', entry.id);
   return (
     <Field label={t('block.money')}>

@@ -101,7 +101,7 @@ export const PhotoField = formPart(fieldsOf, function PhotoField({ form, field =
   return (
     <Field label={label} error={form.errors[field]}>
       <Across wrap>
-        <FirstFew entries={value} first={FIRST_PHOTOS} more={MORE_PHOTOS} mustShow={isNew}>
+        <FirstFew entries={value} first={FIRST_PHOTOS} more={MORE_PHOTOS} mustShow={isNew} buttonStyle={styles.more}>
           {(photo, index) => (
             <View key={photo.id}>
               <PhotoTile photos={value} index={index} />
@@ -147,5 +147,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  more: { width: THUMBNAIL_SIZE, paddingHorizontal: 4 },
   addTitle: { textAlign: 'center' },
 }));
