@@ -1,5 +1,6 @@
 import { Refusal } from '../domain/refusal';
 import { isDamage } from '../domain/safety';
+import { takingTurns } from '../domain/turns';
 
 // Without secure_delete, deleted text stays readable in the file's free pages.
 const SETTINGS = `PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY;
@@ -97,17 +98,18 @@ function createStatements(handle) {
  */
 export async function connect(handle, onDamage) {
   const { sql, finalize } = createStatements(handle);
-  let queue = Promise.resolve();
+  const inTurn = takingTurns();
 
-  function enqueue(work) {
-    const outcome = queue.then(work).catch((error) => Promise.reject(explained(error)));
-    // The result is dropped here, or the queue would hold on to a whole snapshot until its next turn.
-    queue = outcome.then(
-      () => {},
-      (error) => isDamage(error) && onDamage?.(),
-    );
-    return outcome;
+  async function attempt(work) {
+    try {
+      return await work();
+    } catch (cause) {
+      const error = explained(cause);
+      if (isDamage(error)) onDamage?.();
+      throw error;
+    }
   }
+  const enqueue = (work) => inTurn(() => attempt(work));
 
   async function inTransaction(work) {
     try {

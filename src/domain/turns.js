@@ -4,6 +4,7 @@ export function takingTurns() {
   const forget = () => {};
   return function inTurn(work) {
     const outcome = last.then(work);
+    // The result is dropped here, or a whole snapshot would be held until the next turn.
     last = outcome.then(forget, forget);
     return outcome;
   };

@@ -15,7 +15,7 @@ export const sweepPhotos = () => callService(service.sweepPhotos, () => [...pick
 
 /**
  * The address of a photo's thumbnail, or of the photo if it `isWhole`: undefined at first, and null if it is missing.
- * Not a query, since each of those is drawn by itself, and React takes fifty such drawings in a row for an endless loop.
+ * Not a query, since no write changes it, and a hundred queries would be a hundred drawings.
  */
 export function usePhotoAddress(path, isWhole) {
   const [found, setFound] = useState(null);

@@ -16,8 +16,6 @@ import { unlessConflicting } from './itemConflicts';
 import { selectExisting } from './records';
 import { insertPlansLike } from './upkeepPlans';
 
-export const loadBoughtItem = (env, entryId) => env.db.read((sql) => selectBoughtItem(sql, entryId));
-
 export const loadNamesake = (env, name) => env.db.read((sql) => selectNamesake(sql, searchKey(name)));
 
 /** An expense, and the listed items that it may have bought. */

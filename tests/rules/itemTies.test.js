@@ -1,3 +1,4 @@
+import { selectBoughtItem } from '../../src/db/itemTies';
 import { connect } from '../../src/db/connection';
 import { MIGRATIONS, migrate } from '../../src/db/migrate';
 import { insertRecords } from '../../src/db/rows';
@@ -41,7 +42,7 @@ describe('a purchase', () => {
     const { base, save } = await openDraft(ledger, block);
     const id = await addFrom({ entryId });
     expect(await life(id)).toMatchObject({ kind: 'bicycle', purchasedOn: TODAY, purchaseBlockId: block.id });
-    expect(await ties.loadBoughtItem(env, entryId)).toEqual({ id, name: 'Helmet' });
+    expect(await env.db.read((sql) => selectBoughtItem(sql, entryId))).toEqual({ id, name: 'Helmet' });
 
     await expect(addFrom({ entryId })).rejects.toMatchObject(refusal('item.errors.tracked'));
     const asUpkeep = refusal('item.errors.purchaseAsUpkeep');
@@ -92,7 +93,7 @@ describe('a purchase', () => {
     await undoSteps(env, stepId);
     expect((await life(id)).purchaseEntryId).toBe(entryId);
     await ties.untiePurchase(env, id);
-    expect(await ties.loadBoughtItem(env, entryId)).toBeNull();
+    expect(await env.db.read((sql) => selectBoughtItem(sql, entryId))).toBeNull();
   });
 
   test('of version 1 is tied again where that is certain, and every figure stays', async () => {

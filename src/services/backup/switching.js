@@ -59,7 +59,7 @@ async function forgetPredecessor(env, { current, reason, profile }) {
   const paths = (await env.files.list(PHOTO_FOLDER)).filter((path) => !spared.has(path));
   await inBatches(await env.db.read((sql) => selectUnusedPaths(sql, paths)), env.files.remove);
   await env.exporter.clear();
-  env.pictures.forget();
+  await env.pictures.forget();
   env.photoPicker.forget();
   env.documentPicker.forget();
   if (!profile?.isLockEnabled) await env.lock.forget();

@@ -1,15 +1,8 @@
-import { formatToKeep } from '../../domain/pictures';
+import { redrawPhoto } from '../thumbnails';
 import { pictureRun, textRun } from './wordXml';
 
 // 400 dots an inch at the size that the document shows, and still sharp when stretched across the page.
 const FOR_A_PAGE = { maxSide: 1200, quality: 0.8 };
-
-async function redrawPhoto({ files, pictures }, path) {
-  if (!(await files.size(path))) return null;
-  const format = formatToKeep(await files.read(path, 0, 2));
-  const picture = await pictures.redraw(await files.locate(path), { ...FOR_A_PAGE, format });
-  return picture && { ...picture, format };
-}
 
 /**
  * Adds the photos at `paths` to a document, each once however often it is shown. They go in ahead of the text, which
@@ -18,7 +11,7 @@ async function redrawPhoto({ files, pictures }, path) {
 export async function addAlbum(env, zip, { paths, onPhoto, format: { t } }) {
   const added = new Map();
   for (const path of paths) {
-    const picture = await redrawPhoto(env, path);
+    const picture = await redrawPhoto(env, path, FOR_A_PAGE);
     if (picture) {
       const { bytes, width, height, format } = picture;
       const id = `picture${added.size + 1}`;

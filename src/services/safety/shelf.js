@@ -3,6 +3,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 import { Refusal } from '../../domain/refusal';
 import { createPace } from '../transfer/pace';
+import { takingTurns } from '../../domain/turns';
 
 const FOLDER = 'safety';
 const SLICE_BYTES = 1024 * 1024;
@@ -10,14 +11,8 @@ const SLICE_BYTES = 1024 * 1024;
 export const databasePathOf = ({ name }) => `${FOLDER}/${name}.db`;
 const notePathOf = ({ name }) => `${FOLDER}/${name}.json`;
 
-let queue = Promise.resolve();
-
 /** Changes take turns, so that Delete all data also removes a copy that was still being made. */
-export function inTurn(work) {
-  const outcome = queue.then(work);
-  queue = outcome.catch(() => {});
-  return outcome;
-}
+export const inTurn = takingTurns();
 
 const readFile = async (files, path) => files.read(path, 0, await files.size(path));
 
