@@ -52,6 +52,7 @@ export const usePagedQuery = (service, ...args) =>
 const onceQueryOf = (service, args) => ({
   ...queryOf(service, args),
   queryKey: [...queryKeyOf(service, ...args), 'once'],
+  staleTime: Infinity,
   meta: { once: true },
 });
 
@@ -68,7 +69,7 @@ export function useOnceQuery(service, ...args) {
     },
     [hash],
   );
-  return useQuery({ ...query, staleTime: Infinity });
+  return useQuery(query);
 }
 
 /** Loads for `useOnceQuery` just before its screen opens, which saves drawing that screen twice. */

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { useFormat } from '../../hooks/useFormat';
 import { themedStyles, useColors, wash } from '../../theme';
+import { expectBlock } from '../block/openBlock';
 import { Touch } from '../common/Touch';
 import { BandWords, LINE_HEIGHT, SQUEEZED_LINE_HEIGHT } from './BandWords';
 import { describeSegment } from './describeSegment';
@@ -55,6 +56,7 @@ export const Band = memo(function Band({
       accessibilityHint={hint}
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
+      onTouchStart={() => segment.block && !isDraft && expectBlock(segment.block)}
       onPress={() => onPress(segment)}
       onLongPress={color ? () => onHold?.(segment) : undefined}
       delayLongPress={HOLD_MS}

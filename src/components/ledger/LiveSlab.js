@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { stopBlock } from '../../services/ledgerEdits';
 import { useTicker } from '../../store/ticker';
 import { TYPE } from '../../theme';
-import { openBlock } from '../block/openBlock';
+import { expectBlock, openBlock } from '../block/openBlock';
 import { CategoryIcon } from '../category/CategoryIcon';
 import { Button } from '../common/Button';
 import { Slab } from '../common/Card';
@@ -44,7 +44,12 @@ export function LiveSlab({ live, last, category, onStart, children }) {
       <Across gap={2} style={styles.head}>
         {live ? (
           <>
-            <Touch label={t('ledger.openLive', words)} onPress={() => openBlock(live)} style={styles.readout}>
+            <Touch
+              label={t('ledger.openLive', words)}
+              onTouchStart={() => expectBlock(live)}
+              onPress={() => openBlock(live)}
+              style={styles.readout}
+            >
               <Across gap={6}>
                 <CategoryIcon category={category} size={20} ink="onSlab" />
                 <Txt variant="title" color="onSlab" lines={1} style={styles.caption}>

@@ -1,5 +1,6 @@
 // metro.config.js gives the app these in place of React Native for Web's View and Text. Each of those sets up a dozen
-// hooks and looks for a hundred props, and most of the app's only have a style.
+// hooks and looks for a hundred props, and most of the app's only have a style. One that gains its first other prop is
+// mounted anew.
 import StyleSheet from 'react-native-web/dist/exports/StyleSheet';
 
 export function hasAny(props) {
