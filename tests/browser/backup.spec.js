@@ -99,7 +99,7 @@ test('a refused file, and a page closed before the answer, change nothing', asyn
   await expect(page.getByText('This file is cut short.')).toBeVisible();
   await app.tap('OK');
   await choose({ app, page }, BACKUP);
-  await expect(page.getByText(/^1 block, \d+ categories/)).toBeVisible();
+  await expect(page.getByText(/^1 block, 0 photos, 0 items/)).toBeVisible();
   expect(await findViolations(page, WCAG_AA)).toEqual([]);
   await page.reload();
   await expect(app.control('Delete all data')).toBeVisible();

@@ -115,13 +115,10 @@ test('an Undo that takes long says that it is at work', async ({ app, page }) =>
   await importAndExpect({ app, page });
   await page.evaluate(() => {
     const post = Worker.prototype.postMessage;
-    const held = [];
-    Worker.prototype.postMessage = function hold(...message) {
-      held.push(() => post.apply(this, message));
-    };
-    window.release = () => {
+    Worker.prototype.postMessage = function hold(message) {
+      if (!message.data.bindParams?.[':stepId']) return post.call(this, message);
       Worker.prototype.postMessage = post;
-      for (const send of held) send();
+      window.release = () => post.call(this, message);
     };
   });
   await app.tap('Undo');

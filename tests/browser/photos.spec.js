@@ -135,5 +135,6 @@ test('sixty photos are counted as they come and drawn small, and no thumbnail ou
   await app.tap('Delete all data');
   await app.field('Type DELETE to confirm').fill('DELETE');
   await app.tap('Delete everything');
-  await expect.poll(() => countFiles(page, 'thumbnails')).toBe(0);
+  await expect(app.control('Start')).toBeVisible();
+  expect(await countFiles(page, 'thumbnails')).toBe(0);
 });

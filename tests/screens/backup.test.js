@@ -10,7 +10,7 @@ import { databasePath, phone } from '../support/phoneDevice';
 
 const FIXTURE = 'tests/fixtures/version-1/backup.zip';
 
-const SEEDED = /^2 blocks, 2 photos, 1 item, 1 money entry, 3 metric values, 1 person, .*\s10 Jun 2026$/;
+const SEEDED = /^2 blocks, 2 photos, 1 item\s10 Jun 2026$/;
 
 let elsewhere;
 beforeEach(() => (elsewhere = mkdtempSync(join(tmpdir(), 'ledger-elsewhere-'))));
@@ -66,6 +66,7 @@ test('back up, Delete all data and restore give equal rows and equal photos', as
 
   await choose(file);
   expect(await screen.findByText(SEEDED)).toBeOnTheScreen();
+  expect(screen.getByText(/^1 money entry, 3 metric values, 1 person, /)).toBeOnTheScreen();
   await tap('Restore');
   expect(await screen.findByRole('button', { name: /^Work, 09:00 to 10:00/ })).toBeOnTheScreen();
   expect(contents()).toEqual(before);
