@@ -1,4 +1,4 @@
-// metro.config.js gives this to expo-sqlite's web worker in place of its own bindings, to mend two of them.
+// metro.config.js gives this to expo-sqlite's web worker in place of its own bindings, to mend three faults.
 import * as bindings from '../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-api';
 
 export * from '../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-constants';
@@ -34,7 +34,26 @@ function withFullDisk(vfs) {
   return Object.assign(vfs, { jWrite });
 }
 
+// A browser gives a busy worker two seconds to end.
+const RELEASE = { tries: 100, everyMs: 50 };
+
+/** After a reload the last page's worker may still hold the files, and the library gives up at once. */
+function waitForHeldFiles(prototype) {
+  const { createSyncAccessHandle: open } = prototype;
+  prototype.createSyncAccessHandle = async function openOnceFree() {
+    for (let tries = 1; ; tries++) {
+      try {
+        return await open.call(this);
+      } catch (error) {
+        if (error.name !== 'NoModificationAllowedError' || tries === RELEASE.tries) throw error;
+        await new Promise((resolve) => setTimeout(resolve, RELEASE.everyMs));
+      }
+    }
+  };
+}
+
 export function Factory(wasm) {
+  if (globalThis.FileSystemFileHandle) waitForHeldFiles(globalThis.FileSystemFileHandle.prototype);
   const api = bindings.Factory(wasm);
   const register = api.vfs_register;
   return Object.assign(api, {

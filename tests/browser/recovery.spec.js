@@ -162,3 +162,20 @@ test('with the quota full, a switch gives the storage message, and works once th
   await page.reload();
   await expect(app.control(/^Work, 18:00 to now/)).toBeVisible();
 });
+
+test('a launch waits for files that the last page still holds', async ({ app, page, context }) => {
+  await app.launch({ seed });
+  await app.control('Start block').waitFor();
+  await page.goto('/manifest.json');
+  const holder = await context.newPage();
+  await holder.goto('/manifest.json');
+  async function holdFile() {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    window.held = await (await pool.values().next()).value.createWritable();
+  }
+  await expect(() => holder.evaluate(holdFile)).toPass();
+  await Promise.all([page.waitForEvent('worker'), page.goto('/')]);
+  await holder.waitForTimeout(1000);
+  await holder.evaluate(() => window.held.abort());
+  await expect(app.control('Start block')).toBeVisible();
+});
