@@ -120,7 +120,7 @@ legsOf(stopsOf(() => '')).forEach((stops, leg) => {
     test.setTimeout(1_200_000);
     // While something listens, no system picker opens.
     page.on('filechooser', () => {});
-    const raw = await installLivedLedger(page, 0.1, makeUpkeepDue);
+    const raw = await installLivedLedger(page, { years: 0.1 }, makeUpkeepDue);
     const sweep = { page, trail: createTrail({ app, page, language: 'en' }), tried: new Set() };
     const writers = [];
     for (const [name, ...steps] of legsOf(stopsOf(idsIn(raw)))[leg]) {

@@ -1,6 +1,7 @@
 import { findSeriousViolations } from '../support/accessibility';
 import { expect, test } from '../support/browserApp';
 import { installLivedLedger } from '../support/livedLedger';
+import { OVERSIZED_LIFE, tourOversized } from '../support/oversizedTour';
 import { tourApp } from '../support/tour';
 
 /** Runs in the page. A band is as short as its block, and the list view is its full-size twin. */
@@ -38,26 +39,30 @@ const SETTINGS = [
 ];
 
 for (const { language, clockHours, ...browser } of SETTINGS) {
+  const setClock = (db) => db.exec(`UPDATE profile SET clock_hours = ${clockHours}`);
+
+  async function inspect(page, name) {
+    const serious = await findSeriousViolations(page);
+    const faults = serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+    if (clockHours === 12) faults.push(...(await page.evaluate(clockFaults)));
+    expect.soft([...faults, ...(await page.evaluate(layoutFaults))], name).toEqual([]);
+  }
+
   test.describe(`${language}, ${browser.colorScheme}, ${browser.viewport.width} wide`, () => {
     test.use(browser);
 
     test('every screen passes axe, has 44-point targets and is fully worded', async ({ app, page }) => {
       test.setTimeout(600_000);
-      const faults = [];
-      async function inspect(name) {
-        const serious = await findSeriousViolations(page);
-        const found = serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-        if (clockHours === 12) found.push(...(await page.evaluate(clockFaults)));
-        faults.push(...[...found, ...(await page.evaluate(layoutFaults))].map((fault) => `${name}: ${fault}`));
-      }
       await page.goto('/');
       await page.getByRole('heading').waitFor();
-      await inspect('welcome');
-      const raw = await installLivedLedger(page, 0.25, (db) =>
-        db.exec(`UPDATE profile SET clock_hours = ${clockHours}`),
-      );
-      await tourApp({ app, page, language, raw }, inspect);
-      expect(faults).toEqual([]);
+      await inspect(page, 'welcome');
+      const raw = await installLivedLedger(page, { years: 0.25 }, setClock);
+      await tourApp({ app, page, language, raw }, (name) => inspect(page, name));
+    });
+
+    test('so does what is folded, counted or refused for its size', async ({ app, page }) => {
+      await installLivedLedger(page, OVERSIZED_LIFE, setClock);
+      await tourOversized({ app, page, language }, (name) => inspect(page, name));
     });
   });
 }
