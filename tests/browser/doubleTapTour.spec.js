@@ -4,7 +4,6 @@ import { dequal } from 'dequal/lite';
 import { expect, test } from '../support/browserApp';
 import { findControlKinds } from '../support/controlKinds';
 import { installLivedLedger } from '../support/livedLedger';
-import { pointOn, tapTwice } from '../support/touches';
 import { idsIn, isAddress, stopsOf, takeStep } from '../support/tour';
 import { createTrail, placeOf, stateOf } from '../support/trail';
 
@@ -12,7 +11,6 @@ const GAPS_MS = [120, 185, 250];
 // Fit for a name, an amount and a number of hours alike.
 const TYPED = '12';
 const SAVE = 'common.save';
-const AFTER_DOUBLE_TAP_MS = 450;
 const LEG_STOPS = 12;
 
 /** In so short a life, nothing would need attention. */
@@ -29,10 +27,9 @@ async function fillEmptyFields(page) {
 }
 
 /** Resolves to the state that the double tap left. */
-async function expectAsOneTap(page, control, description, gapMs) {
-  const point = await pointOn(control);
+async function expectAsOneTap({ app, page }, control, description, gapMs) {
   let single;
-  await tapTwice(page, point, { gapMs, between: async () => (single = await stateOf(page)) });
+  await app.doubleTap(control, null, { gapMs, between: async () => (single = await stateOf(page)) });
   const double = await stateOf(page);
   expect.soft(double.place, `${description}: the second tap led elsewhere`).toEqual(single.place);
   if (double.rows !== single.rows) {
@@ -65,19 +62,19 @@ function legsOf(stops) {
 }
 
 /** Double-taps a control, and the action above Cancel in any question that it raises. Resolves to the state that is left. */
-async function tryControl(page, { control, description, gapMs }) {
-  const question = page.getByRole('alertdialog');
+async function tryControl(sweep, { control, description, gapMs }) {
+  const question = sweep.page.getByRole('alertdialog');
   const wasAsked = await question.count();
   // A handle, since scrolling a long list to it draws other rows.
-  const left = await expectAsOneTap(page, await control.elementHandle(), description, gapMs);
+  const left = await expectAsOneTap(sweep, await control.elementHandle(), description, gapMs);
   const answers = await question.getByRole('button').all();
   if (wasAsked || answers.length < 2) return left;
-  await page.waitForTimeout(AFTER_DOUBLE_TAP_MS);
-  return expectAsOneTap(page, answers.at(-2), `${description}, its question`, gapMs);
+  return expectAsOneTap(sweep, answers.at(-2), `${description}, its question`, gapMs);
 }
 
 /** Tries each kind of control where the tour stands, and leaves it standing there. Resolves to those that wrote. */
-async function tryStop({ page, trail, tried }, name) {
+async function tryStop(sweep, name) {
+  const { page, trail, tried } = sweep;
   let atStop = await stateOf(page);
   const { url, overlays } = atStop.place;
   const kinds = [...(await findControlKinds(page)).keys()];
@@ -93,7 +90,7 @@ async function tryStop({ page, trail, tried }, name) {
     // A notice goes by itself.
     if (!found) continue;
     const description = `${name}: ${found.label}`;
-    const left = await tryControl(page, { ...found, description, gapMs: GAPS_MS[tried.size % GAPS_MS.length] });
+    const left = await tryControl(sweep, { ...found, description, gapMs: GAPS_MS[tried.size % GAPS_MS.length] });
 
     const hasWritten = left.rows !== atStop.rows;
     if (hasWritten) writers.push(description);
@@ -121,7 +118,7 @@ legsOf(stopsOf(() => '')).forEach((stops, leg) => {
     // While something listens, no system picker opens.
     page.on('filechooser', () => {});
     const raw = await installLivedLedger(page, { years: 0.1 }, makeUpkeepDue);
-    const sweep = { page, trail: createTrail({ app, page, language: 'en' }), tried: new Set() };
+    const sweep = { app, page, trail: createTrail({ app, page, language: 'en' }), tried: new Set() };
     const writers = [];
     for (const [name, ...steps] of legsOf(stopsOf(idsIn(raw)))[leg]) {
       for (const step of steps) await sweep.trail.take(step);

@@ -21,6 +21,7 @@ export const test = base.extend({
     await page.addInitScript(keepTouchTimes);
     await page.addInitScript(countDatabaseCalls);
     let lastTap = { x: 0, y: 0, ms: 0 };
+    const waitOutLastTap = () => page.waitForTimeout(Math.max(0, lastTap.ms + DOUBLE_TAP.ms - Date.now()));
 
     const app = {
       /** The number of taps so far. */
@@ -35,21 +36,17 @@ export const test = base.extend({
         await control.scrollIntoViewIfNeeded();
         const { x, y, width, height } = await control.boundingBox();
         const spot = { x: x + width / 2, y: y + height / 2 };
-        if (Math.hypot(spot.x - lastTap.x, spot.y - lastTap.y) < DOUBLE_TAP.points) {
-          await page.waitForTimeout(Math.max(0, lastTap.ms + DOUBLE_TAP.ms - Date.now()));
-        }
+        if (Math.hypot(spot.x - lastTap.x, spot.y - lastTap.y) < DOUBLE_TAP.points) await waitOutLastTap();
         await control.tap();
         lastTap = { ...spot, ms: Date.now() };
         app.taps += 1;
       },
-      /** Taps twice, as fast as a hurried thumb does, and waits for all that follows. */
-      async doubleTap(name, role) {
+      /** Taps twice, as fast as a hurried thumb does, and waits for all that follows. Takes `tapTwice`'s options. */
+      async doubleTap(name, role, options) {
         const control = name.tap ? name : app.control(name, role);
-        await control.waitFor();
-        await page.waitForTimeout(Math.max(0, lastTap.ms + DOUBLE_TAP.ms - Date.now()));
+        await waitOutLastTap();
         const spot = await pointOn(control);
-        await tapTwice(page, spot);
-        lastTap = { ...spot, ms: Date.now() };
+        lastTap = { ...spot, ms: await tapTwice(page, spot, options) };
         await comeToRest(page);
       },
       /** Sets the clock, which runs on from there, and lets the app notice. */

@@ -33,7 +33,10 @@ export const touchAndHold = (page, { x, y }, { holdMs = 0, byY = 0, whileHeld })
     await Promise.all([down, send('touchEnd')]);
   });
 
-/** Two taps `gapMs` apart, the second `offset` from the first, as a thumb's is. The app may do much `between` them. */
+/**
+ * Two taps `gapMs` apart, the second `offset` from the first, as a thumb's is. The app may do much `between` them.
+ * Resolves to the time that the second is stamped with.
+ */
 export const tapTwice = (page, { x, y }, { gapMs = 180, offset = { x: 3, y: -3 }, between } = {}) =>
   withFinger(page, async (send) => {
     const tap = (point, atMs) => Promise.all([send('touchStart', point, atMs - TAP_MS), send('touchEnd', null, atMs)]);
@@ -42,4 +45,5 @@ export const tapTwice = (page, { x, y }, { gapMs = 180, offset = { x: 3, y: -3 }
     await between?.();
     await page.waitForTimeout(Math.max(0, firstMs + gapMs - Date.now()));
     await tap({ x: x + offset.x, y: y + offset.y }, firstMs + gapMs);
+    return firstMs + gapMs;
   });
