@@ -16,22 +16,25 @@ const TALLIED_USES = ofTallies('coalesce(sum(uses), 0)');
 const CARD_KEYS = `id name kind status currency priceMinor resaleMinor purchasedOn retiredOn retireReason lifespanMonths
   warrantyMonths warrantyEndsOn earlierUseSec earlierUses leadingRate dismissedOn`.split(/\s+/);
 
+// Hours and uses take a walk through all of an item's blocks. Unasked, only an item whose leading cost needs one has it.
+const NEEDS_HOURS = ":hours OR leading_rate = 'perHour' OR purchased_on IS NULL";
+const NEEDS_USES = ":uses OR leading_rate = 'perUse'";
+
 /**
  * Every item, with what its figures and its line in the list need. One JSON value crosses from SQLite much faster than
- * a thousand rows. Counting `runs` takes as long as all the rest, so without `countsUses` they are null, except for an
- * item that leads with its cost per use.
+ * a thousand rows.
  */
-export const selectItemCards = async (sql, nowSec, countsUses) =>
+export const selectItemCards = async (sql, nowSec, { hours = false, uses = false }) =>
   (
     await sql.get(
       `SELECT json_group_array(json_object(${jsonPairs(CARD_KEYS)},
-         'usage', ${linkedTime('items.id')}, 'upkeep', json(${UPKEEP_BY_CURRENCY}),
-         'runs', iif(:countsUses OR leading_rate = 'perUse', ${linkedRuns('items.id')}, NULL),
+         'usage', ${linkedTime('items.id', NEEDS_HOURS)}, 'upkeep', json(${UPKEEP_BY_CURRENCY}),
+         'runs', iif(${NEEDS_USES}, ${linkedRuns('items.id')}, NULL),
          'talliedUses', ${TALLIED_USES}, 'lastTalliedOn', ${ofTallies('max(date)')},
          'photo', json((SELECT json_object('id', id, 'path', path) FROM photos
                         WHERE item_id = items.id AND NOT is_receipt ORDER BY id LIMIT 1))
        )) AS items_json FROM items`,
-      { nowSec, countsUses: Number(countsUses) },
+      { nowSec, hours, uses },
     )
   ).items;
 

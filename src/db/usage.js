@@ -1,9 +1,12 @@
 // How much a person, place, item or tag has been used. Each query reads links_by_ref and no block.
 import { ENDED_SECONDS, WITH_SPANS, meetsSpan, secondsInSpan, spanPairs } from './spans';
 
-/** The JSON object that `usageSoFar` takes, for the thing whose id is the SQL expression `ref`. Bind `:nowSec`. */
-export const linkedTime = (ref) => `json_object(
-  'endedSec', (SELECT ${ENDED_SECONDS} FROM block_links WHERE ref_id = ${ref}),
+/**
+ * The JSON object that `usageSoFar` takes, for the thing whose id is the SQL expression `ref`. Bind `:nowSec`.
+ * Its `endedSec` is null unless the condition `isSummed` holds.
+ */
+export const linkedTime = (ref, isSummed = 'TRUE') => `json_object(
+  'endedSec', iif(${isSummed}, (SELECT ${ENDED_SECONDS} FROM block_links WHERE ref_id = ${ref}), NULL),
   'last', json((SELECT json_object('startSec', start_sec, 'endSec', end_sec) FROM block_links
                 WHERE ref_id = ${ref} ORDER BY start_sec DESC LIMIT 1)))`;
 

@@ -21,11 +21,12 @@ export function ratesOf(netMinor, { uses, usedSec, daysOwned }) {
   };
 }
 
-/** `item` has its `usage`, its tallies, and its `upkeep` totals by currency. Its `runs` are null if they were not counted. */
+/** `item` has its `usage`, its tallies, and its `upkeep` totals by currency. Its `runs` and `endedSec` are null if not counted. */
 export function itemFigures(item, { today, nowSec, zone }) {
   const { seconds, lastSec, isInUse } = usageSoFar(item.usage, nowSec);
-  const usedSec = seconds + item.earlierUseSec || null;
-  const uses = item.runs === null && item.usage.last ? null : item.runs + item.talliedUses + item.earlierUses || null;
+  const isUnknown = (count) => count === null && item.usage.last;
+  const usedSec = isUnknown(item.usage.endedSec) ? null : seconds + item.earlierUseSec || null;
+  const uses = isUnknown(item.runs) ? null : item.runs + item.talliedUses + item.earlierUses || null;
   const upkeepMinor = item.upkeep[item.currency] ?? 0;
   const netMinor = item.priceMinor === null ? null : item.priceMinor + upkeepMinor - (item.resaleMinor ?? 0);
   const daysOwned = item.purchasedOn && Math.max(1, daysApart(item.purchasedOn, item.retiredOn ?? today) + 1);

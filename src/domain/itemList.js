@@ -4,9 +4,9 @@ import { compareText } from './text';
 
 const SORTS = {
   lastUsed: { valueOf: ({ figures }) => figures.lastSec },
-  hours: { valueOf: ({ figures }) => figures.usedSec },
-  perUse: { valueOf: ({ figures }) => figures.perUseMinor, isMoney: true },
-  perHour: { valueOf: ({ figures }) => figures.perHourMinor, isMoney: true },
+  hours: { valueOf: ({ figures }) => figures.usedSec, counted: { hours: true } },
+  perUse: { valueOf: ({ figures }) => figures.perUseMinor, isMoney: true, counted: { uses: true } },
+  perHour: { valueOf: ({ figures }) => figures.perHourMinor, isMoney: true, counted: { hours: true } },
   perDay: { valueOf: ({ figures }) => figures.perDayMinor, isMoney: true },
   price: { valueOf: ({ item }) => item.priceMinor, isMoney: true },
   purchased: { valueOf: ({ item }) => item.purchasedOn },
@@ -14,6 +14,9 @@ const SORTS = {
 
 export const ITEM_SORTS = Object.keys(SORTS);
 export const ITEM_FILTERS = ['active', 'retired', 'all'];
+
+/** What `loadItemCards` must count for a sort. */
+export const countedFor = (sort) => SORTS[sort].counted ?? {};
 
 const usualFirst = (usual) => (a, b) => (b === usual) - (a === usual) || compareText(a, b);
 

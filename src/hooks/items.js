@@ -1,5 +1,6 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { itemFigures } from '../domain/itemFigures';
+import { countedFor } from '../domain/itemList';
 import { loadItemCards } from '../services/items';
 import { useCoarseNow } from '../store/ticker';
 import { expectQuery, useScreenQuery } from './data';
@@ -18,11 +19,13 @@ export function useRowsOf(items) {
   return useMemo(() => (items ?? []).map((item) => ({ item, figures: itemFigures(item, present) })), [items, present]);
 }
 
-/** The query of all items, and their `rows`. */
-export function useItemRows(countsUses) {
-  const query = useScreenQuery(loadItemCards, countsUses);
-  return { query, rows: useRowsOf(query.data) };
+/** The query of all items, their `rows`, and the `sort` to show: the wanted one, once its figures have been read. */
+export function useItemRows(wantedSort) {
+  const query = useScreenQuery(loadItemCards, countedFor(wantedSort));
+  const [sort, setSort] = useState(wantedSort);
+  if (sort !== wantedSort && !query.isPlaceholderData) setSort(wantedSort);
+  return { query, rows: useRowsOf(query.data), sort };
 }
 
 /** Reads what the Index tab shows first. */
-export const expectItems = () => expectQuery(loadItemCards, false);
+export const expectItems = () => expectQuery(loadItemCards, {});

@@ -26,11 +26,11 @@ import { selectPlansInto } from './upkeepPlans';
 /** What reading typed text depends on. */
 const typingContext = (env, decimalMark) => ({ decimalMark, today: todayOf(env) });
 
-/** Every item, for the list. Only with `countsUses` do all of them know their number of uses. */
-export const loadItemCards = (env, countsUses = false) =>
+/** Every item, for the list. `counted` says whether all of them must know their `hours` and their `uses`. */
+export const loadItemCards = (env, counted = {}) =>
   env.db.read(async (sql) => {
     const moment = momentOf(env);
-    return selectPlansInto(sql, await selectItemCards(sql, moment.nowSec, countsUses), moment);
+    return selectPlansInto(sql, await selectItemCards(sql, moment.nowSec, counted), moment);
   });
 
 export const loadItem = (env, id) => env.db.read((sql) => selectItem(sql, id));

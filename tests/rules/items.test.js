@@ -1,9 +1,16 @@
 import fc from 'fast-check';
 import { HOUR_SEC } from '../../src/domain/dates';
 import { entryToDraft } from '../../src/domain/entries';
-import { foreignUpkeep, leadingRateOf, lifeEvents, lifespanProgress } from '../../src/domain/itemFigures';
+import {
+  RATES,
+  foreignUpkeep,
+  leadingRateOf,
+  lifeEvents,
+  lifespanProgress,
+  rateOf,
+} from '../../src/domain/itemFigures';
 import { suggestKind } from '../../src/domain/itemKinds';
-import { filterItems, sortItems, totalItems, totalKinds } from '../../src/domain/itemList';
+import { ITEM_SORTS, countedFor, filterItems, sortItems, totalItems, totalKinds } from '../../src/domain/itemList';
 import { undoSteps } from '../../src/services/history';
 import * as items from '../../src/services/items';
 import { deleteBlock, mergeBlocks, splitBlock, startBlock } from '../../src/services/ledgerEdits';
@@ -92,7 +99,7 @@ describe('figures', () => {
   test('the keeper’s choice of cost leads, in the list too, and one that is missing gives way', async () => {
     const id = await add({ price: '100', purchasedOn: '2026-06-01' });
     const leading = async () => {
-      const [{ item, figures: listed }] = await rows(false);
+      const [{ item, figures: listed }] = await rows({});
       return [leadingRateOf(item, listed), listed.perUseMinor];
     };
     await items.saveLeadingRate(env, id, 'perHour');
@@ -231,6 +238,26 @@ test('the list filters, sorts within each currency and totals by kind', async ()
     { kind: 'furniture', count: 1, prices: [euros(8000)] },
     { kind: 'other', count: 1, prices: [] },
   ]);
+});
+
+test('the list counts only what it shows, and orders and leads as if it had counted all', async () => {
+  let hour = 0;
+  for (const rate of [null, ...RATES]) {
+    for (const purchasedOn of [null, '2026-06-01']) {
+      const id = await add({ price: `${200 - hour}`, purchasedOn, earlierUses: `${hour % 3}` });
+      if (rate) await items.saveLeadingRate(env, id, rate);
+      await use(id, `0${hour}:00`, `0${hour}:${50 - hour++}`);
+    }
+  }
+  const whole = await rows();
+  for (const sort of ITEM_SORTS) {
+    const order = (listed) => sortItems(listed, { sort }, 'EUR').map(({ item }) => item.id);
+    expect(order(await rows(countedFor(sort)))).toEqual(order(whole));
+  }
+  const opening = await rows(countedFor('lastUsed'));
+  const leadingCost = (row) => rateOf(row.figures, leadingRateOf(row.item, row.figures));
+  expect(opening.map(leadingCost)).toEqual(whole.map(leadingCost));
+  expect(opening[1].figures).toMatchObject({ usedSec: null, perHourMinor: null, uses: null });
 });
 
 test.each([

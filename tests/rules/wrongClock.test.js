@@ -110,7 +110,7 @@ test('before the repair, no total counts time that has not come', async () => {
     place: used(await loadListing(env, 'place', office.refId)),
     tag: used(await loadListing(env, 'tag', tag.refId)),
     item: used(await loadItemLife(env, bike.refId)),
-    itemCard: used((await loadItemCards(env))[0]),
+    itemCard: used((await loadItemCards(env, { hours: true }))[0]),
   };
   expect(Object.entries(totals).filter(([, seconds]) => seconds !== 9 * 3600)).toEqual([]);
   expect(await loadCoverage(env, TODAY, '2026-06-11')).toEqual({ [TODAY]: 0.5, '2026-06-11': 0 });

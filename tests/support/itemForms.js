@@ -12,8 +12,8 @@ export function itemForms(currentLedger) {
   const env = () => currentLedger().env;
   const present = () => presentAt(momentOf(env()));
   const life = (id) => items.loadItemLife(env(), id);
-  const rows = async (countsUses = true) =>
-    (await items.loadItemCards(env(), countsUses)).map((item) => ({ item, figures: itemFigures(item, present()) }));
+  const rows = async (counted = { hours: true, uses: true }) =>
+    (await items.loadItemCards(env(), counted)).map((item) => ({ item, figures: itemFigures(item, present()) }));
   const blank = (mark) => itemToDraft(blankItem({ name: 'Bike' }, 'EUR'), mark);
   const entry = { currency: 'EUR', direction: 'expense', label: '', date: TODAY };
   return {
@@ -41,7 +41,6 @@ export function itemForms(currentLedger) {
       return onPage;
     },
     /** What needs attention, as `Bike warranty`. */
-    concerns: async () =>
-      listConcerns(await rows(false), present()).map(({ item, reason }) => `${item.name} ${reason}`),
+    concerns: async () => listConcerns(await rows({}), present()).map(({ item, reason }) => `${item.name} ${reason}`),
   };
 }

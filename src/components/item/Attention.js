@@ -65,7 +65,7 @@ function ConcernRow({ concerns, close }) {
 
 function AttentionSheet({ close }) {
   const { t } = useFormat();
-  const query = useLiveQuery(loadItemCards, false);
+  const query = useLiveQuery(loadItemCards, {});
   const lines = useConcernLines(useRowsOf(query.data));
   return (
     <Sheet title={t('item.attention')} close={close} flush>

@@ -22,9 +22,12 @@ export function ItemShelf() {
   const { t } = useFormat();
   const { currency } = useOwner();
   const [view, setView] = useState({ status: 'active', kind: null, sort: 'lastUsed', isReversed: false });
-  const { query, rows } = useItemRows(view.sort === 'perUse');
+  const { query, rows, sort } = useItemRows(view.sort);
   const change = (fields) => setView((current) => ({ ...current, ...fields }));
-  const shown = useMemo(() => sortItems(filterItems(rows, view), view, currency), [rows, view, currency]);
+  const shown = useMemo(
+    () => sortItems(filterItems(rows, view), { ...view, sort }, currency),
+    [rows, view, sort, currency],
+  );
 
   const header = (
     <Down style={styles.header}>
@@ -47,7 +50,7 @@ export function ItemShelf() {
               data={shown}
               keyExtractor={(row) => row.item.id}
               renderItem={({ item: row, index }) => (
-                <ShelfRow {...row} sort={view.sort} isFirst={index === 0} isLast={index === shown.length - 1} />
+                <ShelfRow {...row} sort={sort} isFirst={index === 0} isLast={index === shown.length - 1} />
               )}
               initialNumToRender={ROWS_ON_A_SCREEN}
               maxToRenderPerBatch={ROWS_ON_A_SCREEN}

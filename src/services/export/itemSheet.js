@@ -56,7 +56,7 @@ export function itemSheet(env, setting) {
     name: format.t('kinds.item'),
     columns: columns.map(([key, width]) => ({ title: format.t(key), width })),
     async fill(putRows) {
-      const items = await loadItemCards(env, true);
+      const items = await loadItemCards(env, { hours: true, uses: true });
       const stored = indexById(await env.db.read((sql) => selectRecords(sql, 'items')));
       const rowOf = (item) => ({ item, stored, figures: itemFigures(item, present) });
       items.sort((a, b) => compareText(stored[a.id]?.searchKey, stored[b.id]?.searchKey));
