@@ -2,8 +2,8 @@
 // The note is written last and removed first, so a database without one is what a kill left, and counts for nothing.
 import { strFromU8, strToU8 } from 'fflate';
 import { Refusal } from '../../domain/refusal';
-import { createPace } from '../transfer/pace';
 import { takingTurns } from '../../domain/turns';
+import { createPace } from '../transfer/pace';
 
 const FOLDER = 'safety';
 const SLICE_BYTES = 1024 * 1024;
