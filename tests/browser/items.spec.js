@@ -149,6 +149,8 @@ test('a photo and a receipt are saved with the item', async ({ app, page }) => {
 test('a thousand items are drawn a screenful at a time, and can be searched and sorted', async ({ app, page }) => {
   async function seed(ledger) {
     for (let index = 1; index <= 1000; index++) await ledger.addNamed('item', `Thing ${index}`, { priceMinor: index });
+    const kettle = await ledger.addNamed('item', 'Kettle', { purchasedOn: '2026-06-01' });
+    await ledger.addBlock('Work', '09:00', '11:30', { links: [kettle] });
   }
   await app.launch({ url: '/directory', seed });
   const cards = page.getByRole('button', { name: /^Thing/ });
@@ -160,6 +162,9 @@ test('a thousand items are drawn a screenful at a time, and can be searched and 
   await app.tap(/^Price, Descending/, 'radio');
   await expect(cards.first()).toHaveAccessibleName(/^Thing 1, /);
   expect(await cards.count()).toBeLessThan(60);
+  await app.tap(/^Sort: Price/);
+  await app.tap('Hours of use', 'radio');
+  await expect(app.control('Kettle, Active, 2 h 30 min')).toBeInViewport();
   await app.field('Search everything').fill('777');
   await expect(cards).toHaveCount(1);
 });
