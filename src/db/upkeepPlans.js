@@ -30,13 +30,13 @@ export const selectEndedSince = async (sql, plans, nowSec) =>
     )
   ).seconds;
 
-/** The items in use that have a plan, or a warranty that may end after `today`. Only the former have their `usage`. */
+/** The items in use that have a plan, or a warranty that may end after `today`. The former have their `usage.last`. */
 export const selectWatchedItems = async (sql, { today, nowSec }) =>
   (
     await sql.get(
       `SELECT json_group_array(json_object(
          ${jsonPairs(['id', 'name', 'purchasedOn', 'warrantyMonths', 'warrantyEndsOn'])},
-         'usage', json(iif(has_plan, ${linkedTime('items.id')}, NULL)))) AS items_json
+         'usage', json(iif(has_plan, ${linkedTime('items.id', 'FALSE')}, NULL)))) AS items_json
        FROM (SELECT *, id IN (SELECT item_id FROM upkeep_plans) AS has_plan FROM items WHERE status = 'active') items
        WHERE has_plan OR coalesce(warranty_ends_on, date(purchased_on, warranty_months || ' months')) > :today`,
       { today, nowSec },
