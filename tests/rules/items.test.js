@@ -246,7 +246,8 @@ test('the list counts only what it shows, and orders and leads as if it had coun
     for (const purchasedOn of [null, '2026-06-01']) {
       const id = await add({ price: `${200 - hour}`, purchasedOn, earlierUses: `${hour % 3}` });
       if (rate) await items.saveLeadingRate(env, id, rate);
-      await use(id, `0${hour}:00`, `0${hour}:${50 - hour++}`);
+      await use(id, `0${hour}:00`, `0${hour}:${50 - hour}`);
+      hour += 1;
     }
   }
   const whole = await rows();
